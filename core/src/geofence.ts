@@ -1,0 +1,107 @@
+import type {Site} from './wire/company';
+
+const EARTH_RADIUS_M = 6_371_000;
+const WORST_ACCURACY_M = 100;
+
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+export interface Fix extends Position {
+  accuracyM: number;
+  /** Milliseconds since 1970. */
+  at: number;
+}
+
+type Fence = Pick<Site, 'id' | 'lat' | 'lng' | 'radiusM'>;
+
+export interface Crossing {
+  siteId: string;
+  step: 'arrived' | 'left';
+  /** The time of the first fix of the pair. */
+  at: number;
+}
+
+/** What the fixes so far have shown. Plain JSON, so it can outlive a restart. */
+export interface FenceState {
+  /** Sites that two fixes in a row have placed the phone in. */
+  inside: string[];
+  /** Crossings that one fix has seen and the next must confirm. */
+  unconfirmed: Crossing[];
+}
+
+export const OUTSIDE_ALL: FenceState = {inside: [], unconfirmed: []};
+
+/**
+ * Feeds one fix to the geofences. It follows the phone, not the visits, so a
+ * driver who taps "Left" while still in the yard does not arrive all over again.
+ */
+export function trackFix(
+  state: FenceState,
+  fix: Fix,
+  sites: readonly Fence[],
+): {state: FenceState; crossings: Crossing[]} {
+  if (!(fix.accuracyM >= 0 && fix.accuracyM <= WORST_ACCURACY_M)) {
+    return {state, crossings: []};
+  }
+  const next: FenceState = {inside: [], unconfirmed: []};
+  const crossings: Crossing[] = [];
+  for (const site of sites) {
+    const seenInside = distanceM(fix, site) <= site.radiusM;
+    let inside = state.inside.includes(site.id);
+    if (seenInside !== inside) {
+      const step = seenInside ? 'arrived' : 'left';
+      const first = state.unconfirmed.find(
+        crossing => crossing.siteId === site.id && crossing.step === step,
+      );
+      // A phone may report one fix twice, which is no second opinion.
+      if (first && first.at !== fix.at) {
+        crossings.push(first);
+        inside = seenInside;
+      } else {
+        next.unconfirmed.push({siteId: site.id, step, at: fix.at});
+      }
+    }
+    if (inside) {
+      next.inside.push(site.id);
+    }
+  }
+  return {state: next, crossings};
+}
+
+export function distanceM(a: Position, b: Position): number {
+  const radians = Math.PI / 180;
+  const haversine =
+    Math.sin(((b.lat - a.lat) * radians) / 2) ** 2 +
+    Math.cos(a.lat * radians) *
+      Math.cos(b.lat * radians) *
+      Math.sin(((b.lng - a.lng) * radians) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+/** The nearest of the sites whose circle holds the position. */
+export function siteAt<Place extends Fence>(
+  position: Position,
+  sites: readonly Place[],
+): Place | undefined {
+  return sites
+    .filter(site => distanceM(position, site) <= site.radiusM)
+    .sort((a, b) => distanceM(position, a) - distanceM(position, b))[0];
+}
+
+export function sitesFor(
+  driverId: string,
+  date: string,
+  sites: readonly Site[],
+): Site[] {
+  return sites.filter(
+    site =>
+      site.forEveryone ||
+      site.assignments.some(
+        assignment =>
+          assignment.driverId === driverId &&
+          (assignment.date ?? date) === date,
+      ),
+  );
+}

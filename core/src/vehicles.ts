@@ -1,0 +1,97 @@
+import {z} from 'zod';
+import type {Vehicle} from './wire/company';
+import {idField, plateField} from './wire/fields';
+import type {Bind} from './wire/payloads';
+import type {Journey} from './workday/replay';
+
+/** A longer trip is more likely a slip of the thumb, so the driver confirms it. */
+export const LONG_TRIP_KM = 1500;
+
+const QR_PREFIX = 'dayhaul:vehicle:1:';
+const qrParts = z.tuple([idField, idField, plateField]);
+
+type Plated = Pick<Vehicle, 'id' | 'plate'>;
+
+export function plateKey(plate: string): string {
+  return plate
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s.·\u200b-\u2015\u2212-]/g, '');
+}
+
+export function vehiclesMatching<Match extends Plated>(
+  typed: string,
+  vehicles: readonly Match[],
+): Match[] {
+  const wanted = plateKey(typed);
+  return vehicles.filter(vehicle => plateKey(vehicle.plate) === wanted);
+}
+
+/** The company's vehicle that a bind means, when it means exactly one. */
+export function boundVehicle<Match extends Plated>(
+  bind: Bind,
+  vehicles: readonly Match[],
+): Match | undefined {
+  if (bind.method === 'qr' || bind.vehicleId) {
+    return vehicles.find(vehicle => vehicle.id === bind.vehicleId);
+  }
+  const matches = vehiclesMatching(bind.plate, vehicles);
+  return matches.length === 1
+    ? matches[0]
+    : matches.find(vehicle => vehicle.plate === bind.plate);
+}
+
+export function plateOf(
+  bind: Bind,
+  vehicles: readonly Plated[],
+): string | null {
+  return boundVehicle(bind, vehicles)?.plate ?? bind.plate ?? null;
+}
+
+export function makeQrPayload(companyId: string, vehicle: Plated): string {
+  return `${QR_PREFIX}${companyId}:${vehicle.id}:${vehicle.plate}`;
+}
+
+/** Null for anything but one of this company's vehicle codes. */
+export function readQrPayload(companyId: string, text: string): Bind | null {
+  const [company, vehicleId, ...plate] = text
+    .slice(QR_PREFIX.length)
+    .split(':');
+  const parts = qrParts.safeParse([company, vehicleId, plate.join(':')]).data;
+  return text.startsWith(QR_PREFIX) && parts?.[0] === companyId
+    ? {method: 'qr', vehicleId: parts[1], plate: parts[2]}
+    : null;
+}
+
+/**
+ * The newest reading of the bound vehicle, from the company's list or from a
+ * trip that ended on this phone since. Null when the driver has to type it.
+ */
+export function startReading(
+  bind: Bind,
+  vehicles: readonly Vehicle[],
+  journeys: readonly Journey[],
+): number | null {
+  const identify = (other: Bind): string =>
+    boundVehicle(other, vehicles)?.id ??
+    other.vehicleId ??
+    plateKey(other.plate ?? '');
+  const listed = boundVehicle(bind, vehicles);
+  const wanted = identify(bind);
+  const readings = listed
+    ? [{km: listed.startOdometer, at: Date.parse(listed.odometerAt)}]
+    : [];
+  for (const journey of journeys) {
+    const tripEnd = journey.steps
+      .map(step => step.record)
+      .filter(record => record.kind === 'trip_end')
+      .at(-1);
+    if (tripEnd && journey.bind && identify(journey.bind) === wanted) {
+      readings.push({
+        km: tripEnd.payload.endOdometer,
+        at: Date.parse(tripEnd.payload.at),
+      });
+    }
+  }
+  return readings.sort((a, b) => a.at - b.at).at(-1)?.km ?? null;
+}

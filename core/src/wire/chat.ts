@@ -1,0 +1,68 @@
+import {z} from 'zod';
+import {idField, LIMITS} from './fields';
+import type {Envelope, ErrorBody, RefusedReply, StoredReply} from './items';
+import type {DriverState} from './reads';
+
+export interface Message {
+  /** Made by the sender's phone, so unique only together with `senderId`. */
+  id: string;
+  /** Its place in the thread: 1, 2, 3 in the order stored, with no gaps. */
+  position: number;
+  driverId: string;
+  senderId: string;
+  senderName: string;
+  body: string;
+  photoId: string | null;
+  /** When it was written, by the sender's clock. */
+  sentAt: string;
+  receivedAt: string;
+  readAt: string | null;
+}
+
+export const messagesQuery = z.object({
+  driverId: idField.optional(),
+  /** A message's position, or its id. */
+  before: z.union([idField, z.coerce.number().int().min(0)]).optional(),
+  limit: z.coerce.number().int().min(1).max(LIMITS.messagesPerPage).default(50),
+});
+
+export interface MessagesReply {
+  messages: Message[];
+  /** How many of the other side's messages in the whole thread are unread. */
+  unread: number;
+}
+
+/** Marks the other side's messages as read, up to and including a position. */
+export const markReadSchema = z.object({
+  driverId: idField,
+  position: z.int32().min(0),
+});
+export type MarkRead = z.infer<typeof markReadSchema>;
+
+export interface ReadReceipt extends MarkRead {
+  readBy: 'driver' | 'company';
+  readAt: string;
+  /** What the reading side still has unread. */
+  unread: number;
+}
+
+export interface ServerEvents {
+  'message:new'(message: Message): void;
+  'message:read'(receipt: ReadReceipt): void;
+  'company:changed'(): void;
+  /** To supervisors. */
+  'driver:state'(state: DriverState): void;
+  /** To supervisors. */
+  'review:changed'(): void;
+}
+
+export interface ClientEvents {
+  'message:send'(
+    envelope: Envelope,
+    answer: (reply: StoredReply | RefusedReply | ErrorBody) => void,
+  ): void;
+  'message:read'(
+    mark: MarkRead,
+    answer: (reply: ReadReceipt | ErrorBody) => void,
+  ): void;
+}

@@ -1,0 +1,102 @@
+import {z} from 'zod';
+import {idField, instantField} from './fields';
+import {
+  checklistPayload,
+  eventPayload,
+  messagePayload,
+  tripEndPayload,
+  visitPayload,
+} from './payloads';
+
+const header = {
+  v: z.literal(1),
+  id: idField,
+  installId: idField,
+  seq: z.int().min(0),
+  createdAt: instantField,
+};
+
+/** One thing that a user recorded, as the phone stores it and the server keeps it. */
+export const itemSchema = z.discriminatedUnion('kind', [
+  z.object({...header, kind: z.literal('event'), payload: eventPayload}),
+  z.object({...header, kind: z.literal('trip_end'), payload: tripEndPayload}),
+  z.object({
+    ...header,
+    kind: z.literal('checklist'),
+    payload: checklistPayload,
+  }),
+  z.object({...header, kind: z.literal('visit'), payload: visitPayload}),
+  z.object({...header, kind: z.literal('message'), payload: messagePayload}),
+  z.object({...header, kind: z.literal('logout'), payload: z.object({})}),
+]);
+
+export type Item = z.infer<typeof itemSchema>;
+export type ItemKind = Item['kind'];
+export type ItemOf<Kind extends ItemKind> = Extract<Item, {kind: Kind}>;
+
+/** The items that make up a journey. */
+export type WorkRecord = ItemOf<'event' | 'trip_end' | 'checklist' | 'visit'>;
+
+/** What each try adds to its item. `after` names a predecessor still unanswered. */
+export const deliverySchema = z.object({
+  sentAt: instantField,
+  after: idField.nullish(),
+});
+export type Envelope = Item & z.infer<typeof deliverySchema>;
+
+export type Flag =
+  | 'unverified_plate'
+  | 'unknown_reference'
+  | 'clock_skew'
+  | 'clock_moved_back'
+  | 'out_of_sequence'
+  | 'overlap'
+  | 'odometer'
+  | 'late_end'
+  | 'account_inactive';
+
+export interface ErrorBody {
+  code: string;
+  message: string;
+  /** A message for each form field at fault, by the field's dotted path. */
+  fields?: Record<string, string>;
+}
+
+/** The `code` of a 401 that means the token is no good. */
+export const SESSION_ENDED = 'session_ended';
+
+export interface StoredReply {
+  id: string;
+  status: 'stored';
+  receivedAt: string;
+  flags: Flag[];
+  record: Item;
+}
+
+export interface RefusedReply extends ErrorBody {
+  /** Null when the request carried no id. */
+  id: string | null;
+  status: 'refused';
+  /** The server holds a copy for the supervisor. */
+  kept: boolean;
+}
+
+export function isWorkRecord(item: Item): item is WorkRecord {
+  return item.kind !== 'message' && item.kind !== 'logout';
+}
+
+export function photoIdsOf(item: Item): string[] {
+  if (item.kind === 'checklist') {
+    return item.payload.answers.flatMap(answer =>
+      answer.kind === 'photo' && answer.value ? [answer.value] : [],
+    );
+  }
+  return item.kind === 'message' && item.payload.photoId
+    ? [item.payload.photoId]
+    : [];
+}
+
+/** The only change that a stored item ever undergoes. */
+export function withoutNote(event: ItemOf<'event'>): ItemOf<'event'> {
+  return {...event, payload: {...event.payload, note: null, noteDeleted: true}};
+}

@@ -1,0 +1,149 @@
+import {z} from 'zod';
+import {ACTIVITIES} from '../workday/states';
+import {
+  idField,
+  instantField,
+  latitudeField,
+  LIMITS,
+  longitudeField,
+  noteField,
+  odometerField,
+  plateField,
+  textField,
+} from './fields';
+
+export const BIND_REASONS = [
+  'damaged',
+  'missing',
+  'camera_fault',
+  'other',
+] as const;
+export type BindReason = (typeof BIND_REASONS)[number];
+
+const bindSchema = z.discriminatedUnion('method', [
+  // The code's own plate names a truck that the phone's cache does not know yet.
+  z.object({
+    method: z.literal('qr'),
+    vehicleId: idField,
+    plate: plateField.optional(),
+  }),
+  // `vehicleId` is the driver's pick when the typed plate fits several vehicles.
+  z.object({
+    method: z.literal('manual'),
+    plate: plateField,
+    reason: z.enum(BIND_REASONS),
+    vehicleId: idField.optional(),
+  }),
+]);
+export type Bind = z.infer<typeof bindSchema>;
+
+export const EVENT_TYPES = [
+  'start_day',
+  'working',
+  ...ACTIVITIES,
+  'end_day',
+  'note_deleted',
+] as const;
+export type EventType = (typeof EVENT_TYPES)[number];
+
+/** Marks a time that the driver gave afterwards, for a day left open. */
+const lateEndField = z.boolean().optional();
+
+export const eventPayload = z
+  .object({
+    journeyId: idField,
+    type: z.enum(EVENT_TYPES),
+    at: instantField,
+    note: textField(LIMITS.noteChars).nullish(),
+    noteDeleted: z.boolean().optional(),
+    lat: latitudeField.nullable(),
+    lng: longitudeField.nullable(),
+    gpsWeak: z.boolean(),
+    bind: bindSchema.optional(),
+    trip: z.object({id: idField, startOdometer: odometerField}).optional(),
+    eventId: idField.optional(),
+    lateEnd: lateEndField,
+  })
+  .refine(event => event.type !== 'start_day' || event.bind, {
+    path: ['bind'],
+    error: 'A day starts with a vehicle',
+  })
+  .refine(event => event.type !== 'note_deleted' || event.eventId, {
+    path: ['eventId'],
+    error: 'Name the event whose note is deleted',
+  })
+  .refine(
+    event =>
+      event.type !== 'other' ||
+      event.noteDeleted ||
+      noteField.safeParse(event.note).success,
+    {
+      path: ['note'],
+      error: `"Other" needs a note of ${LIMITS.noteMinChars} to ${LIMITS.noteChars} characters`,
+    },
+  );
+export type EventPayload = z.infer<typeof eventPayload>;
+
+export const tripEndPayload = z.object({
+  journeyId: idField,
+  tripId: idField,
+  at: instantField,
+  endOdometer: odometerField,
+  startOdometer: odometerField.optional(),
+  note: textField(LIMITS.tripNoteChars).nullish(),
+  lateEnd: lateEndField,
+});
+
+const question = {
+  key: textField(LIMITS.nameChars).min(1),
+  label: textField(LIMITS.labelChars),
+};
+
+/** A null value is an optional item left untouched. A photo's value is its id. */
+const answerSchema = z.discriminatedUnion('kind', [
+  z.object({
+    ...question,
+    kind: z.literal('yes_no'),
+    value: z.boolean().nullable(),
+  }),
+  z.object({
+    ...question,
+    kind: z.literal('number'),
+    value: z.number().nullable(),
+  }),
+  z.object({
+    ...question,
+    kind: z.literal('text'),
+    value: textField(LIMITS.answerChars).nullable(),
+  }),
+  z.object({...question, kind: z.literal('photo'), value: idField.nullable()}),
+]);
+export type ChecklistAnswer = z.infer<typeof answerSchema>;
+
+export const checklistPayload = z.object({
+  journeyId: idField,
+  templateId: idField,
+  at: instantField,
+  answers: z.array(answerSchema).max(LIMITS.checklistItems),
+});
+
+export const visitPayload = z.object({
+  journeyId: idField,
+  visitId: idField,
+  siteId: idField,
+  step: z.enum(['arrived', 'left']),
+  at: instantField,
+  source: z.enum(['geofence', 'manual']),
+});
+export type VisitPayload = z.infer<typeof visitPayload>;
+
+export const messagePayload = z
+  .object({
+    driverId: idField,
+    body: textField(LIMITS.messageChars),
+    photoId: idField.nullish(),
+  })
+  .refine(message => message.body.trim() !== '' || message.photoId, {
+    path: ['body'],
+    error: 'Write a message or add a photo',
+  });

@@ -1,0 +1,111 @@
+import {z} from 'zod';
+import type {DayTotals, Totals} from '../workday/hours';
+import type {WorkState} from '../workday/states';
+import {ENTRY_TYPES, type TimelineEntry} from '../workday/timeline';
+import type {Profile} from './accounts';
+import type {
+  ChecklistTemplate,
+  Company,
+  Names,
+  Site,
+  StandardChange,
+  Vehicle,
+  WorkRule,
+} from './company';
+import {dateField, idField} from './fields';
+import type {Flag, Item, WorkRecord} from './items';
+
+export interface MeReply {
+  profile: Profile;
+  company: Company;
+  workRule: WorkRule;
+  /** Oldest first. Before the first, the default standard held. */
+  standardChanges: StandardChange[];
+  vehicles: Vehicle[];
+  templates: ChecklistTemplate[];
+  sites: Site[];
+  /** The records of the caller's newest open journey; empty when there is none. */
+  openDay: WorkRecord[];
+}
+
+export const timelineQuery = z.object({
+  date: dateField.optional(),
+  type: z.enum(ENTRY_TYPES).optional(),
+  driverId: idField.optional(),
+});
+export type TimelineQuery = z.infer<typeof timelineQuery>;
+
+export interface TimelineReply {
+  date: string;
+  entries: TimelineEntry[];
+  totals: Totals;
+  /** Every record of the journeys that count on this date, whatever the filter. */
+  records: WorkRecord[];
+  /** Records of other dates' journeys that bear on the totals: see `tallyDays`. */
+  neighbours: WorkRecord[];
+  /** By record id, for the records that have any. */
+  flags: Record<string, Flag[]>;
+  names: Names;
+}
+
+export const summaryQuery = z.object({
+  range: z.enum(['week', 'month']),
+  date: dateField.optional(),
+  driverId: idField.optional(),
+});
+export type SummaryQuery = z.infer<typeof summaryQuery>;
+
+export interface SummaryReply {
+  /** Every date of the period, in order. */
+  days: DayTotals[];
+}
+
+/** The replayed state of a driver's newest journey. */
+export interface DriverState {
+  driverId: string;
+  state: WorkState;
+  since: string | null;
+  plate: string | null;
+  /** When the server last received a record from the driver. */
+  updatedAt: string | null;
+}
+
+export interface BoardDriver extends DriverState {
+  fullName: string;
+  active: boolean;
+  unread: number;
+  needsReview: number;
+}
+
+export interface BoardReply {
+  drivers: BoardDriver[];
+}
+
+interface ReviewHeader {
+  /** Made by the server; also the `before` of the next page. */
+  id: number;
+  userId: string;
+  fullName: string;
+  receivedAt: string;
+}
+
+export type Review = ReviewHeader &
+  (
+    | {outcome: 'flagged'; flags: Flag[]; item: Item; date: string | null}
+    | {outcome: 'refused'; message: string; content: string}
+  );
+
+export const reviewsQuery = z.object({
+  driverId: idField.optional(),
+  before: z.coerce.number().int().min(0).optional(),
+});
+
+export interface ReviewsReply {
+  /** Unseen ones, newest first. */
+  reviews: Review[];
+  hasMore: boolean;
+}
+
+export const reviewsSeenSchema = z.object({
+  ids: z.array(z.int().min(0)).min(1).max(500),
+});

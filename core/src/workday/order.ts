@@ -1,0 +1,51 @@
+import {groupBy} from '../groupBy';
+import type {WorkRecord} from '../wire/items';
+
+/**
+ * One journey's records in the order made: by `seq` within an install, since
+ * clocks jump, and by time only between installs. Of two with one id, the first stands.
+ */
+export function inOrderMade(records: readonly WorkRecord[]): WorkRecord[] {
+  const seen = new Set<string>();
+  const distinct = records.filter(({id}) => !seen.has(id) && seen.add(id));
+  return [...groupBy(distinct, record => record.installId)]
+    .sort(([a], [b]) => compareText(a, b))
+    .map(([, ofInstall]) => ofInstall.sort(bySeq))
+    .reduce(interleave, []);
+}
+
+/** By code unit, so that every phone and server agrees whatever its locale. */
+export function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+// A power loss can make a phone use a `seq` twice.
+function bySeq(a: WorkRecord, b: WorkRecord): number {
+  return (
+    a.seq - b.seq ||
+    Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
+    compareText(a.id, b.id)
+  );
+}
+
+function interleave(left: WorkRecord[], right: WorkRecord[]): WorkRecord[] {
+  const merged: WorkRecord[] = [];
+  let taken = 0;
+  for (const record of left) {
+    while (taken < right.length && timeMade(right[taken]) < timeMade(record)) {
+      merged.push(right[taken++]);
+    }
+    merged.push(record);
+  }
+  return merged.concat(right.slice(taken));
+}
+
+function timeMade({kind, payload, createdAt}: WorkRecord): number {
+  if (kind === 'event' && payload.type === 'start_day') {
+    // A second phone learns of the day from this record, whatever its clock says.
+    return -Infinity;
+  }
+  return Date.parse(
+    'lateEnd' in payload && payload.lateEnd ? createdAt : payload.at,
+  );
+}

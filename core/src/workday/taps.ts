@@ -1,0 +1,82 @@
+import type {Fix} from '../geofence';
+import type {ItemKind, ItemOf} from '../wire/items';
+import type {Bind, ChecklistAnswer, VisitPayload} from '../wire/payloads';
+import type {Progress} from './progress';
+import type {Activity} from './states';
+
+/**
+ * Something a user asks to record. A form passes the `id` that it made when it
+ * opened, so submitting it twice saves once.
+ */
+export type Tap = {id?: string} & (
+  | {type: 'start_day'; bind: Bind}
+  /** `startOdometer` is needed when driving opens a trip. */
+  | {
+      type: 'start_activity';
+      activity: Activity;
+      note?: string;
+      startOdometer?: number;
+    }
+  | {type: 'end_activity'}
+  | {
+      type: 'end_trip';
+      endOdometer: number;
+      startOdometer?: number;
+      note?: string;
+    }
+  | {type: 'end_day'}
+  /** `endOdometer` is needed when a trip is open. */
+  | {type: 'end_day_earlier'; at: number; endOdometer?: number}
+  | {type: 'delete_note'; eventId: string}
+  | {
+      type: 'checklist';
+      journeyId: string;
+      templateId: string;
+      answers: ChecklistAnswer[];
+    }
+  | ({type: 'visit'; at?: number} & Pick<
+      VisitPayload,
+      'siteId' | 'step' | 'source'
+    >)
+  | {type: 'message'; driverId: string; body: string; photoId?: string}
+  | {type: 'logout'}
+);
+
+export type TapOf<Type extends Tap['type']> = Extract<Tap, {type: Type}>;
+
+/** An item before the outbox has given it an id and a place in the queue. */
+export type Draft = {
+  [Kind in ItemKind]: Pick<ItemOf<Kind>, 'kind' | 'payload'>;
+}[ItemKind];
+
+export interface TapContext {
+  now: number;
+  day: Progress | null;
+  lastFix: Fix | null;
+  /** The event that a `delete_note` names. */
+  notedEvent?: ItemOf<'event'>;
+  newId(): string;
+}
+
+export type Rule =
+  | 'day_already_open'
+  | 'no_open_day'
+  | 'day_still_open'
+  | 'activity_still_running'
+  | 'trip_still_open'
+  | 'no_open_trip'
+  | 'odometer_needed'
+  | 'odometer_below_start'
+  | 'end_before_start'
+  | 'end_in_future'
+  | 'note_too_old';
+
+/** The workday's rules do not allow this tap now. */
+export class RuleBroken extends Error {
+  readonly rule: Rule;
+
+  constructor(rule: Rule) {
+    super(`The tap breaks the rule ${rule}`);
+    this.rule = rule;
+  }
+}
