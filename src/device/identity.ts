@@ -1,0 +1,23 @@
+import type {
+  DeviceLabel,
+  PasskeyCredential,
+  PasskeyOptions,
+} from '@dayhaul/core';
+
+export interface Identity {
+  describe(): Promise<DeviceLabel>;
+}
+
+/** The keychain. A rejection means unreadable, not missing. */
+export interface Secrets {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
+/** Both ceremonies take and give WebAuthn's JSON forms, and resolve null on cancel. */
+export interface Passkeys {
+  isSupported(): boolean;
+  create(options: PasskeyOptions): Promise<PasskeyCredential | null>;
+  get(options: PasskeyOptions): Promise<PasskeyCredential | null>;
+}

@@ -1,0 +1,15 @@
+export interface Notice {
+  /** A notice replaces any earlier one with the same id. */
+  id: string;
+  title: string;
+  /** Plain text. */
+  body: string;
+}
+
+export interface Notifications {
+  show(notice: Notice): Promise<void>;
+  /** Fires at `at` even with the app closed, or at once when `at` has passed. */
+  schedule(notice: Notice, at: number): Promise<void>;
+  /** Cancels a scheduled notice. One that has already fired stays in the tray. */
+  cancel(id: string): Promise<void>;
+}

@@ -1,0 +1,25 @@
+export interface UploadRequest {
+  url: string;
+  headers: Record<string, string>;
+  timeoutMs: number;
+}
+
+/** Whatever answered an HTTP call, be it our server or a Wi-Fi portal. */
+export interface HttpReply {
+  status: number;
+  body: string;
+}
+
+/** Photo files, named by id alone because the app's folder moves between updates. */
+export interface Photos {
+  /** Resolves with a temporary image, or null when the user cancels. */
+  pickFromGallery(): Promise<string | null>;
+  /** Scales a temporary image to a JPEG of about 500 KB in the durable folder. */
+  keep(temporaryImage: string, photoId: string): Promise<void>;
+  /** An address for `Image`, or null when the file is not on this phone. */
+  locate(photoId: string): Promise<string | null>;
+  /** PUTs the bytes as image/jpeg. Resolves with any status; rejects when nothing answered. */
+  upload(photoId: string, request: UploadRequest): Promise<HttpReply>;
+  /** Removing a missing file succeeds. */
+  remove(photoId: string): Promise<void>;
+}
