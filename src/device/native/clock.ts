@@ -1,0 +1,9 @@
+import type {Clock} from '../clock';
+
+export const clock: Clock = {
+  now: () => Date.now(),
+  schedule(delayMs, task) {
+    const timer = setTimeout(task, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
