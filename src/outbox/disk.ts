@@ -1,0 +1,61 @@
+import pLimit from 'p-limit';
+import type {KeyValueStorage} from '../device';
+import {Keys} from './keys';
+
+/** Nothing of the attempted change was saved. */
+export class StorageFailed extends Error {}
+
+/** One user's part of the storage, and the queue that all their writes pass through. */
+export class Disk {
+  readonly keys: Keys;
+  private readonly storage: KeyValueStorage;
+  private readonly turns = pLimit(1);
+  private closed = false;
+
+  constructor(storage: KeyValueStorage, userId: string) {
+    this.storage = storage;
+    this.keys = new Keys(userId);
+  }
+
+  /** Runs `change` after every earlier one has finished. */
+  inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
+    return this.closed
+      ? Promise.reject(new StorageFailed('The session has ended'))
+      : this.turns(change);
+  }
+
+  /** Lets the queued changes finish and takes no more, so a successor is the only writer. */
+  close(): Promise<void> {
+    this.closed = true;
+    return this.turns(() => {});
+  }
+
+  listKeys(): Promise<string[]> {
+    return this.storage.getAllKeys().catch(fail);
+  }
+
+  async read(keys: string[]): Promise<Record<string, string | null>> {
+    return keys.length > 0 ? this.storage.getMany(keys).catch(fail) : {};
+  }
+
+  write(rows: Record<string, string>): Promise<void> {
+    return this.storage.setMany(rows).catch(fail);
+  }
+
+  async remove(keys: string[]): Promise<void> {
+    if (keys.length > 0) {
+      await this.storage.removeMany(keys).catch(fail);
+    }
+  }
+}
+
+/** For a change that is safe to lose. Any other error is a bug and still surfaces. */
+export function ignoreStorageFailure(error: unknown): void {
+  if (!(error instanceof StorageFailed)) {
+    throw error;
+  }
+}
+
+function fail(cause: unknown): never {
+  throw new StorageFailed('Storage failed', {cause});
+}

@@ -1,0 +1,119 @@
+import {itemSchema} from '@dayhaul/core';
+import type {Disk} from './disk';
+import {MARKS, type JournalItem, type RecordAddress} from './keys';
+import {decode} from './rows';
+
+/** A journey's records, or a thread's messages. */
+export interface Group {
+  id: string;
+  isThread: boolean;
+  ended: boolean;
+  firstAt: number;
+  lastAt: number;
+  addresses: Set<RecordAddress>;
+}
+
+/** The records on disk, one row each. Only their keys are held in memory. */
+export class Journal {
+  /** Rows that were found not to parse. They stay on disk. */
+  readonly unreadable = new Set<string>();
+  private readonly disk: Disk;
+  private readonly addresses = new Map<string, RecordAddress>();
+  private readonly groupsById = new Map<string, Group>();
+
+  constructor(disk: Disk, allKeys: string[]) {
+    this.disk = disk;
+    disk.keys.addressesIn(allKeys).forEach(address => this.index(address));
+  }
+
+  has(id: string): boolean {
+    return this.addresses.has(id) && !this.unreadable.has(id);
+  }
+
+  groups(): Group[] {
+    return [...this.groupsById.values()];
+  }
+
+  /** Writes the records and `alongside` in one transaction. */
+  async write(
+    items: JournalItem[],
+    alongside: Record<string, string> = {},
+  ): Promise<void> {
+    const rows = {...alongside};
+    const addresses = items.map(item => {
+      const address = this.disk.keys.addressOf(item);
+      rows[address.key] = JSON.stringify(item);
+      return address;
+    });
+    await this.disk.write(rows);
+    addresses.forEach(address => this.index(address));
+  }
+
+  /** Leaves out what is missing or unreadable. */
+  async read(ids: string[]): Promise<JournalItem[]> {
+    const addresses = this.addressesOf(ids);
+    const rows = await this.disk.read(addresses.map(({key}) => key));
+    return addresses.flatMap(({id, key}) => {
+      const item = decode(rows[key], itemSchema);
+      if (item?.id === id && item.kind !== 'logout') {
+        return [item];
+      }
+      if (rows[key] !== null) {
+        this.unreadable.add(id);
+      }
+      return [];
+    });
+  }
+
+  async remove(ids: string[]): Promise<void> {
+    const addresses = this.addressesOf(ids);
+    // Ends go last, so a kill halfway leaves no day looking open.
+    for (const ends of [false, true]) {
+      const batch = addresses.filter(
+        ({mark}) => (mark === MARKS.endOfDay) === ends,
+      );
+      await this.disk.remove(batch.map(({key}) => key));
+      batch.forEach(address => this.unindex(address));
+    }
+  }
+
+  private addressesOf(ids: string[]): RecordAddress[] {
+    return ids.flatMap(id => this.addresses.get(id) ?? []);
+  }
+
+  private index(address: RecordAddress): void {
+    const {id, groupId, mark, at} = address;
+    this.unreadable.delete(id);
+    if (this.addresses.has(id)) {
+      return;
+    }
+    const group = this.groupsById.get(groupId) ?? {
+      id: groupId,
+      isThread: mark === MARKS.message,
+      ended: false,
+      firstAt: at,
+      lastAt: at,
+      addresses: new Set(),
+    };
+    group.ended ||= mark === MARKS.endOfDay;
+    group.firstAt = Math.min(group.firstAt, at);
+    group.lastAt = Math.max(group.lastAt, at);
+    group.addresses.add(address);
+    this.groupsById.set(groupId, group);
+    this.addresses.set(id, address);
+  }
+
+  private unindex(address: RecordAddress): void {
+    const group = this.groupsById.get(address.groupId);
+    group?.addresses.delete(address);
+    if (group?.addresses.size === 0) {
+      this.groupsById.delete(group.id);
+    }
+    this.addresses.delete(address.id);
+    this.unreadable.delete(address.id);
+  }
+}
+
+export function idsOf(groups: Group[]): string[] {
+  return groups.flatMap(group => Array.from(group.addresses, ({id}) => id));
+}

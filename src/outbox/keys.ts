@@ -1,0 +1,97 @@
+import type {Item} from '@dayhaul/core';
+
+/** Logout is queued but is no part of the history. */
+export type JournalItem = Exclude<Item, {kind: 'logout'}>;
+
+/** What a record's key tells, so that start-up finds the open day without reading rows. */
+export interface RecordAddress {
+  key: string;
+  id: string;
+  /** The journey, or for a message its thread. */
+  groupId: string;
+  mark: string;
+  at: number;
+}
+
+export const MARKS = {message: 'm', endOfDay: 'e', work: 'w'};
+
+/** The keys of one user's namespace. */
+export class Keys {
+  readonly counter: string;
+  readonly logout: string;
+  private readonly recordPrefix: string;
+  private readonly entryPrefix: string;
+  private readonly memoPrefix: string;
+
+  constructor(userId: string) {
+    const namespace = `u/${userId}`;
+    this.counter = `${namespace}/counter`;
+    this.logout = `${namespace}/logout`;
+    this.recordPrefix = `${namespace}/r/`;
+    this.entryPrefix = `${namespace}/o/`;
+    this.memoPrefix = `${namespace}/m/`;
+  }
+
+  entry(id: string): string {
+    return this.entryPrefix + id;
+  }
+
+  memo(name: string): string {
+    return this.memoPrefix + name;
+  }
+
+  addressOf(item: JournalItem): RecordAddress {
+    const {groupId, mark, at} = describe(item);
+    const key = `${this.recordPrefix}${groupId}/${mark}/${at.toString(36)}/${item.id}`;
+    return {key, id: item.id, groupId, mark, at};
+  }
+
+  addressesIn(allKeys: string[]): RecordAddress[] {
+    return allKeys
+      .filter(key => key.startsWith(this.recordPrefix))
+      .map(key => {
+        const [groupId, mark, at, id] = key
+          .slice(this.recordPrefix.length)
+          .split('/');
+        return {key, id, groupId, mark, at: parseInt(at, 36)};
+      });
+  }
+
+  entryIdsIn(allKeys: string[]): string[] {
+    return allKeys
+      .filter(key => key.startsWith(this.entryPrefix))
+      .map(key => key.slice(this.entryPrefix.length));
+  }
+}
+
+/** How many items wait in each user's namespace. */
+export function countWaitingByUser(allKeys: string[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const key of allKeys) {
+    const userId = /^u\/([^/]+)\/o\//.exec(key)?.[1];
+    if (userId) {
+      counts.set(userId, (counts.get(userId) ?? 0) + 1);
+    }
+  }
+  return counts;
+}
+
+function describe({
+  kind,
+  payload,
+  createdAt,
+}: JournalItem): Pick<RecordAddress, 'groupId' | 'mark' | 'at'> {
+  if (kind === 'message') {
+    return {
+      groupId: payload.driverId,
+      mark: MARKS.message,
+      at: Date.parse(createdAt),
+    };
+  }
+  const endsDay = kind === 'event' && payload.type === 'end_day';
+  return {
+    groupId: payload.journeyId,
+    mark: endsDay ? MARKS.endOfDay : MARKS.work,
+    at: Date.parse(payload.at),
+  };
+}

@@ -1,0 +1,238 @@
+import type {Fix, Item, ItemOf, Tap, WorkRecord} from '@dayhaul/core';
+import type {KeyValueStorage} from '../device';
+import {Courier, type CourierParts} from './courier';
+import {ignoreStorageFailure} from './disk';
+import {
+  adoptRecords,
+  KEPT_MS,
+  loadRecentDays,
+  readJourneysBetween,
+  readOwnMessages,
+  removeHistory,
+} from './history';
+import type {JournalItem} from './keys';
+import {Memos, removeCaches} from './memos';
+import {loadNamespace, type Namespace} from './namespace';
+import type {Entry} from './queue';
+import {saveTap} from './saveTap';
+import {Sender} from './sender';
+import {describeStatus, type OutboxView, type Successes} from './status';
+
+export type SessionEnd = 'signed_out' | 'expired';
+
+export interface OutboxParts extends CourierParts {
+  userId: string;
+  storage: KeyValueStorage;
+  newId(): string;
+  /**
+   * Forgets the token, and says whether that is on disk. It runs in the write
+   * queue, so it must not wait for the outbox.
+   */
+  endSession(how: SessionEnd): Promise<boolean>;
+}
+
+const LAST_SUCCESS = 'state/lastSuccess';
+
+/** One user's records under one token: saved first, then sent in order until acknowledged. */
+export class Outbox {
+  readonly memos: Memos;
+  private readonly parts: OutboxParts;
+  private readonly namespace: Namespace;
+  private readonly sender: Sender;
+  private readonly successes: Successes = {
+    lastSuccessAt: null,
+    sentOfBacklog: 0,
+  };
+  private listener: (view: OutboxView) => void = () => {};
+
+  private constructor(parts: OutboxParts, namespace: Namespace) {
+    this.parts = parts;
+    this.namespace = namespace;
+    this.memos = new Memos(namespace.disk);
+    this.sender = new Sender({
+      ...namespace,
+      clock: parts.clock,
+      courier: new Courier(parts),
+      dueLogout: () => namespace.logout.due(namespace.queue),
+      onAcknowledged: () => this.noteSuccess(),
+      onSessionEnded: () => this.tokenRejected(),
+      onChange: () => this.publish(),
+    });
+  }
+
+  /** Rejects when storage cannot be read, having written nothing. Sending starts with `sendNow`. */
+  static async open(parts: OutboxParts): Promise<Outbox> {
+    const namespace = await loadNamespace(
+      parts.storage,
+      parts.userId,
+      parts.newId,
+    );
+    await loadRecentDays(namespace, parts.clock.now());
+    const outbox = new Outbox(parts, namespace);
+    outbox.successes.lastSuccessAt =
+      (await outbox.memos.read<number>(LAST_SUCCESS)) ?? null;
+    return outbox;
+  }
+
+  view(): OutboxView {
+    return {
+      journeys: this.namespace.recentDays.journeys,
+      status: describeStatus(this.namespace, this.sender, this.successes),
+    };
+  }
+
+  onChange(listener: (view: OutboxView) => void): void {
+    this.listener = listener;
+  }
+
+  /**
+   * The one way in. Resolves with the tap's records once they are on disk.
+   * Rejects with `RuleBroken`, `ZodError` or `StorageFailed`, and then nothing was saved.
+   */
+  async record(tap: Tap, lastFix: Fix | null = null): Promise<Item[]> {
+    const circumstances = {
+      now: this.parts.clock.now(),
+      lastFix,
+      newId: this.parts.newId,
+    };
+    const items = await this.change(() =>
+      saveTap(this.namespace, tap, circumstances),
+    );
+    this.sendNow();
+    return items;
+  }
+
+  sendNow(): void {
+    this.sender.tryNow();
+  }
+
+  sendIfDue(): void {
+    this.sender.recordLane.tryIfDue();
+    this.sender.photoLane.tryIfDue();
+  }
+
+  resend(ids: string[]): void {
+    const {queue} = this.namespace;
+    ids
+      .filter(id => queue.get(id)?.state === 'failed')
+      .forEach(id => queue.update(id, {state: 'pending', lastError: null}));
+    this.publish();
+    this.sendNow();
+  }
+
+  /** Takes a failed item out of the outbox, if the server holds a copy of it. */
+  async leaveWithSupervisor(id: string): Promise<void> {
+    const {queue, journal} = this.namespace;
+    await this.change(async () => {
+      const entry = queue.get(id);
+      if (entry?.state === 'failed' && entry.lastError?.kept) {
+        queue.release(id);
+        this.sendNow();
+        // A message that never reached the thread must not pass for a sent one.
+        if (entry.kind === 'message' && entry.lastError.code === 'refused') {
+          await queue.sweep();
+          await journal.remove([id]);
+        }
+      }
+    });
+  }
+
+  staySignedIn(): Promise<void> {
+    return this.change(() => this.namespace.logout.cancel());
+  }
+
+  /** Lets the queued logout pass failed and unreadable items, which stay on the phone. */
+  async signOutLeavingRest(): Promise<void> {
+    const {logout} = this.namespace;
+    await this.change(
+      async () => logout.item && logout.save(logout.item, true),
+    );
+    this.sendNow();
+  }
+
+  /** Undefined once the record has left the outbox. */
+  entry(id: string): Entry | undefined {
+    return this.namespace.queue.get(id);
+  }
+
+  entries(): Entry[] {
+    return [...this.namespace.queue.all()];
+  }
+
+  readRecords(ids: string[]): Promise<JournalItem[]> {
+    return this.namespace.journal.read(ids);
+  }
+
+  readJourneysBetween(from: number, to: number): Promise<WorkRecord[]> {
+    return readJourneysBetween(this.namespace.journal, from, to);
+  }
+
+  readOwnMessages(driverId: string): Promise<ItemOf<'message'>[]> {
+    return readOwnMessages(this.namespace, driverId);
+  }
+
+  /** Merges in whole journeys of this user that the server holds. */
+  adopt(records: readonly WorkRecord[]): Promise<void> {
+    return this.change(() =>
+      adoptRecords(this.namespace, records, this.parts.clock.now()),
+    );
+  }
+
+  prune(): Promise<void> {
+    const {photos, clock} = this.parts;
+    return this.change(() =>
+      removeHistory(this.namespace, photos, clock.now() - KEPT_MS),
+    ).catch(ignoreStorageFailure);
+  }
+
+  /**
+   * The server no longer takes the token, whichever call found out. Only when
+   * a logout was due does that complete it and clear the acknowledged history.
+   */
+  tokenRejected(): void {
+    const {disk, logout, queue} = this.namespace;
+    disk
+      .inTurn(async () => {
+        const how = logout.due(queue) ? 'signed_out' : 'expired';
+        if ((await this.parts.endSession(how)) && how === 'signed_out') {
+          await removeHistory(this.namespace, this.parts.photos, Infinity);
+          // Items left behind keep the profile, which says whose they are.
+          if (queue.size === 0) {
+            await removeCaches(disk);
+          }
+          await logout.cancel();
+        }
+      })
+      .catch(ignoreStorageFailure);
+    void this.close();
+  }
+
+  /** Stops sending, and resolves when the last write has finished. */
+  close(): Promise<void> {
+    this.sender.stop();
+    return this.namespace.disk.close();
+  }
+
+  private change<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.namespace.disk.inTurn(() =>
+      task().finally(() => this.publish()),
+    );
+  }
+
+  private noteSuccess(): void {
+    const {pending, photos} = this.namespace.queue.counts;
+    const drained = pending + photos === 0;
+    const {successes} = this;
+    successes.lastSuccessAt = this.parts.clock.now();
+    if (drained || successes.sentOfBacklog === 0) {
+      this.memos
+        .write(LAST_SUCCESS, successes.lastSuccessAt)
+        .catch(ignoreStorageFailure);
+    }
+    successes.sentOfBacklog = drained ? 0 : successes.sentOfBacklog + 1;
+  }
+
+  private publish(): void {
+    this.listener(this.view());
+  }
+}

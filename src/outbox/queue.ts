@@ -1,0 +1,156 @@
+import {z} from 'zod';
+import {problemSchema} from './answers';
+import {ignoreStorageFailure, type Disk} from './disk';
+import type {Journal} from './journal';
+import type {JournalItem} from './keys';
+import {decode, encodeRow, versionedRow} from './rows';
+
+const entryRow = versionedRow.extend({
+  seq: z.int(),
+  kind: z.enum(['event', 'trip_end', 'checklist', 'visit', 'message']),
+  // "Sending" is not among them, so a kill cannot leave an item stuck.
+  state: z.enum(['pending', 'photos', 'failed']),
+  attempts: z.int(),
+  lastError: problemSchema.nullable(),
+});
+
+type StoredEntry = Omit<z.infer<typeof entryRow>, 'v'>;
+
+/** A record's place in the outbox. `unreadable` is found afresh at each start. */
+export interface Entry extends Omit<StoredEntry, 'state' | 'kind'> {
+  id: string;
+  /** Null when neither of the record's rows can be read. */
+  kind: StoredEntry['kind'] | null;
+  state: StoredEntry['state'] | 'unreadable';
+}
+
+export function entryFor({id, seq, kind}: JournalItem): Entry {
+  return {id, seq, kind, state: 'pending', attempts: 0, lastError: null};
+}
+
+/**
+ * The outbox entries by `seq`. Once an entry is on disk, a later change to it
+ * is safe to lose: the worst outcome is a resend, which the server absorbs.
+ * So sending goes on even when the disk is full.
+ */
+export class Queue {
+  readonly counts = {pending: 0, photos: 0, failed: 0, unreadable: 0};
+  private readonly disk: Disk;
+  private readonly entries = new Map<string, Entry>();
+  /** Keys of entries that have left the outbox but are still on disk. */
+  private readonly leftovers = new Set<string>();
+
+  private constructor(disk: Disk) {
+    this.disk = disk;
+  }
+
+  static async load(
+    disk: Disk,
+    journal: Journal,
+    allKeys: string[],
+  ): Promise<Queue> {
+    const ids = disk.keys.entryIdsIn(allKeys);
+    const keys = ids.map(id => disk.keys.entry(id));
+    const rows = await disk.read(keys);
+    const entries: Entry[] = [];
+    for (const [index, id] of ids.entries()) {
+      const row = decode(rows[keys[index]], entryRow);
+      entries.push(row ? {...row, id} : await rebuildEntry(journal, id));
+    }
+    const queue = new Queue(disk);
+    queue.add(entries.sort((a, b) => a.seq - b.seq));
+    return queue;
+  }
+
+  get size(): number {
+    return this.entries.size;
+  }
+
+  get(id: string): Entry | undefined {
+    return this.entries.get(id);
+  }
+
+  /** Live: it also meets entries that are added while it runs. */
+  all(): IterableIterator<Entry> {
+    return this.entries.values();
+  }
+
+  *inState(state: Entry['state']): Generator<Entry, undefined> {
+    for (const entry of this.counts[state] > 0 ? this.all() : []) {
+      if (entry.state === state) {
+        yield entry;
+      }
+    }
+  }
+
+  rowsOf(entries: Entry[]): Record<string, string> {
+    return Object.fromEntries(
+      entries.map(({id, ...fields}) => [
+        this.disk.keys.entry(id),
+        encodeRow(fields),
+      ]),
+    );
+  }
+
+  /** Takes in entries whose rows are on disk. */
+  add(entries: Entry[]): void {
+    for (const entry of entries) {
+      this.uncount(entry.id);
+      this.entries.set(entry.id, entry);
+      this.counts[entry.state]++;
+    }
+  }
+
+  update(id: string, change: Partial<Entry>): void {
+    const before = this.entries.get(id);
+    if (before) {
+      this.add([{...before, ...change}]);
+      this.disk.inTurn(() => this.persist(id)).catch(ignoreStorageFailure);
+    }
+  }
+
+  /** Takes out an entry whose record the server holds. */
+  release(id: string): void {
+    this.uncount(id);
+    this.entries.delete(id);
+    this.leftovers.add(this.disk.keys.entry(id));
+    this.disk.inTurn(() => this.sweep()).catch(ignoreStorageFailure);
+  }
+
+  /** Removes released entries from disk. It must succeed before their records are removed. */
+  async sweep(): Promise<void> {
+    const keys = [...this.leftovers];
+    await this.disk.remove(keys);
+    keys.forEach(key => this.leftovers.delete(key));
+  }
+
+  // The entry is looked up when its turn comes, so a released one is not written back.
+  private async persist(id: string): Promise<void> {
+    const entry = this.entries.get(id);
+    if (entry && entry.state !== 'unreadable') {
+      await this.disk.write(this.rowsOf([entry]));
+    }
+  }
+
+  private uncount(id: string): void {
+    const entry = this.entries.get(id);
+    if (entry) {
+      this.counts[entry.state]--;
+    }
+  }
+}
+
+/** An entry holds nothing that its record does not, so a damaged one costs no record. */
+async function rebuildEntry(journal: Journal, id: string): Promise<Entry> {
+  const [item] = await journal.read([id]);
+  return item
+    ? entryFor(item)
+    : {
+        id,
+        seq: 0,
+        kind: null,
+        state: 'unreadable',
+        attempts: 0,
+        lastError: null,
+      };
+}

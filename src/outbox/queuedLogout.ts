@@ -1,0 +1,49 @@
+import {itemSchema, type Item} from '@dayhaul/core';
+import {z} from 'zod';
+import type {Disk} from './disk';
+import type {Queue} from './queue';
+import {decode, encodeRow, versionedRow} from './rows';
+
+const logoutRow = versionedRow.extend({
+  item: itemSchema,
+  leavesRest: z.boolean(),
+});
+
+/** The logout item, which is always last whatever is recorded after it. */
+export class QueuedLogout {
+  item: Item | null;
+  /** The user chose to sign out with unsendable items kept on the phone. */
+  private leavesRest: boolean;
+  private readonly disk: Disk;
+
+  constructor(disk: Disk, storedRow: string | null) {
+    const row = decode(storedRow, logoutRow);
+    this.disk = disk;
+    this.item = row?.item ?? null;
+    this.leavesRest = row?.leavesRest ?? false;
+  }
+
+  /** The item, once nothing stands before it. */
+  due({size, counts}: Queue): Item | null {
+    const ahead = this.leavesRest ? counts.pending + counts.photos : size;
+    return ahead === 0 ? this.item : null;
+  }
+
+  async save(
+    item: Item,
+    leavesRest: boolean,
+    alongside: Record<string, string> = {},
+  ): Promise<void> {
+    await this.disk.write({
+      ...alongside,
+      [this.disk.keys.logout]: encodeRow({item, leavesRest}),
+    });
+    this.item = item;
+    this.leavesRest = leavesRest;
+  }
+
+  async cancel(): Promise<void> {
+    await this.disk.remove([this.disk.keys.logout]);
+    this.item = null;
+  }
+}

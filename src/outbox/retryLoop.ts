@@ -1,0 +1,102 @@
+import {MINUTE_MS} from '@dayhaul/core';
+import type {Cancel, Clock} from '../device';
+
+const BACKOFF_MS = [5_000, 30_000, 2 * MINUTE_MS, 10 * MINUTE_MS];
+
+export type Outcome = 'done' | 'stalled';
+
+/** Runs a job one try at a time, and again after each stall, for ever. */
+export class RetryLoop {
+  running = false;
+  private readonly clock: Clock;
+  private readonly job: () => Promise<Outcome>;
+  private readonly onChange: () => void;
+  private retry: {setAt: number; dueAt: number; cancel: Cancel} | null = null;
+  private stalls = 0;
+  private wanted = false;
+  private stopped = false;
+
+  constructor(
+    clock: Clock,
+    job: () => Promise<Outcome>,
+    onChange: () => void = () => {},
+  ) {
+    this.clock = clock;
+    this.job = job;
+    this.onChange = onChange;
+  }
+
+  get nextTryAt(): number | null {
+    return this.retry?.dueAt ?? null;
+  }
+
+  /** An extra try. It leaves the timer alone, so it never climbs the ladder. */
+  tryNow(): void {
+    this.wanted = true;
+    if (!this.running && !this.stopped) {
+      void this.run();
+    }
+  }
+
+  /** Stands in for a timer that has stalled in the background. */
+  tryIfDue(): void {
+    const now = this.clock.now();
+    if (this.retry && (now >= this.retry.dueAt || now < this.retry.setAt)) {
+      this.fallDue();
+    }
+  }
+
+  resetBackoff(): void {
+    this.stalls = 0;
+    this.clearRetry();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.clearRetry();
+  }
+
+  private async run(): Promise<void> {
+    this.running = true;
+    try {
+      this.onChange();
+      while (this.wanted && !this.stopped) {
+        this.wanted = false;
+        if ((await this.job()) === 'done') {
+          this.resetBackoff();
+        } else {
+          this.backOff();
+        }
+      }
+    } catch (bug) {
+      this.backOff();
+      throw bug;
+    } finally {
+      this.running = false;
+      this.onChange();
+    }
+  }
+
+  private backOff(): void {
+    if (!this.retry && !this.stopped) {
+      const delayMs =
+        BACKOFF_MS[Math.min(this.stalls++, BACKOFF_MS.length - 1)];
+      const setAt = this.clock.now();
+      this.retry = {
+        setAt,
+        dueAt: setAt + delayMs,
+        cancel: this.clock.schedule(delayMs, () => this.fallDue()),
+      };
+    }
+  }
+
+  private fallDue(): void {
+    this.clearRetry();
+    this.tryNow();
+  }
+
+  private clearRetry(): void {
+    this.retry?.cancel();
+    this.retry = null;
+  }
+}

@@ -1,0 +1,87 @@
+import {
+  isWorkRecord,
+  itemSchema,
+  planTap,
+  toInstant,
+  withoutNote,
+  type Draft,
+  type Item,
+  type Tap,
+  type TapContext,
+} from '@dayhaul/core';
+import type {Namespace} from './namespace';
+import {entryFor} from './queue';
+import {encodeRow} from './rows';
+
+type Circumstances = Pick<TapContext, 'now' | 'lastFix' | 'newId'>;
+
+/**
+ * Checks a tap, writes all of its rows in one transaction, and only then lets
+ * memory know. It must run in the disk's turn.
+ */
+export async function saveTap(
+  namespace: Namespace,
+  tap: Tap,
+  circumstances: Circumstances,
+): Promise<Item[]> {
+  const {disk, journal, queue, logout, recentDays, counter} = namespace;
+  if (tap.id && journal.has(tap.id)) {
+    return journal.read([tap.id]);
+  }
+
+  const [named] =
+    tap.type === 'delete_note' ? await journal.read([tap.eventId]) : [];
+  const notedEvent = named?.kind === 'event' ? named : undefined;
+  const drafts = planTap(tap, {
+    ...circumstances,
+    day: recentDays.openDay,
+    notedEvent,
+  });
+  const items = toItems(drafts, tap.id, counter, circumstances);
+  if (items.length === 0) {
+    return items;
+  }
+
+  counter.nextSeq += items.length;
+  const counterRow = {[disk.keys.counter]: encodeRow(counter)};
+  if (tap.type === 'logout') {
+    await logout.save(items[0], false, counterRow);
+    return items;
+  }
+
+  const records = items.filter(item => item.kind !== 'logout');
+  const entries = records.map(entryFor);
+  const blanked = notedEvent ? [withoutNote(notedEvent)] : [];
+  await journal.write([...records, ...blanked], {
+    ...counterRow,
+    ...queue.rowsOf(entries),
+  });
+
+  queue.add(entries);
+  if (tap.type !== 'message') {
+    recentDays.append(records.filter(isWorkRecord));
+  }
+  if (blanked.length > 0) {
+    recentDays.merge(blanked);
+  }
+  return items;
+}
+
+/** The form's id goes to the last record, which is the one that the user asked for. */
+function toItems(
+  drafts: Draft[],
+  formId: string | undefined,
+  counter: Namespace['counter'],
+  {now, newId}: Circumstances,
+): Item[] {
+  return drafts.map((draft, index) =>
+    itemSchema.parse({
+      v: 1,
+      id: (index === drafts.length - 1 && formId) || newId(),
+      installId: counter.installId,
+      seq: counter.nextSeq + index,
+      createdAt: toInstant(now),
+      ...draft,
+    }),
+  );
+}

@@ -1,0 +1,58 @@
+import type {WorkRecord} from '@dayhaul/core';
+import type {Problem} from './answers';
+import type {Namespace} from './namespace';
+import type {Sender} from './sender';
+
+export interface Successes {
+  lastSuccessAt: number | null;
+  /** How many items have gone since there was last nothing to send. */
+  sentOfBacklog: number;
+}
+
+export interface OutboxStatus extends Successes {
+  /** Every record in the outbox, failed ones included. Photos and logout add nothing. */
+  waiting: number;
+  /** Those of them that will go without the user's help. */
+  sendable: number;
+  failed: number;
+  /** Stored rows that do not parse, whether they were sent or not. */
+  unreadable: number;
+  sending: boolean;
+  /** Why what is sendable has not gone. */
+  holdUp: Problem | null;
+  nextTryAt: number | null;
+  logoutQueued: boolean;
+}
+
+/** What the screens show. `status` is a new object after every change to any entry. */
+export interface OutboxView {
+  /** The records of each recent or open journey. */
+  journeys: WorkRecord[][];
+  status: OutboxStatus;
+}
+
+export function describeStatus(
+  {queue, journal, logout}: Namespace,
+  sender: Sender,
+  successes: Successes,
+): OutboxStatus {
+  const {recordLane, photoLane} = sender;
+  const {pending, photos, failed, unreadable} = queue.counts;
+  const tries = [recordLane.nextTryAt, photoLane.nextTryAt].filter(
+    at => at !== null,
+  );
+  const uncounted = [...journal.unreadable].filter(
+    id => queue.get(id)?.state !== 'unreadable',
+  );
+  return {
+    ...successes,
+    waiting: queue.size,
+    sendable: pending + photos,
+    failed,
+    unreadable: unreadable + uncounted.length,
+    sending: recordLane.running || photoLane.running,
+    holdUp: tries.length > 0 ? sender.holdUp : null,
+    nextTryAt: tries.length > 0 ? Math.min(...tries) : null,
+    logoutQueued: logout.item !== null,
+  };
+}
