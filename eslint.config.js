@@ -42,7 +42,7 @@ const noPhone = [
   ),
 ];
 const noReact = {
-  regex: '^react(-native|-redux)?$',
+  regex: '^react(-native)?$',
   message: 'This layer is free of React and React Native.',
 };
 const upward = names => folders(names, 'Nothing imports upward.');

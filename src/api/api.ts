@@ -1,0 +1,32 @@
+import type {ErrorBody} from '@dayhaul/core';
+import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import type {AxiosInstance, AxiosRequestConfig} from 'axios';
+import {toErrorBody} from './http';
+
+/** The store's thunk argument. */
+export interface ApiExtra {
+  http: AxiosInstance;
+}
+
+const overAxios: BaseQueryFn<AxiosRequestConfig, unknown, ErrorBody> = (
+  request,
+  {extra, signal},
+) =>
+  (extra as ApiExtra).http.request<unknown>({...request, signal}).then(
+    ({data}) => ({data}),
+    (error: unknown) => ({error: toErrorBody(error)}),
+  );
+
+/** Each subject's file adds its endpoints. The session marks every tag stale on reconnecting. */
+export const STALE_ON_RECONNECT = [
+  'People',
+  'Board',
+  'Reviews',
+  'History',
+] as const;
+
+export const api = createApi({
+  baseQuery: overAxios,
+  tagTypes: STALE_ON_RECONNECT,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,52 @@
+import type {Reducer} from '@reduxjs/toolkit';
+import {persistReducer, type PersistConfig, type Storage} from 'redux-persist';
+import {
+  ignoreStorageFailure,
+  type MemoName,
+  type Memos,
+  type Outbox,
+} from '../outbox';
+
+export const PROFILE_MEMO: MemoName = 'cache/profile';
+export const SETTINGS_MEMO: MemoName = 'state/settings';
+
+/**
+ * redux-persist writes empty state over a row that it failed to read. This
+ * engine exists only after a good read, so that cannot happen.
+ */
+export async function memoEngine(
+  memos: Memos,
+  name: MemoName,
+): Promise<Storage> {
+  const stored = await memos.read(name);
+  return {
+    getItem: async () => stored,
+    setItem: (_, state) => memos.write(name, state).catch(ignoreStorageFailure),
+    removeItem: () => memos.remove(name),
+  };
+}
+
+/** Only rehydrates: the outbox has written every row before the store hears of it. */
+export function outboxEngine(outbox: Outbox): Storage {
+  return {
+    getItem: async () => outbox.view(),
+    setItem: async () => {},
+    removeItem: async () => {},
+  };
+}
+
+export function persisted<State>(
+  key: string,
+  storage: Storage,
+  reducer: Reducer<State>,
+): Reducer<State> {
+  // Without `timeout: 0`, a slow read counts as an empty one.
+  const config: PersistConfig<State> & {deserialize: false} = {
+    key,
+    storage,
+    timeout: 0,
+    serialize: false,
+    deserialize: false,
+  };
+  return persistReducer(config, reducer) as Reducer<State>;
+}

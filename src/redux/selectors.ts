@@ -1,0 +1,24 @@
+import {byStart, findOpenDay, replayJourney, type Journey} from '@dayhaul/core';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import type {OutboxStatus} from '../outbox';
+import type {RootState} from './store';
+
+const replayOnce = weakMapMemoize(replayJourney);
+
+/** The recent and open journeys, oldest first. Older ones are read from the outbox. */
+export const selectJourneys = createSelector(
+  (state: RootState) => state.outbox.journeys,
+  (journeys): Journey[] =>
+    journeys.map(records => replayOnce(records)).sort(byStart),
+);
+
+export const selectOpenDay = createSelector(
+  selectJourneys,
+  (journeys): Journey | null => findOpenDay(journeys),
+);
+
+export const selectOutboxStatus = (state: RootState): OutboxStatus =>
+  state.outbox.status;
+
+export const selectOnline = (state: RootState): boolean =>
+  state.connection.online;

@@ -1,0 +1,70 @@
+import {
+  combineReducers,
+  configureStore,
+  type EnhancedStore,
+  type StateFromReducersMapObject,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type {AxiosInstance} from 'axios';
+import {persistStore} from 'redux-persist';
+import {api, type ApiExtra} from '../api/api';
+import type {Outbox} from '../outbox';
+import {connectionSlice} from './connectionSlice';
+import {locationSlice} from './locationSlice';
+import {outboxChanged, outboxReducer} from './outboxSlice';
+import {
+  memoEngine,
+  outboxEngine,
+  persisted,
+  PROFILE_MEMO,
+  SETTINGS_MEMO,
+} from './persistence';
+import {profileSlice} from './profileSlice';
+import {settingsSlice} from './settingsSlice';
+
+const reducers = {
+  api: api.reducer,
+  connection: connectionSlice.reducer,
+  location: locationSlice.reducer,
+  outbox: outboxReducer,
+  profile: profileSlice.reducer,
+  settings: settingsSlice.reducer,
+};
+
+export type RootState = StateFromReducersMapObject<typeof reducers>;
+export type AppDispatch = ThunkDispatch<RootState, ApiExtra, UnknownAction>;
+export type AppStore = {dispatch: AppDispatch} & EnhancedStore<RootState>;
+
+/** Each session has a store of its own, so nothing of one user reaches the next. */
+export async function openStore(
+  outbox: Outbox,
+  http: AxiosInstance,
+): Promise<AppStore> {
+  const store = configureStore({
+    reducer: combineReducers({
+      ...reducers,
+      outbox: persisted('outbox', outboxEngine(outbox), reducers.outbox),
+      profile: persisted(
+        'profile',
+        await memoEngine(outbox.memos, PROFILE_MEMO),
+        reducers.profile,
+      ),
+      settings: persisted(
+        'settings',
+        await memoEngine(outbox.memos, SETTINGS_MEMO),
+        reducers.settings,
+      ),
+    }),
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: {http}},
+        // Both checks walk the whole state on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+  });
+  await new Promise<void>(rehydrated => persistStore(store, null, rehydrated));
+  outbox.onChange(view => store.dispatch(outboxChanged(view)));
+  return store;
+}

@@ -1,0 +1,14 @@
+import type {Cancel} from '../device';
+import type {Session} from '../session/session';
+import {keepInTouch} from './keepInTouch';
+
+/** What runs for as long as a session does, whichever screen shows, or none. */
+const SERVICES: ((session: Session) => Cancel)[] = [
+  // One a line.
+  keepInTouch,
+];
+
+export function startServices(session: Session): Cancel {
+  const stops = SERVICES.map(start => start(session));
+  return () => stops.forEach(stop => stop());
+}

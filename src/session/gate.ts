@@ -1,0 +1,94 @@
+import type {AxiosInstance} from 'axios';
+import pLimit from 'p-limit';
+import {createHttp} from '../api/http';
+import type {Cancel, Device} from '../device';
+import {StorageFailed, type SessionEnd} from '../outbox';
+import {startServices} from '../services';
+import {forgetToken, readSavedToken, saveToken} from './savedSession';
+import {openSession, type Session} from './session';
+
+export type GateState =
+  | {phase: 'opening'}
+  | {phase: 'unreadable'}
+  | {phase: 'signed_out'; expired: boolean}
+  | {phase: 'signed_in'; session: Session};
+
+/** Knows who is signed in on this phone, and keeps at most one session alive. */
+export class Gate {
+  /** For the calls that are made before there is a token. */
+  readonly http: AxiosInstance;
+  private readonly device: Device;
+  private readonly listeners = new Set<() => void>();
+  private readonly turns = pLimit(1);
+  private state: GateState = {phase: 'opening'};
+  private closeSession = async (): Promise<void> => {};
+
+  constructor(device: Device) {
+    this.device = device;
+    this.http = createHttp(device.serverUrl);
+  }
+
+  getState = (): GateState => this.state;
+
+  subscribe = (listener: () => void): Cancel => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Opens the saved session, with no network. Call it again after `unreadable`. */
+  resume(): Promise<void> {
+    return this.turns(async () => {
+      this.show({phase: 'opening'});
+      try {
+        const token = await readSavedToken(this.device);
+        if (token) {
+          this.enter(await this.open(token));
+        } else {
+          this.show({phase: 'signed_out', expired: false});
+        }
+      } catch {
+        this.show({phase: 'unreadable'});
+      }
+    });
+  }
+
+  /** Rejects with `StorageFailed` when the phone cannot keep the session. */
+  signIn(token: string): Promise<void> {
+    return this.turns(async () => {
+      const session = await this.open(token);
+      // Before the token is saved, or a kill here would have an old logout revoke it.
+      await session.outbox.staySignedIn();
+      await saveToken(this.device, token).catch((cause: unknown) => {
+        throw new StorageFailed('The session could not be saved', {cause});
+      });
+      this.enter(session);
+    });
+  }
+
+  private async open(token: string): Promise<Session> {
+    await this.closeSession();
+    return openSession(this.device, token, how => this.leave(how));
+  }
+
+  private enter(session: Session): void {
+    const stopServices = startServices(session);
+    this.closeSession = () => {
+      this.closeSession = session.close;
+      stopServices();
+      return session.close();
+    };
+    this.show({phase: 'signed_in', session});
+  }
+
+  private async leave(how: SessionEnd): Promise<boolean> {
+    void this.closeSession();
+    const forgotten = await forgetToken(this.device);
+    this.show({phase: 'signed_out', expired: how === 'expired'});
+    return forgotten;
+  }
+
+  private show(state: GateState): void {
+    this.state = state;
+    this.listeners.forEach(listener => listener());
+  }
+}

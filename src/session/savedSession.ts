@@ -1,0 +1,40 @@
+import {subjectOf} from '@dayhaul/core';
+import {z} from 'zod';
+import type {Device} from '../device';
+import {decode, encodeRow, versionedRow} from '../outbox/rows';
+
+const SESSION_KEY = 'session';
+const sessionRow = versionedRow.extend({userId: z.string()});
+
+type Vaults = Pick<Device, 'secrets' | 'storage'>;
+
+/** An iPhone's keychain outlives the app, so a token counts only beside this install's row. */
+export async function readSavedToken({
+  secrets,
+  storage,
+}: Vaults): Promise<string | null> {
+  const rows = await storage.getMany([SESSION_KEY]);
+  const userId = decode(rows[SESSION_KEY], sessionRow)?.userId;
+  const token = userId ? await secrets.readToken() : null;
+  return token && subjectOf(token) === userId ? token : null;
+}
+
+export async function saveToken(
+  {secrets, storage}: Vaults,
+  token: string,
+): Promise<void> {
+  await secrets.writeToken(token);
+  await storage.setMany({[SESSION_KEY]: encodeRow({userId: subjectOf(token)})});
+}
+
+/** Either half's going ends the session, so it says whether one did. */
+export async function forgetToken({
+  secrets,
+  storage,
+}: Vaults): Promise<boolean> {
+  const results = await Promise.allSettled([
+    storage.removeMany([SESSION_KEY]),
+    secrets.clearToken(),
+  ]);
+  return results.some(result => result.status === 'fulfilled');
+}

@@ -1,0 +1,73 @@
+import {subjectOf, type Item, type Tap} from '@dayhaul/core';
+import type {AxiosInstance} from 'axios';
+import {v4 as newId} from 'uuid';
+import {createHttp} from '../api/http';
+import {createTransport} from '../api/outboxTransport';
+import type {Device} from '../device';
+import {Outbox, RetryLoop, type OutboxParts} from '../outbox';
+import {openStore, type AppStore} from '../redux/store';
+import type {ChatSocket} from '../socket/chatSocket';
+import {createSocketIoClient} from '../socket/socketIoClient';
+import {refreshProfile} from './refreshProfile';
+
+/** Everything that belongs to one user under one token. */
+export interface Session {
+  userId: string;
+  device: Device;
+  http: AxiosInstance;
+  socket: ChatSocket;
+  outbox: Outbox;
+  store: AppStore;
+  /** Saves a tap with the last GPS fix: see `Outbox.record`. */
+  record(tap: Tap): Promise<Item[]>;
+  /** Fetches the profile and the open day again, retrying until it works. */
+  refresh(): void;
+  close(): Promise<void>;
+}
+
+/** Reads the user's stored state, with no call to the server. Rejects when storage fails. */
+export async function openSession(
+  device: Device,
+  token: string,
+  endSession: OutboxParts['endSession'],
+): Promise<Session> {
+  const {serverUrl, clock, storage, photos} = device;
+  const userId = subjectOf(token);
+  const onSessionEnded = (): void => outbox.tokenRejected();
+  const http = createHttp(serverUrl, {token, onSessionEnded});
+  const socket = createSocketIoClient({
+    serverUrl,
+    token,
+    clock,
+    onSessionEnded,
+  });
+  const transport = createTransport(http, socket, token);
+  const outbox = await Outbox.open({
+    userId,
+    storage,
+    clock,
+    photos,
+    transport,
+    newId,
+    endSession,
+  });
+  const store = await openStore(outbox, http);
+  const refresher = new RetryLoop(clock, () => refreshProfile(session));
+
+  const session: Session = {
+    userId,
+    device,
+    http,
+    socket,
+    outbox,
+    store,
+    record: tap => outbox.record(tap, store.getState().location.lastFix),
+    refresh: () => refresher.tryNow(),
+    close() {
+      refresher.stop();
+      socket.close();
+      return outbox.close();
+    },
+  };
+  return session;
+}
