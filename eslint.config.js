@@ -1,6 +1,6 @@
 const reactNative = require('@react-native/eslint-config/flat');
 
-const TESTS = ['**/*.test.*', 'test/**', 'server/test/**'];
+const TESTS = ['**/*.test.*', 'test/**', '{core,server}/test/**'];
 
 const PHONE_MODULES = [
   '@dr.pogodin/react-native-fs',

@@ -1,0 +1,60 @@
+import {randomUUID} from 'node:crypto';
+import {expect, test} from 'vitest';
+import {BIND, logbook, monday} from '../test/days';
+import {
+  boundVehicle,
+  makeQrPayload,
+  readQrPayload,
+  startReading,
+  toInstant,
+  vehiclesMatching,
+} from '.';
+
+const fleet = ['ABC-1D23', 'B-AB 123', 'BA-B 123'].map(plate => ({
+  id: randomUUID(),
+  plate,
+}));
+
+test.each(['abc 1d23', 'ABC-1D23', ' abc1d23 ', 'a.b.c–1d23'])(
+  '%j is the vehicle ABC-1D23',
+  plate => {
+    expect(boundVehicle({method: 'manual', plate}, fleet)).toBe(fleet[0]);
+  },
+);
+
+test("a plate that fits two vehicles needs the driver's pick", () => {
+  const bind = {method: 'manual', plate: 'bab123'};
+  expect(vehiclesMatching(bind.plate, fleet)).toEqual(fleet.slice(1));
+  expect(boundVehicle(bind, fleet)).toBeUndefined();
+  expect(boundVehicle({...bind, vehicleId: fleet[2].id}, fleet)).toBe(fleet[2]);
+});
+
+test("only the company's own QR codes bind", () => {
+  const company = randomUUID();
+  const truck = {id: randomUUID(), plate: 'MÜ:K 12'};
+  const code = makeQrPayload(company, truck);
+  expect(readQrPayload(company, code)).toEqual({
+    method: 'qr',
+    vehicleId: truck.id,
+    plate: truck.plate,
+  });
+  expect(readQrPayload(randomUUID(), code)).toBeNull();
+  expect(readQrPayload(company, 'https://example.com')).toBeNull();
+  expect(readQrPayload(company, code.slice(0, 70))).toBeNull();
+});
+
+test("the start reading is the newer of the list's and this phone's last trip", () => {
+  const journeys = logbook()
+    .at(monday('08:00'), 'start')
+    .at(monday('09:00'), 'driving')
+    .at(monday('12:00'), 'end')
+    .journeys();
+  const listedAt = time => [
+    {...fleet[1], startOdometer: 700, odometerAt: toInstant(monday(time))},
+  ];
+  expect(startReading(BIND, listedAt('11:00'), journeys)).toBe(1200);
+  expect(startReading(BIND, listedAt('13:00'), journeys)).toBe(700);
+  expect(
+    startReading({...BIND, plate: 'NEW 1'}, listedAt('13:00'), journeys),
+  ).toBeNull();
+});
