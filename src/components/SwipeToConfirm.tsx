@@ -1,0 +1,146 @@
+import {useRef, useState, type ReactElement} from 'react';
+import {ActivityIndicator, Pressable, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {useDevice} from '../context/DeviceContext';
+import {radius, size, space, themedStyles, useTheme} from '../theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+const THUMB = 56;
+const RIM = (size.swipe - THUMB) / 2;
+const SHARE_THAT_CONFIRMS = 0.7;
+
+interface SwipeToConfirmProps {
+  /** The text on the pill: "Swipe to end day". */
+  label: string;
+  /** The button's name for those who cannot swipe: "End day". */
+  name: string;
+  icon?: IconName;
+  variant?: 'primary' | 'danger';
+  /** Resolve false when it failed or was cancelled. The thumb returns either way. */
+  onConfirm(): Promise<boolean | void> | boolean | void;
+}
+
+export function SwipeToConfirm({
+  label,
+  name,
+  icon = 'arrow-forward',
+  variant = 'primary',
+  onConfirm,
+}: SwipeToConfirmProps): ReactElement {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {haptics} = useDevice();
+  const [busy, setBusy] = useState(false);
+  const running = useRef(false);
+  const travel = useSharedValue(1);
+  const progress = useSharedValue(0);
+
+  const confirm = async (): Promise<void> => {
+    if (running.current) {
+      return;
+    }
+    running.current = true;
+    setBusy(true);
+    progress.set(withTiming(1, {duration: 120}));
+    try {
+      if ((await onConfirm()) !== false) {
+        haptics.play('success');
+      }
+    } finally {
+      running.current = false;
+      setBusy(false);
+      progress.set(withTiming(0));
+    }
+  };
+
+  const drag = usePanGesture({
+    enabled: !busy,
+    activeOffsetX: space.sm,
+    onUpdate: event => {
+      'worklet';
+      progress.set(clamp(event.translationX / travel.get(), 0, 1));
+    },
+    onDeactivate: event => {
+      'worklet';
+      if (!event.canceled && progress.get() >= SHARE_THAT_CONFIRMS) {
+        scheduleOnRN(confirm);
+      } else {
+        progress.set(withTiming(0));
+      }
+    },
+  });
+
+  const slide = useAnimatedStyle(() => ({
+    transform: [{translateX: progress.get() * travel.get()}],
+  }));
+  const fade = useAnimatedStyle(() => ({opacity: 1 - progress.get()}));
+
+  return (
+    <View
+      onLayout={event =>
+        travel.set(event.nativeEvent.layout.width - size.swipe)
+      }>
+      <Pressable
+        role="button"
+        aria-label={name}
+        aria-busy={busy}
+        accessibilityActions={[{name: 'activate', label: name}]}
+        style={[styles.pill, {backgroundColor: colors[variant]}]}
+        onAccessibilityAction={confirm}
+        onAccessibilityTap={confirm}
+        onPress={confirm}>
+        <Animated.View style={fade}>
+          <Text variant="button" color="white" align="center">
+            {label}
+          </Text>
+        </Animated.View>
+      </Pressable>
+      {/* Lies over the button and takes every touch, so only keys and screen readers can press it. */}
+      <GestureDetector gesture={drag}>
+        <View aria-hidden collapsable={false} style={styles.rail}>
+          <Animated.View style={[styles.thumb, slide]}>
+            {busy ? (
+              <ActivityIndicator color={colors[variant]} />
+            ) : (
+              <Icon name={icon} size={24} color={variant} />
+            )}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({colors, shadows}) => ({
+  pill: {
+    justifyContent: 'center',
+    minHeight: size.swipe,
+    paddingLeft: size.swipe,
+    paddingRight: space.xxxl,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    boxShadow: shadows.button,
+  },
+  rail: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingHorizontal: RIM,
+  },
+  thumb: {
+    width: THUMB,
+    height: THUMB,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.white,
+  },
+}));

@@ -1,0 +1,13 @@
+import {useContext, type Context} from 'react';
+
+/** Reads a context that has no sensible default. */
+export function useProvided<Value>(
+  context: Context<Value | null>,
+  providerName: string,
+): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`This component needs a ${providerName} above it`);
+  }
+  return value;
+}

@@ -1,0 +1,57 @@
+import type {EntryType, Flag, ItemKind, WorkState} from '@dayhaul/core';
+
+const onDuty = {
+  working: 'Working',
+  driving: 'Driving',
+  pause: 'Pause',
+  meal: 'Meal',
+  rest: 'Rest',
+  waiting: 'Waiting',
+  loading: 'Loading',
+  unloading: 'Unloading',
+  other: 'Other',
+} as const;
+
+export const common = {
+  appName: 'Dayhaul',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  retry: 'Retry',
+  save: 'Save',
+  loading: 'Loading',
+  loadFailed: 'Could not load this',
+  noConnection: 'No connection',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  counter: '{{length}}/{{limit}}',
+  state: {off: 'Off duty', ...onDuty} satisfies Record<WorkState, string>,
+  entryType: {
+    start_day: 'Day started',
+    ...onDuty,
+    trip_end: 'Trip ended',
+    checklist: 'Checklist',
+    visit: 'Visit',
+    end_day: 'Day ended',
+  } satisfies Record<EntryType, string>,
+  itemKind: {
+    event: 'Workday action',
+    trip_end: 'Trip end',
+    checklist: 'Checklist',
+    visit: 'Visit',
+    message: 'Message',
+    logout: 'Logout',
+  } satisfies Record<ItemKind, string>,
+  flag: {
+    unverified_plate: 'Unverified plate',
+    unknown_reference: 'Unknown reference',
+    clock_skew: 'Phone clock was off',
+    clock_moved_back: 'Clock moved back',
+    out_of_sequence: 'Out of sequence',
+    overlap: 'Overlapping days',
+    odometer: 'Odometer corrected',
+    late_end: 'Ended afterwards',
+    account_inactive: 'Deactivated account',
+  } satisfies Record<Flag, string>,
+} as const;

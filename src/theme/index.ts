@@ -1,0 +1,4 @@
+export * from './metrics';
+export * from './palette';
+export * from './ThemeProvider';
+export * from './typography';
