@@ -1,0 +1,100 @@
+import {randomBytes} from 'node:crypto';
+import {
+  DAY_MS,
+  HOUR_MS,
+  toInstant,
+  type DeviceLabel,
+  type Profile,
+  type TokenReply,
+} from '@dayhaul/core';
+import {sql, type RawBuilder} from 'kysely';
+import type {Queries} from '../database/open';
+import {digest} from '../digest';
+import {accountInactive, sessionEnded} from '../http/errors';
+import type {Services} from '../services';
+
+export const SESSION_IDLE_MS = 60 * DAY_MS;
+/** A deactivated driver's unsent hours are still owed. */
+const HAND_IN_MS = 30 * DAY_MS;
+/** Noting every use would make each read a write. */
+const NOTE_USE_EVERY_MS = HOUR_MS;
+
+export interface Caller extends Profile {
+  tokenHash: string;
+  lastUsedAt: string;
+  deactivatedAt: string | null;
+}
+
+export async function startSession(
+  db: Queries,
+  userId: string,
+  device: DeviceLabel | undefined,
+  now: number,
+): Promise<TokenReply> {
+  const token = `${userId}.${randomBytes(32).toString('base64url')}`;
+  await db
+    .insertInto('sessions')
+    .values({
+      tokenHash: digest(token),
+      userId,
+      deviceId: device?.id,
+      deviceModel: device?.model,
+      createdAt: toInstant(now),
+      lastUsedAt: toInstant(now),
+    })
+    .execute();
+  return {token};
+}
+
+/** Finds a token's holder, whom `admit` must then let in. */
+export function callerQuery(token: string): RawBuilder<Caller> {
+  return sql`
+    select u.id, u.company_id as "companyId", u.role, u.full_name as "fullName",
+      u.email, u.active, u.deactivated_at as "deactivatedAt",
+      s.token_hash as "tokenHash", s.last_used_at as "lastUsedAt"
+    from sessions s join users u on u.id = s.user_id
+    where s.token_hash = ${digest(token)}`;
+}
+
+/** Throws unless the session is still good, and keeps it alive. */
+export async function admit(
+  {db, now}: Services,
+  caller: Caller | undefined,
+): Promise<Caller> {
+  const since = (instant: string): number => now() - Date.parse(instant);
+  if (
+    !caller ||
+    since(caller.lastUsedAt) > SESSION_IDLE_MS ||
+    (caller.deactivatedAt && since(caller.deactivatedAt) > HAND_IN_MS)
+  ) {
+    throw sessionEnded();
+  }
+  if (since(caller.lastUsedAt) > NOTE_USE_EVERY_MS) {
+    await db
+      .updateTable('sessions')
+      .set({lastUsedAt: toInstant(now())})
+      .where('tokenHash', '=', caller.tokenHash)
+      .execute();
+  }
+  return caller;
+}
+
+export async function identify(
+  services: Services,
+  token: string,
+): Promise<Caller> {
+  const [caller] = token ? await services.db.prepared(callerQuery(token)) : [];
+  return admit(services, caller);
+}
+
+export async function identifyActive(
+  services: Services,
+  token: string,
+): Promise<Caller> {
+  const caller = await identify(services, token);
+  if (!caller.active) {
+    throw accountInactive();
+  }
+  await services.limits.callsPerUser.spend(caller.id);
+  return caller;
+}

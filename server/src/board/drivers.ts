@@ -1,0 +1,81 @@
+import {
+  toInstant,
+  type BoardDriver,
+  type DriverState,
+  type Progress,
+} from '@dayhaul/core';
+import {sql, type RawBuilder} from 'kysely';
+import type {Database} from '../database/open';
+
+interface StateRow extends Pick<
+  DriverState,
+  'driverId' | 'plate' | 'updatedAt'
+> {
+  progress: Progress | null;
+}
+
+export async function readBoard(
+  db: Database,
+  companyId: string,
+): Promise<BoardDriver[]> {
+  const rows = await db.prepared(sql<
+    StateRow & Omit<BoardDriver, keyof DriverState>
+  >`
+    select d.*, coalesce(t.unread_by_company, 0) as unread,
+      (select count(*) from reviews
+        where user_id = d."driverId" and seen_at is null) as "needsReview"
+    from (${driversWhere(sql`u.company_id = ${companyId}`)}) d
+    left join threads t on t.driver_id = d."driverId"
+    order by d.active desc, lower(d."fullName"), d."driverId"`);
+  return rows.map(({fullName, active, unread, needsReview, ...row}) => ({
+    ...toState(row),
+    fullName,
+    active,
+    unread,
+    needsReview,
+  }));
+}
+
+export async function readDriverStates(
+  db: Database,
+  driverIds: string[],
+): Promise<DriverState[]> {
+  const rows = await db.prepared(driversWhere(sql`u.id = any(${driverIds})`));
+  return rows.map(toState);
+}
+
+/**
+ * The newest journey is the last to start, so a late upload of an older day
+ * rewinds nothing. One known only from a stray checklist or visit is no day.
+ */
+function driversWhere(condition: RawBuilder<unknown>): RawBuilder<StateRow> {
+  return sql`
+    select u.id as "driverId", u.full_name as "fullName", u.active, j.progress,
+      (select plate from vehicles
+        where company_id = u.company_id and id = j.vehicle_id) as plate,
+      (select received_at from ledger
+        where user_id = u.id order by position desc limit 1) as "updatedAt"
+    from users u
+    left join lateral (
+      select progress, vehicle_id from journeys
+      where driver_id = u.id and (state <> 'off' or ended_at is not null)
+      order by started_at desc limit 1
+    ) j on true
+    where u.role = 'driver' and ${condition}`;
+}
+
+function toState({
+  driverId,
+  progress,
+  plate,
+  updatedAt,
+}: StateRow): DriverState {
+  const state = progress?.state ?? 'off';
+  return {
+    driverId,
+    state,
+    since: progress && toInstant(progress.endedAt ?? progress.since),
+    plate: state === 'off' ? null : (plate ?? progress?.bind?.plate ?? null),
+    updatedAt,
+  };
+}

@@ -1,0 +1,4 @@
+export {buildServer, type ServerOptions} from './buildServer';
+export {openDatabase, type Database} from './database/open';
+export type {Mail, Mailer} from './mail/mailer';
+export {smtpMailer} from './mail/smtp';

@@ -1,0 +1,39 @@
+import {toInstant, type Names, type WorkRecord} from '@dayhaul/core';
+import {sql, type RawBuilder} from 'kysely';
+import type {Queries} from '../database/open';
+import {PLACE_COLUMNS} from '../setup/things';
+
+/** What the company had at any time from `since` on, and whatever else the records name. */
+export async function readNames(
+  db: Queries,
+  companyId: string,
+  since: number,
+  records: WorkRecord[],
+): Promise<Names> {
+  const relevant: RawBuilder<boolean> = sql`company_id = ${companyId} and (
+    deleted_at is null or deleted_at >= ${toInstant(since)}
+    or id = any(${records.flatMap(record => idNamedBy(record) ?? [])}))`;
+  const [vehicles, sites, templates] = await Promise.all([
+    db.selectFrom('vehicles').select(['id', 'plate']).where(relevant).execute(),
+    db.selectFrom('sites').select(PLACE_COLUMNS).where(relevant).execute(),
+    db
+      .selectFrom('checklistTemplates')
+      .select(['id', 'name'])
+      .where(relevant)
+      .execute(),
+  ]);
+  return {vehicles, sites, templates};
+}
+
+function idNamedBy({kind, payload}: WorkRecord): string | undefined {
+  switch (kind) {
+    case 'event':
+      return payload.bind?.vehicleId;
+    case 'checklist':
+      return payload.templateId;
+    case 'visit':
+      return payload.siteId;
+    case 'trip_end':
+      return undefined;
+  }
+}

@@ -1,0 +1,92 @@
+import {
+  deliverySchema,
+  idField,
+  itemSchema,
+  LIMITS,
+  type Item,
+} from '@dayhaul/core';
+import {z} from 'zod';
+import {invalid, notJson, tooLarge, type ApiError} from '../http/errors';
+
+interface Sent {
+  /** The id exactly as it came, to echo. */
+  sentId: string | null;
+  /** The same as a UUID, if it is one. */
+  id: string | null;
+  /** What came, to keep if it is refused. Null when it cannot be kept whole. */
+  text: string | null;
+}
+
+export interface SoundDelivery extends Sent {
+  item: Item;
+  sentAt: string;
+  after: string | null;
+}
+
+interface FaultyDelivery extends Sent {
+  item?: undefined;
+  after?: undefined;
+  problem: ApiError;
+}
+
+/** One call's worth of the outbox, by either route. */
+export type Delivery = SoundDelivery | FaultyDelivery;
+
+const withId = z.object({id: z.string()});
+
+export function fromHttp(text: string): Delivery {
+  let sent: unknown;
+  try {
+    sent = JSON.parse(text);
+  } catch {
+    return {...idsOf(null), text, problem: notJson()};
+  }
+  return judge(sent, text);
+}
+
+export function fromSocket(sent: unknown): Delivery {
+  const text = toJson(sent);
+  return text === null || Buffer.byteLength(text) > LIMITS.itemBytes
+    ? unreadable(tooLarge(), sent)
+    : judge(sent, text);
+}
+
+export function unreadable(problem: ApiError, sent?: unknown): Delivery {
+  return {...idsOf(sent), text: null, problem};
+}
+
+function judge(sent: unknown, text: string): Delivery {
+  const {sentId, id} = idsOf(sent);
+  const item = itemSchema.safeParse(sent);
+  if (!item.success) {
+    return {sentId, id, text, problem: invalid(item.error)};
+  }
+  const attempt = deliverySchema.safeParse(sent);
+  if (!attempt.success) {
+    return {sentId, id, text, problem: invalid(attempt.error)};
+  }
+  const {sentAt, after = null} = attempt.data;
+  // An item that waited for itself would wait for ever.
+  return {
+    sentId,
+    id,
+    text,
+    item: item.data,
+    sentAt,
+    after: after === id ? null : after,
+  };
+}
+
+function idsOf(sent: unknown): Omit<Sent, 'text'> {
+  const sentId = withId.safeParse(sent).data?.id ?? null;
+  return {sentId, id: idField.safeParse(sentId).data ?? null};
+}
+
+/** Null for what is nested too deeply to write out. */
+function toJson(sent: unknown): string | null {
+  try {
+    return JSON.stringify(sent) ?? '';
+  } catch {
+    return null;
+  }
+}

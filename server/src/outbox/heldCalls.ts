@@ -1,0 +1,73 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {sql} from 'kysely';
+import type {Database} from '../database/open';
+
+const LOOK_EVERY_MS = 5;
+
+interface Awaited {
+  userId: string;
+  itemId: string;
+  calls: Set<() => void>;
+}
+
+/**
+ * Calls that wait for their predecessor, holding no connection and no lock.
+ * Any instance may store it, so one query looks for all the awaited items.
+ */
+export class HeldCalls {
+  private readonly db: Database;
+  private readonly awaited = new Map<string, Awaited>();
+  private watching = false;
+
+  constructor(db: Database) {
+    this.db = db;
+  }
+
+  /** Resolves when the item has been stored or the time is up. */
+  waitFor(userId: string, itemId: string, timeoutMs: number): Promise<void> {
+    const key = userId + itemId;
+    const entry = this.awaited.get(key) ?? {userId, itemId, calls: new Set()};
+    this.awaited.set(key, entry);
+    if (!this.watching) {
+      void this.watch();
+    }
+    return new Promise(resolve => {
+      const wake = (): void => {
+        clearTimeout(timer);
+        entry.calls.delete(wake);
+        if (entry.calls.size === 0) {
+          this.awaited.delete(key);
+        }
+        resolve();
+      };
+      const timer = setTimeout(wake, timeoutMs);
+      entry.calls.add(wake);
+    });
+  }
+
+  release(userId: string, itemId: string): void {
+    this.awaited.get(userId + itemId)?.calls.forEach(wake => wake());
+  }
+
+  private async watch(): Promise<void> {
+    this.watching = true;
+    await sleep(LOOK_EVERY_MS);
+    while (this.awaited.size > 0) {
+      // If the database is away, the held calls find that out when their time is up.
+      await this.releaseStored().catch(() => {});
+      await sleep(LOOK_EVERY_MS);
+    }
+    this.watching = false;
+  }
+
+  private async releaseStored(): Promise<void> {
+    const awaited = [...this.awaited.values()];
+    const stored = await this.db.prepared(sql<Omit<Awaited, 'calls'>>`
+      select awaited.* from unnest(
+        ${awaited.map(({userId}) => userId)}::uuid[],
+        ${awaited.map(({itemId}) => itemId)}::uuid[]
+      ) as awaited ("userId", "itemId"),
+      lateral (select from ledger where user_id = "userId" and id = "itemId" limit 1) found`);
+    stored.forEach(({userId, itemId}) => this.release(userId, itemId));
+  }
+}

@@ -1,0 +1,16 @@
+/** Runs the jobs that share a key one after another, in the order asked. */
+export class Turns {
+  private readonly lastInLine = new Map<string, Promise<unknown>>();
+
+  async take<Result>(key: string, job: () => Promise<Result>): Promise<Result> {
+    const turn = this.lastInLine.get(key)?.then(job, job) ?? job();
+    this.lastInLine.set(key, turn);
+    try {
+      return await turn;
+    } finally {
+      if (this.lastInLine.get(key) === turn) {
+        this.lastInLine.delete(key);
+      }
+    }
+  }
+}

@@ -1,0 +1,131 @@
+import {
+  inviteSchema,
+  setPasswordSchema,
+  type Invite,
+  type InviteInput,
+  type TokenReply,
+} from '@dayhaul/core';
+import type {FastifyInstance} from 'fastify';
+import {makeCode, redeemCode, wrongCode} from '../accounts/codes';
+import {inviteLetter, sendLetter} from '../accounts/letters';
+import {hashPassword} from '../accounts/passwords';
+import {startSession} from '../accounts/sessions';
+import {createUser, findUser} from '../accounts/users';
+import {allow, idOf} from '../http/access';
+import {fieldError, notFound} from '../http/errors';
+import type {Services} from '../services';
+import {lockCompany, readCompany} from '../setup/company';
+
+export const INVITE_COLUMNS = [
+  'id',
+  'email',
+  'fullName',
+  'role',
+  'expiresAt',
+] as const;
+
+export function inviteRoutes(app: FastifyInstance, services: Services): void {
+  const {db, announce, now} = services;
+  const supervisor = allow('supervisor');
+
+  app.post('/invites', supervisor, ({caller, body}) =>
+    invite(services, caller.companyId, inviteSchema.parse(body)),
+  );
+
+  app.put('/invites/:id', supervisor, async request => {
+    const {companyId} = request.caller;
+    const {id} = await db
+      .selectFrom('invites')
+      .select('id')
+      .where(eb => eb.and({id: idOf(request), companyId}))
+      .executeTakeFirstOrThrow(() => notFound('invite'));
+    return invite(services, companyId, inviteSchema.parse(request.body), id);
+  });
+
+  app.delete('/invites/:id', supervisor, async request => {
+    const {companyId} = request.caller;
+    const deleted = await db
+      .deleteFrom('invites')
+      .where(eb => eb.and({id: idOf(request), companyId}))
+      .returning('id')
+      .executeTakeFirstOrThrow(() => notFound('invite'));
+    announce.invitesChanged(companyId);
+    return deleted;
+  });
+
+  app.post(
+    '/auth/accept-invite',
+    allow('anyone'),
+    async ({body}): Promise<TokenReply> => {
+      const {email, code, password, device} = setPasswordSchema.parse(body);
+      const guess = {purpose: 'invite', email, code} as const;
+      const joined = await redeemCode(
+        services,
+        guess,
+        async (tx, {inviteId}) => {
+          const invited = await tx
+            .deleteFrom('invites')
+            .where('id', '=', inviteId)
+            .returning(['companyId', 'email', 'fullName', 'role'])
+            .executeTakeFirstOrThrow(wrongCode);
+          const passwordHash = await hashPassword(password);
+          const userId = await createUser(tx, {...invited, passwordHash});
+          return {
+            ...invited,
+            ...(await startSession(tx, userId, device, now())),
+          };
+        },
+      );
+      announce.invitesChanged(joined.companyId);
+      return {token: joined.token};
+    },
+  );
+}
+
+/**
+ * Mails a new code, and only then replaces the edited invite and any other to
+ * the same address. A mail that fails therefore changes nothing.
+ */
+async function invite(
+  services: Services,
+  companyId: string,
+  input: InviteInput,
+  editedId?: string,
+): Promise<Invite> {
+  const {db, announce, now} = services;
+  const {email} = input;
+  const holder = await findUser(db, email);
+  if (holder?.companyId === companyId) {
+    throw fieldError(
+      409,
+      'already_member',
+      'email',
+      'Someone in your company already has this address.',
+    );
+  }
+  const {company} = await readCompany(db, companyId);
+  const {code, row} = makeCode('invite', email, now());
+  const letter = inviteLetter(holder ? null : code, input, company.name);
+  await sendLetter(services, companyId, email, letter);
+
+  const saved = await db.transaction().execute(async tx => {
+    await lockCompany(tx, companyId);
+    await tx
+      .deleteFrom('invites')
+      .where('companyId', '=', companyId)
+      .where(eb => eb.or({email, id: editedId}))
+      .execute();
+    const made = await tx
+      .insertInto('invites')
+      .values({...input, id: editedId, companyId, expiresAt: row.expiresAt})
+      .returning(INVITE_COLUMNS)
+      .executeTakeFirstOrThrow();
+    await tx
+      .insertInto('codes')
+      .values({...row, inviteId: made.id})
+      .execute();
+    return made;
+  });
+  announce.invitesChanged(companyId);
+  return saved;
+}

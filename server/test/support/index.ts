@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './client';
+export * from './database';
+export * from './mailbox';
+export * from './phone';
+export * from './server';
