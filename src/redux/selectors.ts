@@ -22,3 +22,7 @@ export const selectOutboxStatus = (state: RootState): OutboxStatus =>
 
 export const selectOnline = (state: RootState): boolean =>
   state.connection.online;
+
+/** For the few screens that can show before there is a profile. */
+export const selectTimezone = (state: RootState): string =>
+  state.profile.me?.company.timezone ?? 'UTC';

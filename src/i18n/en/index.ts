@@ -1,1 +1,6 @@
 export {common} from './common';
+export {errors} from './errors';
+export {formats} from './formats';
+export {opening} from './opening';
+export {sync} from './sync';
+export {tabs} from './tabs';

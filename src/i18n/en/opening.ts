@@ -1,0 +1,8 @@
+export const opening = {
+  unreadableTitle: 'Storage could not be read',
+  unreadable:
+    'Nothing was changed, and your records are still on this phone. Try again, or restart the phone.',
+  noProfileTitle: 'Your company has not loaded yet',
+  noProfile:
+    'Dayhaul needs a connection once after you sign in. From then on it works offline.',
+} as const;

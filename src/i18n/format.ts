@@ -1,0 +1,41 @@
+import moment from 'moment-timezone';
+import {i18n} from '.';
+
+/** Times and dates are the company's, whatever the phone is set to. */
+export function formatTime(time: number | string, timezone: string): string {
+  return moment(time).tz(timezone).format(i18n.t('formats.time'));
+}
+
+/** The time alone when it is today, and with its date otherwise. */
+export function formatMoment(
+  time: number | string,
+  timezone: string,
+  now: number,
+): string {
+  const local = moment(time).tz(timezone);
+  return local.format(
+    i18n.t(local.isSame(now, 'day') ? 'formats.time' : 'formats.dateAndTime'),
+  );
+}
+
+export function formatDate(
+  date: string,
+  style: 'date' | 'dayAndMonth' | 'weekday' | 'month' = 'date',
+): string {
+  return moment.utc(date).format(i18n.t(`formats.${style}`));
+}
+
+export function formatMinutes(total: number): string {
+  const hours = Math.floor(total / 60);
+  const minutes = total % 60;
+  if (hours === 0) {
+    return i18n.t('formats.minutes', {minutes});
+  }
+  return minutes === 0
+    ? i18n.t('formats.hours', {hours})
+    : i18n.t('formats.hoursAndMinutes', {hours, minutes});
+}
+
+export function formatKm(km: number): string {
+  return i18n.t('formats.km', {km});
+}

@@ -1,0 +1,67 @@
+import {createStackNavigator} from '@react-navigation/stack';
+import type {ReactElement} from 'react';
+import {ConnectionPill} from '../components';
+import {useAppSelector} from '../hooks/useStore';
+import {
+  selectOnline,
+  selectOpenDay,
+  selectOutboxStatus,
+} from '../redux/selectors';
+import {FirstProfileScreen} from '../screens/Opening/OpeningScreen';
+import {SettingsScreen} from '../screens/Settings/SettingsScreen';
+import {DeactivatedScreen} from '../screens/Sync/DeactivatedScreen';
+import {SigningOutScreen} from '../screens/Sync/SigningOutScreen';
+import {SyncScreen} from '../screens/Sync/SyncScreen';
+import {DriverTabs} from './DriverTabs';
+import type {RootRoutes} from './routes';
+import {SupervisorTabs} from './SupervisorTabs';
+import {STACK_OPTIONS, ThemedNavigation} from './ThemedNavigation';
+
+const Stack = createStackNavigator<RootRoutes>();
+
+export function RootNavigator(): ReactElement {
+  const online = useAppSelector(selectOnline);
+  return (
+    <ConnectionPill visible={!online}>
+      <SessionScreens />
+    </ConnectionPill>
+  );
+}
+
+function SessionScreens(): ReactElement {
+  const role = useAppSelector(state => state.profile.me?.profile.role);
+  const signingOut = useAppSelector(
+    state => selectOutboxStatus(state).logoutQueued,
+  );
+  // A deactivated driver may still end an open day, since those hours are owed.
+  const shutOut = useAppSelector(
+    state => state.profile.deactivated && selectOpenDay(state) === null,
+  );
+
+  if (signingOut) {
+    return <SigningOutScreen />;
+  }
+  if (shutOut) {
+    return <DeactivatedScreen />;
+  }
+  if (!role) {
+    return <FirstProfileScreen />;
+  }
+  return (
+    <ThemedNavigation>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {role === 'driver' ? (
+          <Stack.Group>
+            <Stack.Screen name="DriverTabs" component={DriverTabs} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </Stack.Group>
+        ) : (
+          <Stack.Group>
+            <Stack.Screen name="SupervisorTabs" component={SupervisorTabs} />
+          </Stack.Group>
+        )}
+        <Stack.Screen name="Sync" component={SyncScreen} />
+      </Stack.Navigator>
+    </ThemedNavigation>
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BoardScreen} from '../screens/Board/BoardScreen';
+import {ReviewScreen} from '../screens/Review/ReviewScreen';
+import {SettingsScreen} from '../screens/Settings/SettingsScreen';
+import {SetupScreen} from '../screens/Setup/SetupScreen';
+import type {SupervisorTabRoutes} from './routes';
+import {TabBar, tabOptions} from './TabBar';
+
+const Tabs = createBottomTabNavigator<SupervisorTabRoutes>();
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => (
+  <TabBar {...props} />
+);
+
+export function SupervisorTabs(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Tabs.Navigator tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="Board"
+        component={BoardScreen}
+        options={tabOptions(t('tabs.board'), 'people')}
+      />
+      <Tabs.Screen
+        name="Review"
+        component={ReviewScreen}
+        options={tabOptions(t('tabs.review'), 'flag')}
+      />
+      <Tabs.Screen
+        name="Setup"
+        component={SetupScreen}
+        options={tabOptions(t('tabs.setup'), 'construct')}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tabOptions(t('tabs.settings'), 'settings')}
+      />
+    </Tabs.Navigator>
+  );
+}

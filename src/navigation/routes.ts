@@ -1,0 +1,49 @@
+import type {ChecklistMoment} from '@dayhaul/core';
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {StackScreenProps} from '@react-navigation/stack';
+
+/** A driver whom a supervisor has opened from the board. */
+export interface WatchedDriver {
+  driverId: string;
+  fullName: string;
+}
+
+export type DriverTabRoutes = {
+  Home: undefined;
+  Visits: undefined;
+  Timeline: undefined;
+  Chat: undefined;
+};
+
+export type SupervisorTabRoutes = {
+  Board: undefined;
+  Review: undefined;
+  Setup: undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  DriverTabs: NavigatorScreenParams<DriverTabRoutes> | undefined;
+  VehicleBind: undefined;
+  Checklist: {journeyId: string; moment: ChecklistMoment};
+  TripEnd: undefined;
+
+  Settings: undefined;
+  Sync: undefined;
+  Hours: {driver?: WatchedDriver; date?: string} | undefined;
+  DayTimeline: {driver?: WatchedDriver; date?: string};
+
+  SupervisorTabs: NavigatorScreenParams<SupervisorTabRoutes> | undefined;
+  DriverChat: WatchedDriver;
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> = StackScreenProps<
+  RootRoutes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

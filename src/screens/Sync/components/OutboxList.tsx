@@ -1,0 +1,71 @@
+import {FlashList} from '@shopify/flash-list';
+import {useDeferredValue, useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Banner, Button, SectionTitle} from '../../../components';
+import {useSession} from '../../../context/SessionContext';
+import {useAppSelector} from '../../../hooks/useStore';
+import type {Entry} from '../../../outbox';
+import {selectOutboxStatus} from '../../../redux/selectors';
+import {space} from '../../../theme';
+import {OutboxRow} from './OutboxRow';
+import {SyncSummary} from './SyncSummary';
+
+interface OutboxListProps {
+  intro?: ReactElement;
+  whenEmpty?: ReactElement;
+}
+
+const renderRow = ({item}: {item: Entry}): ReactElement => (
+  <OutboxRow entry={item} />
+);
+
+/** The state of the outbox, above everything in it. */
+export function OutboxList({intro, whenEmpty}: OutboxListProps): ReactElement {
+  const {t} = useTranslation();
+  const {outbox} = useSession();
+  // Deferred, so that laying out a long list never holds up the sender.
+  const status = useDeferredValue(useAppSelector(selectOutboxStatus));
+
+  return useMemo(() => {
+    const entries = outbox.entries();
+    return (
+      <FlashList
+        data={entries}
+        keyExtractor={entry => entry.id}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={whenEmpty}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {intro}
+            <SyncSummary />
+            {status.unreadable > 0 && (
+              <Banner
+                tone="red"
+                message={t('sync.unreadable', {count: status.unreadable})}
+              />
+            )}
+            {status.failed > 1 && (
+              <Button
+                small
+                variant="secondary"
+                label={t('sync.resendAll', {count: status.failed})}
+                onPress={() => outbox.resend(entries.map(entry => entry.id))}
+              />
+            )}
+            {entries.length > 0 && (
+              <SectionTitle>{t('sync.inOrder')}</SectionTitle>
+            )}
+          </View>
+        }
+      />
+    );
+  }, [outbox, status, intro, whenEmpty, t]);
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: space.lg, paddingVertical: space.sm},
+  header: {gap: space.md, marginBottom: space.md},
+});

@@ -1,0 +1,142 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button, Card, IconCircle, LOOKS, Tag, Text} from '../../../components';
+import {useConfirm} from '../../../context/DialogContext';
+import {useSession} from '../../../context/SessionContext';
+import {useToast} from '../../../context/ToastContext';
+import {useAppSelector} from '../../../hooks/useStore';
+import {describeError} from '../../../i18n/describeError';
+import {describeItem} from '../../../i18n/describeItem';
+import {formatMoment} from '../../../i18n/format';
+import {
+  ignoreStorageFailure,
+  type Entry,
+  type JournalItem,
+  type Problem,
+} from '../../../outbox';
+import {selectTimezone} from '../../../redux/selectors';
+import {space, type Tone} from '../../../theme';
+
+const TONES: Record<Entry['state'], Tone> = {
+  pending: 'amber',
+  photos: 'blue',
+  failed: 'red',
+  unreadable: 'red',
+};
+
+export function OutboxRow({entry}: {entry: Entry}): ReactElement {
+  const {t} = useTranslation();
+  const {device} = useSession();
+  const me = useAppSelector(state => state.profile.me);
+  const timezone = useAppSelector(selectTimezone);
+  const item = useStoredItem(entry.id);
+  const words = item && describeItem(item, me);
+  const kindName = entry.kind
+    ? t(`common.itemKind.${entry.kind}`)
+    : t('sync.item.unknown');
+
+  return (
+    <Card
+      role="group"
+      aria-label={words?.title ?? kindName}
+      style={styles.card}>
+      <View style={styles.row}>
+        <IconCircle {...LOOKS[words?.type ?? entry.kind ?? 'event']} />
+        <View style={styles.words}>
+          <Text variant="row" weight="semiBold">
+            {words?.title ?? kindName}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {item
+              ? [
+                  formatMoment(item.createdAt, timezone, device.clock.now()),
+                  words?.detail,
+                ]
+                  .filter(Boolean)
+                  .join(' · ')
+              : ' '}
+          </Text>
+        </View>
+        <Tag
+          label={t(`sync.state.${entry.state}`)}
+          tone={TONES[entry.state]}
+          style={styles.tag}
+        />
+      </View>
+      {entry.state === 'failed' && entry.lastError && (
+        <Failure id={entry.id} problem={entry.lastError} />
+      )}
+    </Card>
+  );
+}
+
+function Failure({id, problem}: {id: string; problem: Problem}): ReactElement {
+  const {t} = useTranslation();
+  const {outbox} = useSession();
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  async function leave(): Promise<void> {
+    if (
+      await confirm({
+        icon: 'people',
+        title: t('sync.leaveTitle'),
+        message: t('sync.leaveMessage'),
+        confirmLabel: t('sync.leaveConfirm'),
+      })
+    ) {
+      await outbox
+        .leaveWithSupervisor(id)
+        .catch((error: unknown) => toast.error(describeError(error)));
+    }
+  }
+
+  return (
+    <>
+      <Text color="red">
+        {[t(`sync.problem.${problem.code}`), problem.message]
+          .filter(Boolean)
+          .join(' ')}
+      </Text>
+      <View style={styles.actions}>
+        <Button
+          small
+          label={t('sync.resend')}
+          style={styles.action}
+          onPress={() => outbox.resend([id])}
+        />
+        {problem.kept && (
+          <Button
+            small
+            variant="secondary"
+            label={t('sync.leave')}
+            style={styles.action}
+            onPress={leave}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+/** Only the rows in view read their record, so a long backlog opens as fast as a short one. */
+function useStoredItem(id: string): JournalItem | undefined {
+  const {outbox} = useSession();
+  const [item, setItem] = useState<JournalItem>();
+  useEffect(() => {
+    outbox
+      .readRecords([id])
+      .then(([stored]) => setItem(stored), ignoreStorageFailure);
+  }, [outbox, id]);
+  return item?.id === id ? item : undefined;
+}
+
+const styles = StyleSheet.create({
+  card: {marginBottom: space.sm, padding: space.md},
+  row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  words: {flex: 1},
+  tag: {maxWidth: '38%'},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  action: {flexGrow: 1, flexShrink: 1},
+});
