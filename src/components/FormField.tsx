@@ -7,23 +7,22 @@ import {
 } from 'react-hook-form';
 import {TextField, type TextFieldProps} from './TextField';
 
-export interface FormFieldProps<
-  Values extends FieldValues,
-  Output,
-> extends Omit<
-  TextFieldProps,
-  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
-> {
+export interface FieldBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
+
+type UnboundProps = Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
+>;
 
 /** A TextField bound to one text value of a react-hook-form form. */
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: FormFieldProps<Values, Output>): ReactElement {
+}: FieldBinding<Values, Output> & UnboundProps): ReactElement {
   const {field, fieldState} = useController({control, name});
   return (
     <TextField

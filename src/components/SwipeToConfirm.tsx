@@ -24,8 +24,8 @@ interface SwipeToConfirmProps {
   name: string;
   icon?: IconName;
   variant?: 'primary' | 'danger';
-  /** Resolve false when it failed or was cancelled. The thumb returns either way. */
-  onConfirm(): Promise<boolean | void> | boolean | void;
+  /** The thumb waits at the far end until this settles, and then returns. */
+  onConfirm(): unknown;
 }
 
 export function SwipeToConfirm({
@@ -50,10 +50,9 @@ export function SwipeToConfirm({
     running.current = true;
     setBusy(true);
     progress.set(withTiming(1, {duration: 120}));
+    haptics.play('tap');
     try {
-      if ((await onConfirm()) !== false) {
-        haptics.play('success');
-      }
+      await onConfirm();
     } finally {
       running.current = false;
       setBusy(false);

@@ -1,3 +1,4 @@
+import {countCharacters} from '@dayhaul/core';
 import {
   BottomSheetTextInput,
   useBottomSheetInternal,
@@ -12,6 +13,8 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 type InputProps = TextInputProps & {ref?: Ref<TextInput>};
+
+const AS_TYPED: TextInputProps = {autoCapitalize: 'none', autoCorrect: false};
 
 export interface TextFieldProps extends Omit<InputProps, 'style'> {
   label: string;
@@ -48,7 +51,7 @@ export function TextField({
   const Input = (
     useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput
   ) as ComponentType<InputProps>;
-  const length = input.value?.length ?? 0;
+  const length = countCharacters(input.value ?? '');
 
   return (
     <View style={styles.field}>
@@ -71,6 +74,7 @@ export function TextField({
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
           secureTextEntry={secureTextEntry && !revealed}
+          {...((secureTextEntry || input.inputMode === 'email') && AS_TYPED)}
           {...input}
           style={[styles.input, input.multiline && styles.multiline]}
           onFocus={event => {

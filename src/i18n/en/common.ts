@@ -26,6 +26,13 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   counter: '{{length}}/{{limit}}',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  role: {driver: 'Driver', supervisor: 'Supervisor'},
   state: {off: 'Off duty', ...onDuty} satisfies Record<WorkState, string>,
   entryType: {
     start_day: 'Day started',

@@ -1,6 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Screen} from '../../components';
+import {useTranslation} from 'react-i18next';
+import {
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionTitle,
+  SwitchRow,
+} from '../../components';
+import {useDevice} from '../../context/DeviceContext';
+import {useAppDispatch, useAppSelector, useMe} from '../../hooks/useStore';
+import {selectOutboxStatus} from '../../redux/selectors';
+import {remindersSwitched} from '../../redux/settingsSlice';
+import {syncLook} from '../Sync/SyncBadge';
+import {LogOutRow} from './components/LogOutRow';
+import {PasskeyRow} from './components/PasskeyRow';
+import {ProfileCard} from './components/ProfileCard';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings" />;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const {passkeys} = useDevice();
+  const isDriver = useMe().profile.role === 'driver';
+  const status = useAppSelector(selectOutboxStatus);
+  const remindersOn = useAppSelector(state => state.settings.remindersOn);
+
+  return (
+    <Screen
+      scroll
+      title={t('settings.title')}
+      onBack={isDriver ? navigation.goBack : undefined}>
+      <ProfileCard />
+
+      <SectionTitle>{t('settings.thisPhone')}</SectionTitle>
+      <RowGroup>
+        {isDriver && (
+          <SwitchRow
+            icon="notifications"
+            title={t('settings.reminders')}
+            subtitle={t('settings.remindersDetail')}
+            value={remindersOn}
+            onChange={on => dispatch(remindersSwitched(on))}
+          />
+        )}
+        <ListRow
+          {...syncLook(status)}
+          title={t('sync.title')}
+          subtitle={
+            status.waiting > 0
+              ? t('sync.waiting', {count: status.waiting})
+              : t('sync.allSent')
+          }
+          onPress={() => navigation.navigate('Sync')}
+        />
+      </RowGroup>
+
+      <SectionTitle>{t('settings.account')}</SectionTitle>
+      <RowGroup>
+        {passkeys.isSupported() && <PasskeyRow />}
+        <LogOutRow />
+      </RowGroup>
+    </Screen>
+  );
 }

@@ -1,0 +1,91 @@
+import type {
+  forgotPasswordSchema,
+  loginSchema,
+  PasskeyChallenge,
+  PasskeyCredential,
+  setPasswordSchema,
+  signUpSchema,
+  TokenReply,
+  verifySchema,
+} from '@dayhaul/core';
+import type {AxiosInstance} from 'axios';
+import type {z} from 'zod';
+import type {Identity, Passkeys} from '../device';
+
+export type SignUp = z.infer<typeof signUpSchema>;
+
+interface PasskeyAnswer {
+  challengeId: string;
+  credential: PasskeyCredential;
+}
+
+/** What each route under /auth takes in exchange for a token. */
+export interface Proofs {
+  login: z.infer<typeof loginSchema>;
+  passkey: PasskeyAnswer;
+  verify: z.infer<typeof verifySchema>;
+  'accept-invite': z.infer<typeof setPasswordSchema>;
+  'reset-password': z.infer<typeof setPasswordSchema>;
+}
+
+export async function fetchToken<Route extends keyof Proofs>(
+  http: AxiosInstance,
+  identity: Identity,
+  route: Route,
+  proof: Proofs[Route],
+): Promise<string> {
+  const {data} = await http.post<TokenReply>(`/auth/${route}`, {
+    ...proof,
+    device: await identity.describe(),
+  });
+  return data.token;
+}
+
+export async function mailSignUpCode(
+  http: AxiosInstance,
+  signUp: SignUp,
+): Promise<void> {
+  await http.post('/auth/signup', signUp);
+}
+
+export async function mailResetCode(
+  http: AxiosInstance,
+  request: z.infer<typeof forgotPasswordSchema>,
+): Promise<void> {
+  await http.post('/auth/forgot-password', request);
+}
+
+/** Null when the user cancels. */
+export function proveWithPasskey(
+  http: AxiosInstance,
+  passkeys: Passkeys,
+): Promise<PasskeyAnswer | null> {
+  return answerChallenge(http, '/auth/passkey/options', passkeys.get);
+}
+
+/** False when the user cancels. */
+export async function addPasskey(
+  http: AxiosInstance,
+  passkeys: Passkeys,
+): Promise<boolean> {
+  const answer = await answerChallenge(
+    http,
+    '/passkeys/options',
+    passkeys.create,
+  );
+  if (answer) {
+    await http.post('/passkeys', answer);
+  }
+  return answer !== null;
+}
+
+async function answerChallenge(
+  http: AxiosInstance,
+  url: string,
+  ceremony: Passkeys['get'],
+): Promise<PasskeyAnswer | null> {
+  const {challengeId, options} = (await http.post<PasskeyChallenge>(url, {}))
+    .data;
+  const credential = await ceremony(options);
+  return credential && {challengeId, credential};
+}

@@ -1,0 +1,24 @@
+export const settings = {
+  title: 'Settings',
+  thisPhone: 'This phone',
+  account: 'Account',
+  reminders: 'Reminders',
+  remindersDetail: 'Take a break, and overtime',
+  notificationsOff:
+    'Notifications are off, so reminders show only while Dayhaul is open.',
+  allowNotifications: 'Allow notifications',
+  timezone: 'Times are shown in {{timezone}}',
+  addPasskey: 'Add a passkey',
+  passkeyDetail: 'Use your fingerprint or face instead of a password',
+  passkeyAdded: 'Passkey added',
+  logOut: 'Log out',
+  logOutTitle: 'Log out?',
+  logOutMessage: 'You will need a connection to sign in again.',
+  logOutWaiting_one:
+    '{{count}} record is still waiting. You stay signed in until it is sent.',
+  logOutWaiting_other:
+    '{{count, number}} records are still waiting. You stay signed in until they are sent.',
+  dayOpen:
+    'Your hours are still being counted. End the day on Home, and then log out.',
+  goHome: 'Go to Home',
+} as const;

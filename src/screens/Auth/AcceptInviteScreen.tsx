@@ -1,0 +1,39 @@
+import {setPasswordSchema} from '@dayhaul/core';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner, FormScreen} from '../../components';
+import {useServerForm} from '../../hooks/useServerForm';
+import {CodeField} from './components/CodeField';
+import {EmailField, NewPasswordField} from './components/fields';
+import {Intro} from './components/Intro';
+import type {AuthScreenProps} from './routes';
+import {useSignIn} from './useSignIn';
+
+export function AcceptInviteScreen({
+  route,
+}: AuthScreenProps<'AcceptInvite'>): ReactElement {
+  const {t} = useTranslation();
+  const signIn = useSignIn();
+  const {control, ...form} = useServerForm(
+    setPasswordSchema,
+    {...route.params, code: '', password: ''},
+    proof => signIn('accept-invite', proof),
+  );
+
+  return (
+    <FormScreen
+      title={t('auth.invite.title')}
+      form={form}
+      submitLabel={t('auth.invite.submit')}>
+      <Intro>{t('auth.invite.intro')}</Intro>
+      <EmailField control={control} name="email" />
+      <CodeField control={control} name="code" />
+      <NewPasswordField
+        control={control}
+        name="password"
+        onSubmitEditing={form.submit}
+      />
+      <Banner tone="neutral" message={t('auth.invite.noCode')} />
+    </FormScreen>
+  );
+}
