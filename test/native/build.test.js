@@ -1,0 +1,92 @@
+import {execFile} from 'node:child_process';
+import {existsSync, readdirSync, readFileSync, rmSync} from 'node:fs';
+import path from 'node:path';
+import {promisify} from 'node:util';
+import {dependencies} from '../../package.json';
+import {STATUS_BAR_ICON} from '../../src/device/native/statusBarIcon';
+
+const PLATFORMS = ['android', 'ios'];
+const read = file => readFileSync(file, 'utf8');
+const readJson = file => JSON.parse(read(file));
+const node = command =>
+  promisify(execFile)(process.execPath, command.split(' '), {
+    env: {...process.env, NODE_ENV: 'production'},
+  });
+
+const nativeLibraries = Object.keys(dependencies).filter(name =>
+  existsSync(`node_modules/${name}/android`),
+);
+
+describe('release bundles', () => {
+  beforeAll(() => node('scripts/bundle.mjs --js-only'), 600_000);
+
+  test.each(PLATFORMS)('%s holds the app and none of its tooling', platform => {
+    const {sources} = readJson(`build/${platform}/index.js.map`);
+    const topLevel = sources
+      .filter(source => existsSync(source))
+      .map(source => path.relative('.', source).split(path.sep)[0]);
+    expect(new Set(topLevel)).toEqual(
+      new Set([
+        'App.tsx',
+        'app.json',
+        'core',
+        'index.js',
+        'node_modules',
+        'src',
+      ]),
+    );
+  });
+});
+
+test('every native library autolinks on both platforms', async () => {
+  const {stdout} = await node('node_modules/react-native/cli.js config');
+  const config = JSON.parse(stdout);
+  expect(config.project.android.packageName).toBe('com.dayhaul.app');
+  const linked = Object.values(config.dependencies)
+    .filter(({platforms}) => platforms.android && platforms.ios)
+    .map(({name}) => name);
+  expect(linked.sort()).toEqual(nativeLibraries.sort());
+});
+
+test.each(PLATFORMS)('codegen covers every library on %s', async platform => {
+  const folder = `build/codegen/${platform}`;
+  rmSync(folder, {recursive: true, force: true});
+  await node(
+    `node_modules/react-native/scripts/generate-codegen-artifacts.js -p . -t ${platform} -o ${folder}`,
+  );
+  const generated = readdirSync(folder, {recursive: true}).join('\n');
+  const specs = nativeLibraries
+    .map(name => readJson(`node_modules/${name}/package.json`).codegenConfig)
+    .filter(config => config && !config.includesGeneratedCode)
+    .map(config => config.name);
+  expect(specs).toContain('RNCGeolocationSpec');
+  expect(specs.filter(spec => !generated.includes(spec))).toEqual([]);
+});
+
+test('both projects hold the fonts and the icon that JavaScript names', () => {
+  const fonts = readdirSync('src/assets/fonts').filter(file =>
+    file.endsWith('.ttf'),
+  );
+  expect(
+    read('ios/Dayhaul/Info.plist')
+      .match(/[\w-]+\.ttf/g)
+      .sort(),
+  ).toEqual(['Ionicons.ttf', ...fonts].sort());
+  for (const font of fonts) {
+    expect(read('ios/Dayhaul.xcodeproj/project.pbxproj')).toContain(
+      `/* ${font} in Resources */,`,
+    );
+  }
+  expect(read('android/app/build.gradle')).toContain('"../../src/assets"');
+  expect(readdirSync('android/app/src/main/res/drawable')).toContain(
+    `${STATUS_BAR_ICON.name}.xml`,
+  );
+});
+
+test('installing applied the geolocation patch', () => {
+  expect(
+    read(
+      'node_modules/@react-native-community/geolocation/ios/RNCGeolocation.mm',
+    ),
+  ).toContain('pausesLocationUpdatesAutomatically = NO');
+});

@@ -1,0 +1,101 @@
+import {AlarmType} from '@notifee/react-native';
+import {NativeModules} from 'react-native';
+import {createNotifications} from '../../src/device/native/notifications';
+import {onAndroid} from './phone';
+
+const notice = {id: 'break', title: 'Take a break', body: 'Pull over soon'};
+const tray = [];
+const alarms = new Map();
+let exactAlarms;
+let notifications;
+
+Object.assign(NativeModules.NotifeeApiModule, {
+  displayNotification: async shown => tray.push(shown),
+  createTriggerNotification: async ({id}, trigger) => alarms.set(id, trigger),
+  getTriggerNotificationIds: async () => [...alarms.keys()],
+  cancelTriggerNotification: async id => alarms.delete(id),
+  cancelAllNotificationsWithIds: async ([id]) => alarms.delete(id),
+  getNotificationSettings: async () => ({android: {alarm: +exactAlarms}}),
+});
+
+const inAMinute = () => Date.now() + 60_000;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  tray.length = 0;
+  alarms.clear();
+  exactAlarms = true;
+  notifications = createNotifications();
+});
+
+test("a user's text stays text", async () => {
+  const typed = {title: 'A & B', body: '<b>5 < 6</b>\n&amp;'};
+  await notifications.show({id: 'chat', ...typed});
+  expect(tray).toMatchObject([
+    onAndroid
+      ? {
+          title: 'A &#38; B',
+          body: '&#60;b&#62;5 &#60; 6&#60;/b&#62;<br>&#38;amp;',
+        }
+      : typed,
+  ]);
+});
+
+test('a reminder is an exact alarm that wakes an idle phone', async () => {
+  await notifications.schedule(notice, inAMinute());
+  expect(tray).toEqual([]);
+  expect(alarms.get('break')).toMatchObject({
+    timestamp: inAMinute(),
+    alarmManager: {type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE},
+  });
+});
+
+test('an overdue reminder shows at once, in place of the planned one', async () => {
+  await notifications.schedule(notice, inAMinute());
+  await notifications.schedule(notice, Date.now());
+  expect(tray).toMatchObject([notice]);
+  expect(alarms.size).toBe(0);
+});
+
+test('a cancel right after a schedule wins', async () => {
+  await Promise.all([
+    notifications.schedule(notice, inAMinute()),
+    notifications.cancel('break'),
+  ]);
+  expect(alarms.size).toBe(0);
+});
+
+if (onAndroid) {
+  test('a tap opens the app', async () => {
+    await notifications.show(notice);
+    expect(tray[0].android.pressAction.launchActivity).toBe('default');
+  });
+
+  describe('without the alarm permission', () => {
+    beforeEach(() => {
+      exactAlarms = false;
+      return notifications.schedule(notice, inAMinute());
+    });
+
+    test('a running app shows the reminder on time, once', async () => {
+      expect(alarms.get('break').alarmManager.type).toBe(
+        AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+      );
+      await jest.advanceTimersByTimeAsync(60_000);
+      expect(tray).toMatchObject([notice]);
+      expect(alarms.size).toBe(0);
+    });
+
+    test('it does not repeat one that the alarm has shown', async () => {
+      alarms.clear();
+      await jest.advanceTimersByTimeAsync(60_000);
+      expect(tray).toEqual([]);
+    });
+
+    test('a reminder that was put off does not show at its old time', async () => {
+      await notifications.schedule(notice, inAMinute() + 60_000);
+      await jest.advanceTimersByTimeAsync(60_000);
+      expect(tray).toEqual([]);
+    });
+  });
+}

@@ -1,0 +1,185 @@
+import {NativeModules} from 'react-native';
+import {photos} from '../../src/device/native/photos';
+import {hybridObjects} from './nitro';
+import {onAndroid} from './phone';
+
+const {ReactNativeFs, RNCImageCropPicker} = NativeModules;
+const KEPT = '/documents/photos/p1.jpg';
+const UPRIGHT = ['ab', 'cd'];
+const disk = new Map();
+let diskFull;
+
+const fail = message => Promise.reject(new Error(message));
+
+Object.assign(ReactNativeFs, {
+  exists: async path => disk.has(path),
+  stat: async path => disk.get(path),
+  unlink: async path => disk.delete(path) || fail('ENOENT'),
+  async moveFile(from, to) {
+    if (disk.has(to) && !onAndroid) {
+      return fail('EEXIST');
+    }
+    disk.set(to, disk.get(from)).delete(from);
+  },
+});
+
+/** `corners` is the picture as two rows of two letters; `detail` scales its size. */
+function image(picture) {
+  const {width, height, detail = 1, corners = UPRIGHT} = picture;
+  const changed = async change => image({...picture, ...change});
+  const quarterTurn = ([[a, b], [c, d]]) => [c + a, d + b];
+  const self = {
+    width,
+    height,
+    resizeAsync: (w, h) => changed({width: w, height: h}),
+    mirrorHorizontallyAsync: () =>
+      changed({corners: corners.map(([left, right]) => right + left)}),
+    rotateAsync: degrees =>
+      changed({
+        corners: Array.from({length: degrees / 90}).reduce(
+          quarterTurn,
+          corners,
+        ),
+      }),
+    async saveToFileAsync(path, format, quality) {
+      const size = (width * height * quality * detail) / 400;
+      disk.set(path, {...picture, format, size: diskFull ? 1 : size});
+      return diskFull && fail('ENOSPC');
+    },
+    async saveToTemporaryFileAsync(format, quality) {
+      await self.saveToFileAsync('/cache/upright', format, quality);
+      return '/cache/upright';
+    },
+  };
+  return self;
+}
+
+hybridObjects.ImageFactory.loadFromFileAsync = async path =>
+  image(disk.get(path.replace('file://', '')));
+
+function keep(picture) {
+  disk.set('/cache/shot', picture);
+  return photos.keep('file:///cache/shot', 'p1');
+}
+
+beforeEach(() => {
+  disk.clear();
+  diskFull = false;
+});
+
+describe('keeping', () => {
+  test.each([
+    [4000, 3000, 1600, 1200],
+    [3000, 4000, 1200, 1600],
+    [640, 480, 640, 480],
+  ])('%i×%i becomes a JPEG of %i×%i', async (w, h, width, height) => {
+    await keep({width: w, height: h});
+    expect(disk.get(KEPT)).toMatchObject({width, height, format: 'jpg'});
+    expect(await photos.locate('p1')).toBe(`file://${KEPT}`);
+  });
+
+  test('a photo full of detail still ends near 500 KB', async () => {
+    await keep({width: 4000, height: 3000, detail: 2});
+    expect(disk.get(KEPT).size).toBe(480_000);
+  });
+
+  test('a write that is cut short leaves no half photo', async () => {
+    diskFull = true;
+    await expect(keep({width: 40, height: 30})).rejects.toThrow('ENOSPC');
+    expect(await photos.locate('p1')).toBeNull();
+  });
+
+  test('a second photo under one id replaces the first', async () => {
+    await keep({width: 40, height: 30});
+    await keep({width: 80, height: 60});
+    expect(disk.get(KEPT).width).toBe(80);
+  });
+
+  test('photos kept at the same time stay apart', async () => {
+    disk.set('/a', {width: 1, height: 1}).set('/b', {width: 2, height: 2});
+    await Promise.all([photos.keep('/a', 'p1'), photos.keep('/b', 'p2')]);
+    expect(disk.get(KEPT).width).toBe(1);
+    expect(disk.get('/documents/photos/p2.jpg').width).toBe(2);
+  });
+
+  test('removing twice succeeds', async () => {
+    await keep({width: 40, height: 30});
+    await Promise.all([photos.remove('p1'), photos.remove('p1')]);
+    expect(await photos.locate('p1')).toBeNull();
+  });
+});
+
+describe('gallery', () => {
+  // How a camera stores UPRIGHT under each of EXIF's orientations.
+  test.each([
+    [1, ['ab', 'cd']],
+    [2, ['ba', 'dc']],
+    [3, ['dc', 'ba']],
+    [4, ['cd', 'ab']],
+    [5, ['ac', 'bd']],
+    [6, ['bd', 'ac']],
+    [7, ['db', 'ca']],
+    [8, ['ca', 'db']],
+  ])('a photo of orientation %i ends upright', async (orientation, stored) => {
+    const corners = onAndroid ? stored : UPRIGHT;
+    disk.set('/picked', {width: 2, height: 2, corners});
+    RNCImageCropPicker.openPicker.mockImplementation(async ({includeExif}) => ({
+      path: 'file:///picked',
+      exif: includeExif ? {Orientation: String(orientation)} : null,
+    }));
+    await photos.keep(await photos.pickFromGallery(), 'p1');
+    expect(disk.get(KEPT).corners).toEqual(UPRIGHT);
+  });
+
+  test('cancelling gives no photo, and a refusal is an error', async () => {
+    RNCImageCropPicker.openPicker
+      .mockRejectedValueOnce({code: 'E_PICKER_CANCELLED'})
+      .mockRejectedValueOnce({code: 'E_NO_LIBRARY_PERMISSION'});
+    expect(await photos.pickFromGallery()).toBeNull();
+    await expect(photos.pickFromGallery()).rejects.toEqual({
+      code: 'E_NO_LIBRARY_PERMISSION',
+    });
+  });
+});
+
+describe('uploading', () => {
+  const upload = () =>
+    photos.upload('p1', {
+      url: 'https://dayhaul.test/photos/p1',
+      headers: {Authorization: 'Bearer token'},
+      timeoutMs: 120_000,
+    });
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+  });
+
+  test.each([200, 401, 413, 503])('status %i is a reply', async status => {
+    ReactNativeFs.uploadFiles.mockResolvedValue({
+      statusCode: status,
+      body: '{}',
+    });
+    expect(await upload()).toEqual({status, body: '{}'});
+    expect(ReactNativeFs.uploadFiles.mock.lastCall[0]).toMatchObject({
+      method: 'PUT',
+      binaryStreamOnly: true,
+      headers: {Authorization: 'Bearer token', 'Content-Type': 'image/jpeg'},
+      files: [{filepath: KEPT, filetype: 'image/jpeg'}],
+    });
+  });
+
+  test('a broken connection rejects, though iOS resolves it', async () => {
+    ReactNativeFs.uploadFiles.mockImplementation(async () =>
+      onAndroid ? fail('no answer') : {body: ''},
+    );
+    await expect(upload()).rejects.toThrow('no answer');
+  });
+
+  test('an upload that hangs is stopped at its deadline', async () => {
+    ReactNativeFs.uploadFiles.mockReturnValue(new Promise(() => {}));
+    const hanging = upload();
+    jest.advanceTimersByTime(120_000);
+    await expect(hanging).rejects.toThrow('timed out');
+    expect(ReactNativeFs.stopUpload).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,99 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {NativeModules} from 'react-native';
+import {createSecrets} from '../../src/device/native/secrets';
+import {createStorage} from '../../src/device/native/storage';
+
+describe('storage', () => {
+  test('a slow write is not overtaken by a later one', async () => {
+    const database = createAsyncStorage('slow');
+    const write = database.setMany;
+    jest.spyOn(database, 'setMany').mockImplementationOnce(async rows => {
+      await new Promise(setImmediate);
+      await write(rows);
+    });
+    const storage = createStorage('slow');
+    await Promise.all([
+      storage.setMany({key: 'first'}),
+      storage.setMany({key: 'second'}),
+    ]);
+    expect(await storage.getMany(['key'])).toEqual({key: 'second'});
+  });
+
+  test('a failed write rejects and holds up nothing', async () => {
+    jest
+      .spyOn(createAsyncStorage('full'), 'setMany')
+      .mockRejectedValueOnce(new Error('disk full'));
+    const storage = createStorage('full');
+    await expect(storage.setMany({a: '1'})).rejects.toThrow('disk full');
+    await storage.setMany({b: '2'});
+    expect(await storage.getMany(['a', 'b'])).toEqual({a: null, b: '2'});
+  });
+
+  test('reads and removes more keys than one SQLite statement takes', async () => {
+    const database = createAsyncStorage('large');
+    for (const method of ['getMany', 'removeMany']) {
+      const call = database[method];
+      database[method] = keys =>
+        keys.length > 999
+          ? Promise.reject(new Error('too many SQL variables'))
+          : call(keys);
+    }
+    const keys = Array.from({length: 2001}, (_, n) => `row${n}`);
+    const rows = Object.fromEntries(keys.map(key => [key, key]));
+    const storage = createStorage('large');
+    await storage.setMany(rows);
+    expect(await storage.getMany(keys)).toEqual(rows);
+    await storage.removeMany(keys);
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+});
+
+describe('secrets', () => {
+  const keychain = NativeModules.RNKeychainManager;
+  const install = name => createSecrets(createStorage(name));
+  let entry;
+
+  beforeEach(() => {
+    entry = false;
+    keychain.getGenericPasswordForOptions.mockImplementation(async () => entry);
+    keychain.setGenericPasswordForOptions.mockImplementation(
+      async (options, username, password) => (entry = {...options, password}),
+    );
+    keychain.resetGenericPasswordForOptions.mockImplementation(async () => {
+      entry = false;
+      return true;
+    });
+  });
+
+  test('a token stays on this phone through a restart, until cleared', async () => {
+    await install('kept').writeToken('token');
+    expect(entry.accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly');
+    const restarted = install('kept');
+    expect(await restarted.readToken()).toBe('token');
+    await restarted.clearToken();
+    expect(await restarted.readToken()).toBeNull();
+  });
+
+  test("an earlier installation's token is discarded", async () => {
+    await install('deleted').writeToken('token');
+    expect(await install('fresh').readToken()).toBeNull();
+    expect(entry).toBe(false);
+  });
+
+  test('an unreadable keychain rejects and loses nothing', async () => {
+    const secrets = install('locked');
+    await secrets.writeToken('token');
+    keychain.getGenericPasswordForOptions.mockRejectedValueOnce(
+      new Error('locked'),
+    );
+    await expect(secrets.readToken()).rejects.toThrow('locked');
+    expect(await secrets.readToken()).toBe('token');
+  });
+
+  test('a write that the keychain turns down rejects', async () => {
+    keychain.setGenericPasswordForOptions.mockResolvedValueOnce(false);
+    await expect(install('refused').writeToken('token')).rejects.toThrow(
+      'did not store',
+    );
+  });
+});
