@@ -9,6 +9,16 @@ import {
 } from '../redux/selectors';
 import {FirstProfileScreen} from '../screens/Opening/OpeningScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
+import {InviteFormScreen} from '../screens/Setup/InviteFormScreen';
+import {PeopleScreen} from '../screens/Setup/PeopleScreen';
+import {SiteFormScreen} from '../screens/Setup/SiteFormScreen';
+import {SitesScreen} from '../screens/Setup/SitesScreen';
+import {TemplateFormScreen} from '../screens/Setup/TemplateFormScreen';
+import {TemplatesScreen} from '../screens/Setup/TemplatesScreen';
+import {VehicleScreen} from '../screens/Setup/VehicleScreen';
+import {VehicleFormScreen} from '../screens/Setup/VehicleFormScreen';
+import {VehiclesScreen} from '../screens/Setup/VehiclesScreen';
+import {WorkRulesScreen} from '../screens/Setup/WorkRulesScreen';
 import {DeactivatedScreen} from '../screens/Sync/DeactivatedScreen';
 import {SigningOutScreen} from '../screens/Sync/SigningOutScreen';
 import {SyncScreen} from '../screens/Sync/SyncScreen';
@@ -58,6 +68,16 @@ function SessionScreens(): ReactElement {
         ) : (
           <Stack.Group>
             <Stack.Screen name="SupervisorTabs" component={SupervisorTabs} />
+            <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+            <Stack.Screen name="Vehicle" component={VehicleScreen} />
+            <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+            <Stack.Screen name="Templates" component={TemplatesScreen} />
+            <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
+            <Stack.Screen name="Sites" component={SitesScreen} />
+            <Stack.Screen name="SiteForm" component={SiteFormScreen} />
+            <Stack.Screen name="People" component={PeopleScreen} />
+            <Stack.Screen name="InviteForm" component={InviteFormScreen} />
+            <Stack.Screen name="WorkRules" component={WorkRulesScreen} />
           </Stack.Group>
         )}
         <Stack.Screen name="Sync" component={SyncScreen} />

@@ -1,6 +1,7 @@
 import type {ChecklistMoment} from '@dayhaul/core';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
+import type {SetupRoutes} from '../screens/Setup/routes';
 
 /** A driver whom a supervisor has opened from the board. */
 export interface WatchedDriver {
@@ -22,7 +23,7 @@ export type SupervisorTabRoutes = {
   Settings: undefined;
 };
 
-export type RootRoutes = {
+export type RootRoutes = SetupRoutes & {
   DriverTabs: NavigatorScreenParams<DriverTabRoutes> | undefined;
   VehicleBind: undefined;
   Checklist: {journeyId: string; moment: ChecklistMoment};

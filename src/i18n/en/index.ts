@@ -4,5 +4,6 @@ export {errors} from './errors';
 export {formats} from './formats';
 export {opening} from './opening';
 export {settings} from './settings';
+export {setup} from './setup';
 export {sync} from './sync';
 export {tabs} from './tabs';

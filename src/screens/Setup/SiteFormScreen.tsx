@@ -1,0 +1,61 @@
+import {formatPosition, siteForm} from '@dayhaul/core';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSaveSiteMutation} from '../../api/setup';
+import {FormField, FormScreen} from '../../components';
+import type {RootScreenProps} from '../../navigation/routes';
+import {Assignments} from './components/Assignments';
+import {DeleteButton} from './components/DeleteButton';
+import {OfflineNotice} from './components/OfflineNotice';
+import {DEFAULT_RADIUS_M, PlaceFields} from './components/PlaceFields';
+import {useListEntry} from './useListEntry';
+import {useSetupForm} from './useSetupForm';
+
+export function SiteFormScreen({
+  route: {params: existing},
+}: RootScreenProps<'SiteForm'>): ReactElement {
+  const {t} = useTranslation();
+  const [saveSite] = useSaveSiteMutation();
+  const {id, showSaved, remove} = useListEntry('sites', existing?.id);
+
+  const {control, finish, ...form} = useSetupForm(
+    siteForm,
+    {
+      name: existing?.name ?? '',
+      position: existing ? formatPosition(existing) : '',
+      radiusM: String(existing?.radiusM ?? DEFAULT_RADIUS_M),
+      assignments: existing?.assignments ?? [],
+    },
+    async site => {
+      showSaved(await saveSite({id, ...site}).unwrap());
+      return {message: t('setup.saved', {name: site.name})};
+    },
+  );
+
+  return (
+    <FormScreen
+      title={t(existing ? 'setup.sites.edit' : 'setup.sites.add')}
+      form={form}
+      submitLabel={t('common.save')}
+      right={
+        existing && (
+          <DeleteButton
+            name={existing.name}
+            consequence={t('setup.sites.deleteMessage')}
+            remove={remove}
+            onDeleted={finish}
+          />
+        )
+      }>
+      <OfflineNotice />
+      <FormField
+        control={control}
+        name="name"
+        label={t('setup.sites.name')}
+        placeholder={t('setup.sites.nameExample')}
+      />
+      <PlaceFields control={control} id={id} />
+      <Assignments control={control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import {vehicleForm} from '@dayhaul/core';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSaveVehicleMutation} from '../../api/setup';
+import {FormField, FormScreen} from '../../components';
+import {useMe} from '../../hooks/useStore';
+import type {RootScreenProps} from '../../navigation/routes';
+import {DeleteButton} from './components/DeleteButton';
+import {OfflineNotice} from './components/OfflineNotice';
+import {useListEntry} from './useListEntry';
+import {useSetupForm} from './useSetupForm';
+
+export function VehicleFormScreen({
+  navigation,
+  route: {params: existing},
+}: RootScreenProps<'VehicleForm'>): ReactElement {
+  const {t} = useTranslation();
+  const [saveVehicle] = useSaveVehicleMutation();
+  const {id, showSaved, remove} = useListEntry('vehicles', existing?.id);
+  const newest = useMe().vehicles.find(vehicle => vehicle.id === id);
+
+  const {control, finish, ...form} = useSetupForm(
+    vehicleForm,
+    {
+      plate: existing?.plate ?? '',
+      startOdometer: String(existing?.startOdometer ?? ''),
+    },
+    async ({plate, startOdometer: typed}) => {
+      // A reading left as it was must not undo a newer one.
+      const startOdometer =
+        newest && typed === existing?.startOdometer
+          ? newest.startOdometer
+          : typed;
+      const saved = await saveVehicle({id, plate, startOdometer}).unwrap();
+      showSaved(saved);
+      return {
+        message: t('setup.saved', {name: plate}),
+        leave: existing
+          ? navigation.goBack
+          : () => navigation.replace('Vehicle', saved),
+      };
+    },
+  );
+
+  return (
+    <FormScreen
+      title={t(existing ? 'setup.vehicles.edit' : 'setup.vehicles.add')}
+      form={form}
+      submitLabel={t('common.save')}
+      right={
+        existing && (
+          <DeleteButton
+            name={existing.plate}
+            consequence={t('setup.vehicles.deleteMessage')}
+            remove={remove}
+            onDeleted={outcome =>
+              finish({...outcome, leave: () => navigation.popTo('Vehicles')})
+            }
+          />
+        )
+      }>
+      <OfflineNotice />
+      <FormField
+        control={control}
+        name="plate"
+        label={t('setup.vehicles.plate')}
+        icon="bus-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name="startOdometer"
+        label={t('setup.vehicles.odometer')}
+        hint={t('setup.vehicles.odometerHint')}
+        icon="speedometer-outline"
+        suffix={t('setup.vehicles.km')}
+        inputMode="numeric"
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  );
+}

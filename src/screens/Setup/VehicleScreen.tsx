@@ -1,0 +1,63 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type Svg from 'react-native-svg';
+import {Button, IconButton, Screen, Text} from '../../components';
+import {useSession} from '../../context/SessionContext';
+import {useMe} from '../../hooks/useStore';
+import {useTask} from '../../hooks/useTask';
+import {formatKm} from '../../i18n/format';
+import type {RootScreenProps} from '../../navigation/routes';
+import {VehicleLabel} from './components/VehicleLabel';
+
+export function VehicleScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Vehicle'>): ReactElement {
+  const {t} = useTranslation();
+  const {device, refresh} = useSession();
+  const vehicle =
+    useMe().vehicles.find(({id}) => id === route.params.id) ?? route.params;
+  const label = useRef<Svg>(null);
+  // Trip ends move the odometer without announcing a change.
+  useFocusEffect(refresh);
+
+  const sharing = useTask(async () => {
+    const png = await new Promise<string>(resolve =>
+      label.current?.toDataURL(resolve),
+    );
+    await device.sharing.sharePng(
+      png,
+      vehicle.plate.replace(/[^\p{L}\p{N}]+/gu, '-'),
+    );
+  });
+
+  return (
+    <Screen
+      scroll
+      title={vehicle.plate}
+      subtitle={formatKm(vehicle.startOdometer)}
+      onBack={navigation.goBack}
+      right={
+        <IconButton
+          icon="create-outline"
+          variant="outlined"
+          label={t('setup.vehicles.edit')}
+          onPress={() => navigation.navigate('VehicleForm', vehicle)}
+        />
+      }
+      footer={
+        <Button
+          icon="share-outline"
+          label={t('setup.vehicles.share')}
+          busy={sharing.busy}
+          onPress={sharing.run}
+        />
+      }>
+      <VehicleLabel ref={label} vehicle={vehicle} />
+      <Text color="muted" align="center">
+        {t('setup.vehicles.codeHint')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {ListRow} from '../../components';
+import {useMe} from '../../hooks/useStore';
+import {formatKm} from '../../i18n/format';
+import type {RootScreenProps} from '../../navigation/routes';
+import {ListScreen} from './components/ListScreen';
+
+export function VehiclesScreen({
+  navigation,
+}: RootScreenProps<'Vehicles'>): ReactElement {
+  const {vehicles} = useMe();
+  return (
+    <ListScreen
+      subject="vehicles"
+      icon="bus"
+      things={vehicles}
+      nameOf={vehicle => vehicle.plate}
+      renderRow={vehicle => (
+        <ListRow
+          icon="qr-code"
+          title={vehicle.plate}
+          subtitle={formatKm(vehicle.startOdometer)}
+          onPress={() => navigation.navigate('Vehicle', vehicle)}
+        />
+      )}
+      onAdd={() => navigation.navigate('VehicleForm')}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type {Profile} from '@dayhaul/core';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSetActiveMutation} from '../../../api/setup';
+import {Button} from '../../../components';
+import {useConfirm} from '../../../context/DialogContext';
+import {useToast} from '../../../context/ToastContext';
+import {useTask} from '../../../hooks/useTask';
+
+interface ActivationButtonProps {
+  person: Profile;
+  onChanged(): void;
+}
+
+export function ActivationButton({
+  person: {id, fullName: name, active},
+  onChanged,
+}: ActivationButtonProps): ReactElement {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [setActive] = useSetActiveMutation();
+
+  const {run, busy} = useTask(async () => {
+    const sure =
+      !active ||
+      (await confirm({
+        title: t('setup.people.deactivateTitle', {name}),
+        message: t('setup.people.deactivateMessage'),
+        confirmLabel: t('setup.people.deactivate'),
+        icon: 'person-remove',
+        destructive: true,
+      }));
+    if (sure) {
+      await setActive({id, active: !active}).unwrap();
+      toast.success(
+        t(active ? 'setup.people.deactivated' : 'setup.people.reactivated', {
+          name,
+        }),
+      );
+      onChanged();
+    }
+  });
+
+  return (
+    <Button
+      variant={active ? 'danger' : 'primary'}
+      label={t(active ? 'setup.people.deactivate' : 'setup.people.reactivate')}
+      busy={busy}
+      onPress={run}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../../components';
+import {useConfirm} from '../../../context/DialogContext';
+import {useTask} from '../../../hooks/useTask';
+import type {Outcome} from '../useSetupForm';
+
+interface DeleteButtonProps {
+  name: string;
+  consequence: string;
+  remove(): Promise<unknown>;
+  onDeleted(outcome: Outcome): void;
+}
+
+export function DeleteButton({
+  name,
+  consequence,
+  remove,
+  onDeleted,
+}: DeleteButtonProps): ReactElement {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const {run, busy} = useTask(async () => {
+    const sure = await confirm({
+      title: t('setup.deleteTitle', {name}),
+      message: consequence,
+      confirmLabel: t('common.delete'),
+      icon: 'trash',
+      destructive: true,
+    });
+    if (sure) {
+      await remove();
+      onDeleted({message: t('setup.deleted', {name})});
+    }
+  });
+  return (
+    <IconButton
+      icon="trash-outline"
+      variant="outlined"
+      color="red"
+      label={t('common.delete')}
+      disabled={busy}
+      onPress={run}
+    />
+  );
+}

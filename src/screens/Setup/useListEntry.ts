@@ -1,0 +1,47 @@
+import {useState} from 'react';
+import {v4 as newId} from 'uuid';
+import {useDeleteFromListMutation, type CompanyList} from '../../api/setup';
+import {useSession} from '../../context/SessionContext';
+import {profileLoaded, type Me} from '../../redux/profileSlice';
+
+/** Shows a change that the server has accepted, without waiting for the next copy of the profile. */
+export function useShowChange(): (change: (me: Me) => Partial<Me>) => void {
+  const {store, refresh} = useSession();
+  return change => {
+    const {me} = store.getState().profile;
+    if (me) {
+      store.dispatch(profileLoaded({...me, ...change(me)}));
+    }
+    refresh();
+  };
+}
+
+interface ListEntry<Thing> {
+  id: string;
+  showSaved(thing: Thing): void;
+  remove(): Promise<void>;
+}
+
+/** The vehicle, checklist or site that a form edits: a new one unless `existingId` is given. */
+export function useListEntry<List extends CompanyList>(
+  list: List,
+  existingId: string | undefined,
+): ListEntry<Me[List][number]> {
+  const showChange = useShowChange();
+  const [deleteFromList] = useDeleteFromListMutation();
+  const [id] = useState(() => existingId ?? newId());
+
+  const replaceWith = (...things: Me[List][number][]): void =>
+    showChange(me => ({
+      [list]: [...me[list].filter(thing => thing.id !== id), ...things],
+    }));
+
+  return {
+    id,
+    showSaved: replaceWith,
+    async remove() {
+      await deleteFromList({list, id}).unwrap();
+      replaceWith();
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import type {DefaultValues, FieldValues} from 'react-hook-form';
+import type {z} from 'zod';
+import {useToast} from '../../context/ToastContext';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useServerForm, type ServerForm} from '../../hooks/useServerForm';
+
+export interface Outcome {
+  message: string;
+  /** Where to go next, if not back. */
+  leave?(): void;
+}
+
+interface SetupForm<Typed extends FieldValues, Clean> extends ServerForm<
+  Typed,
+  Clean
+> {
+  finish(outcome: Outcome): void;
+}
+
+/** A form that closes once it is saved, and asks before closing otherwise. */
+export function useSetupForm<Typed extends FieldValues, Clean>(
+  schema: z.ZodType<Clean, Typed>,
+  defaultValues: NoInfer<DefaultValues<Typed>>,
+  save: (values: Clean) => Promise<Outcome>,
+): SetupForm<Typed, Clean> {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const form = useServerForm(schema, defaultValues, values =>
+    save(values).then(finish),
+  );
+  const liftGuard = useLeaveGuard(form.dirty);
+
+  function finish({message, leave = navigation.goBack}: Outcome): void {
+    toast.success(message);
+    // The user may have moved on during a slow call.
+    if (navigation.isFocused()) {
+      liftGuard();
+      leave();
+    }
+  }
+
+  return {...form, finish};
+}
