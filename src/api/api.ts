@@ -23,6 +23,7 @@ export const STALE_ON_RECONNECT = [
   'Board',
   'Reviews',
   'History',
+  'MissingPhotos',
 ] as const;
 
 export const api = createApi({

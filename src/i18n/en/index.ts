@@ -3,6 +3,7 @@ export {common} from './common';
 export {errors} from './errors';
 export {formats} from './formats';
 export {opening} from './opening';
+export {photos} from './photos';
 export {settings} from './settings';
 export {setup} from './setup';
 export {sync} from './sync';
