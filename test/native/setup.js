@@ -87,6 +87,8 @@ for (const name of [
   delete Intl[name];
 }
 
+// Without it, libraries take this for a remote debugger and skip native code.
+global.nativeCallSyncHook = () => {};
 global.fetch = jest.fn(() => Promise.reject(new Error('No network in tests')));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
