@@ -7,6 +7,8 @@ let Root;
 
 beforeAll(() => {
   const register = jest.spyOn(AppRegistry, 'registerComponent');
+  // React Navigation's stack uses a deprecated module, which warns on import.
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   require('../../index');
   Root = Object.fromEntries(register.mock.calls).Dayhaul();
 }, 600_000);

@@ -102,10 +102,10 @@ describe('keeping', () => {
     expect(disk.get('/documents/photos/p2.jpg').width).toBe(2);
   });
 
-  test('removing twice succeeds', async () => {
+  test('removing leaves no copy behind, and succeeds twice', async () => {
     await keep({width: 40, height: 30});
     await Promise.all([photos.remove('p1'), photos.remove('p1')]);
-    expect(await photos.locate('p1')).toBeNull();
+    expect([...disk.keys()]).toEqual([]);
   });
 });
 

@@ -27,6 +27,7 @@ async function remove(photoId: string): Promise<void> {
 async function keep(temporaryImage: string, photoId: string): Promise<void> {
   await mkdir(FOLDER, {NSURLIsExcludedFromBackupKey: true});
   await shrinkInto(temporaryImage, UNFINISHED);
+  await unlink(temporaryImage);
   // iOS does not move a file over another.
   await remove(photoId);
   await moveFile(UNFINISHED, pathOf(photoId));
