@@ -8,3 +8,4 @@ export {settings} from './settings';
 export {setup} from './setup';
 export {sync} from './sync';
 export {tabs} from './tabs';
+export {history} from './history';

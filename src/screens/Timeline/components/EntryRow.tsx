@@ -1,0 +1,79 @@
+import {dateIn, type TimelineEntry} from '@dayhaul/core';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {IconCircle, LOOKS, Tag, Text} from '../../../components';
+import {useSession} from '../../../context/SessionContext';
+import {useAppSelector, useMe} from '../../../hooks/useStore';
+import {formatDate, formatMinutes, formatTime} from '../../../i18n/format';
+import {space, themedStyles} from '../../../theme';
+import {describeEntry} from '../describeEntry';
+import {ChecklistAnswers} from './ChecklistAnswers';
+
+interface EntryRowProps {
+  entry: TimelineEntry;
+  driverId: string;
+  date: string;
+  last: boolean;
+}
+
+export function EntryRow({entry, driverId, date, last}: EntryRowProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {outbox} = useSession();
+  const {timezone} = useMe().company;
+  // The store changes whenever an entry does, so this is read again in time.
+  const sendState = useAppSelector(() => entry.recordIds.map(id => outbox.entry(id)?.state).find(Boolean));
+  const {title, summary, facts} = describeEntry(entry, timezone);
+  const ownDate = dateIn(timezone, Date.parse(entry.at));
+  const duration = entry.durationMin === null ? null : formatMinutes(entry.durationMin);
+  const stuck = sendState === 'failed' || sendState === 'unreadable';
+
+  return (
+    <View role="group" aria-label={title} style={styles.row}>
+      <View style={styles.rail}>
+        <IconCircle {...LOOKS[entry.type]} />
+        {!last && <View style={styles.line} />}
+      </View>
+      <View style={styles.body}>
+        <View style={styles.heading}>
+          <Text variant="row" weight="bold" style={styles.title}>{title}</Text>
+          <Text weight="semiBold">
+            {ownDate !== date && `${formatDate(ownDate, 'weekday')} `}
+            {formatTime(entry.at, timezone)}
+          </Text>
+        </View>
+        {summary ? <Text>{summary}</Text> : null}
+        <Text variant="caption" color="muted">
+          {duration && (
+            <Text variant="caption" weight="bold" color={LOOKS[entry.type].tone}>
+              {entry.ongoing ? t('history.timeline.soFar', {duration}) : duration}
+            </Text>
+          )}
+          {(duration ? ['', ...facts] : facts).join(' · ')}
+        </Text>
+        {(sendState || entry.flags.length > 0) && (
+          <View style={styles.tags}>
+            {sendState && (
+              <Tag icon={stuck ? 'alert-circle' : 'cloud-upload'} tone={stuck ? 'red' : 'neutral'} label={t(stuck ? 'history.timeline.failed' : 'history.timeline.notSent')} />
+            )}
+            {entry.flags.map(flag => (
+              <Tag key={flag} icon="flag" tone="amber" label={t(`common.flag.${flag}`)} />
+            ))}
+          </View>
+        )}
+        {entry.checklist && <ChecklistAnswers entryId={entry.id} driverId={driverId} answers={entry.checklist.answers} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  row: {flexDirection: 'row', gap: space.md},
+  rail: {alignItems: 'center'},
+  line: {flex: 1, width: 2, backgroundColor: colors.border},
+  body: {flex: 1, gap: 2, paddingBottom: space.xl},
+  heading: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},
+  title: {flex: 1},
+  tags: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs},
+}));

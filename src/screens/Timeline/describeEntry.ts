@@ -1,0 +1,42 @@
+import {formatPosition, type TimelineEntry} from '@dayhaul/core';
+import {i18n} from '../../i18n';
+import {formatKm, formatMoment} from '../../i18n/format';
+
+interface EntryWords {
+  title: string;
+  summary: string;
+  /** Short details for the line below. */
+  facts: string[];
+}
+
+export function describeEntry(entry: TimelineEntry, timezone: string): EntryWords {
+  const {type, note, trip, checklist, visit, siteName, plate} = entry;
+  return {
+    title: i18n.t(`common.entryType.${type}`),
+    summary: [trip && describeDistance(trip), checklist?.name, visit && siteName, note].filter(Boolean).join('\n'),
+    facts: circumstancesOf(entry, timezone).concat(plate ?? []),
+  };
+}
+
+function describeDistance({startOdometer: start, endOdometer: end}: NonNullable<TimelineEntry['trip']>): string {
+  return start === null || end < start
+    ? i18n.t('history.timeline.odometer', {reading: formatKm(end)})
+    : i18n.t('history.timeline.trip', {distance: formatKm(end - start), start, end});
+}
+
+function circumstancesOf({at, trip, visit, position, siteName}: TimelineEntry, timezone: string): string[] {
+  const timeOf = (time: number | string): {time: string} => ({time: formatMoment(time, timezone, Date.parse(at))});
+  if (visit) {
+    return [
+      visit.leftAt ? i18n.t('history.timeline.left', timeOf(visit.leftAt)) : i18n.t('history.timeline.stillThere'),
+      i18n.t(`history.timeline.source.${visit.source}`),
+    ];
+  }
+  if (trip?.startedAt) {
+    return [i18n.t('history.timeline.tripSince', timeOf(trip.startedAt))];
+  }
+  if (position === null) {
+    return [i18n.t('history.timeline.noGps')];
+  }
+  return position ? [siteName ?? formatPosition(position)] : [];
+}
