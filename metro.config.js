@@ -1,3 +1,16 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    platforms: ['android', 'ios', 'web'],
+    // In a browser, react-native-web is the renderer. Nothing else is mapped.
+    resolveRequest: (context, name, platform) =>
+      platform === 'web'
+        ? context.resolveRequest(
+            {...context, preferNativePlatform: false},
+            name === 'react-native' ? 'react-native-web' : name,
+            platform,
+          )
+        : context.resolveRequest(context, name, platform),
+  },
+});

@@ -1,0 +1,56 @@
+import {randomUUID as newId} from 'node:crypto';
+import {
+  advance,
+  isWorkRecord,
+  planTap,
+  toInstant,
+  type Item,
+  type Position,
+  type Progress,
+  type Tap,
+  type TapOf,
+} from '@dayhaul/core';
+import type {Client} from '../../server/test/support';
+
+/** A tap at some time and place. A checklist belongs to the day that is open then. */
+export type PastTap = (
+  Exclude<Tap, {type: 'checklist'}> | Omit<TapOf<'checklist'>, 'journeyId'>
+) & {
+  time: number;
+  place?: Position;
+};
+
+/** Hands in what a phone of its own would have recorded for these taps. */
+export async function postTaps(user: Client, taps: PastTap[]): Promise<Item[]> {
+  const installId = newId();
+  const items: Item[] = [];
+  let day = null as Progress | null;
+
+  for (const {time: now, place, ...tap} of taps) {
+    const lastFix = place ? {...place, accuracyM: 10, at: now} : null;
+    const drafts = planTap(
+      tap.type === 'checklist' ? {...tap, journeyId: day!.journeyId} : tap,
+      {now, day, lastFix, newId},
+    );
+    for (const draft of drafts) {
+      const item: Item = {
+        v: 1,
+        id: newId(),
+        installId,
+        seq: items.length,
+        createdAt: toInstant(now),
+        ...draft,
+      };
+      await user.ok('POST', '/outbox', {
+        ...item,
+        sentAt: toInstant(Date.now()),
+      });
+      items.push(item);
+      if (isWorkRecord(item)) {
+        const {progress} = advance(day, item);
+        day = progress.state === 'off' ? null : progress;
+      }
+    }
+  }
+  return items;
+}

@@ -1,0 +1,22 @@
+import type {Position, Role} from '@dayhaul/core';
+
+export const SIGNALS = ['good', 'bad', 'none'] as const;
+export type Signal = (typeof SIGNALS)[number];
+
+export interface Letter {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+/** What the dev server tells one phone's panel. */
+export interface Desk {
+  apiUrl: string;
+  signal: Signal;
+  logins: {email: string; role: Role}[];
+  password: string;
+  vehicles: {plate: string; qrPayload: string}[];
+  sites: (Position & {name: string})[];
+  /** Oldest first. */
+  mail: Letter[];
+}

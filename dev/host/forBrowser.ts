@@ -1,0 +1,10 @@
+import cors from '@fastify/cors';
+import type {TestServerOptions} from '../../server/test/support';
+
+/** What the server needs when the app is a page at `origin`. A phone needs no CORS. */
+export function forBrowserAt(origin: string): TestServerOptions {
+  return {
+    passkeys: {rpId: 'localhost', origins: [origin]},
+    prepare: app => app.register(cors, {origin, methods: '*', maxAge: 7200}),
+  };
+}

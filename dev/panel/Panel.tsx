@@ -1,0 +1,73 @@
+import {useSyncExternalStore, type ReactElement} from 'react';
+import {CameraCard} from './CameraCard';
+import {ClockCard} from './ClockCard';
+import {GpsCard} from './GpsCard';
+import {MailCard, SharedCard, TrayCard} from './inboxCards';
+import {LoginsCard} from './LoginsCard';
+import {Card, Choice, type PhoneProps} from './parts';
+import {PermissionsCard} from './PermissionsCard';
+import {useDesk} from './useDesk';
+
+interface Props extends Pick<PhoneProps, 'phone'> {
+  name: string;
+  onRestart(): void;
+}
+
+export function Panel({name, phone, onRestart}: Props): ReactElement {
+  const state = useSyncExternalStore(phone.store.subscribe, phone.store.get);
+  const {desk, setSignal} = useDesk(name);
+  const nextPhone = (Number(name) || 0) + 1;
+
+  return (
+    <aside className="dev-panel" aria-label="Dev panel">
+      <header>
+        <h1>
+          Dayhaul <span>Phone {name}</span>
+        </h1>
+        <a href={`/?phone=${nextPhone}`} target="_blank">
+          Open phone {nextPhone}
+        </a>
+        <button onClick={onRestart}>Restart the app</button>
+      </header>
+      {desk ? (
+        <div className="cards">
+          <LoginsCard desk={desk} />
+          <Card
+            title="Phone"
+            hint={
+              desk.signal === 'bad' &&
+              'Everything is slow, and connections break at random.'
+            }>
+            <Choice
+              label="Network"
+              value={desk.signal}
+              options={{Good: 'good', Bad: 'bad', 'Airplane mode': 'none'}}
+              onChange={signal => setSignal(signal).then(phone.noticeSignal)}
+            />
+            <Choice
+              label="App"
+              value={state.inForeground}
+              options={{Foreground: true, Background: false}}
+              onChange={inForeground => phone.store.set({inForeground})}
+            />
+            <Choice
+              label="Disk"
+              value={state.disk}
+              options={{Healthy: 'working', Full: 'full', Failing: 'failing'}}
+              onChange={disk => phone.store.set({disk})}
+            />
+          </Card>
+          <PermissionsCard phone={phone} state={state} />
+          <CameraCard phone={phone} state={state} vehicles={desk.vehicles} />
+          <GpsCard phone={phone} state={state} sites={desk.sites} />
+          <ClockCard phone={phone} state={state} />
+          <TrayCard phone={phone} state={state} />
+          <MailCard mail={desk.mail} />
+          <SharedCard shared={state.shared} />
+        </div>
+      ) : (
+        <p className="hint">Waiting for the server that npm run dev starts.</p>
+      )}
+    </aside>
+  );
+}

@@ -1,0 +1,102 @@
+import NetInfo from '@react-native-community/netinfo';
+import {AppRegistry} from 'react-native';
+import App from '../../App';
+import type {Device} from '../../src/device';
+import {createNetwork} from '../../src/device/native/network';
+import {createStorage} from '../../src/device/native/storage';
+import {saveToken} from '../../src/session/savedSession';
+import {createCamera, readQrImage} from './camera';
+import {createClock, type MovableClock} from './clock';
+import {DateInput} from './DateInput';
+import {withDiskFaults} from './disk';
+import {DrawnMap} from './DrawnMap';
+import {createLifecycle} from './lifecycle';
+import {createBackgroundService, createGps, type Gps} from './location';
+import {createNotifications} from './notifications';
+import {passkeys} from './passkeys';
+import {createPermissions, type SettablePermissions} from './permissions';
+import {createPhotos} from './photos';
+import {createPhoneStore, type PhoneStore} from './state';
+
+/** The world outside the app, for the panel and the browser tests to steer. */
+export interface PhoneControls {
+  store: PhoneStore;
+  clock: MovableClock;
+  gps: Gps;
+  permissions: SettablePermissions;
+  /** Holds an image's QR code in front of the camera. Rejects when it has none. */
+  scanImage(address: string): Promise<void>;
+  /** Has NetInfo look again, as a phone does when its signal changes. */
+  noticeSignal(): Promise<unknown>;
+}
+
+declare global {
+  interface Window {
+    phone: PhoneControls;
+  }
+}
+
+/** Runs the app in this window, on a device made of browser stand-ins. */
+export function startPhone(name: string): PhoneControls {
+  const id = `phone-${name}`;
+  const store = createPhoneStore(id);
+  const clock = createClock(store);
+  const gps = createGps(store, clock);
+  const permissions = createPermissions(store);
+  const serverUrl = document.body.dataset.serverUrl!;
+
+  const device: Device = {
+    serverUrl,
+    backgroundService: createBackgroundService(store),
+    camera: createCamera(store),
+    clock,
+    haptics: {
+      play: feel => store.set({haptics: [...store.get().haptics, feel]}),
+    },
+    identity: {describe: async () => ({id, model: 'Browser'})},
+    lifecycle: createLifecycle(store),
+    location: gps,
+    network: createNetwork(serverUrl),
+    notifications: createNotifications(store, clock),
+    passkeys,
+    permissions,
+    photos: createPhotos(store, `${id}-photos`),
+    secrets: {
+      readToken: async () => store.get().token,
+      writeToken: async token => store.set({token}),
+      clearToken: async () => store.set({token: null}),
+    },
+    sharing: {
+      sharePng: async (base64, fileName) =>
+        store.set({shared: [...store.get().shared, {base64, fileName}]}),
+    },
+    storage: withDiskFaults(store, createStorage(id)),
+    DatePicker: DateInput,
+    SiteMap: DrawnMap,
+  };
+
+  void runApp(device, store);
+
+  window.phone = {
+    store,
+    clock,
+    gps,
+    permissions,
+    scanImage: async address =>
+      store.set({codeInView: await readQrImage(address)}),
+    noticeSignal: NetInfo.refresh,
+  };
+  return window.phone;
+}
+
+async function runApp(device: Device, store: PhoneStore): Promise<void> {
+  const {signInWith} = store.get();
+  if (signInWith) {
+    await saveToken(device, signInWith);
+    store.set({signInWith: null});
+  }
+  const rootTag = Object.assign(document.createElement('div'), {id: 'screen'});
+  document.body.append(rootTag);
+  AppRegistry.registerComponent('Dayhaul', () => App);
+  AppRegistry.runApplication('Dayhaul', {rootTag, initialProps: {device}});
+}

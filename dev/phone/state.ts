@@ -1,0 +1,103 @@
+import type {Fix} from '@dayhaul/core';
+import type {
+  Cancel,
+  Haptics,
+  Notice,
+  PermissionAnswer,
+  PermissionName,
+  ServiceNotice,
+} from '../../src/device';
+
+/** `ask` has not been granted yet, and will be when the app asks. */
+export type PermissionSetting = PermissionAnswer | 'ask';
+
+/** A full disk refuses writes; a failing one refuses reads too. */
+export type Disk = 'working' | 'full' | 'failing';
+
+export type Place = Omit<Fix, 'at'>;
+export type TimedNotice = Notice & {at: number};
+
+export interface SharedImage {
+  fileName: string;
+  base64: string;
+}
+
+/** What the phone remembers when the app is closed. */
+export interface LastingState {
+  clockOffsetMs: number;
+  disk: Disk;
+  permissions: Record<PermissionName, PermissionSetting>;
+  place: Place | null;
+  scheduled: TimedNotice[];
+  /** Saved as a session before the app starts, to skip the sign-in screen. */
+  signInWith: string | null;
+  token: string | null;
+  tray: TimedNotice[];
+}
+
+interface PassingState {
+  cameraWorks: boolean;
+  codeInView: string | null;
+  haptics: Parameters<Haptics['play']>[0][];
+  inForeground: boolean;
+  service: ServiceNotice | null;
+  settingsOpened: boolean;
+  shared: SharedImage[];
+  watchingLocation: boolean;
+}
+
+export type PhoneState = LastingState & PassingState;
+
+/** The stand-ins, the panel and the browser tests all meet here. */
+export interface PhoneStore {
+  get(): PhoneState;
+  set(change: Partial<PhoneState>): void;
+  subscribe(onChange: () => void): Cancel;
+}
+
+const NEW_PHONE: LastingState = {
+  clockOffsetMs: 0,
+  disk: 'working',
+  permissions: {camera: 'ask', location: 'ask', notifications: 'ask'},
+  place: null,
+  scheduled: [],
+  signInWith: null,
+  token: null,
+  tray: [],
+};
+
+const AT_LAUNCH: PassingState = {
+  cameraWorks: true,
+  codeInView: null,
+  haptics: [],
+  inForeground: true,
+  service: null,
+  settingsOpened: false,
+  shared: [],
+  watchingLocation: false,
+};
+
+export function createPhoneStore(key: string): PhoneStore {
+  const listeners = new Set<() => void>();
+  let state: PhoneState = {
+    ...NEW_PHONE,
+    ...JSON.parse(localStorage.getItem(key) ?? '{}'),
+    ...AT_LAUNCH,
+  };
+
+  return {
+    get: () => state,
+    set(change) {
+      state = {...state, ...change};
+      const lasting = Object.entries(state).filter(
+        ([name]) => name in NEW_PHONE,
+      );
+      localStorage.setItem(key, JSON.stringify(Object.fromEntries(lasting)));
+      listeners.forEach(listener => listener());
+    },
+    subscribe(onChange) {
+      listeners.add(onChange);
+      return () => listeners.delete(onChange);
+    },
+  };
+}
