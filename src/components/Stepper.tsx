@@ -12,17 +12,38 @@ interface StepperProps extends PropsWithChildren {
 }
 
 /** Arrows on both sides of a date or a period. */
-export function Stepper({previousLabel, nextLabel, atFirst, atLast, onStep, children}: StepperProps): ReactElement {
+export function Stepper({
+  previousLabel,
+  nextLabel,
+  atFirst,
+  atLast,
+  onStep,
+  children,
+}: StepperProps): ReactElement {
   return (
     <View style={styles.row}>
-      <IconButton icon="chevron-back" label={previousLabel} disabled={atFirst} onPress={() => onStep(-1)} />
+      <IconButton
+        icon="chevron-back"
+        label={previousLabel}
+        disabled={atFirst}
+        onPress={() => onStep(-1)}
+      />
       <View style={styles.middle}>{children}</View>
-      <IconButton icon="chevron-forward" label={nextLabel} disabled={atLast} onPress={() => onStep(1)} />
+      <IconButton
+        icon="chevron-forward"
+        label={nextLabel}
+        disabled={atLast}
+        onPress={() => onStep(1)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', marginHorizontal: -space.sm},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -space.sm,
+  },
   middle: {flex: 1},
 });

@@ -24,6 +24,7 @@ export {SegmentedControl} from './SegmentedControl';
 export {Sheet} from './Sheet';
 export {Skeleton, SkeletonRows} from './Skeleton';
 export {StatTile} from './StatTile';
+export {Stepper} from './Stepper';
 export {SwipeToConfirm} from './SwipeToConfirm';
 export {SwitchRow} from './SwitchRow';
 export {Tag} from './Tag';

@@ -17,7 +17,11 @@ interface HeldRecords {
 }
 
 /** What this phone holds of a driver's dates, with the journeys that border on them. */
-export function useHeldRecords(driverId: string, firstDate: string, lastDate: string): HeldRecords {
+export function useHeldRecords(
+  driverId: string,
+  firstDate: string,
+  lastDate: string,
+): HeldRecords {
   const {outbox, userId} = useSession();
   const {timezone} = useMe().company;
   const recent = useAppSelector(state => state.outbox.journeys);
@@ -33,12 +37,25 @@ export function useHeldRecords(driverId: string, firstDate: string, lastDate: st
       }
     };
     outbox
-      .readJourneysBetween(startOfDate(timezone, firstDate), startOfDate(timezone, shiftDate(lastDate, 2)))
+      .readJourneysBetween(
+        startOfDate(timezone, firstDate),
+        startOfDate(timezone, shiftDate(lastDate, 2)),
+      )
       .then(show, () => show());
     return () => {
       wanted = false;
     };
-  }, [outbox, userId, driverId, timezone, firstDate, lastDate, dates, recent, tries]);
+  }, [
+    outbox,
+    userId,
+    driverId,
+    timezone,
+    firstDate,
+    lastDate,
+    dates,
+    recent,
+    tries,
+  ]);
 
   const current = read?.dates === dates ? read : undefined;
   return {
@@ -54,10 +71,19 @@ export function useRefetchOnNews(driverId: string): void {
   useFocusEffect(
     useCallback(() => {
       // Unlike `refetch`, this is not dropped while an older call is still on its way.
-      const refetch = (): void => {store.dispatch(api.util.invalidateTags(['History']));};
+      const refetch = (): void => {
+        store.dispatch(api.util.invalidateTags(['History']));
+      };
       const stops = [
-        watch(store, state => selectOutboxStatus(state).sendable === 0, refetch),
-        socket.on('driver:state', state => state.driverId === driverId && refetch()),
+        watch(
+          store,
+          state => selectOutboxStatus(state).sendable === 0,
+          refetch,
+        ),
+        socket.on(
+          'driver:state',
+          state => state.driverId === driverId && refetch(),
+        ),
       ];
       return () => stops.forEach(stop => stop());
     }, [socket, store, driverId]),
@@ -79,7 +105,10 @@ interface Query {
   refetch(): unknown;
 }
 
-export function sourcesOf(held: HeldRecords, {currentData, error, refetch}: Query): Sources {
+export function sourcesOf(
+  held: HeldRecords,
+  {currentData, error, refetch}: Query,
+): Sources {
   return {
     loading: !held.records || (!currentData && !error),
     unreadable: held.unreadable,

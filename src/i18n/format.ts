@@ -20,7 +20,7 @@ export function formatMoment(
 
 export function formatDate(
   date: string,
-  style: 'date' | 'dayAndMonth' | 'weekday' | 'month' = 'date',
+  style: 'date' | 'dayAndMonth' | 'dayOfMonth' | 'weekday' | 'month' = 'date',
 ): string {
   return moment.utc(date).format(i18n.t(`formats.${style}`));
 }

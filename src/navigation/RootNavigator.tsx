@@ -7,6 +7,7 @@ import {
   selectOpenDay,
   selectOutboxStatus,
 } from '../redux/selectors';
+import {HoursScreen} from '../screens/Hours/HoursScreen';
 import {FirstProfileScreen} from '../screens/Opening/OpeningScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {InviteFormScreen} from '../screens/Setup/InviteFormScreen';
@@ -22,6 +23,7 @@ import {WorkRulesScreen} from '../screens/Setup/WorkRulesScreen';
 import {DeactivatedScreen} from '../screens/Sync/DeactivatedScreen';
 import {SigningOutScreen} from '../screens/Sync/SigningOutScreen';
 import {SyncScreen} from '../screens/Sync/SyncScreen';
+import {DayTimelineScreen} from '../screens/Timeline/TimelineScreen';
 import {DriverTabs} from './DriverTabs';
 import type {RootRoutes} from './routes';
 import {SupervisorTabs} from './SupervisorTabs';
@@ -81,6 +83,8 @@ function SessionScreens(): ReactElement {
           </Stack.Group>
         )}
         <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="DayTimeline" component={DayTimelineScreen} />
+        <Stack.Screen name="Hours" component={HoursScreen} />
       </Stack.Navigator>
     </ThemedNavigation>
   );

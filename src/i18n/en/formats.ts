@@ -3,6 +3,7 @@ export const formats = {
   date: 'ddd D MMM',
   dateAndTime: 'ddd D MMM, HH:mm',
   dayAndMonth: 'D MMM',
+  dayOfMonth: 'D',
   weekday: 'ddd',
   month: 'MMMM YYYY',
   minutes: '{{minutes}} min',

@@ -2,7 +2,8 @@ export const history = {
   worked: 'Worked',
   breaks: 'Breaks',
   overtime: 'Overtime',
-  phoneOnly: 'The server could not be reached, so this shows only what is on this phone.',
+  phoneOnly:
+    'The server could not be reached, so this shows only what is on this phone.',
   unreadable: "The phone's storage could not be read. Nothing was changed.",
   timeline: {
     title: 'Timeline',

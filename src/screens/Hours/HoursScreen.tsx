@@ -1,8 +1,26 @@
-import {dateIn, MINUTE_MS, shiftDate, type Period, type Totals} from '@dayhaul/core';
+import {
+  dateIn,
+  MINUTE_MS,
+  shiftDate,
+  type Period,
+  type Totals,
+} from '@dayhaul/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Card, EmptyState, ListRow, RowGroup, Screen, SectionTitle, SegmentedControl, StatTile, Stepper, Text} from '../../components';
+import {
+  Banner,
+  Card,
+  EmptyState,
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionTitle,
+  SegmentedControl,
+  StatTile,
+  Stepper,
+  Text,
+} from '../../components';
 import {useNow} from '../../hooks/useNow';
 import {useMe} from '../../hooks/useStore';
 import {formatDate, formatMinutes} from '../../i18n/format';
@@ -14,18 +32,27 @@ import {useSummary} from './useSummary';
 
 const PERIODS = ['week', 'month'] as const;
 
-export function HoursScreen({route, navigation}: RootScreenProps<'Hours'>): ReactElement {
+export function HoursScreen({
+  route,
+  navigation,
+}: RootScreenProps<'Hours'>): ReactElement {
   const {t} = useTranslation();
   const {profile, company} = useMe();
   const now = useNow(MINUTE_MS);
   const today = dateIn(company.timezone, now);
   const {driver, date = today} = route.params ?? {};
   const [period, setPeriod] = useState<Period>('week');
-  const {days, sources} = useSummary(driver?.driverId ?? profile.id, period, date, now);
+  const {days, sources} = useSummary(
+    driver?.driverId ?? profile.id,
+    period,
+    date,
+    now,
+  );
 
   const lastDate = days[days.length - 1].date;
   const recorded = days.filter(day => day.workedMin + day.breakMin > 0);
-  const total = (field: keyof Totals): string => formatMinutes(days.reduce((sum, day) => sum + day[field], 0));
+  const total = (field: keyof Totals): string =>
+    formatMinutes(days.reduce((sum, day) => sum + day[field], 0));
 
   function step(by: number): void {
     const next = shiftDate(date, by, period);
@@ -33,38 +60,83 @@ export function HoursScreen({route, navigation}: RootScreenProps<'Hours'>): Reac
   }
 
   return (
-    <Screen scroll title={t('history.hours.title')} subtitle={driver?.fullName} onBack={navigation.goBack}>
-      <SegmentedControl
+    <Screen
+      scroll
+      title={t('history.hours.title')}
+      subtitle={driver?.fullName}
+      onBack={navigation.goBack}>
+      <SegmentedControl<Period>
         label={t('history.hours.period')}
-        options={PERIODS.map(value => ({value, label: t(`history.hours.${value}`)}))}
+        options={PERIODS.map(value => ({
+          value,
+          label: t(`history.hours.${value}`),
+        }))}
         value={period}
         onChange={setPeriod}
       />
-      <Stepper previousLabel={t(`history.hours.previous.${period}`)} nextLabel={t(`history.hours.next.${period}`)} atLast={lastDate >= today} onStep={step}>
+      <Stepper
+        previousLabel={t(`history.hours.previous.${period}`)}
+        nextLabel={t(`history.hours.next.${period}`)}
+        atLast={lastDate >= today}
+        onStep={step}>
         <Text variant="row" weight="bold" align="center" aria-live="polite">
           {period === 'month'
             ? formatDate(date, 'month')
-            : t('history.hours.span', {first: formatDate(days[0].date, 'dayAndMonth'), last: formatDate(lastDate, 'dayAndMonth')})}
+            : t('history.hours.span', {
+                first: formatDate(days[0].date, 'dayAndMonth'),
+                last: formatDate(lastDate, 'dayAndMonth'),
+              })}
         </Text>
       </Stepper>
       {recorded.length === 0 ? (
-        <NothingToShow sources={sources} notHeldTitle={t('history.hours.notHeldTitle')}>
-          <EmptyState icon="stats-chart-outline" title={t('history.hours.emptyTitle')} message={t('history.hours.empty')} />
+        <NothingToShow
+          sources={sources}
+          notHeldTitle={t('history.hours.notHeldTitle')}>
+          <EmptyState
+            icon="stats-chart-outline"
+            title={t('history.hours.emptyTitle')}
+            message={t('history.hours.empty')}
+          />
         </NothingToShow>
       ) : (
         <>
-          {sources.error ? <Banner tone="neutral" icon="cloud-offline" message={t('history.phoneOnly')} /> : null}
+          {sources.error ? (
+            <Banner
+              tone="neutral"
+              icon="cloud-offline"
+              message={t('history.phoneOnly')}
+            />
+          ) : null}
           <Card>
-            <View accessible role="group" aria-label={`${t('history.worked')}: ${total('workedMin')}`}>
-              <Text variant="caption" color="muted">{t('history.worked')}</Text>
+            <View
+              accessible
+              role="group"
+              aria-label={`${t('history.worked')}: ${total('workedMin')}`}>
+              <Text variant="caption" color="muted">
+                {t('history.worked')}
+              </Text>
               <Text variant="total">{total('workedMin')}</Text>
             </View>
             <HoursChart days={days} period={period} />
           </Card>
           <View style={styles.tiles}>
-            <StatTile icon="cafe" tone="amber" label={t('history.breaks')} value={total('breakMin')} />
-            <StatTile icon="trending-up" tone="green" label={t('history.overtime')} value={total('overtimeMin')} />
-            <StatTile icon="calendar" label={t('history.hours.days')} value={String(recorded.length)} />
+            <StatTile
+              icon="cafe"
+              tone="amber"
+              label={t('history.breaks')}
+              value={total('breakMin')}
+            />
+            <StatTile
+              icon="trending-up"
+              tone="green"
+              label={t('history.overtime')}
+              value={total('overtimeMin')}
+            />
+            <StatTile
+              icon="calendar"
+              label={t('history.hours.days')}
+              value={String(recorded.length)}
+            />
           </View>
           <SectionTitle>{t('history.hours.byDay')}</SectionTitle>
           <RowGroup>
@@ -73,11 +145,25 @@ export function HoursScreen({route, navigation}: RootScreenProps<'Hours'>): Reac
                 key={day.date}
                 title={formatDate(day.date)}
                 subtitle={[
-                  t('history.hours.breaksOf', {duration: formatMinutes(day.breakMin)}),
-                  ...(day.overtimeMin > 0 ? [t('history.hours.overtimeOf', {duration: formatMinutes(day.overtimeMin)})] : []),
+                  t('history.hours.breaksOf', {
+                    duration: formatMinutes(day.breakMin),
+                  }),
+                  ...(day.overtimeMin > 0
+                    ? [
+                        t('history.hours.overtimeOf', {
+                          duration: formatMinutes(day.overtimeMin),
+                        }),
+                      ]
+                    : []),
                 ].join(' · ')}
-                right={<Text variant="row" weight="extraBold">{formatMinutes(day.workedMin)}</Text>}
-                onPress={() => navigation.push('DayTimeline', {driver, date: day.date})}
+                right={
+                  <Text variant="row" weight="extraBold">
+                    {formatMinutes(day.workedMin)}
+                  </Text>
+                }
+                onPress={() =>
+                  navigation.push('DayTimeline', {driver, date: day.date})
+                }
               />
             ))}
           </RowGroup>
@@ -87,4 +173,6 @@ export function HoursScreen({route, navigation}: RootScreenProps<'Hours'>): Reac
   );
 }
 
-const styles = StyleSheet.create({tiles: {flexDirection: 'row', gap: space.sm}});
+const styles = StyleSheet.create({
+  tiles: {flexDirection: 'row', gap: space.sm},
+});

@@ -9,26 +9,50 @@ interface EntryWords {
   facts: string[];
 }
 
-export function describeEntry(entry: TimelineEntry, timezone: string): EntryWords {
+export function describeEntry(
+  entry: TimelineEntry,
+  timezone: string,
+): EntryWords {
   const {type, note, trip, checklist, visit, siteName, plate} = entry;
   return {
     title: i18n.t(`common.entryType.${type}`),
-    summary: [trip && describeDistance(trip), checklist?.name, visit && siteName, note].filter(Boolean).join('\n'),
+    summary: [
+      trip && describeDistance(trip),
+      checklist?.name,
+      visit && siteName,
+      note,
+    ]
+      .filter(Boolean)
+      .join('\n'),
     facts: circumstancesOf(entry, timezone).concat(plate ?? []),
   };
 }
 
-function describeDistance({startOdometer: start, endOdometer: end}: NonNullable<TimelineEntry['trip']>): string {
+function describeDistance({
+  startOdometer: start,
+  endOdometer: end,
+}: NonNullable<TimelineEntry['trip']>): string {
   return start === null || end < start
     ? i18n.t('history.timeline.odometer', {reading: formatKm(end)})
-    : i18n.t('history.timeline.trip', {distance: formatKm(end - start), start, end});
+    : i18n.t('history.timeline.trip', {
+        distance: formatKm(end - start),
+        start,
+        end,
+      });
 }
 
-function circumstancesOf({at, trip, visit, position, siteName}: TimelineEntry, timezone: string): string[] {
-  const timeOf = (time: number | string): {time: string} => ({time: formatMoment(time, timezone, Date.parse(at))});
+function circumstancesOf(
+  {at, trip, visit, position, siteName}: TimelineEntry,
+  timezone: string,
+): string[] {
+  const timeOf = (time: number | string): {time: string} => ({
+    time: formatMoment(time, timezone, Date.parse(at)),
+  });
   if (visit) {
     return [
-      visit.leftAt ? i18n.t('history.timeline.left', timeOf(visit.leftAt)) : i18n.t('history.timeline.stillThere'),
+      visit.leftAt
+        ? i18n.t('history.timeline.left', timeOf(visit.leftAt))
+        : i18n.t('history.timeline.stillThere'),
       i18n.t(`history.timeline.source.${visit.source}`),
     ];
   }

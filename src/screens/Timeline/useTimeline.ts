@@ -1,8 +1,19 @@
-import {replayJourneys, timelineOn, totalsOn, type TimelineEntry, type Totals} from '@dayhaul/core';
+import {
+  replayJourneys,
+  timelineOn,
+  totalsOn,
+  type TimelineEntry,
+  type Totals,
+} from '@dayhaul/core';
 import {useEffect, useMemo} from 'react';
 import {useTimelineQuery} from '../../api/history';
 import {useSession} from '../../context/SessionContext';
-import {sourcesOf, useHeldRecords, useRefetchOnNews, type Sources} from '../../hooks/useHistory';
+import {
+  sourcesOf,
+  useHeldRecords,
+  useRefetchOnNews,
+  type Sources,
+} from '../../hooks/useHistory';
 import {useMe} from '../../hooks/useStore';
 import {ignoreStorageFailure} from '../../outbox';
 
@@ -13,7 +24,11 @@ interface Timeline {
 }
 
 /** One date of a driver: the phone's records and the server's, merged by id. */
-export function useTimeline(driverId: string, date: string, now: number): Timeline {
+export function useTimeline(
+  driverId: string,
+  date: string,
+  now: number,
+): Timeline {
   const {outbox, userId} = useSession();
   const me = useMe();
   const held = useHeldRecords(driverId, date, date);
@@ -29,7 +44,12 @@ export function useTimeline(driverId: string, date: string, now: number): Timeli
   }, [outbox, userId, driverId, reply]);
 
   const journeys = useMemo(
-    () => (held.records ? replayJourneys(held.records.concat(reply?.records ?? [], reply?.neighbours ?? [])) : []),
+    () =>
+      held.records
+        ? replayJourneys(
+            held.records.concat(reply?.records ?? [], reply?.neighbours ?? []),
+          )
+        : [],
     [held.records, reply],
   );
   const context = {
@@ -50,14 +70,27 @@ export function useTimeline(driverId: string, date: string, now: number): Timeli
   };
 }
 
-function mergeById<Named extends {id: string}>(cached: Named[], fetched: Named[] = []): Named[] {
-  return [...new Map([...cached, ...fetched].map(named => [named.id, named])).values()];
+function mergeById<Named extends {id: string}>(
+  cached: Named[],
+  fetched: Named[] = [],
+): Named[] {
+  return [
+    ...new Map(
+      [...cached, ...fetched].map(named => [named.id, named]),
+    ).values(),
+  ];
 }
 
 /** Switching activity passes through `working` in no time, which is one tap and so one row. */
 function withoutSwitchOvers(entries: TimelineEntry[]): TimelineEntry[] {
   return entries.filter(
     ({type, at, flags, durationMin, ongoing}, index) =>
-      !(type === 'working' && at === entries[index + 1]?.at && !durationMin && !ongoing && flags.every(flag => entries[index + 1].flags.includes(flag))),
+      !(
+        type === 'working' &&
+        at === entries[index + 1]?.at &&
+        !durationMin &&
+        !ongoing &&
+        flags.every(flag => entries[index + 1].flags.includes(flag))
+      ),
   );
 }

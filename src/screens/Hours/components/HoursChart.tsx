@@ -5,7 +5,13 @@ import {View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 import {Text} from '../../../components';
 import {formatDate} from '../../../i18n/format';
-import {radius, space, themedStyles, typography, useTheme} from '../../../theme';
+import {
+  radius,
+  space,
+  themedStyles,
+  typography,
+  useTheme,
+} from '../../../theme';
 
 const HEIGHT = 150;
 const AXIS_WIDTH = 34;
@@ -15,26 +21,56 @@ const DAYS_BETWEEN_LABELS = 7;
 
 /** From the bottom of a bar to its top. */
 const PARTS = [
-  {name: 'worked', color: 'activeTab', minutes: (day: DayTotals): number => day.workedMin - day.overtimeMin},
-  {name: 'overtime', color: 'green', minutes: (day: DayTotals): number => day.overtimeMin},
-  {name: 'breaks', color: 'sun', minutes: (day: DayTotals): number => day.breakMin},
+  {
+    name: 'worked',
+    color: 'activeTab',
+    minutes: (day: DayTotals): number => day.workedMin - day.overtimeMin,
+  },
+  {
+    name: 'overtime',
+    color: 'green',
+    minutes: (day: DayTotals): number => day.overtimeMin,
+  },
+  {
+    name: 'breaks',
+    color: 'sun',
+    minutes: (day: DayTotals): number => day.breakMin,
+  },
 ] as const;
 
-export function HoursChart({days, period}: {days: DayTotals[]; period: Period}): ReactElement {
+export function HoursChart({
+  days,
+  period,
+}: {
+  days: DayTotals[];
+  period: Period;
+}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const slot = width / days.length;
-  const tallestHours = Math.max(...days.map(day => day.workedMin + day.breakMin)) / 60;
+  const tallestHours =
+    Math.max(...days.map(day => day.workedMin + day.breakMin)) / 60;
   const weekly = period === 'week';
 
   return (
-    <View accessible role="img" aria-label={t('history.hours.chart')} onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width - AXIS_WIDTH)}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('history.hours.chart')}
+      onLayout={({nativeEvent}) =>
+        setWidth(nativeEvent.layout.width - AXIS_WIDTH)
+      }>
       <View style={styles.plot}>
         {width > 0 && (
           <BarChart
-            stackData={days.map(day => ({stacks: PARTS.map(part => ({value: part.minutes(day) / 60, color: colors[part.color]}))}))}
+            stackData={days.map(day => ({
+              stacks: PARTS.map(part => ({
+                value: part.minutes(day) / 60,
+                color: colors[part.color],
+              })),
+            }))}
             width={width}
             height={HEIGHT}
             barWidth={slot * BAR_SHARE}
@@ -45,7 +81,9 @@ export function HoursChart({days, period}: {days: DayTotals[]; period: Period}):
             noOfSections={SECTIONS}
             stackBorderTopLeftRadius={space.xs}
             stackBorderTopRightRadius={space.xs}
-            formatYLabel={hours => t('history.hours.axis', {hours: Number(hours)})}
+            formatYLabel={hours =>
+              t('history.hours.axis', {hours: Number(hours)})
+            }
             yAxisLabelWidth={AXIS_WIDTH}
             yAxisTextStyle={styles.axis}
             yAxisThickness={0}
@@ -68,7 +106,15 @@ export function HoursChart({days, period}: {days: DayTotals[]; period: Period}):
               color="muted"
               align={weekly ? 'center' : 'left'}
               maxFontSizeMultiplier={1}
-              style={{flex: weekly ? 1 : Math.min(DAYS_BETWEEN_LABELS, days.length - index * DAYS_BETWEEN_LABELS), minWidth: space.lg}}>
+              style={{
+                flex: weekly
+                  ? 1
+                  : Math.min(
+                      DAYS_BETWEEN_LABELS,
+                      days.length - index * DAYS_BETWEEN_LABELS,
+                    ),
+                minWidth: space.lg,
+              }}>
               {formatDate(date, weekly ? 'weekday' : 'dayOfMonth')}
             </Text>
           ))}
@@ -77,7 +123,9 @@ export function HoursChart({days, period}: {days: DayTotals[]; period: Period}):
         {PARTS.map(({name, color}) => (
           <View key={name} style={styles.key}>
             <View style={[styles.dot, {backgroundColor: colors[color]}]} />
-            <Text variant="caption" color="muted">{t(`history.${name}`)}</Text>
+            <Text variant="caption" color="muted">
+              {t(`history.${name}`)}
+            </Text>
           </View>
         ))}
       </View>
@@ -89,7 +137,13 @@ const useStyles = themedStyles(({colors}) => ({
   plot: {height: HEIGHT + space.xl, overflow: 'hidden'},
   axis: {...typography.tab, color: colors.muted},
   labels: {flexDirection: 'row', marginLeft: AXIS_WIDTH},
-  legend: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg, marginTop: space.md},
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.lg,
+    marginTop: space.md,
+  },
   key: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   dot: {width: 10, height: 10, borderRadius: radius.round},
 }));

@@ -4,7 +4,8 @@ import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Card, Photo, Text} from '../../../components';
+import {Button, Card, Text} from '../../../components';
+import {Photo} from '../../../components/photos';
 import {space} from '../../../theme';
 
 interface ChecklistAnswersProps {
@@ -13,7 +14,11 @@ interface ChecklistAnswersProps {
   answers: ChecklistAnswer[];
 }
 
-export function ChecklistAnswers({entryId, driverId, answers}: ChecklistAnswersProps): ReactElement {
+export function ChecklistAnswers({
+  entryId,
+  driverId,
+  answers,
+}: ChecklistAnswersProps): ReactElement {
   const {t} = useTranslation();
   const [open, setOpen] = useRecyclingState(false, [entryId]);
   return (
@@ -21,7 +26,11 @@ export function ChecklistAnswers({entryId, driverId, answers}: ChecklistAnswersP
       <Button
         variant="quiet"
         icon={open ? 'chevron-up' : 'chevron-down'}
-        label={t(open ? 'history.timeline.hideAnswers' : 'history.timeline.showAnswers')}
+        label={t(
+          open
+            ? 'history.timeline.hideAnswers'
+            : 'history.timeline.showAnswers',
+        )}
         style={styles.toggle}
         onPress={() => setOpen(!open)}
       />
@@ -29,9 +38,15 @@ export function ChecklistAnswers({entryId, driverId, answers}: ChecklistAnswersP
         <Card style={styles.answers}>
           {answers.map((answer, index) => (
             <View key={index} style={styles.answer}>
-              <Text variant="caption" color="muted">{answer.label}</Text>
+              <Text variant="caption" color="muted">
+                {answer.label}
+              </Text>
               {answer.kind === 'photo' && answer.value ? (
-                <Photo photoId={answer.value} ownerId={driverId} />
+                <Photo
+                  photoId={answer.value}
+                  ownerId={driverId}
+                  label={answer.label}
+                />
               ) : (
                 <Text weight="semiBold">{inWords(answer.value, t)}</Text>
               )}
@@ -51,7 +66,13 @@ function inWords(value: ChecklistAnswer['value'], t: TFunction): string {
 }
 
 const styles = StyleSheet.create({
-  toggle: {alignSelf: 'flex-start', maxWidth: '100%', marginLeft: -space.sm, marginTop: -space.xs, marginBottom: -space.md},
+  toggle: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginLeft: -space.sm,
+    marginTop: -space.xs,
+    marginBottom: -space.md,
+  },
   answers: {marginTop: space.sm, padding: space.md},
   answer: {gap: 2},
 });

@@ -12,15 +12,24 @@ interface DateChooserProps {
   onChoose(date: string): void;
 }
 
-export function DateChooser({date, today, onChoose}: DateChooserProps): ReactElement {
+export function DateChooser({
+  date,
+  today,
+  onChoose,
+}: DateChooserProps): ReactElement {
   const {t} = useTranslation();
   const {DatePicker} = useDevice();
   const {timezone} = useMe().company;
   const [picking, setPicking] = useState(false);
   const earliest = shiftDate(today, -LIMITS.historyDays);
-  const nearby: Record<string, 'today' | 'yesterday' | undefined> = {[today]: 'today', [shiftDate(today, -1)]: 'yesterday'};
+  const nearby: Record<string, 'today' | 'yesterday' | undefined> = {
+    [today]: 'today',
+    [shiftDate(today, -1)]: 'yesterday',
+  };
   const name = nearby[date];
-  const label = name ? t(`history.timeline.${name}`, {date: formatDate(date, 'dayAndMonth')}) : formatDate(date);
+  const label = name
+    ? t(`history.timeline.${name}`, {date: formatDate(date, 'dayAndMonth')})
+    : formatDate(date);
 
   const choose = (picked: string): void => {
     setPicking(false);
@@ -35,9 +44,25 @@ export function DateChooser({date, today, onChoose}: DateChooserProps): ReactEle
         atFirst={date <= earliest}
         atLast={date >= today}
         onStep={by => choose(shiftDate(date, by))}>
-        <Button small variant="secondary" icon="calendar" label={label} aria-label={t('history.timeline.pickDate', {date: label})} onPress={() => setPicking(!picking)} />
+        <Button
+          small
+          variant="secondary"
+          icon="calendar"
+          label={label}
+          aria-label={t('history.timeline.pickDate', {date: label})}
+          onPress={() => setPicking(!picking)}
+        />
       </Stepper>
-      {picking && <DatePicker date={date} earliest={earliest} latest={today} timezone={timezone} onPick={choose} onDismiss={() => setPicking(false)} />}
+      {picking && (
+        <DatePicker
+          date={date}
+          earliest={earliest}
+          latest={today}
+          timezone={timezone}
+          onPick={choose}
+          onDismiss={() => setPicking(false)}
+        />
+      )}
     </>
   );
 }

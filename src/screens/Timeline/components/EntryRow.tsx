@@ -17,16 +17,24 @@ interface EntryRowProps {
   last: boolean;
 }
 
-export function EntryRow({entry, driverId, date, last}: EntryRowProps): ReactElement {
+export function EntryRow({
+  entry,
+  driverId,
+  date,
+  last,
+}: EntryRowProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {outbox} = useSession();
   const {timezone} = useMe().company;
   // The store changes whenever an entry does, so this is read again in time.
-  const sendState = useAppSelector(() => entry.recordIds.map(id => outbox.entry(id)?.state).find(Boolean));
+  const sendState = useAppSelector(() =>
+    entry.recordIds.map(id => outbox.entry(id)?.state).find(Boolean),
+  );
   const {title, summary, facts} = describeEntry(entry, timezone);
   const ownDate = dateIn(timezone, Date.parse(entry.at));
-  const duration = entry.durationMin === null ? null : formatMinutes(entry.durationMin);
+  const duration =
+    entry.durationMin === null ? null : formatMinutes(entry.durationMin);
   const stuck = sendState === 'failed' || sendState === 'unreadable';
 
   return (
@@ -37,7 +45,9 @@ export function EntryRow({entry, driverId, date, last}: EntryRowProps): ReactEle
       </View>
       <View style={styles.body}>
         <View style={styles.heading}>
-          <Text variant="row" weight="bold" style={styles.title}>{title}</Text>
+          <Text variant="row" weight="bold" style={styles.title}>
+            {title}
+          </Text>
           <Text weight="semiBold">
             {ownDate !== date && `${formatDate(ownDate, 'weekday')} `}
             {formatTime(entry.at, timezone)}
@@ -46,8 +56,13 @@ export function EntryRow({entry, driverId, date, last}: EntryRowProps): ReactEle
         {summary ? <Text>{summary}</Text> : null}
         <Text variant="caption" color="muted">
           {duration && (
-            <Text variant="caption" weight="bold" color={LOOKS[entry.type].tone}>
-              {entry.ongoing ? t('history.timeline.soFar', {duration}) : duration}
+            <Text
+              variant="caption"
+              weight="bold"
+              color={LOOKS[entry.type].tone}>
+              {entry.ongoing
+                ? t('history.timeline.soFar', {duration})
+                : duration}
             </Text>
           )}
           {(duration ? ['', ...facts] : facts).join(' · ')}
@@ -55,14 +70,33 @@ export function EntryRow({entry, driverId, date, last}: EntryRowProps): ReactEle
         {(sendState || entry.flags.length > 0) && (
           <View style={styles.tags}>
             {sendState && (
-              <Tag icon={stuck ? 'alert-circle' : 'cloud-upload'} tone={stuck ? 'red' : 'neutral'} label={t(stuck ? 'history.timeline.failed' : 'history.timeline.notSent')} />
+              <Tag
+                icon={stuck ? 'alert-circle' : 'cloud-upload'}
+                tone={stuck ? 'red' : 'neutral'}
+                label={t(
+                  stuck
+                    ? 'history.timeline.failed'
+                    : 'history.timeline.notSent',
+                )}
+              />
             )}
             {entry.flags.map(flag => (
-              <Tag key={flag} icon="flag" tone="amber" label={t(`common.flag.${flag}`)} />
+              <Tag
+                key={flag}
+                icon="flag"
+                tone="amber"
+                label={t(`common.flag.${flag}`)}
+              />
             ))}
           </View>
         )}
-        {entry.checklist && <ChecklistAnswers entryId={entry.id} driverId={driverId} answers={entry.checklist.answers} />}
+        {entry.checklist && (
+          <ChecklistAnswers
+            entryId={entry.id}
+            driverId={driverId}
+            answers={entry.checklist.answers}
+          />
+        )}
       </View>
     </View>
   );
@@ -75,5 +109,10 @@ const useStyles = themedStyles(({colors}) => ({
   body: {flex: 1, gap: 2, paddingBottom: space.xl},
   heading: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},
   title: {flex: 1},
-  tags: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs},
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    marginTop: space.xs,
+  },
 }));

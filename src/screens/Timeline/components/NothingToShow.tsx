@@ -11,7 +11,11 @@ interface NothingToShowProps extends PropsWithChildren {
 }
 
 /** Shows its children, the empty state, only when both the phone and the server have said so. */
-export function NothingToShow({sources, notHeldTitle, children}: NothingToShowProps): ReactNode {
+export function NothingToShow({
+  sources,
+  notHeldTitle,
+  children,
+}: NothingToShowProps): ReactNode {
   const {t} = useTranslation();
   const {loading, unreadable, error, retry} = sources;
   if (unreadable) {
@@ -24,7 +28,12 @@ export function NothingToShow({sources, notHeldTitle, children}: NothingToShowPr
     return children;
   }
   return toErrorBody(error).code === UNREACHABLE ? (
-    <ErrorState offline title={notHeldTitle} message={t('history.timeline.notHeld')} onRetry={retry} />
+    <ErrorState
+      offline
+      title={notHeldTitle}
+      message={t('history.timeline.notHeld')}
+      onRetry={retry}
+    />
   ) : (
     <ErrorState message={describeError(error)} onRetry={retry} />
   );

@@ -12,14 +12,35 @@ interface TypeFilterProps {
 }
 
 /** Offers the kinds that the day has, and the one already chosen. */
-export function TypeFilter({entries, type, onChange}: TypeFilterProps): ReactElement {
+export function TypeFilter({
+  entries,
+  type,
+  onChange,
+}: TypeFilterProps): ReactElement {
   const {t} = useTranslation();
-  const offered = ENTRY_TYPES.filter(each => each === type || entries.some(entry => entry.type === each));
+  const offered = ENTRY_TYPES.filter(
+    each => each === type || entries.some(entry => entry.type === each),
+  );
   return (
-    <ScrollView horizontal role="radiogroup" aria-label={t('history.timeline.filter')} showsHorizontalScrollIndicator={false} style={styles.bleed} contentContainerStyle={styles.chips}>
-      <Chip label={t('history.timeline.all')} selected={type === null} onPress={() => onChange(null)} />
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('history.timeline.filter')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.bleed}
+      contentContainerStyle={styles.chips}>
+      <Chip
+        label={t('history.timeline.all')}
+        selected={type === null}
+        onPress={() => onChange(null)}
+      />
       {offered.map(each => (
-        <Chip key={each} label={t(`common.entryType.${each}`)} selected={each === type} onPress={() => onChange(each)} />
+        <Chip
+          key={each}
+          label={t(`common.entryType.${each}`)}
+          selected={each === type}
+          onPress={() => onChange(each)}
+        />
       ))}
     </ScrollView>
   );
