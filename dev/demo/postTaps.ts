@@ -22,6 +22,14 @@ export type PastTap = (
 
 /** Hands in what a phone of its own would have recorded for these taps. */
 export async function postTaps(user: Client, taps: PastTap[]): Promise<Item[]> {
+  const items = itemsOf(taps);
+  for (const item of items) {
+    await user.ok('POST', '/outbox', {...item, sentAt: toInstant(Date.now())});
+  }
+  return items;
+}
+
+export function itemsOf(taps: PastTap[]): Item[] {
   const installId = newId();
   const items: Item[] = [];
   let day = null as Progress | null;
@@ -41,10 +49,6 @@ export async function postTaps(user: Client, taps: PastTap[]): Promise<Item[]> {
         createdAt: toInstant(now),
         ...draft,
       };
-      await user.ok('POST', '/outbox', {
-        ...item,
-        sentAt: toInstant(Date.now()),
-      });
       items.push(item);
       if (isWorkRecord(item)) {
         const {progress} = advance(day, item);

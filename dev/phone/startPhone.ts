@@ -21,6 +21,7 @@ import {createPhoneStore, type PhoneStore} from './state';
 /** The world outside the app, for the panel and the browser tests to steer. */
 export interface PhoneControls {
   store: PhoneStore;
+  storage: Device['storage'];
   clock: MovableClock;
   gps: Gps;
   permissions: SettablePermissions;
@@ -79,6 +80,7 @@ export function startPhone(name: string): PhoneControls {
 
   window.phone = {
     store,
+    storage: device.storage,
     clock,
     gps,
     permissions,

@@ -6,7 +6,11 @@ import {BUNDLE_URL, renderPage, ROOT} from '../../../dev/host/page';
 export const APP_ORIGIN = 'http://localhost:8080';
 
 /** Answers for the app's own files, which a phone holds whether it is online or not. */
-export function installApp(context: BrowserContext, serverUrl: string) {
+export function installApp(
+  context: BrowserContext,
+  serverUrl: string,
+  bundlePath = process.env.DAYHAUL_TEST_BUNDLE,
+) {
   return context.route(`${APP_ORIGIN}/**`, route => {
     const {pathname, search} = new URL(route.request().url());
     if (pathname === '/') {
@@ -18,7 +22,7 @@ export function installApp(context: BrowserContext, serverUrl: string) {
     return route.fulfill({
       path:
         pathname + search === BUNDLE_URL
-          ? process.env.DAYHAUL_TEST_BUNDLE
+          ? bundlePath
           : join(ROOT, decodeURIComponent(pathname).replace('/assets/', '')),
     });
   });
