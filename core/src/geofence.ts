@@ -1,7 +1,12 @@
+import {dateIn} from './calendar';
 import type {Site} from './wire/company';
+import type {MeReply} from './wire/reads';
+import type {Progress} from './workday/progress';
 
 const EARTH_RADIUS_M = 6_371_000;
 const WORST_ACCURACY_M = 100;
+/** How far outside the circle a driver who tapped "Arrived" may wait, as in a queue at the gate. */
+const WAITING_ROOM_M = 500;
 
 export interface Position {
   lat: number;
@@ -14,7 +19,7 @@ export interface Fix extends Position {
   at: number;
 }
 
-type Fence = Pick<Site, 'id' | 'lat' | 'lng' | 'radiusM'>;
+export type Fence = Pick<Site, 'id' | 'lat' | 'lng' | 'radiusM'>;
 
 export interface Crossing {
   siteId: string;
@@ -36,11 +41,14 @@ export const OUTSIDE_ALL: FenceState = {inside: [], unconfirmed: []};
 /**
  * Feeds one fix to the geofences. It follows the phone, not the visits, so a
  * driver who taps "Left" while still in the yard does not arrive all over again.
+ * `visiting` names the sites with an open visit: one that no fixes have
+ * confirmed is left once the phone is well away.
  */
 export function trackFix(
   state: FenceState,
   fix: Fix,
   sites: readonly Fence[],
+  visiting: readonly string[] = [],
 ): {state: FenceState; crossings: Crossing[]} {
   if (!(fix.accuracyM >= 0 && fix.accuracyM <= WORST_ACCURACY_M)) {
     return {state, crossings: []};
@@ -48,9 +56,11 @@ export function trackFix(
   const next: FenceState = {inside: [], unconfirmed: []};
   const crossings: Crossing[] = [];
   for (const site of sites) {
-    const seenInside = distanceM(fix, site) <= site.radiusM;
+    const outsideM = distanceM(fix, site) - site.radiusM;
+    const seenInside = outsideM <= 0;
+    const drivenOff = visiting.includes(site.id) && outsideM > WAITING_ROOM_M;
     let inside = state.inside.includes(site.id);
-    if (seenInside !== inside) {
+    if (seenInside !== inside || drivenOff) {
       const step = seenInside ? 'arrived' : 'left';
       const first = state.unconfirmed.find(
         crossing => crossing.siteId === site.id && crossing.step === step,
@@ -104,4 +114,16 @@ export function sitesFor(
           (assignment.date ?? date) === date,
       ),
   );
+}
+
+/** Today's sites, and those of the date that the open day counts on, so a night shift keeps its list. */
+export function sitesToVisit(
+  {profile, company, sites}: Pick<MeReply, 'profile' | 'company' | 'sites'>,
+  day: Progress | null,
+  now: number,
+): Site[] {
+  const listed = [day?.startedAt ?? now, now].flatMap(time =>
+    sitesFor(profile.id, dateIn(company.timezone, time), sites),
+  );
+  return [...new Set(listed)];
 }

@@ -8,6 +8,7 @@ import {
   selectOutboxStatus,
 } from '../redux/selectors';
 import {HoursScreen} from '../screens/Hours/HoursScreen';
+import {ChecklistScreen} from '../screens/Checklist/ChecklistScreen';
 import {FirstProfileScreen} from '../screens/Opening/OpeningScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {InviteFormScreen} from '../screens/Setup/InviteFormScreen';
@@ -24,12 +25,17 @@ import {DeactivatedScreen} from '../screens/Sync/DeactivatedScreen';
 import {SigningOutScreen} from '../screens/Sync/SigningOutScreen';
 import {SyncScreen} from '../screens/Sync/SyncScreen';
 import {DayTimelineScreen} from '../screens/Timeline/TimelineScreen';
+import {TripEndScreen} from '../screens/TripEnd/TripEndScreen';
+import {VehicleBindScreen} from '../screens/VehicleBind/VehicleBindScreen';
 import {DriverTabs} from './DriverTabs';
 import type {RootRoutes} from './routes';
 import {SupervisorTabs} from './SupervisorTabs';
 import {STACK_OPTIONS, ThemedNavigation} from './ThemedNavigation';
 
 const Stack = createStackNavigator<RootRoutes>();
+
+// On iOS the swipe back starts at the same edge as a swipe to confirm.
+const NO_SWIPE_BACK = {gestureEnabled: false};
 
 export function RootNavigator(): ReactElement {
   const online = useAppSelector(selectOnline);
@@ -65,6 +71,13 @@ function SessionScreens(): ReactElement {
         {role === 'driver' ? (
           <Stack.Group>
             <Stack.Screen name="DriverTabs" component={DriverTabs} />
+            <Stack.Screen name="VehicleBind" component={VehicleBindScreen} />
+            <Stack.Screen name="Checklist" component={ChecklistScreen} />
+            <Stack.Screen
+              name="TripEnd"
+              component={TripEndScreen}
+              options={NO_SWIPE_BACK}
+            />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </Stack.Group>
         ) : (

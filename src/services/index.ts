@@ -1,10 +1,12 @@
 import type {Cancel} from '../device';
 import type {Session} from '../session/session';
+import {driverServices} from './driverServices';
 import {keepInTouch} from './keepInTouch';
 
 /** What runs for as long as a session does, whichever screen shows, or none. */
 const SERVICES: ((session: Session) => Cancel)[] = [
   // One a line.
+  driverServices,
   keepInTouch,
 ];
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {plateKey} from '../vehicles';
-import type {ChecklistItem} from '../wire/company';
+import {plateKey, vehiclesMatching} from '../vehicles';
+import type {ChecklistItem, Vehicle} from '../wire/company';
 import {
   idField,
   LIMITS,
@@ -12,6 +12,8 @@ import {
 import {
   BIND_REASONS,
   checklistPayload,
+  type Bind,
+  type BindReason,
   type ChecklistAnswer,
 } from '../wire/payloads';
 import {typedDecimal, typedWholeNumber} from './numbers';
@@ -21,14 +23,55 @@ export const typedOdometer = typedWholeNumber(
   'Enter the odometer in whole kilometres',
 ).pipe(odometerField);
 
-export const manualBindForm = z.object({
-  plate: plateField.refine(plateKey, "Enter the plate's letters and digits"),
-  reason: z.enum(BIND_REASONS, 'Choose a reason'),
-});
+export interface TypedBind {
+  plate: string;
+  reason: BindReason;
+  /** The driver's pick, when the plate fits several vehicles. */
+  vehicleId?: string;
+}
+
+/** A plate that fits none of the vehicles is allowed: the server flags it. */
+export function manualBindForm(
+  vehicles: readonly Vehicle[],
+): z.ZodType<Bind, TypedBind> {
+  return z
+    .object({
+      plate: plateField.refine(
+        plateKey,
+        "Enter the plate's letters and digits",
+      ),
+      reason: z.enum(BIND_REASONS, 'Choose a reason'),
+      vehicleId: z.string().optional(),
+    })
+    .transform(({plate, reason, vehicleId}, context): Bind => {
+      const matches = vehiclesMatching(plate, vehicles);
+      const vehicle =
+        matches.length > 1
+          ? matches.find(({id}) => id === vehicleId)
+          : matches.at(0);
+      if (matches.length > 1 && !vehicle) {
+        context.addIssue({
+          code: 'custom',
+          path: ['vehicleId'],
+          message: 'Choose your vehicle',
+        });
+      }
+      return {
+        method: 'manual',
+        plate: vehicle?.plate ?? plate,
+        reason,
+        vehicleId: vehicle?.id,
+      };
+    });
+}
 
 export const noteForm = z.object({note: noteField});
 
 export const tripStartForm = z.object({startOdometer: typedOdometer});
+
+export function belowStart(startOdometer: number): string {
+  return `The odometer cannot be below the start reading of ${startOdometer.toLocaleString('en-US')} km`;
+}
 
 export const tripEndForm = z
   .object({
@@ -41,13 +84,18 @@ export const tripEndForm = z
       context.addIssue({
         code: 'custom',
         path: ['endOdometer'],
-        message: `The odometer cannot be below the start reading of ${startOdometer.toLocaleString('en-US')} km`,
+        message: belowStart(startOdometer),
       });
     }
   });
 
 /** What a checklist field holds while it is filled in: null until touched. */
 export type TypedAnswer = string | boolean | null;
+
+/** "No" and 0 are answers; an untouched or blank item is not. */
+export function isAnswered(typed: TypedAnswer | undefined): boolean {
+  return String(typed ?? '').trim() !== '';
+}
 
 const ANSWER_READERS = {
   yes_no: z.boolean(),
@@ -71,11 +119,10 @@ export function checklistForm(
     .array(z.union([z.string(), z.boolean(), z.null()]))
     .transform((typedAnswers, context): unknown =>
       items.map(({key, label, kind, required}, index) => {
-        const typed = typedAnswers[index] ?? '';
-        const read =
-          String(typed).trim() === ''
-            ? null
-            : ANSWER_READERS[kind].safeParse(typed);
+        const typed = typedAnswers[index];
+        const read = isAnswered(typed)
+          ? ANSWER_READERS[kind].safeParse(typed)
+          : null;
         const problem = read
           ? read.error?.issues[0].message
           : required && `${WHEN_MISSING[kind]} for "${label}"`;

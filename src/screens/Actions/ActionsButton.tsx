@@ -1,20 +1,22 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Sheet, Text, Touchable} from '../../components';
+import {Icon, Text, Touchable} from '../../components';
 import {radius, size, space, themedStyles} from '../../theme';
+import {ActionSheet} from './ActionSheet';
+import {useActivities} from './useActivities';
 
 /** The raised button in the middle of the tab bar, and the sheet that it opens. */
 export function ActionsButton(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const [open, setOpen] = useState(false);
+  const activities = useActivities();
   return (
     <>
       <Touchable
         aria-label={t('tabs.actions')}
         style={styles.button}
-        onPress={() => setOpen(true)}>
+        onPress={() => activities.open('menu')}>
         <View style={styles.disc}>
           <Icon name="add" size={30} color="white" />
         </View>
@@ -22,11 +24,7 @@ export function ActionsButton(): ReactElement {
           {t('tabs.actions')}
         </Text>
       </Touchable>
-      <Sheet
-        visible={open}
-        title={t('tabs.actions')}
-        onClose={() => setOpen(false)}
-      />
+      <ActionSheet activities={activities} />
     </>
   );
 }

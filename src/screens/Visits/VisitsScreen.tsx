@@ -1,6 +1,108 @@
+import {dateIn, groupBy, MINUTE_MS, sitesToVisit} from '@dayhaul/core';
+import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
-import {Screen} from '../../components';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Banner, EmptyState, LOOKS, Screen} from '../../components';
+import {useDevice} from '../../context/DeviceContext';
+import {useNow} from '../../hooks/useNow';
+import {useAppSelector, useMe} from '../../hooks/useStore';
+import {selectJourneys, selectOpenDay} from '../../redux/selectors';
+import {radius, space, themedStyles, useTheme} from '../../theme';
+import {LocationBanner} from '../Home/components/LocationBanner';
+import {useStartDay} from '../Home/useStartDay';
+import {SiteCard} from './components/SiteCard';
+import {staysOf} from './stays';
 
 export function VisitsScreen(): ReactElement {
-  return <Screen title="Visits" />;
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {SiteMap} = useDevice();
+  const me = useMe();
+  const day = useAppSelector(selectOpenDay);
+  const journeys = useAppSelector(selectJourneys);
+  const now = useNow(MINUTE_MS);
+  const startDay = useStartDay();
+
+  const dateOf = (time: number): string => dateIn(me.company.timezone, time);
+  const stays = groupBy(
+    staysOf(
+      journeys.filter(
+        journey => journey === day || dateOf(journey.startedAt) === dateOf(now),
+      ),
+    ),
+    stay => stay.siteId,
+  );
+  // A site that was visited stays on the list, even when it has since been taken off it.
+  const siteIds = new Set([
+    ...sitesToVisit(me, day, now).map(({id}) => id),
+    ...stays.keys(),
+  ]);
+  const sites = me.sites.filter(({id}) => siteIds.has(id));
+
+  if (siteIds.size === 0) {
+    return (
+      <Screen scroll title={t('tabs.visits')}>
+        <EmptyState
+          {...LOOKS.visit}
+          title={t('visits.emptyTitle')}
+          message={t('visits.empty')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('tabs.visits')}
+      subtitle={t('visits.summary', {
+        visited: stays.size,
+        total: siteIds.size,
+      })}>
+      <FlashList
+        data={[...siteIds]}
+        keyExtractor={siteId => siteId}
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {SiteMap && sites.length > 0 && (
+              <View style={styles.map}>
+                <SiteMap sites={sites} color={colors.accent} />
+              </View>
+            )}
+            {day ? (
+              <LocationBanner />
+            ) : (
+              <Banner
+                message={t('visits.offDuty')}
+                action={{label: t('home.startDay'), onPress: startDay}}
+              />
+            )}
+          </View>
+        }
+        renderItem={({item: siteId}) => (
+          <SiteCard
+            siteId={siteId}
+            site={sites.find(({id}) => id === siteId)}
+            stays={stays.get(siteId) ?? []}
+            day={day}
+            now={now}
+          />
+        )}
+      />
+    </Screen>
+  );
 }
+
+const useStyles = themedStyles(({colors}) => ({
+  list: {paddingHorizontal: space.lg, paddingBottom: space.xxl},
+  header: {gap: space.md},
+  map: {
+    aspectRatio: 16 / 10,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.sheet,
+  },
+}));

@@ -1,0 +1,106 @@
+import moment from 'moment-timezone';
+import {z} from 'zod';
+import {dateIn, DAY_MS, MINUTE_MS, shiftDate} from '../calendar';
+import {dateField} from '../wire/fields';
+import type {Progress} from '../workday/progress';
+import {belowStart, typedOdometer} from './driverForms';
+import {plainDigits} from './numbers';
+
+const DATES_OFFERED = 5;
+const TIME_OF_DAY = /^(\d{1,2})[:.,h-]?([0-5]\d)?(?:h|([ap])\.?(?:m\.?)?)?$/;
+
+export interface TypedEnd {
+  date: string;
+  time: string;
+  endOdometer: string;
+}
+
+export interface EarlierEnd {
+  at: number;
+  endOdometer?: number;
+}
+
+export interface EndContext {
+  day: Progress;
+  timezone: string;
+  now: number;
+  suggestedAt: number | null;
+}
+
+/** What a typed time can mean, as HH:mm. A bare "8" or "8:30" has two readings. */
+export function readTimeOfDay(typed: string): string[] {
+  const match = TIME_OF_DAY.exec(
+    plainDigits(typed).toLowerCase().replace(/\s/g, ''),
+  );
+  if (!match) {
+    return [];
+  }
+  const [, digits, minutes = '00', half] = match;
+  const hour = Number(digits);
+  let hours = /^[1-9]$/.test(digits) ? [hour, hour + 12] : [hour];
+  if (half && hour <= 12) {
+    hours = [(hour % 12) + (half === 'p' ? 12 : 0)];
+  }
+  return hours
+    .map(each => `${String(each).padStart(2, '0')}:${minutes}`)
+    .filter(time => time <= (half === 'a' ? '11:59' : '24:00'));
+}
+
+/** The dates on which a forgotten day can have ended: those around its last record. */
+export function earlierEndDates({day, timezone, now}: EndContext): string[] {
+  const first = dateIn(timezone, Math.max(day.startedAt, day.since - DAY_MS));
+  return Array.from({length: DATES_OFFERED}, (_, days) =>
+    shiftDate(first, days),
+  ).filter(date => date <= dateIn(timezone, now));
+}
+
+export function earlierEndForm({
+  day,
+  timezone,
+  now,
+  suggestedAt,
+}: EndContext): z.ZodType<EarlierEnd, TypedEnd> {
+  const {startedAt, openTrip} = day;
+  // Times are typed to the minute, while the moments that they name have seconds.
+  const exactly = (minute: number): number =>
+    [suggestedAt ?? startedAt, startedAt].find(
+      known => known >= minute && known < minute + MINUTE_MS,
+    ) ?? minute;
+
+  return z
+    .object({
+      date: dateField,
+      time: z
+        .string()
+        .transform(readTimeOfDay)
+        .refine(times => times.length > 0, 'Enter a time, like 18:30'),
+      endOdometer: openTrip
+        ? typedOdometer.refine(
+            km => km >= openTrip.startOdometer,
+            belowStart(openTrip.startOdometer),
+          )
+        : z.string().transform(() => undefined),
+    })
+    .transform(({date, time: times, endOdometer}, context) => {
+      const afterStart = times
+        .map(time => exactly(moment.tz(`${date}T${time}`, timezone).valueOf()))
+        .filter(at => at >= startedAt);
+      const possible = afterStart.filter(at => at <= now);
+      if (possible.length !== 1) {
+        const [early, late] = times;
+        const whyNone =
+          afterStart.length > 0
+            ? 'That time has not come yet'
+            : 'That time is before your day started';
+        context.addIssue({
+          code: 'custom',
+          path: ['time'],
+          message:
+            possible.length > 1
+              ? `That could be morning or evening. Type ${early} or ${late}`
+              : whyNone,
+        });
+      }
+      return {at: possible[0], endOdometer};
+    });
+}

@@ -1,0 +1,26 @@
+import type {BindReason} from '@dayhaul/core';
+
+export const bind = {
+  scanTitle: 'Scan your vehicle',
+  scanHint: 'Point the camera at the QR code on the plate',
+  cannotScan: "Can't scan",
+  foreignCode: "This is not one of your company's vehicle codes",
+  formTitle: 'Enter the plate',
+  scan: 'Try scanning again',
+  cameraDenied: 'Dayhaul may not use the camera, so type the plate instead.',
+  allowCamera: 'Allow the camera',
+  cameraBroken: 'The camera is not working, so type the plate instead.',
+  plate: 'Plate',
+  known: 'Company vehicle {{plate}}',
+  unknown:
+    'Not on your company’s list. You can still start, and your supervisor is told.',
+  pick: 'Which vehicle is yours?',
+  why: 'Why can’t you scan?',
+  reason: {
+    damaged: 'Code damaged',
+    missing: 'Code missing',
+    camera_fault: 'Camera fault',
+    other: 'Other',
+  } satisfies Record<BindReason, string>,
+  dayStarted: 'Day started',
+} as const;

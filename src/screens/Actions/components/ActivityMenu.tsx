@@ -1,0 +1,63 @@
+import {ACTIVITIES, type WorkState} from '@dayhaul/core';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {IconCircle, LOOKS, Text, Touchable} from '../../../components';
+import {radius, space, useTheme} from '../../../theme';
+import type {Activities} from '../useActivities';
+
+const CHOICES = [...ACTIVITIES, 'working'] as const;
+
+export function ActivityMenu({
+  state,
+  activities,
+}: {
+  state: WorkState;
+  activities: Activities;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return (
+    <View style={styles.grid}>
+      {CHOICES.map(choice => {
+        const look = LOOKS[choice];
+        const current = choice === state;
+        const label =
+          choice === 'driving' && !current
+            ? t('actions.startDriving')
+            : t(`common.state.${choice}`);
+        return (
+          <Touchable
+            key={choice}
+            aria-label={
+              current ? t('actions.current', {activity: label}) : label
+            }
+            style={[
+              styles.choice,
+              {borderColor: current ? colors[look.tone] : colors.card},
+            ]}
+            onPress={() =>
+              choice === 'working' ? activities.end() : activities.pick(choice)
+            }>
+            <IconCircle {...look} size={54} />
+            <Text weight={current ? 'bold' : 'semiBold'} align="center">
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  choice: {
+    width: '33.3%',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    borderWidth: 2,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,54 @@
+import {noteForm, tripStartForm, type Activity} from '@dayhaul/core';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {
+  useForm,
+  type Control,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import {v4 as newId} from 'uuid';
+import type {Activities} from './useActivities';
+
+export interface SheetForm<Typed extends FieldValues, Read> {
+  control: Control<Typed, unknown, Read>;
+  submit(): void;
+}
+
+export interface SheetForms {
+  note: SheetForm<{note: string}, {note: string}>;
+  odometer: SheetForm<{startOdometer: string}, {startOdometer: number}>;
+}
+
+/** The forms live outside the sheet, so closing it by accident loses nothing typed. */
+export function useSheetForms({reading, start}: Activities): SheetForms {
+  const [id, setId] = useState(() => newId());
+  const note = useForm({
+    resolver: zodResolver(noteForm),
+    defaultValues: {note: ''},
+  });
+  const odometer = useForm({
+    resolver: zodResolver(tripStartForm),
+    values: {startOdometer: String(reading ?? '')},
+  });
+
+  function starting<Typed extends FieldValues, Read>(
+    activity: Activity,
+    form: UseFormReturn<Typed, unknown, Read>,
+  ): SheetForm<Typed, Read> {
+    return {
+      control: form.control,
+      submit: form.handleSubmit(async details => {
+        if (await start({id, activity, ...details})) {
+          form.reset();
+          setId(newId());
+        }
+      }),
+    };
+  }
+
+  return {
+    note: starting('other', note),
+    odometer: starting('driving', odometer),
+  };
+}

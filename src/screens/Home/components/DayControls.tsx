@@ -1,0 +1,103 @@
+import type {Journey, WorkState} from '@dayhaul/core';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Icon,
+  LOOKS,
+  SwipeToConfirm,
+  Text,
+  Touchable,
+} from '../../../components';
+import {radius, size, space, useTheme} from '../../../theme';
+import type {Activities} from '../../Actions/useActivities';
+import {useSettled} from '../../Actions/useSettled';
+import {useEndDay} from '../useEndDay';
+
+interface Move {
+  to: WorkState;
+  label: string;
+  make(): void;
+}
+
+/** The two likeliest moves from the present state, each in the colour of where it leads. */
+export function DayControls({
+  day,
+  activities: {pick, end},
+}: {
+  day: Journey;
+  activities: Activities;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {tints} = useTheme();
+  const endDay = useEndDay(day);
+  const settled = useSettled(day.lastStampAt ?? day.since);
+  const {state} = day;
+
+  const drive: Move = {
+    to: 'driving',
+    label: t('actions.startDriving'),
+    make: () => pick('driving'),
+  };
+  const pause: Move = {
+    to: 'pause',
+    label: t('common.state.pause'),
+    make: () => pick('pause'),
+  };
+  const moves: Move[] =
+    state === 'working' || state === 'off'
+      ? [pause, drive]
+      : [
+          {to: 'working', label: t(`actions.end.${state}`), make: end},
+          state === 'driving' ? pause : drive,
+        ];
+
+  return (
+    <>
+      <View style={styles.moves}>
+        {moves.map(({to, label, make}) => {
+          const {icon, tone} = LOOKS[to];
+          return (
+            <Touchable
+              key={to}
+              aria-label={label}
+              aria-busy={!settled}
+              disabled={!settled}
+              style={[styles.move, {backgroundColor: tints[tone]}]}
+              onPress={make}>
+              <Icon name={icon} color={tone} />
+              <Text
+                variant="row"
+                weight="bold"
+                color={tone}
+                style={styles.label}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <SwipeToConfirm
+        label={t('home.swipeToEnd')}
+        name={t('home.endDay')}
+        onConfirm={endDay}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  moves: {flexDirection: 'row', gap: space.md, marginBottom: space.xs},
+  move: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: size.button,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.button,
+  },
+  label: {flexShrink: 1},
+});

@@ -1,0 +1,78 @@
+import {dateIn, totalsOn, type Journey} from '@dayhaul/core';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card, Icon, Text} from '../../../components';
+import {useAppSelector, useMe} from '../../../hooks/useStore';
+import {formatDate, formatMinutes} from '../../../i18n/format';
+import {selectJourneys} from '../../../redux/selectors';
+import {space} from '../../../theme';
+
+/** A day that crosses midnight counts on the date that it started. */
+export function DayTotals({
+  day,
+  now,
+}: {
+  day: Journey | null;
+  now: number;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {
+    company: {timezone},
+    standardChanges,
+  } = useMe();
+  const journeys = useAppSelector(selectJourneys);
+  const date = dateIn(timezone, day?.startedAt ?? now);
+  const {workedMin, overtimeMin} = totalsOn(date, journeys, {
+    timezone,
+    standardChanges,
+    now,
+  });
+
+  const tiles = [
+    {
+      label:
+        date === dateIn(timezone, now)
+          ? t('home.worked')
+          : t('home.workedOn', {date: formatDate(date, 'dayAndMonth')}),
+      value: formatMinutes(workedMin),
+      color: 'text',
+    },
+    {
+      label: t('home.overtime'),
+      value: formatMinutes(overtimeMin),
+      color: overtimeMin > 0 ? 'amber' : 'text',
+    },
+  ] as const;
+
+  return (
+    <View style={styles.row}>
+      {tiles.map(({label, value, color}) => (
+        <Card
+          key={label}
+          aria-label={t('home.total', {label, value})}
+          style={styles.tile}
+          onPress={() => navigation.navigate('Hours', {date})}>
+          <View style={styles.heading}>
+            <Text variant="caption" color="muted" style={styles.label}>
+              {label}
+            </Text>
+            <Icon name="chevron-forward" size={14} color="muted" />
+          </View>
+          <Text variant="title" weight="extraBold" color={color}>
+            {value}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
+  tile: {flexGrow: 1, minWidth: '45%', gap: 2, paddingVertical: space.md},
+  heading: {flexDirection: 'row', alignItems: 'center'},
+  label: {flexGrow: 1, flexShrink: 1},
+});

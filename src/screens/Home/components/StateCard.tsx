@@ -1,0 +1,174 @@
+import {
+  dateIn,
+  drivingLeftMs,
+  HOUR_MS,
+  MINUTE_MS,
+  type Journey,
+  type WorkState,
+} from '@dayhaul/core';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon, LOOKS, ProgressBar, Text} from '../../../components';
+import {useNow} from '../../../hooks/useNow';
+import {useAppSelector, useMe} from '../../../hooks/useStore';
+import {formatMinutes, formatMoment, formatTime} from '../../../i18n/format';
+import {selectJourneys} from '../../../redux/selectors';
+import {radius, space, themedStyles, useTheme, type Tone} from '../../../theme';
+import {Horizon} from './Horizon';
+import {Timer} from './Timer';
+
+const BREAK_SOON_MS = HOUR_MS / 2;
+
+export function OnDutyCard({day}: {day: Journey}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {company, workRule} = useMe();
+  const now = useNow(1000);
+  const elapsedMs = Math.max(0, now - day.since);
+  const leftMs = drivingLeftMs(day, workRule, now);
+  const toneWhileAllowed = leftMs > BREAK_SOON_MS ? 'blue' : 'amber';
+
+  return (
+    <StateCard state={day.state}>
+      <View style={styles.words}>
+        <Timer elapsedMs={elapsedMs} />
+        <Text color="muted" weight="medium">
+          {t('home.since', {
+            time: formatMoment(day.since, company.timezone, now),
+          })}
+        </Text>
+      </View>
+      {day.state === 'meal' ? (
+        <Gauge
+          label={t('home.mealTarget')}
+          figure={formatMinutes(workRule.mealMin)}
+          share={elapsedMs / (workRule.mealMin * MINUTE_MS)}
+          tone={elapsedMs < workRule.mealMin * MINUTE_MS ? 'amber' : 'green'}
+        />
+      ) : (
+        <Gauge
+          label={t('home.drivingLeft')}
+          figure={
+            leftMs > 0
+              ? formatMinutes(Math.ceil(leftMs / MINUTE_MS))
+              : t('home.breakDue')
+          }
+          share={leftMs / (workRule.maxContinuousDriveMin * MINUTE_MS)}
+          tone={leftMs > 0 ? toneWhileAllowed : 'red'}
+        />
+      )}
+    </StateCard>
+  );
+}
+
+export function OffDutyCard({now}: {now: number}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {timezone} = useMe().company;
+  const endedAt = useAppSelector(
+    state => selectJourneys(state).at(-1)?.endedAt,
+  );
+  const endedToday =
+    endedAt && dateIn(timezone, endedAt) === dateIn(timezone, now)
+      ? formatTime(endedAt, timezone)
+      : null;
+
+  return (
+    <StateCard state="off">
+      <Horizon dusk={endedToday !== null} />
+      <View style={styles.words}>
+        <Text variant="headline" align="center">
+          {t(endedToday ? 'home.done' : 'home.ready')}
+        </Text>
+        <Text color="muted" align="center">
+          {endedToday
+            ? t('home.doneHint', {time: endedToday})
+            : t('home.readyHint')}
+        </Text>
+      </View>
+    </StateCard>
+  );
+}
+
+function StateCard({
+  state,
+  children,
+}: PropsWithChildren<{state: WorkState}>): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {tints} = useTheme();
+  const {icon, tone} = LOOKS[state];
+  const name = t(`common.state.${state}`);
+  return (
+    <View style={styles.card}>
+      <View
+        accessible
+        role="heading"
+        aria-label={t('home.state', {state: name})}
+        style={[styles.badge, {backgroundColor: tints[tone]}]}>
+        <Icon name={icon} color={tone} />
+        <Text variant="title" weight="extraBold" color={tone}>
+          {name}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface GaugeProps {
+  label: string;
+  figure: string;
+  share: number;
+  tone: Tone;
+}
+
+function Gauge({label, figure, share, tone}: GaugeProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.gauge}>
+      <View style={styles.gaugeWords}>
+        <Text color="muted" weight="medium">
+          {label}
+        </Text>
+        <Text color={tone} weight="bold">
+          {figure}
+        </Text>
+      </View>
+      <ProgressBar label={label} value={share} color={tone} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({colors, shadows}) => ({
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    padding: space.lg,
+    paddingBottom: space.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.hero,
+  },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+    borderRadius: radius.round,
+  },
+  words: {alignItems: 'center'},
+  gauge: {alignSelf: 'stretch', gap: space.sm, marginTop: space.xs},
+  gaugeWords: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+}));

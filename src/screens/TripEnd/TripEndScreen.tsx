@@ -1,0 +1,36 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner, Screen, SkeletonRows} from '../../components';
+import {useDraft} from '../../hooks/useDraft';
+import {useAppSelector} from '../../hooks/useStore';
+import type {RootScreenProps} from '../../navigation/routes';
+import {selectOpenDay} from '../../redux/selectors';
+import {useChecklistNext} from '../Checklist/useChecklistNext';
+import {TripEndForm, type TypedTripEnd} from './TripEndForm';
+
+export function TripEndScreen({
+  navigation,
+}: RootScreenProps<'TripEnd'>): ReactElement {
+  const {t} = useTranslation();
+  // The day as it was on opening, so that the form stays while the screen slides away.
+  const [day] = useState(useAppSelector(selectOpenDay));
+  const draft = useDraft<TypedTripEnd>(`tripEnd/${day?.openTrip?.id}`);
+  const goOn = useChecklistNext('end_trip');
+
+  return day?.openTrip && draft ? (
+    <TripEndForm
+      trip={day.openTrip}
+      draft={draft}
+      onBack={navigation.goBack}
+      onSaved={() => goOn(day.journeyId)}
+    />
+  ) : (
+    <Screen padded title={t('tripEnd.title')} onBack={navigation.goBack}>
+      {draft ? (
+        <Banner message={t('errors.rule.no_open_trip')} />
+      ) : (
+        <SkeletonRows count={3} />
+      )}
+    </Screen>
+  );
+}

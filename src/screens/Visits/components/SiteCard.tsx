@@ -1,0 +1,138 @@
+import {distanceM, isFixFresh, type Progress, type Site} from '@dayhaul/core';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Button,
+  Card,
+  Icon,
+  IconCircle,
+  Tag,
+  Text,
+  type Look,
+} from '../../../components';
+import {useRecord} from '../../../hooks/useRecord';
+import {useAppSelector, useMe} from '../../../hooks/useStore';
+import {formatTime} from '../../../i18n/format';
+import {space} from '../../../theme';
+import {useSettled} from '../../Actions/useSettled';
+import type {Stay} from '../stays';
+
+const STANDINGS = {
+  toVisit: {icon: 'location-outline', tone: 'neutral'},
+  onSite: {icon: 'location', tone: 'blue'},
+  visited: {icon: 'checkmark', tone: 'green'},
+} satisfies Record<string, Look>;
+
+interface SiteCardProps {
+  siteId: string;
+  /** Undefined once the company has deleted it. */
+  site: Site | undefined;
+  stays: Stay[];
+  day: Progress | null;
+  now: number;
+}
+
+export function SiteCard({
+  siteId,
+  site,
+  stays,
+  day,
+  now,
+}: SiteCardProps): ReactElement {
+  const {t} = useTranslation();
+  const {timezone} = useMe().company;
+  const record = useRecord();
+  const last = stays.at(-1);
+  const settled = useSettled(last ? Date.parse(last.leftAt ?? last.at) : 0);
+  const name = site?.name ?? t('visits.removedSite');
+  const onSite = day?.openVisits.some(visit => visit.siteId === siteId);
+  const whenAway = last ? 'visited' : 'toVisit';
+  const standing = onSite ? 'onSite' : whenAway;
+  const step = onSite ? 'left' : 'arrived';
+  const deed = t(`visits.${step}At`, {site: name});
+
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <View style={styles.heading}>
+        <IconCircle {...STANDINGS[standing]} />
+        <View style={styles.words}>
+          <View style={styles.spread}>
+            <Text variant="row" weight="bold" style={styles.name}>
+              {name}
+            </Text>
+            <Tag
+              label={t(`visits.${standing}`)}
+              tone={STANDINGS[standing].tone}
+            />
+          </View>
+          {site && <Whereabouts site={site} now={now} />}
+        </View>
+      </View>
+      {stays.map(({visitId, at, leftAt, source}) => {
+        const from = formatTime(at, timezone);
+        return (
+          <View key={visitId} style={styles.spread}>
+            <View style={styles.times}>
+              <Icon name="time-outline" size={16} color="muted" />
+              <Text weight="semiBold">
+                {leftAt
+                  ? t('visits.stay', {from, to: formatTime(leftAt, timezone)})
+                  : t('visits.stayOpen', {from})}
+              </Text>
+            </View>
+            <Text variant="caption" color="muted">
+              {t(`visits.source.${source}`)}
+            </Text>
+          </View>
+        );
+      })}
+      {day && (
+        <Button
+          small
+          variant={onSite ? 'primary' : 'secondary'}
+          icon={onSite ? 'exit-outline' : 'enter-outline'}
+          label={t(`visits.${step}`)}
+          aria-label={deed}
+          disabled={!settled}
+          onPress={() =>
+            record({type: 'visit', siteId, step, source: 'manual'}, deed)
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The coordinates serve when the map has no tiles. */
+function Whereabouts({site, now}: {site: Site; now: number}): ReactElement {
+  const {t} = useTranslation();
+  const fix = useAppSelector(state => state.location.lastFix);
+  const awayM = fix && isFixFresh(fix.at, now) ? distanceM(fix, site) : 0;
+  const position = {lat: site.lat.toFixed(4), lng: site.lng.toFixed(4)};
+  return (
+    <Text variant="caption" color="muted" selectable>
+      {fix && awayM > site.radiusM + fix.accuracyM
+        ? t('visits.positionAway', {
+            ...position,
+            km: Math.round(awayM / 100) / 10,
+          })
+        : t('visits.position', position)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {marginTop: space.md},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  words: {flex: 1, gap: 2},
+  name: {flexShrink: 1},
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  times: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+});

@@ -1,0 +1,117 @@
+import {
+  OUTSIDE_ALL,
+  RuleBroken,
+  sitesToVisit,
+  trackFix,
+  type Crossing,
+  type Fence,
+  type FenceState,
+  type Fix,
+  type Progress,
+} from '@dayhaul/core';
+import pLimit from 'p-limit';
+import {ignoreStorageFailure, type MemoName} from '../outbox';
+import type {Me} from '../redux/profileSlice';
+import {selectOpenDay} from '../redux/selectors';
+import type {Session} from '../session/session';
+
+const MEMO: MemoName = 'cache/geofence';
+
+/** What must outlive a restart. It holds no position of the driver's. */
+interface Tracking {
+  journeyId: string;
+  state: FenceState;
+  /** Confirmed crossings that storage has not taken yet, oldest first. */
+  unsaved: Crossing[];
+  /** The circles of open visits, which close even if the site is taken off the list. */
+  visited: Fence[];
+}
+
+/** Turns fixes into visits of the open day. */
+export class Geofence {
+  private readonly session: Session;
+  private readonly inTurn = pLimit(1);
+  private tracking: Tracking | undefined;
+  private written = '';
+
+  constructor(session: Session) {
+    this.session = session;
+  }
+
+  /** With no fix, it only tries again to save what could not be saved before. */
+  follow(fix: Fix | null): Promise<void> {
+    return this.inTurn(async () => {
+      const state = this.session.store.getState();
+      const day = selectOpenDay(state);
+      if (day && state.profile.me) {
+        const before = await this.trackingOf(day.journeyId);
+        this.tracking = fix
+          ? track(before, fix, day, state.profile.me)
+          : before;
+        await this.saveCrossings(this.tracking.unsaved);
+        await this.remember().catch(ignoreStorageFailure);
+      }
+    });
+  }
+
+  private async trackingOf(journeyId: string): Promise<Tracking> {
+    const known =
+      this.tracking ??
+      (await this.session.outbox.memos
+        .read<Tracking>(MEMO)
+        .catch(ignoreStorageFailure));
+    return known?.journeyId === journeyId
+      ? known
+      : {journeyId, state: OUTSIDE_ALL, unsaved: [], visited: []};
+  }
+
+  private async saveCrossings(unsaved: Crossing[]): Promise<void> {
+    try {
+      while (unsaved.length > 0) {
+        await this.session.record({
+          type: 'visit',
+          source: 'geofence',
+          ...unsaved[0],
+        });
+        unsaved.shift();
+      }
+    } catch (error) {
+      // A broken rule means that the day ended in the same instant.
+      if (!(error instanceof RuleBroken)) {
+        ignoreStorageFailure(error);
+      }
+    }
+  }
+
+  private async remember(): Promise<void> {
+    const text = JSON.stringify(this.tracking);
+    if (text !== this.written) {
+      await this.session.outbox.memos.write(MEMO, this.tracking);
+      this.written = text;
+    }
+  }
+}
+
+function track(before: Tracking, fix: Fix, day: Progress, me: Me): Tracking {
+  const visiting = day.openVisits.map(({siteId}) => siteId);
+  // Later entries replace earlier ones, so an edited site has its new circle.
+  const byId = new Map(
+    [
+      ...before.visited,
+      ...me.sites.filter(({id}) => visiting.includes(id)),
+      ...sitesToVisit(me, day, fix.at),
+    ].map(({id, lat, lng, radiusM}) => [id, {id, lat, lng, radiusM}]),
+  );
+  const fences = [...byId.values()];
+  const {state, crossings} = trackFix(before.state, fix, fences, visiting);
+  return {
+    journeyId: day.journeyId,
+    state,
+    unsaved: [...before.unsaved, ...crossings],
+    visited: fences.filter(
+      ({id}) =>
+        state.inside.includes(id) ||
+        (visiting.includes(id) && !crossings.some(({siteId}) => siteId === id)),
+    ),
+  };
+}

@@ -1,0 +1,84 @@
+import {planReminders, type Reminder} from '@dayhaul/core';
+import {createSelector} from '@reduxjs/toolkit';
+import type {Cancel} from '../device';
+import {describeNotice} from '../i18n/describeNotice';
+import {ignoreStorageFailure, type MemoName} from '../outbox';
+import {selectJourneys} from '../redux/selectors';
+import type {RootState} from '../redux/store';
+import type {Session} from '../session/session';
+import {cancelAll} from './runWhile';
+import {watch} from './watch';
+
+const MEMO: MemoName = 'cache/reminders';
+const KINDS: Reminder['kind'][] = ['take_break', 'overtime'];
+
+/** The reminders that the driver wants, whether still to come or already due. */
+export const selectRemindersAt = createSelector(
+  selectJourneys,
+  (state: RootState) => state.profile.me,
+  (state: RootState) => state.settings.remindersOn,
+  (journeys, me, remindersOn) =>
+    (now: number): Reminder[] =>
+      me && remindersOn
+        ? planReminders(journeys, me.workRule, {
+            timezone: me.company.timezone,
+            standardChanges: me.standardChanges,
+            now,
+          })
+        : [],
+);
+
+/** Hands reminders to the phone ahead of time, so that they fire with the app closed. */
+export function scheduleReminders({device, outbox, store}: Session): Cancel {
+  const {clock, lifecycle, notifications} = device;
+  /** The last of each kind that the phone was given. One whose time has passed has fired. */
+  let given: Reminder[] | undefined;
+  let stopped = false;
+
+  function give(
+    kind: Reminder['kind'],
+    planned: Reminder[],
+    now: number,
+  ): Reminder | undefined {
+    const wanted = planned.find(reminder => reminder.kind === kind);
+    const fired = given?.find(last => last.kind === kind && last.at <= now);
+    if (!wanted) {
+      void notifications.cancel(kind);
+    } else if (wanted.key !== fired?.key) {
+      void notifications.schedule(describeNotice(kind), wanted.at);
+      return wanted;
+    }
+    return fired;
+  }
+
+  function plan(): void {
+    if (stopped || !given) {
+      return;
+    }
+    const now = clock.now();
+    const planned = selectRemindersAt(store.getState())(now);
+    const before = JSON.stringify(given);
+    given = KINDS.flatMap(kind => give(kind, planned, now) ?? []);
+    if (JSON.stringify(given) !== before) {
+      outbox.memos.write(MEMO, given).catch(ignoreStorageFailure);
+    }
+  }
+
+  void outbox.memos
+    .read<Reminder[]>(MEMO)
+    .catch(ignoreStorageFailure)
+    .then(stored => {
+      given = stored ?? [];
+      plan();
+    });
+
+  return cancelAll(
+    watch(store, selectRemindersAt, plan),
+    // The clock, or the permission for notifications and exact alarms, may have changed.
+    lifecycle.subscribe(inForeground => inForeground && plan()),
+    () => {
+      stopped = true;
+      KINDS.forEach(kind => notifications.cancel(kind));
+    },
+  );
+}

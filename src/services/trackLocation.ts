@@ -1,0 +1,41 @@
+import type {Cancel} from '../device';
+import {fixTaken, locationGrantRead} from '../redux/locationSlice';
+import {selectOpenDay} from '../redux/selectors';
+import type {RootState} from '../redux/store';
+import type {Session} from '../session/session';
+import {Geofence} from './geofence';
+import {cancelAll, runWhile} from './runWhile';
+
+const takesFixes = (state: RootState): boolean =>
+  state.location.granted === true &&
+  (state.location.startingDay || selectOpenDay(state) !== null);
+
+/** Takes fixes from the start of a day to its end, and at no other time. */
+export function trackLocation(session: Session): Cancel {
+  const {device, store, outbox} = session;
+  const geofence = new Geofence(session);
+
+  async function readGrant(): Promise<void> {
+    const granted = await device.permissions.isGranted('location');
+    store.dispatch(locationGrantRead(granted));
+  }
+
+  void readGrant();
+  return cancelAll(
+    // While away, the driver may have changed the permission or freed up storage.
+    device.lifecycle.subscribe(inForeground => {
+      if (inForeground) {
+        void readGrant();
+        void geofence.follow(null);
+      }
+    }),
+    runWhile(store, takesFixes, () =>
+      device.location.watch(fix => {
+        store.dispatch(fixTaken(fix));
+        void geofence.follow(fix);
+        // Timers stall in the background, while fixes keep coming.
+        outbox.sendIfDue();
+      }),
+    ),
+  );
+}
