@@ -24,6 +24,8 @@ const onPhone = platform => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // On two cores Jest would take one worker, and all else would wait for the bundles.
+  maxWorkers: 2,
   projects: [
     onPhone('android'),
     onPhone('ios'),

@@ -1,40 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import pLimit from 'p-limit';
+import {inOrder} from '../orderedStorage';
 import type {KeyValueStorage} from '../storage';
 
-// Older Androids' SQLite takes at most 999 values in one statement.
-const KEYS_PER_CALL = 400;
-
-function inBatches(keys: string[]): string[][] {
-  return Array.from({length: Math.ceil(keys.length / KEYS_PER_CALL)}, (_, n) =>
-    keys.slice(n * KEYS_PER_CALL, (n + 1) * KEYS_PER_CALL),
-  );
-}
-
 export function createStorage(databaseName: string): KeyValueStorage {
-  const database = createAsyncStorage(databaseName);
-  // Each native call runs on a thread of its own, so overlapping ones can swap.
-  const inTurn = pLimit(1);
-
-  return {
-    getAllKeys: () => inTurn(() => database.getAllKeys()),
-    getMany: keys =>
-      inTurn(async () => {
-        const rows: Record<string, string | null> = {};
-        for (const batch of inBatches(keys)) {
-          const found = await database.getMany(batch);
-          for (const key of batch) {
-            rows[key] = found[key] ?? null;
-          }
-        }
-        return rows;
-      }),
-    setMany: rows => inTurn(() => database.setMany(rows)),
-    removeMany: keys =>
-      inTurn(async () => {
-        for (const batch of inBatches(keys)) {
-          await database.removeMany(batch);
-        }
-      }),
-  };
+  return inOrder(createAsyncStorage(databaseName));
 }
