@@ -8,7 +8,7 @@ import {
   type TokenReply,
 } from '@dayhaul/core';
 import {sql, type RawBuilder} from 'kysely';
-import type {Queries} from '../database/open';
+import type {Operand, Queries} from '../database/open';
 import {digest} from '../digest';
 import {accountInactive, sessionEnded} from '../http/errors';
 import type {Services} from '../services';
@@ -47,13 +47,13 @@ export async function startSession(
 }
 
 /** Finds a token's holder, whom `admit` must then let in. */
-export function callerQuery(token: string): RawBuilder<Caller> {
+export function callerQuery(tokenHash: Operand): RawBuilder<Caller> {
   return sql`
     select u.id, u.company_id as "companyId", u.role, u.full_name as "fullName",
       u.email, u.active, u.deactivated_at as "deactivatedAt",
       s.token_hash as "tokenHash", s.last_used_at as "lastUsedAt"
     from sessions s join users u on u.id = s.user_id
-    where s.token_hash = ${digest(token)}`;
+    where s.token_hash = ${tokenHash}`;
 }
 
 /** Throws unless the session is still good, and keeps it alive. */
@@ -83,7 +83,9 @@ export async function identify(
   services: Services,
   token: string,
 ): Promise<Caller> {
-  const [caller] = token ? await services.db.prepared(callerQuery(token)) : [];
+  const [caller] = token
+    ? await services.db.prepared(callerQuery(digest(token)))
+    : [];
   return admit(services, caller);
 }
 

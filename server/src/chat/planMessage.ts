@@ -1,7 +1,7 @@
 import type {ItemOf, Message} from '@dayhaul/core';
-import {sql} from 'kysely';
 import {accountInactive, forbidden} from '../http/errors';
 import type {Arrival, Plan} from '../outbox/plan';
+import {write} from '../outbox/writes';
 
 export function planMessage(
   {caller, facts, receivedAt}: Arrival,
@@ -30,17 +30,24 @@ export function planMessage(
   };
   return {
     writes: [
-      // If another sender has taken the position, the whole statement fails and is planned again.
-      sql`insert into messages (sender_id, id, company_id, driver_id, position,
-          body, photo_id, sent_at, received_at)
-        values (${caller.id}, ${id}, ${caller.companyId}, ${driverId}, ${position},
-          ${body}, ${photoId}, ${createdAt}, ${receivedAt})`,
-      sql`insert into threads as t (driver_id, last_position, unread_by_driver, unread_by_company)
-        values (${driverId}, ${position}, ${Number(!fromDriver)}, ${Number(fromDriver)})
-        on conflict (driver_id) do update set
-          last_position = excluded.last_position,
-          unread_by_driver = t.unread_by_driver + excluded.unread_by_driver,
-          unread_by_company = t.unread_by_company + excluded.unread_by_company`,
+      // If another sender has taken the position, nothing is written and the item is planned again.
+      write('message', {
+        sender_id: caller.id,
+        id,
+        company_id: caller.companyId,
+        driver_id: driverId,
+        position,
+        body,
+        photo_id: photoId,
+        sent_at: createdAt,
+        received_at: receivedAt,
+      }),
+      write('thread', {
+        driver_id: driverId,
+        last_position: position,
+        unread_by_driver: Number(!fromDriver),
+        unread_by_company: Number(fromDriver),
+      }),
     ],
     afterCommit: announce => announce.messageStored(caller.companyId, message),
   };

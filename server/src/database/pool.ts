@@ -16,6 +16,8 @@ export function createPool(url: string, config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     application_name: 'dayhaul',
+    // Compiling a statement would take far longer than any of ours runs.
+    options: '-c jit=off',
     connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS,
     query_timeout: WAIT_FOR_ANSWER_MS,
     keepAlive: true,

@@ -122,5 +122,7 @@ export function invalid(error: ZodError): ApiError {
 function isBug(error: unknown): boolean {
   return error instanceof pg.DatabaseError
     ? BAD_STATEMENT.test(error.code ?? '')
-    : error instanceof TypeError || error instanceof RangeError;
+    : [TypeError, RangeError, ReferenceError].some(
+        kind => error instanceof kind,
+      );
 }

@@ -7,7 +7,7 @@ import {
   type WorkRecord,
 } from '@dayhaul/core';
 import {sql, type RawBuilder} from 'kysely';
-import type {Database} from '../database/open';
+import type {Database, Operand} from '../database/open';
 import type {Services} from '../services';
 
 /** What was found when an item arrived stands. What the replay finds can change with later records. */
@@ -19,9 +19,6 @@ export interface Flags {
 export interface StoredRecord extends Flags {
   item: WorkRecord;
 }
-
-/** A value, or the SQL that gives it. */
-export type Operand = string | RawBuilder<unknown>;
 
 export function allFlags({arrivalFlags, replayFlags}: Flags): Flag[] {
   return [...new Set([...arrivalFlags, ...replayFlags])];

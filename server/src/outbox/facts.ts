@@ -2,15 +2,16 @@ import {
   isWorkRecord,
   plateKey,
   type Item,
-  type ItemOf,
+  type JourneyShare,
   type Progress,
   type Vehicle,
 } from '@dayhaul/core';
 import {sql, type RawBuilder} from 'kysely';
 import {callerQuery, type Caller} from '../accounts/sessions';
 import type {Database} from '../database/open';
-import {sessionEnded} from '../http/errors';
+import {digest} from '../digest';
 import {journeysTouching, type Flags} from '../journal/records';
+import {batched} from './batched';
 import type {Delivery} from './delivery';
 import {noteErasedQuery} from './notes';
 
@@ -19,7 +20,7 @@ export interface LedgerEntry extends Flags {
   receivedAt: string;
 }
 
-export interface StoredJourney {
+export interface StoredJourney extends Omit<JourneyShare, 'journeyId'> {
   progress: Progress;
   vehicleId: string | null;
   overlapping: boolean;
@@ -28,7 +29,7 @@ export interface StoredJourney {
   seq: number;
 }
 
-/** All that judging one item needs. The optional facts are read only for the items that they bear on. */
+/** All that judging one item needs. A fact that does not bear on the item is null. */
 export interface Facts {
   caller: Caller;
   /** Of the caller's newest ledger row. */
@@ -36,114 +37,129 @@ export interface Facts {
   stored: LedgerEntry | null;
   predecessorStored: boolean;
   refusedBefore: boolean;
-  journey?: StoredJourney | null;
+  journey: StoredJourney | null;
   /** Whether the site or template named is one that the company uses. */
-  referenceInUse?: boolean;
+  referenceInUse: boolean | null;
   /** The vehicles that a bind could mean. */
-  vehicles?: (Pick<Vehicle, 'id' | 'plate'> & {deleted: boolean})[] | null;
+  vehicles: (Pick<Vehicle, 'id' | 'plate'> & {deleted: boolean})[] | null;
   /** The bound vehicle's reading when a trip began, if none has replaced it since. */
-  odometer?: number | null;
-  overlapsAnother?: boolean;
-  followsOpenDay?: boolean | null;
-  noteErased?: boolean;
+  odometer: number | null;
+  overlapsAnother: boolean;
+  followsOpenDay: boolean | null;
+  noteErased: boolean | null;
   /** Null when the thread is not that of a driver in the caller's company. */
-  nextInThread?: number | null;
+  nextInThread: number | null;
 }
 
-type Column = RawBuilder<unknown>;
-
-/** One round trip of index look-ups, so its cost does not grow with history. */
-export async function readFacts(
-  db: Database,
+/** Gives null for a token that no session has. */
+export type ReadFacts = (
   token: string,
-  {id, item, after}: Delivery,
-): Promise<Facts> {
-  const journeyId = item && isWorkRecord(item) ? item.payload.journeyId : null;
-  const [row] = await db.prepared(sql<{facts: Facts} | undefined>`
-    select to_json(facts) as facts from (
-      select to_json(caller) as caller,
-        (select max(position) from ledger where user_id = caller.id) as position,
-        (select to_json(entry) from (
-          select item, received_at as "receivedAt",
-            arrival_flags as "arrivalFlags", replay_flags as "replayFlags"
-          from ledger where user_id = caller.id and id = ${id}
-        ) entry) as stored,
-        exists (select from ledger
-          where user_id = caller.id and id = ${after}) as "predecessorStored",
-        exists (select from reviews
-          where item_id = ${id} and user_id = caller.id) as "refusedBefore",
-        ${sql.join([sql`to_json(journey) as journey`, ...(item ? columnsFor(item) : [])])}
-      from (${callerQuery(token)}) caller
-      left join lateral (
-        select progress, vehicle_id as "vehicleId", overlapping,
-          last_install_id as "installId", last_seq as seq, reached_at
-        from journeys where id = ${journeyId} and driver_id = caller.id limit 1
-      ) journey on true
-    ) facts`);
-  if (!row) {
-    throw sessionEnded();
-  }
-  return row.facts;
+  delivery: Delivery,
+) => Promise<Facts | null>;
+
+const QUESTIONS = sql`(
+  "tokenHash" text, id uuid, after uuid, "journeyId" uuid, "siteId" uuid,
+  "templateId" uuid, "threadId" uuid, at timestamptz, "vehicleId" uuid,
+  "plateKey" text, "startsDay" boolean, "startsTrip" boolean, "hasNote" boolean
+)`;
+
+function inUse(table: string, column: string): RawBuilder<boolean> {
+  const id = sql.ref(`ask.${column}`);
+  return sql`when ${id} is not null then exists (select from ${sql.table(table)}
+    where company_id = caller."companyId" and id = ${id} and deleted_at is null offset 0)`;
 }
 
-function columnsFor(item: Item): Column[] {
-  switch (item.kind) {
-    case 'event':
-      return eventColumns(item);
-    case 'checklist':
-      return [inUse('checklist_templates', item.payload.templateId)];
-    case 'visit':
-      return [inUse('sites', item.payload.siteId)];
-    case 'message':
-      return [
-        sql`(select coalesce(last_position, 0) + 1
-          from users left join threads on driver_id = id
-          where id = ${item.payload.driverId} and role = 'driver'
-            and company_id = caller."companyId") as "nextInThread"`,
-      ];
-    default:
-      return [];
-  }
+function vehiclesWhere(condition: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`select id, plate, deleted_at is not null as deleted from vehicles
+    where company_id = caller."companyId" and ${condition}`;
 }
 
-function inUse(table: 'checklist_templates' | 'sites', id: string): Column {
-  return sql`exists (select from ${sql.table(table)}
-    where company_id = caller."companyId" and id = ${id} and deleted_at is null
-  ) as "referenceInUse"`;
-}
+/** Where the stretch of time begins that an event adds to its journey. */
+const ADDED_FROM = sql`least(journey.reached_at, ask.at)`;
 
-function eventColumns({id, payload}: ItemOf<'event'>): Column[] {
-  const {journeyId, at, bind, trip, note} = payload;
-  // The stretch of time that this event adds to its journey.
-  const from = sql`least(journey.reached_at, ${at})`;
-  const columns = [
-    sql`exists (select from (${journeysTouching(sql`caller.id`, from, at)}) other
-      where other.id <> ${journeyId}
-        and other.started_at < ${at} and other.reached_at > ${from}
-        and (other.state <> 'off' or other.reached_at > other.started_at)
-    ) as "overlapsAnother"`,
-  ];
-  if (bind) {
-    const meant = bind.vehicleId
-      ? sql`id = ${bind.vehicleId}`
-      : sql`plate_key = ${plateKey(bind.plate ?? '')} and deleted_at is null`;
-    columns.push(
-      sql`(select json_agg(vehicle) from (
-        select id, plate, deleted_at is not null as deleted from vehicles
-        where company_id = caller."companyId" and ${meant}
-      ) vehicle) as vehicles`,
-      sql`(select state <> 'off' from journeys
-        where driver_id = caller.id and started_at <= ${at} and id <> ${journeyId}
-        order by started_at desc limit 1) as "followsOpenDay"`,
-    );
-  }
-  if (trip) {
-    columns.push(sql`(select start_odometer from vehicles
+// Each fact is an index look-up, so its cost does not grow with history. "offset 0"
+// stops the planner from reading a whole table instead while that table is small.
+const FACTS = sql`
+  select to_json(caller) as caller, to_json(journey) as journey,
+    (select max(position) from ledger where user_id = caller.id) as position,
+    (select to_json(entry) from (
+      select item, received_at as "receivedAt",
+        arrival_flags as "arrivalFlags", replay_flags as "replayFlags"
+      from ledger where user_id = caller.id and id = ask.id
+    ) entry) as stored,
+    exists (select from ledger
+      where user_id = caller.id and id = ask.after offset 0) as "predecessorStored",
+    exists (select from reviews
+      where item_id = ask.id and user_id = caller.id offset 0) as "refusedBefore",
+    case ${inUse('sites', 'siteId')} ${inUse('checklist_templates', 'templateId')}
+      end as "referenceInUse",
+    case when "startsDay" then (select json_agg(vehicle) from (
+      ${vehiclesWhere(sql`id = ask."vehicleId"`)} union
+      ${vehiclesWhere(sql`plate_key = ask."plateKey" and deleted_at is null`)}
+    ) vehicle) end as vehicles,
+    case when "startsDay" then (select state <> 'off' from journeys
+      where driver_id = caller.id and started_at <= ask.at and id <> ask."journeyId"
+      order by started_at desc limit 1) end as "followsOpenDay",
+    case when "startsTrip" then (select start_odometer from vehicles
       where company_id = caller."companyId" and id = journey."vehicleId"
-        and odometer_at <= ${at}) as odometer`);
+        and odometer_at <= ask.at) end as odometer,
+    case when "hasNote"
+      then ${noteErasedQuery(sql`caller.id`, sql`ask.id`)} end as "noteErased",
+    exists (
+      select from (${journeysTouching(sql`caller.id`, ADDED_FROM, sql`ask.at`)}) other
+      where other.id <> ask."journeyId"
+        and other.started_at < ask.at and other.reached_at > ${ADDED_FROM}
+        and (other.state <> 'off' or other.reached_at > other.started_at)
+    ) as "overlapsAnother",
+    (select coalesce(last_position, 0) + 1
+      from users left join threads on driver_id = id
+      where id = ask."threadId" and ask."threadId" is not null
+        and role = 'driver' and company_id = caller."companyId") as "nextInThread"
+  from (${callerQuery(sql`ask."tokenHash"`)}) caller
+  left join lateral (
+    select progress, vehicle_id as "vehicleId", overlapping, reached_at,
+      worked_min as "workedMin", overtime_min as "overtimeMin",
+      last_install_id as "installId", last_seq as seq
+    from journeys where id = ask."journeyId" and driver_id = caller.id offset 0
+  ) journey on true`;
+
+export function createFactReader(db: Database): ReadFacts {
+  const answer = batched<object, Facts | null>(async questions => {
+    const rows = await db.prepared(sql<{facts: Facts | null}>`
+      select (select to_json(facts) from (${FACTS}) facts) as facts
+      from rows from (json_to_recordset(${JSON.stringify(questions)}) as ${QUESTIONS})
+        with ordinality ask
+      order by ordinality`);
+    return rows.map(row => row.facts);
+  });
+  return (token, {id, after, item}) =>
+    answer({
+      tokenHash: digest(token),
+      id,
+      after,
+      journeyId: item && isWorkRecord(item) ? item.payload.journeyId : null,
+      ...(item && questionsAbout(item)),
+    });
+}
+
+function questionsAbout({kind, payload}: Item): object {
+  switch (kind) {
+    case 'event':
+      return {
+        at: payload.at,
+        vehicleId: payload.bind?.vehicleId,
+        plateKey: payload.bind?.plate && plateKey(payload.bind.plate),
+        startsDay: payload.type === 'start_day',
+        startsTrip: payload.type === 'driving' && payload.trip !== undefined,
+        hasNote: Boolean(payload.note),
+      };
+    case 'checklist':
+      return {templateId: payload.templateId};
+    case 'visit':
+      return {siteId: payload.siteId};
+    case 'message':
+      return {threadId: payload.driverId};
+    default:
+      return {};
   }
-  if (note) {
-    columns.push(sql`(${noteErasedQuery(sql`caller.id`, id)}) as "noteErased"`);
-  }
-  return columns;
 }

@@ -4,8 +4,9 @@ import {isUniqueViolation} from '../database/pool';
 import {ApiError, sessionEnded, unavailable} from '../http/errors';
 import {allFlags} from '../journal/records';
 import type {Services} from '../services';
+import {createCommit} from './commit';
 import type {Delivery} from './delivery';
-import {readFacts, type LedgerEntry} from './facts';
+import {createFactReader, type LedgerEntry} from './facts';
 import {HeldCalls} from './heldCalls';
 import {refuse} from './refusals';
 import {store} from './store';
@@ -30,6 +31,43 @@ type Outcome =
 export function createIngest(services: Services): Ingest {
   const turns = new Turns();
   const held = new HeldCalls(services.db);
+  const readFacts = createFactReader(services.db);
+  const commit = createCommit(services.db);
+
+  /** One read, which also identifies the caller, and for most items one write. */
+  async function attempt(token: string, delivery: Delivery): Promise<Outcome> {
+    const facts = await readFacts(token, delivery);
+    if (!facts) {
+      throw sessionEnded();
+    }
+    const caller = await admit(services, facts.caller);
+    await services.limits.itemsPerUser.spend(caller.id);
+    if (facts.stored) {
+      return {is: 'stored', caller, entry: facts.stored};
+    }
+    if (!delivery.item) {
+      throw await refuse(services, caller, delivery, delivery.problem);
+    }
+    if (delivery.after && !facts.predecessorStored) {
+      return {is: 'early', caller, after: delivery.after};
+    }
+    try {
+      const receivedAt = toInstant(services.now());
+      const entry = await store(
+        {services, caller, facts, receivedAt},
+        delivery,
+        commit,
+      );
+      return {is: 'stored', caller, entry};
+    } catch (error) {
+      if (isUniqueViolation(error)) {
+        return {is: 'overtaken'};
+      }
+      throw error instanceof ApiError
+        ? await refuse(services, caller, delivery, error)
+        : error;
+    }
+  }
 
   return async (token, delivery) => {
     if (!token) {
@@ -41,7 +79,7 @@ export function createIngest(services: Services): Ingest {
       // The database alone keeps items in order. Taking turns only saves it the tries that would lose.
       const outcome = await turns.take(token, () =>
         waited() < GIVE_UP_MS
-          ? attempt(services, token, delivery)
+          ? attempt(token, delivery)
           : Promise.reject(unavailable()),
       );
       if (outcome.is === 'stored') {
@@ -64,38 +102,6 @@ export function createIngest(services: Services): Ingest {
       }
     }
   };
-}
-
-/** One read, which also identifies the caller, and for most items one write. */
-async function attempt(
-  services: Services,
-  token: string,
-  delivery: Delivery,
-): Promise<Outcome> {
-  const facts = await readFacts(services.db, token, delivery);
-  const caller = await admit(services, facts.caller);
-  await services.limits.itemsPerUser.spend(caller.id);
-  if (facts.stored) {
-    return {is: 'stored', caller, entry: facts.stored};
-  }
-  if (!delivery.item) {
-    throw await refuse(services, caller, delivery, delivery.problem);
-  }
-  if (delivery.after && !facts.predecessorStored) {
-    return {is: 'early', caller, after: delivery.after};
-  }
-  try {
-    const receivedAt = toInstant(services.now());
-    const entry = await store({services, caller, facts, receivedAt}, delivery);
-    return {is: 'stored', caller, entry};
-  } catch (error) {
-    if (isUniqueViolation(error)) {
-      return {is: 'overtaken'};
-    }
-    throw error instanceof ApiError
-      ? await refuse(services, caller, delivery, error)
-      : error;
-  }
 }
 
 function acknowledge({sentId}: Delivery, entry: LedgerEntry): StoredReply {

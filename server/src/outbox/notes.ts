@@ -5,11 +5,9 @@ import {
   type WorkRecord,
 } from '@dayhaul/core';
 import {sql, type RawBuilder} from 'kysely';
-import type {Operand} from '../journal/records';
-import type {Arrival, Write} from './plan';
-
-/** A refused copy is text that may not parse, so its note is found by its look. */
-const NOTE_IN_TEXT = String.raw`"note"\s*:\s*"([^"\\]|\\.)*"`;
+import type {Operand} from '../database/open';
+import type {Arrival} from './plan';
+import {write, type Write} from './writes';
 
 interface NoteDeletion {
   flag?: Flag;
@@ -21,14 +19,10 @@ interface NoteDeletion {
 /** Whether a deletion came ahead of its event, as it does when the event was refused at first. */
 export function noteErasedQuery(
   driverId: Operand,
-  eventId: string | null,
+  eventId: Operand,
 ): RawBuilder<boolean> {
   return sql`exists (select from journey_events
-    where erases_note_of = ${eventId} and driver_id = ${driverId})`;
-}
-
-export function textWithoutNote(text: Operand): RawBuilder<string> {
-  return sql`regexp_replace(${text}, ${NOTE_IN_TEXT}, '"note":null', 'g')`;
+    where erases_note_of = ${eventId} and driver_id = ${driverId} offset 0)`;
 }
 
 /** Erases a note from every copy that the server holds. Does nothing for any other record. */
@@ -49,8 +43,7 @@ export async function planNoteDeletion(
     return {
       flag: 'unknown_reference',
       writes: [
-        sql`update reviews set content = ${textWithoutNote(sql`content`)}
-          where item_id = ${eventId} and user_id = ${caller.id} and outcome = 'refused'`,
+        write('erasedNoteInRefusal', {user_id: caller.id, item_id: eventId}),
       ],
     };
   }
@@ -59,9 +52,6 @@ export async function planNoteDeletion(
   }
   return {
     erased: withoutNote(noted.item),
-    writes: [
-      sql`update journey_events set note = null
-        where driver_id = ${caller.id} and id = ${eventId}`,
-    ],
+    writes: [write('erasedNote', {driver_id: caller.id, id: eventId})],
   };
 }

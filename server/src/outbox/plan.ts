@@ -1,10 +1,10 @@
-import type {Item} from '@dayhaul/core';
-import {sql, type RawBuilder} from 'kysely';
+import type {Item, Review} from '@dayhaul/core';
 import type {Caller} from '../accounts/sessions';
 import type {Flags} from '../journal/records';
 import type {Announcer} from '../live/announcer';
 import type {Services} from '../services';
 import type {Facts} from './facts';
+import {write, type Write} from './writes';
 
 /** The circumstances in which an item is judged. */
 export interface Arrival {
@@ -14,9 +14,6 @@ export interface Arrival {
   receivedAt: string;
 }
 
-/** An insert, update or delete. An item's writes form one statement, so no two may touch one row. */
-export type Write = RawBuilder<unknown>;
-
 /** What storing an item takes, worked out before anything is written. */
 export interface Plan extends Flags {
   item: Item;
@@ -24,21 +21,28 @@ export interface Plan extends Flags {
   afterCommit?(announce: Announcer): void;
 }
 
-/** Puts flagged items before the supervisor, again if they had been seen. */
+/** Puts a flagged item before the supervisor, again if it had been seen. */
 export function askForReview(
   {caller, receivedAt}: Arrival,
-  itemIds: string[],
+  itemId: string,
 ): Write {
-  return sql`insert into reviews (company_id, user_id, item_id, outcome, received_at)
-    select ${caller.companyId}, ${caller.id}, unnest(${itemIds}::uuid[]), 'flagged', ${receivedAt}
-    on conflict (item_id, user_id, outcome) do update set seen_at = null`;
+  return write('review', {
+    company_id: caller.companyId,
+    user_id: caller.id,
+    item_id: itemId,
+    outcome: 'flagged',
+    received_at: receivedAt,
+  });
 }
 
 export function withdrawReview(
   {caller}: Arrival,
-  outcome: 'flagged' | 'refused',
-  itemIds: string[],
+  outcome: Review['outcome'],
+  itemId: string,
 ): Write {
-  return sql`delete from reviews
-    where item_id = any(${itemIds}) and user_id = ${caller.id} and outcome = ${outcome}`;
+  return write('withdrawnReview', {
+    user_id: caller.id,
+    item_id: itemId,
+    outcome,
+  });
 }

@@ -1,17 +1,18 @@
 import {
   advance,
   boundVehicle,
+  NO_HOURS,
   withoutNote,
   type Bind,
   type Flag,
   type WorkRecord,
 } from '@dayhaul/core';
-import {sql} from 'kysely';
 import type {Facts, StoredJourney} from './facts';
 import {planNoteDeletion} from './notes';
-import type {Arrival, Plan, Write} from './plan';
+import type {Arrival, Plan} from './plan';
 import {saveJourney, saveRecord} from './recordTables';
 import {replayWith, type Placement} from './replay';
+import {write, type Write} from './writes';
 
 /** What a driver did has already happened, so a record is flagged but never refused. */
 export async function planRecord(
@@ -32,8 +33,11 @@ export async function planRecord(
   const binding =
     bind && bind === progress.bind ? judgeBind(bind, facts) : null;
   const overlaps = Boolean(facts.overlapsAnother || facts.followsOpenDay);
+  const {workedMin, overtimeMin} = placement.share ?? facts.journey ?? NO_HOURS;
   const journey: StoredJourney = {
     progress,
+    workedMin,
+    overtimeMin,
     vehicleId: (binding ?? facts.journey)?.vehicleId ?? null,
     overlapping: overlaps || Boolean(facts.journey?.overlapping),
     installId: last.installId,
@@ -53,7 +57,7 @@ export async function planRecord(
     arrivalFlags: flags.filter(flag => typeof flag === 'string'),
     replayFlags: placement.flags,
     writes: [
-      saveJourney(arrival, journey, placement.share),
+      saveJourney(arrival, journey),
       ...saveRecord(arrival, record, journey),
       ...placement.writes,
       ...deletion.writes,
@@ -111,23 +115,20 @@ function correctsOdometer(record: WorkRecord, {odometer}: Facts): boolean {
   );
 }
 
-/** New flags and an erased note share one update, since they can meet in one row. */
+/** New flags and an erased note share one step, since they can meet in one row. */
 function reviseLedger(
   {caller}: Arrival,
   reflagged: Placement['reflagged'],
   erased: WorkRecord | undefined,
 ): Write[] {
-  const ids = [...reflagged, ...(erased ? [erased] : [])].map(({id}) => id);
-  if (ids.length === 0) {
-    return [];
-  }
-  const flagsById = Object.fromEntries(
-    reflagged.map(({id, flags}) => [id, `{${flags}}`]),
+  const flagsById = new Map(reflagged.map(({id, flags}) => [id, flags]));
+  const ids = new Set([...flagsById.keys(), ...(erased ? [erased.id] : [])]);
+  return [...ids].map(id =>
+    write('ledgerRevision', {
+      user_id: caller.id,
+      id,
+      item: id === erased?.id ? erased : null,
+      replay_flags: flagsById.get(id),
+    }),
   );
-  return [
-    sql`update ledger set
-        replay_flags = coalesce((${flagsById}::jsonb ->> id::text)::text[], replay_flags),
-        item = case when id = ${erased?.id} then ${erased}::json else item end
-      where user_id = ${caller.id} and id = any(${ids})`,
-  ];
 }

@@ -2,133 +2,146 @@ import {
   photoIdsOf,
   toInstant,
   type ItemOf,
-  type JourneyShare,
   type WorkRecord,
 } from '@dayhaul/core';
-import {sql} from 'kysely';
 import type {StoredJourney} from './facts';
-import type {Arrival, Write} from './plan';
+import type {Arrival} from './plan';
+import {write, type Write} from './writes';
 
-export function saveJourney(
-  {caller}: Arrival,
-  {progress, vehicleId, overlapping, installId, seq}: StoredJourney,
-  share: JourneyShare | undefined,
-): Write {
-  const {journeyId, bind, state, startedAt, since, endedAt} = progress;
-  const manual = bind?.method === 'manual' ? bind : null;
-  return sql`
-    insert into journeys as j (driver_id, id, vehicle_id, manual_plate, bind_method,
-      bind_reason, unverified, state, started_at, reached_at, ended_at, overlapping,
-      progress, last_install_id, last_seq)
-    values (${caller.id}, ${journeyId}, ${vehicleId}, ${manual?.plate}, ${bind?.method},
-      ${manual?.reason}, ${vehicleId === null}, ${state}, ${toInstant(startedAt)},
-      ${toInstant(endedAt ?? since)}, ${endedAt === null ? null : toInstant(endedAt)},
-      ${overlapping}, ${JSON.stringify(progress)}, ${installId}, ${seq})
-    on conflict (id, driver_id) do update set
-      vehicle_id = excluded.vehicle_id, manual_plate = excluded.manual_plate,
-      bind_method = excluded.bind_method, bind_reason = excluded.bind_reason,
-      unverified = excluded.unverified, state = excluded.state,
-      started_at = excluded.started_at, reached_at = excluded.reached_at,
-      ended_at = excluded.ended_at, overlapping = excluded.overlapping,
-      progress = excluded.progress,
-      last_install_id = excluded.last_install_id, last_seq = excluded.last_seq,
-      worked_min = coalesce(${share?.workedMin}, j.worked_min),
-      overtime_min = coalesce(${share?.overtimeMin}, j.overtime_min)`;
+interface Owner {
+  driver_id: string;
+  journey_id: string;
 }
 
-/** Puts a record in its kind's table. A trip or a visit takes its two halves in either order, and the first of each stands. */
+export function saveJourney({caller}: Arrival, journey: StoredJourney): Write {
+  const {progress, vehicleId} = journey;
+  const {bind, endedAt} = progress;
+  const manual = bind?.method === 'manual' ? bind : null;
+  return write('journey', {
+    driver_id: caller.id,
+    id: progress.journeyId,
+    vehicle_id: vehicleId,
+    manual_plate: manual?.plate,
+    bind_method: bind?.method,
+    bind_reason: manual?.reason,
+    unverified: vehicleId === null,
+    state: progress.state,
+    started_at: toInstant(progress.startedAt),
+    reached_at: toInstant(endedAt ?? progress.since),
+    ended_at: endedAt === null ? null : toInstant(endedAt),
+    overlapping: journey.overlapping,
+    worked_min: journey.workedMin,
+    overtime_min: journey.overtimeMin,
+    progress,
+    last_install_id: journey.installId,
+    last_seq: journey.seq,
+  });
+}
+
+/** Puts a record in its kind's own table. */
 export function saveRecord(
   arrival: Arrival,
   record: WorkRecord,
   {vehicleId}: StoredJourney,
 ): Write[] {
-  const driverId = arrival.caller.id;
+  const owner = {
+    driver_id: arrival.caller.id,
+    journey_id: record.payload.journeyId,
+  };
   switch (record.kind) {
     case 'event':
-      return [saveEvent(driverId, record), ...saveTripStart(driverId, record)];
+      return [saveEvent(owner, record), ...saveTripStart(owner, record)];
     case 'trip_end':
       return [
-        saveTripEnd(driverId, record),
-        saveReading(arrival, vehicleId, record),
+        saveTripEnd(owner, record),
+        ...saveReading(arrival, vehicleId, record),
       ];
     case 'checklist':
-      return [saveChecklist(driverId, record)];
+      return [saveChecklist(owner, record)];
     case 'visit':
-      return [saveVisit(driverId, record)];
+      return [saveVisit(owner, record)];
   }
 }
 
-function saveEvent(driverId: string, {id, payload}: ItemOf<'event'>): Write {
-  const {journeyId, type, note, at, lat, lng, gpsWeak, eventId} = payload;
-  return sql`
-    insert into journey_events (driver_id, id, journey_id, type, note, at,
-      lat, lng, gps_weak, erases_note_of)
-    values (${driverId}, ${id}, ${journeyId}, ${type}, ${note}, ${at},
-      ${lat}, ${lng}, ${gpsWeak}, ${type === 'note_deleted' ? eventId : null})`;
+function saveEvent(owner: Owner, {id, payload}: ItemOf<'event'>): Write {
+  const {type, note, at, lat, lng} = payload;
+  return write('event', {
+    ...owner,
+    id,
+    type,
+    note,
+    at,
+    lat,
+    lng,
+    gps_weak: payload.gpsWeak,
+    erases_note_of: type === 'note_deleted' ? payload.eventId : null,
+  });
 }
 
-function saveTripStart(driverId: string, {payload}: ItemOf<'event'>): Write[] {
-  const {journeyId, type, at, trip} = payload;
-  if (type !== 'driving' || !trip) {
-    return [];
-  }
-  return [
-    sql`
-      insert into trips as t (driver_id, id, journey_id, started_at, start_odometer)
-      values (${driverId}, ${trip.id}, ${journeyId}, ${at}, ${trip.startOdometer})
-      on conflict (driver_id, id) do update set
-        started_at = excluded.started_at,
-        start_odometer = coalesce(t.start_odometer, excluded.start_odometer)
-      where t.started_at is null`,
-  ];
+function saveTripStart(owner: Owner, {payload}: ItemOf<'event'>): Write[] {
+  const {type, at, trip} = payload;
+  return type === 'driving' && trip
+    ? [
+        write('tripStart', {
+          ...owner,
+          id: trip.id,
+          started_at: at,
+          start_odometer: trip.startOdometer,
+        }),
+      ]
+    : [];
 }
 
-function saveTripEnd(driverId: string, {payload}: ItemOf<'trip_end'>): Write {
-  const {journeyId, tripId, at, startOdometer, endOdometer, note} = payload;
-  return sql`
-    insert into trips as t (driver_id, id, journey_id, ended_at,
-      start_odometer, end_odometer, note)
-    values (${driverId}, ${tripId}, ${journeyId}, ${at},
-      ${startOdometer}, ${endOdometer}, ${note})
-    on conflict (driver_id, id) do update set
-      ended_at = excluded.ended_at, end_odometer = excluded.end_odometer,
-      start_odometer = coalesce(excluded.start_odometer, t.start_odometer),
-      note = excluded.note
-    where t.ended_at is null`;
+function saveTripEnd(owner: Owner, {payload}: ItemOf<'trip_end'>): Write {
+  return write('tripEnd', {
+    ...owner,
+    id: payload.tripId,
+    ended_at: payload.at,
+    start_odometer: payload.startOdometer,
+    end_odometer: payload.endOdometer,
+    note: payload.note,
+  });
 }
 
-/** The newest reading by time stands. A clock set ahead must not make one outrank all that follow. */
 function saveReading(
   {caller, receivedAt}: Arrival,
   vehicleId: string | null,
   {payload}: ItemOf<'trip_end'>,
-): Write {
-  const takenAt = toInstant(
-    Math.min(Date.parse(payload.at), Date.parse(receivedAt)),
-  );
-  return sql`
-    update vehicles set start_odometer = ${payload.endOdometer}, odometer_at = ${takenAt}
-    where company_id = ${caller.companyId} and id = ${vehicleId}
-      and odometer_at <= ${takenAt}`;
+): Write[] {
+  // A clock set ahead must not make one reading outrank all that follow.
+  const takenAt = Math.min(Date.parse(payload.at), Date.parse(receivedAt));
+  return vehicleId
+    ? [
+        write('reading', {
+          company_id: caller.companyId,
+          id: vehicleId,
+          start_odometer: payload.endOdometer,
+          odometer_at: toInstant(takenAt),
+        }),
+      ]
+    : [];
 }
 
-function saveChecklist(driverId: string, record: ItemOf<'checklist'>): Write {
-  const {journeyId, templateId, answers, at} = record.payload;
-  return sql`
-    insert into checklist_responses (driver_id, id, journey_id, template_id,
-      answers, photo_ids, submitted_at)
-    values (${driverId}, ${record.id}, ${journeyId}, ${templateId},
-      ${JSON.stringify(answers)}, ${photoIdsOf(record)}, ${at})`;
+function saveChecklist(owner: Owner, record: ItemOf<'checklist'>): Write {
+  const {templateId, answers, at} = record.payload;
+  return write('checklist', {
+    ...owner,
+    id: record.id,
+    template_id: templateId,
+    answers,
+    photo_ids: photoIdsOf(record),
+    submitted_at: at,
+  });
 }
 
-function saveVisit(driverId: string, {payload}: ItemOf<'visit'>): Write {
-  const {journeyId, visitId, siteId, step, at, source} = payload;
-  return sql`
-    insert into visits as v (driver_id, id, journey_id, site_id, source, arrived_at, left_at)
-    values (${driverId}, ${visitId}, ${journeyId}, ${siteId}, ${source},
-      ${step === 'arrived' ? at : null}, ${step === 'left' ? at : null})
-    on conflict (driver_id, id) do update set
-      source = case when v.arrived_at is null then excluded.source else v.source end,
-      arrived_at = coalesce(v.arrived_at, excluded.arrived_at),
-      left_at = coalesce(v.left_at, excluded.left_at)`;
+function saveVisit(owner: Owner, {payload}: ItemOf<'visit'>): Write {
+  const {visitId, siteId, step, at, source} = payload;
+  return write('visit', {
+    ...owner,
+    id: visitId,
+    site_id: siteId,
+    source,
+    arrived_at: step === 'arrived' ? at : null,
+    left_at: step === 'left' ? at : null,
+  });
 }

@@ -5,7 +5,8 @@ import {digest} from '../digest';
 import type {ApiError} from '../http/errors';
 import type {Services} from '../services';
 import type {Delivery} from './delivery';
-import {noteErasedQuery, textWithoutNote} from './notes';
+import {noteErasedQuery} from './notes';
+import {withoutNoteText} from './writes';
 
 /** As against the session or the moment, which say nothing about what was sent. */
 export function isAboutContent({status}: ApiError): boolean {
@@ -50,7 +51,6 @@ async function keepCopy(
   if (text === null || !hasRoom) {
     return false;
   }
-  const content = storableText(text);
   await db
     .insertInto('reviews')
     .values({
@@ -60,8 +60,9 @@ async function keepCopy(
       itemId: id ?? digest(sentId ?? text).slice(0, 32),
       outcome: 'refused',
       message,
-      content: sql`case when ${noteErasedQuery(userId, id)}
-        then ${textWithoutNote(content)} else ${content} end`,
+      content: sql`(select case when ${noteErasedQuery(userId, id)}
+          then ${sql.raw(withoutNoteText('sent'))} else sent end
+        from cast(${storableText(text)} as text) as sent)`,
       receivedAt: toInstant(now()),
     })
     .onConflict(conflict =>

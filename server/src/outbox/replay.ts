@@ -9,9 +9,9 @@ import {
   type Step,
   type WorkRecord,
 } from '@dayhaul/core';
-import {sql} from 'kysely';
 import {readDates, readHoursContext, readJourney} from '../journal/records';
-import {askForReview, withdrawReview, type Arrival, type Write} from './plan';
+import {askForReview, withdrawReview, type Arrival} from './plan';
+import {write, type Write} from './writes';
 
 /** What follows from putting a record in its place in the journey. */
 export interface Placement {
@@ -54,33 +54,19 @@ export async function replayWith(
   const cleared = reflagged.filter(
     ({flags, arrivalFlags}) => flags.length + arrivalFlags.length === 0,
   );
-  const writes =
-    reflagged.length > 0
-      ? [
-          askForReview(
-            arrival,
-            worse.map(({id}) => id),
-          ),
-          withdrawReview(
-            arrival,
-            'flagged',
-            cleared.map(({id}) => id),
-          ),
-        ]
-      : [];
-
   const shares = await sharesAround(arrival, journey);
   const share = shares.find(({journeyId}) => journeyId === journey.journeyId);
   const others = shares.filter(other => other !== share);
-  if (others.length > 0) {
-    writes.push(saveShares(caller.id, others));
-  }
   return {
     last: journey.steps[journey.steps.length - 1],
     flags: flagsById.get(record.id) ?? [],
     reflagged,
     share,
-    writes,
+    writes: [
+      ...worse.map(({id}) => askForReview(arrival, id)),
+      ...cleared.map(({id}) => withdrawReview(arrival, 'flagged', id)),
+      ...others.map(other => saveShare(caller.id, other)),
+    ],
   };
 }
 
@@ -107,9 +93,11 @@ async function sharesAround(
     .flatMap(([, tally]) => tally.shares);
 }
 
-function saveShares(driverId: string, shares: JourneyShare[]): Write {
-  return sql`update journeys set worked_min = "workedMin", overtime_min = "overtimeMin"
-    from json_to_recordset(${JSON.stringify(shares)})
-      as share ("journeyId" uuid, "workedMin" integer, "overtimeMin" integer)
-    where id = "journeyId" and driver_id = ${driverId}`;
+function saveShare(driverId: string, share: JourneyShare): Write {
+  return write('hours', {
+    driver_id: driverId,
+    id: share.journeyId,
+    worked_min: share.workedMin,
+    overtime_min: share.overtimeMin,
+  });
 }

@@ -1,11 +1,12 @@
 import {isWorkRecord, MINUTE_MS, type Flag, type Item} from '@dayhaul/core';
-import {sql} from 'kysely';
 import {planMessage} from '../chat/planMessage';
 import {allFlags} from '../journal/records';
+import type {Commit} from './commit';
 import type {SoundDelivery} from './delivery';
 import type {LedgerEntry} from './facts';
 import {askForReview, withdrawReview, type Arrival, type Plan} from './plan';
 import {planRecord} from './planRecord';
+import {write, type Write} from './writes';
 
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
@@ -13,6 +14,7 @@ const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 export async function store(
   arrival: Arrival,
   delivery: SoundDelivery,
+  commit: Commit,
 ): Promise<LedgerEntry> {
   const {services, caller, facts, receivedAt} = arrival;
   const {item} = delivery;
@@ -26,13 +28,13 @@ export async function store(
   plan.arrivalFlags.push(...senderFlags(arrival, delivery));
   const flagged = allFlags(plan).length > 0;
   if (flagged) {
-    plan.writes.push(askForReview(arrival, [item.id]));
+    plan.writes.push(askForReview(arrival, item.id));
   }
   if (facts.refusedBefore) {
-    plan.writes.push(withdrawReview(arrival, 'refused', [item.id]));
+    plan.writes.push(withdrawReview(arrival, 'refused', item.id));
   }
 
-  await commit(arrival, plan);
+  await commit([ledgerRow(arrival, plan), ...plan.writes]);
 
   const {announce} = services;
   plan.afterCommit?.(announce);
@@ -57,7 +59,7 @@ function planFor(
   }
   const {tokenHash} = arrival.caller;
   return {
-    writes: [sql`delete from sessions where token_hash = ${tokenHash}`],
+    writes: [write('logout', {token_hash: tokenHash})],
     afterCommit: announce => announce.sessionsEnded([tokenHash]),
   };
 }
@@ -80,23 +82,24 @@ function senderFlags(
 }
 
 /**
- * One statement, and so one transaction. The ledger row claims the user's next
- * position. If anything of theirs was committed since the facts were read, that
- * position is taken and nothing is written: no lock is needed.
+ * Claims the user's next position. If anything of theirs was committed since the
+ * facts were read, that position is taken and nothing is written: no lock is needed.
  */
-async function commit(
-  {services, caller, facts, receivedAt}: Arrival,
-  {item, arrivalFlags, replayFlags, writes}: Plan,
-): Promise<void> {
-  const journeyId = isWorkRecord(item) ? item.payload.journeyId : null;
-  const steps = writes.map(
-    (write, index) => sql`${sql.raw(`write_${index}`)} as (${write})`,
-  );
-  await services.db.prepared(sql`
-    with ${sql.join(steps)}
-    insert into ledger (user_id, id, position, kind, install_id, seq, journey_id,
-      item, arrival_flags, replay_flags, received_at)
-    values (${caller.id}, ${item.id}, ${(facts.position ?? 0) + 1}, ${item.kind},
-      ${item.installId}, ${item.seq}, ${journeyId},
-      ${JSON.stringify(item)}, ${arrivalFlags}, ${replayFlags}, ${receivedAt})`);
+function ledgerRow(
+  {caller, facts, receivedAt}: Arrival,
+  {item, arrivalFlags, replayFlags}: Plan,
+): Write {
+  return write('ledgerRow', {
+    user_id: caller.id,
+    id: item.id,
+    position: (facts.position ?? 0) + 1,
+    kind: item.kind,
+    install_id: item.installId,
+    seq: item.seq,
+    journey_id: isWorkRecord(item) ? item.payload.journeyId : null,
+    item,
+    arrival_flags: arrivalFlags,
+    replay_flags: replayFlags,
+    received_at: receivedAt,
+  });
 }

@@ -34,8 +34,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       spans_days boolean not null
         generated always as (reached_at - started_at > interval '24 hours') stored,
       overlapping boolean not null,
-      worked_min integer not null default 0,
-      overtime_min integer not null default 0,
+      worked_min integer not null,
+      overtime_min integer not null,
       progress json not null,
       last_install_id uuid not null,
       last_seq bigint not null,
