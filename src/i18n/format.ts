@@ -26,11 +26,12 @@ export function formatDate(
 }
 
 export function formatMinutes(total: number): string {
+  // Work rules are set in minutes, so up to an hour reads the same way.
+  if (total <= 60) {
+    return i18n.t('formats.minutes', {minutes: total});
+  }
   const hours = Math.floor(total / 60);
   const minutes = total % 60;
-  if (hours === 0) {
-    return i18n.t('formats.minutes', {minutes});
-  }
   return minutes === 0
     ? i18n.t('formats.hours', {hours})
     : i18n.t('formats.hoursAndMinutes', {hours, minutes});
