@@ -9,7 +9,7 @@ export interface PhotoAddress {
 }
 
 const NOT_FOUND = 404;
-const DOWNLOAD_TIMEOUT_MS = 120_000;
+const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 export const {usePhotoQuery} = api.injectEndpoints({
   endpoints: build => ({

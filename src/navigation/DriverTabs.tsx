@@ -4,6 +4,9 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSession} from '../context/SessionContext';
+import {useAppSelector} from '../hooks/useStore';
+import {selectUnseenByDriver} from '../redux/chatSlice';
 import {ActionsButton} from '../screens/Actions/ActionsButton';
 import {ChatScreen} from '../screens/Chat/ChatScreen';
 import {HomeScreen} from '../screens/Home/HomeScreen';
@@ -20,6 +23,10 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
 
 export function DriverTabs(): ReactElement {
   const {t} = useTranslation();
+  const {userId} = useSession();
+  const unread = useAppSelector(
+    state => selectUnseenByDriver(state, userId).length,
+  );
   return (
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen
@@ -40,7 +47,7 @@ export function DriverTabs(): ReactElement {
       <Tabs.Screen
         name="Chat"
         component={ChatScreen}
-        options={tabOptions(t('tabs.chat'), 'chatbubble')}
+        options={tabOptions(t('tabs.chat'), 'chatbubble', unread)}
       />
     </Tabs.Navigator>
   );

@@ -9,6 +9,7 @@ import {
 } from '../redux/selectors';
 import {HoursScreen} from '../screens/Hours/HoursScreen';
 import {ChecklistScreen} from '../screens/Checklist/ChecklistScreen';
+import {DriverChatScreen} from '../screens/Chat/DriverChatScreen';
 import {FirstProfileScreen} from '../screens/Opening/OpeningScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {InviteFormScreen} from '../screens/Setup/InviteFormScreen';
@@ -83,6 +84,7 @@ function SessionScreens(): ReactElement {
         ) : (
           <Stack.Group>
             <Stack.Screen name="SupervisorTabs" component={SupervisorTabs} />
+            <Stack.Screen name="DriverChat" component={DriverChatScreen} />
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="Vehicle" component={VehicleScreen} />
             <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />

@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../hooks/useStore';
+import {selectReviewCount, selectUnreadCount} from '../redux/boardSelectors';
 import {BoardScreen} from '../screens/Board/BoardScreen';
 import {ReviewScreen} from '../screens/Review/ReviewScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
@@ -19,17 +21,19 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
 
 export function SupervisorTabs(): ReactElement {
   const {t} = useTranslation();
+  const unread = useAppSelector(selectUnreadCount);
+  const toReview = useAppSelector(selectReviewCount);
   return (
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen
         name="Board"
         component={BoardScreen}
-        options={tabOptions(t('tabs.board'), 'people')}
+        options={tabOptions(t('tabs.board'), 'people', unread)}
       />
       <Tabs.Screen
         name="Review"
         component={ReviewScreen}
-        options={tabOptions(t('tabs.review'), 'flag')}
+        options={tabOptions(t('tabs.review'), 'flag', toReview)}
       />
       <Tabs.Screen
         name="Setup"

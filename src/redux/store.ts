@@ -10,6 +10,7 @@ import type {AxiosInstance} from 'axios';
 import {persistStore} from 'redux-persist';
 import {api, type ApiExtra} from '../api/api';
 import type {Outbox} from '../outbox';
+import {chatSlice} from './chatSlice';
 import {connectionSlice} from './connectionSlice';
 import {locationSlice} from './locationSlice';
 import {outboxChanged, outboxReducer} from './outboxSlice';
@@ -25,6 +26,7 @@ import {settingsSlice} from './settingsSlice';
 
 const reducers = {
   api: api.reducer,
+  chat: chatSlice.reducer,
   connection: connectionSlice.reducer,
   location: locationSlice.reducer,
   outbox: outboxReducer,

@@ -1,6 +1,9 @@
 import type {Cancel} from '../device';
 import type {Session} from '../session/session';
 import {driverServices} from './driverServices';
+import {followOwnThread} from './chat/followOwnThread';
+import {followBoard} from './followBoard';
+import {forRole} from './forRole';
 import {keepInTouch} from './keepInTouch';
 
 /** What runs for as long as a session does, whichever screen shows, or none. */
@@ -8,6 +11,8 @@ const SERVICES: ((session: Session) => Cancel)[] = [
   // One a line.
   driverServices,
   keepInTouch,
+  forRole('driver', followOwnThread),
+  forRole('supervisor', followBoard),
 ];
 
 export function startServices(session: Session): Cancel {

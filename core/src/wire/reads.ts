@@ -74,6 +74,8 @@ export interface BoardDriver extends DriverState {
   fullName: string;
   active: boolean;
   unread: number;
+  /** The start of the newest unread message. */
+  lastUnread: {position: number; body: string} | null;
   needsReview: number;
 }
 

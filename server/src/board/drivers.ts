@@ -7,6 +7,8 @@ import {
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../database/open';
 
+const PREVIEW_CHARS = 200;
+
 interface StateRow extends Pick<
   DriverState,
   'driverId' | 'plate' | 'updatedAt'
@@ -22,18 +24,26 @@ export async function readBoard(
     StateRow & Omit<BoardDriver, keyof DriverState>
   >`
     select d.*, coalesce(t.unread_by_company, 0) as unread,
+      (select json_build_object('position', position, 'body', left(body, ${PREVIEW_CHARS}))
+        from messages
+        where t.unread_by_company > 0 and driver_id = d."driverId"
+          and sender_id = driver_id and read_at is null
+        order by position desc limit 1) as "lastUnread",
       (select count(*) from reviews
         where user_id = d."driverId" and seen_at is null) as "needsReview"
     from (${driversWhere(sql`u.company_id = ${companyId}`)}) d
     left join threads t on t.driver_id = d."driverId"
     order by d.active desc, lower(d."fullName"), d."driverId"`);
-  return rows.map(({fullName, active, unread, needsReview, ...row}) => ({
-    ...toState(row),
-    fullName,
-    active,
-    unread,
-    needsReview,
-  }));
+  return rows.map(
+    ({fullName, active, unread, lastUnread, needsReview, ...row}) => ({
+      ...toState(row),
+      fullName,
+      active,
+      unread,
+      lastUnread,
+      needsReview,
+    }),
+  );
 }
 
 export async function readDriverStates(

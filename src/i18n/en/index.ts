@@ -1,6 +1,8 @@
 export {actions} from './actions';
 export {auth} from './auth';
 export {bind} from './bind';
+export {board} from './board';
+export {chat} from './chat';
 export {checklist} from './checklist';
 export {common} from './common';
 export {errors} from './errors';
@@ -10,6 +12,7 @@ export {home} from './home';
 export {notices} from './notices';
 export {opening} from './opening';
 export {photos} from './photos';
+export {review} from './review';
 export {settings} from './settings';
 export {setup} from './setup';
 export {sync} from './sync';

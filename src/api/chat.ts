@@ -1,0 +1,42 @@
+import {
+  markReadSchema,
+  type MarkRead,
+  type Message,
+  type MessagesReply,
+} from '@dayhaul/core';
+import {AxiosError, type AxiosInstance} from 'axios';
+import type {ChatSocket} from '../socket/chatSocket';
+
+const SOCKET_TIMEOUT_MS = 10_000;
+
+interface PageRequest {
+  driverId: string;
+  /** A position. Without it, the page is the newest. */
+  before?: number;
+  limit: number;
+}
+
+export async function fetchMessages(
+  http: AxiosInstance,
+  params: PageRequest,
+): Promise<Message[]> {
+  const {data} = await http.get<MessagesReply | null>('/messages', {params});
+  // Some portals answer in JSON, and that must not replace the stored thread.
+  if (!Array.isArray(data?.messages)) {
+    throw new AxiosError('Not a page of messages', AxiosError.ERR_BAD_RESPONSE);
+  }
+  return data.messages;
+}
+
+/** By the socket, or over HTTP when that is closed, silent or refuses. */
+export async function sendReadMark(
+  http: AxiosInstance,
+  socket: ChatSocket,
+  mark: MarkRead,
+): Promise<void> {
+  try {
+    markReadSchema.parse(await socket.markRead(mark, SOCKET_TIMEOUT_MS));
+  } catch {
+    markReadSchema.parse((await http.post('/messages/read', mark)).data);
+  }
+}

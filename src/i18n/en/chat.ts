@@ -1,0 +1,33 @@
+export const chat = {
+  title: 'Chat',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  dateWithYear: '{{date}} {{year}}',
+  message: 'Message',
+  send: 'Send',
+  removePhoto: 'Remove photo',
+  tooLong: 'The message is too long. Use at most {{limit, number}} characters.',
+  newest: 'Go to the newest message',
+  loadingEarlier: 'Loading earlier messages',
+  earlierFailed: 'Earlier messages did not load. Retry',
+  mark: {pending: 'Pending', sent: 'Sent', read: 'Read', failed: 'Failed'},
+  emptyTitle: 'No messages yet',
+  empty: {
+    driver:
+      'Write to your company about any need or problem. It works without signal too.',
+    company:
+      'What you write here reaches the driver as soon as they have signal.',
+  },
+  notLoaded: 'Could not load the chat',
+  writeAnyway: 'You can still write. Messages go when the connection returns.',
+  quickReplies: {
+    driver: [
+      'On my way',
+      'Running late',
+      'Please call me',
+      'Vehicle problem',
+      'OK',
+    ],
+    company: ['OK, thanks', 'Where are you?', 'Call me when you stop'],
+  },
+} as const;

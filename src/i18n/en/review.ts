@@ -1,0 +1,63 @@
+import type {Flag} from '@dayhaul/core';
+
+export const review = {
+  title: 'Needs review',
+  count_one: '{{count}} record',
+  count_other: '{{count, number}} records',
+  received: 'Received {{time}}',
+  markSeen: 'Mark as seen',
+  markAll: 'Mark all as seen',
+  markAllTitle: 'Mark {{count}} records as seen?',
+  markAllMessage:
+    'They leave this list for every supervisor. Flags stay on the timelines.',
+  openDay: 'Open day',
+  emptyTitle: 'Nothing to review',
+  empty:
+    'Unknown plates, odd times and refused records show here when they come in.',
+  why: {
+    unverified_plate:
+      'The driver typed a plate that is not among your vehicles. Check it, and add the vehicle in Setup if it is yours.',
+    unknown_reference:
+      'It names a vehicle, site or checklist that is deleted or unknown, or the start of its day, trip or visit has not come in.',
+    clock_skew:
+      'The phone’s clock was more than 5 minutes off, so this time may be wrong.',
+    clock_moved_back:
+      'Its time is earlier than that of the record before it, so the phone’s clock was set back.',
+    out_of_sequence:
+      'It does not follow from the record before it. One may be missing, or a second phone was in use.',
+    overlap:
+      'The driver had two days open at once. Time that they share counts only once.',
+    odometer:
+      'The reading does not match the last one known for this vehicle. Check the odometer.',
+    late_end: 'The driver left the day open and gave its end time afterwards.',
+    account_inactive: 'It came in after the account was deactivated.',
+  } satisfies Record<Flag, string>,
+  bindReason: {
+    damaged: 'Not scanned: the code is damaged',
+    missing: 'Not scanned: the code is missing',
+    camera_fault: 'Not scanned: camera fault',
+    other: 'Not scanned',
+  },
+  refused: {
+    tag: 'Refused',
+    why: 'It counts in no timeline or chat. The server said: {{message}}',
+    fact: '{{label}}: {{value}}',
+    unknownKind: 'Unreadable record',
+    showAll: 'Show all',
+    yes: 'Yes',
+    no: 'No',
+    field: {
+      content: 'Content',
+      at: 'Time',
+      type: 'Action',
+      step: 'Action',
+      body: 'Text',
+      note: 'Note',
+      plate: 'Plate',
+      lat: 'Latitude',
+      lng: 'Longitude',
+      startOdometer: 'Start odometer',
+      endOdometer: 'End odometer',
+    },
+  },
+} as const;

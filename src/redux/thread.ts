@@ -1,0 +1,137 @@
+import type {ItemOf, Message, ReadReceipt} from '@dayhaul/core';
+
+export type Side = ReadReceipt['readBy'];
+
+/** What the phone knows of one driver's chat with the company. */
+export interface Thread {
+  /** A run of positions with no gap, ending at the newest that is known. */
+  messages: Message[];
+  /** How far the server knows each side to have read. */
+  readUpTo: Record<Side, number>;
+  /** How far this phone's user has read, which the server may not know yet. */
+  seenUpTo: number;
+  /** The user's sent messages that belong in or before the run, and never after it. */
+  placedIds: string[];
+}
+
+/** A message as the list shows it. One of the user's own may have no position yet. */
+export type Line = Omit<Message, 'position'> & {position: number | null};
+
+export const EMPTY_THREAD: Thread = {
+  messages: [],
+  readUpTo: {driver: 0, company: 0},
+  seenUpTo: 0,
+  placedIds: [],
+};
+
+const MESSAGES_STORED = 100;
+
+/** The side that a message is for. */
+export function readerOf({senderId, driverId}: Line): Side {
+  return senderId === driverId ? 'company' : 'driver';
+}
+
+export function sideOf(userId: string, driverId: string): Side {
+  return userId === driverId ? 'driver' : 'company';
+}
+
+export function lastPosition(run: Message[]): number {
+  return run.at(-1)?.position ?? 0;
+}
+
+/** How many messages lie between the end of one run and the start of a later one. */
+export function gapBetween(earlier: Message[], later: Message[]): number {
+  return Math.max(0, (later[0]?.position ?? 0) - lastPosition(earlier) - 1);
+}
+
+/** Joins a run to the thread. Of two runs that do not touch, the newer stays. */
+export function withRun(thread: Thread, run: Message[]): Thread {
+  const held = thread.messages;
+  if (run.length === 0 || gapBetween(run, held) > 0) {
+    return thread;
+  }
+  return run
+    .filter(message => message.readAt !== null)
+    .reduce(
+      (joined, message) =>
+        withRead(joined, readerOf(message), message.position),
+      withMessages(thread, gapBetween(held, run) > 0 ? [] : held, run),
+    );
+}
+
+/** The same thread when nothing is new, so that a poll draws and stores nothing. */
+function withMessages(thread: Thread, kept: Message[], run: Message[]): Thread {
+  const older = run.filter(({position}) => position < (kept[0]?.position ?? 0));
+  const newer = run.filter(({position}) => position > lastPosition(kept));
+  return older.length + newer.length > 0
+    ? {...thread, messages: [...older, ...kept, ...newer]}
+    : thread;
+}
+
+export function withRead(thread: Thread, side: Side, position: number): Thread {
+  return position > thread.readUpTo[side]
+    ? {...thread, readUpTo: {...thread.readUpTo, [side]: position}}
+    : thread;
+}
+
+export function withPlaced(thread: Thread, ids: string[]): Thread {
+  const all = new Set([...thread.placedIds, ...ids.slice(-MESSAGES_STORED)]);
+  return all.size > thread.placedIds.length
+    ? {...thread, placedIds: [...all].slice(-2 * MESSAGES_STORED)}
+    : thread;
+}
+
+/** Whether the server's newest page denies what was held, as after a restore from a backup. */
+export function contradicts(newest: Message[], held: Message[]): boolean {
+  const first = held[0]?.position ?? 0;
+  return (
+    lastPosition(newest) < lastPosition(held) ||
+    newest.some(({id, position}) => (held[position - first]?.id ?? id) !== id)
+  );
+}
+
+export function unseenBy(side: Side, thread: Thread): Message[] {
+  const seen = Math.max(thread.seenUpTo, thread.readUpTo[side]);
+  return thread.messages.filter(
+    message => message.position > seen && readerOf(message) === side,
+  );
+}
+
+/** The end of the thread, small enough for one row of storage. */
+export function toStored(thread: Thread, userId: string): Thread {
+  const droppedIds = thread.messages
+    .slice(0, -MESSAGES_STORED)
+    .filter(({senderId}) => senderId === userId)
+    .map(({id}) => id);
+  return {
+    ...withPlaced(thread, droppedIds),
+    messages: thread.messages.slice(-MESSAGES_STORED),
+  };
+}
+
+/** The server's messages in its order, then the user's own that it has not shown yet. */
+export function linesOf(
+  {messages, placedIds}: Pick<Thread, 'messages' | 'placedIds'>,
+  own: ItemOf<'message'>[],
+  userId: string,
+): Line[] {
+  const placed = new Set([
+    ...placedIds,
+    ...messages.filter(({senderId}) => senderId === userId).map(({id}) => id),
+  ]);
+  const lastReceivedAt = messages.at(-1)?.receivedAt ?? '';
+  const unplaced = own
+    .filter(({id}) => !placed.has(id))
+    .map(({id, createdAt, payload}) => ({
+      ...payload,
+      id,
+      position: null,
+      senderId: userId,
+      senderName: '',
+      photoId: payload.photoId ?? null,
+      sentAt: createdAt,
+      receivedAt: createdAt > lastReceivedAt ? createdAt : lastReceivedAt,
+      readAt: null,
+    }));
+  return [...messages, ...unplaced];
+}

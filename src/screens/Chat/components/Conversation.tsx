@@ -1,0 +1,105 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {UNREACHABLE} from '../../../api/http';
+import {EmptyState, ErrorState, Skeleton} from '../../../components';
+import {useSession} from '../../../context/SessionContext';
+import {useDraft} from '../../../hooks/useDraft';
+import {useAppSelector} from '../../../hooks/useStore';
+import {selectThread} from '../../../redux/chatSlice';
+import {sideOf, type Line} from '../../../redux/thread';
+import {catchUp} from '../../../services/chat/pages';
+import {space} from '../../../theme';
+import {useLines} from '../useLines';
+import {useMarkSeen} from '../useMarkSeen';
+import {Composer, type Writing} from './Composer';
+import {MessageList} from './MessageList';
+
+export function Conversation({driverId}: {driverId: string}): ReactElement {
+  const {t} = useTranslation();
+  const session = useSession();
+  const {thread, known, error} = useAppSelector(state =>
+    selectThread(state, driverId),
+  );
+  const lines = useLines(driverId, thread);
+  const draft = useDraft<Writing>(`chat/${driverId}`);
+  const list = useRef<FlashListRef<Line>>(null);
+  const askedToNotify = useRef(false);
+  const side = sideOf(session.userId, driverId);
+  const offline = error?.code === UNREACHABLE;
+  useMarkSeen(driverId, thread);
+
+  function onSent(): void {
+    list.current?.scrollToEnd({animated: false});
+    // Whoever has just written wants to hear of the answer.
+    if (!askedToNotify.current) {
+      askedToNotify.current = true;
+      void session.device.permissions.request('notifications');
+    }
+  }
+
+  return (
+    <>
+      {!lines || !draft || !(known || error) ? (
+        <LoadingBubbles />
+      ) : lines.length > 0 ? (
+        <MessageList listRef={list} lines={lines} />
+      ) : (
+        <ScrollView contentContainerStyle={styles.fill}>
+          {known ? (
+            <EmptyState
+              icon="chatbubbles-outline"
+              title={t('chat.emptyTitle')}
+              message={t(`chat.empty.${side}`)}
+            />
+          ) : (
+            <ErrorState
+              title={t('chat.notLoaded')}
+              message={error?.message || t('chat.writeAnyway')}
+              offline={offline}
+              onRetry={() => catchUp(session, driverId)}
+            />
+          )}
+        </ScrollView>
+      )}
+      {draft && (
+        <Composer
+          driverId={driverId}
+          side={side}
+          draft={draft}
+          onSent={onSent}
+        />
+      )}
+    </>
+  );
+}
+
+function LoadingBubbles(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.loading}>
+      <Skeleton width="60%" height={56} />
+      <View style={styles.own}>
+        <Skeleton width="45%" height={44} />
+      </View>
+      <Skeleton width="70%" height={44} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flexGrow: 1},
+  loading: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: space.md,
+    padding: space.lg,
+    overflow: 'hidden',
+  },
+  own: {alignItems: 'flex-end'},
+});

@@ -1,0 +1,133 @@
+import {dateIn, MINUTE_MS} from '@dayhaul/core';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {useCallback, useState, type ReactElement, type RefObject} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, View, type NativeScrollEvent} from 'react-native';
+import {Button, IconButton} from '../../../components';
+import {useSession} from '../../../context/SessionContext';
+import {useNow} from '../../../hooks/useNow';
+import {useAppSelector} from '../../../hooks/useStore';
+import {selectTimezone} from '../../../redux/selectors';
+import type {Line} from '../../../redux/thread';
+import {loadPageBefore} from '../../../services/chat/pages';
+import {radius, size, space, themedStyles, useTheme} from '../../../theme';
+import {MessageRow} from './MessageRow';
+
+interface MessageListProps {
+  listRef: RefObject<FlashListRef<Line> | null>;
+  /** At least one. */
+  lines: Line[];
+}
+
+const STICK_TO_NEWEST = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+const keyOf = ({senderId, id}: Line): string => `${senderId}/${id}`;
+const typeOf = ({photoId}: Line): string => (photoId ? 'photo' : 'text');
+
+function isFarFromEnd(scroll: NativeScrollEvent): boolean {
+  const {contentSize, contentOffset, layoutMeasurement} = scroll;
+  return contentSize.height - contentOffset.y > 1.5 * layoutMeasurement.height;
+}
+
+export function MessageList({listRef, lines}: MessageListProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const session = useSession();
+  const timezone = useAppSelector(selectTimezone);
+  const today = dateIn(timezone, useNow(MINUTE_MS));
+  const [paging, setPaging] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const [scrolledAway, setScrolledAway] = useState(false);
+  const {driverId} = lines[0];
+  const oldest = lines[0].position ?? 1;
+
+  function loadEarlier(): void {
+    if (oldest > 1 && paging !== 'busy') {
+      setPaging('busy');
+      loadPageBefore(session, driverId, oldest).then(
+        () => setPaging('idle'),
+        () => setPaging('failed'),
+      );
+    }
+  }
+
+  const renderLine = useCallback<ListRenderItem<Line>>(
+    ({item, index}) => (
+      <MessageRow
+        line={item}
+        previous={lines[index - 1]}
+        timezone={timezone}
+        today={today}
+      />
+    ),
+    [lines, timezone, today],
+  );
+
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        ref={listRef}
+        data={lines}
+        renderItem={renderLine}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        tabIndex={0}
+        maintainVisibleContentPosition={STICK_TO_NEWEST}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onStartReached={loadEarlier}
+        onStartReachedThreshold={2}
+        onScroll={event => setScrolledAway(isFarFromEnd(event.nativeEvent))}
+        ListHeaderComponent={
+          oldest > 1 ? (
+            <View style={styles.earlier}>
+              {paging === 'failed' ? (
+                <Button
+                  variant="quiet"
+                  label={t('chat.earlierFailed')}
+                  onPress={loadEarlier}
+                />
+              ) : (
+                <ActivityIndicator
+                  aria-label={t('chat.loadingEarlier')}
+                  color={colors.muted}
+                />
+              )}
+            </View>
+          ) : null
+        }
+      />
+      {scrolledAway && (
+        <View style={styles.toNewest}>
+          <IconButton
+            icon="chevron-down"
+            variant="outlined"
+            label={t('chat.newest')}
+            onPress={() => listRef.current?.scrollToEnd({animated: false})}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({shadows}) => ({
+  fill: {flex: 1},
+  content: {paddingBottom: space.sm},
+  earlier: {minHeight: size.target, justifyContent: 'center'},
+  toNewest: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.sm,
+    borderRadius: radius.round,
+    boxShadow: shadows.floating,
+  },
+}));

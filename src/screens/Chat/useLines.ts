@@ -1,0 +1,43 @@
+import type {ItemOf} from '@dayhaul/core';
+import {useFocusEffect} from '@react-navigation/native';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+import {useCallback, useMemo, useState} from 'react';
+import {useSession} from '../../context/SessionContext';
+import {RetryLoop} from '../../outbox';
+import {selectOutboxStatus} from '../../redux/selectors';
+import {linesOf, type Line, type Thread} from '../../redux/thread';
+import {watch} from '../../services/watch';
+
+/** The thread with the user's own messages merged in. Null until those have been read. */
+export function useLines(
+  driverId: string,
+  {messages, placedIds}: Thread,
+): Line[] | null {
+  const {device, outbox, store, userId} = useSession();
+  const [own, setOwn] = useState<ItemOf<'message'>[] | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      // One read at a time, however fast a backlog drains.
+      const reading = new RetryLoop(device.clock, async () => {
+        const items = await outbox.readOwnMessages(driverId).catch(() => null);
+        setOwn(held => copyWithStructuralSharing(held, items ?? held ?? []));
+        return items ? 'done' : 'stalled';
+      });
+      const unwatch = watch(
+        store,
+        state => selectOutboxStatus(state).waiting,
+        () => reading.tryNow(),
+      );
+      return () => {
+        unwatch();
+        reading.stop();
+      };
+    }, [device, outbox, store, driverId]),
+  );
+
+  return useMemo(
+    () => own && linesOf({messages, placedIds}, own, userId),
+    [messages, placedIds, own, userId],
+  );
+}

@@ -1,0 +1,126 @@
+import type {BoardDriver, Message} from '@dayhaul/core';
+import {boardApi, selectBoard} from '../api/board';
+import type {Cancel} from '../device';
+import {ignoreStorageFailure} from '../outbox';
+import {readerOf} from '../redux/thread';
+import type {Session} from '../session/session';
+import {afterMemo} from './afterMemo';
+import {announce} from './chat/announce';
+import {pollWithoutSocket} from './pollWithoutSocket';
+import {watch} from './watch';
+
+const MEMO = 'cache/board';
+const {endpoints, util} = boardApi;
+
+/** Keeps the board live, and a copy on disk so that chats open without signal. */
+export function followBoard(session: Session): Cancel {
+  const {outbox, store} = session;
+  return afterMemo<BoardDriver[]>(session, MEMO, value => {
+    if (value) {
+      store.dispatch(
+        util.upsertQueryEntries([
+          {endpointName: 'board', arg: undefined, value},
+        ]),
+      );
+    }
+    return [
+      store.dispatch(endpoints.board.initiate(undefined, {forceRefetch: true}))
+        .unsubscribe,
+      watch(
+        store,
+        state => selectBoard(state).isSuccess,
+        fetched => {
+          if (fetched) {
+            outbox.memos
+              .write(MEMO, selectBoard(store.getState()).data)
+              .catch(ignoreStorageFailure);
+          }
+        },
+      ),
+      announceMessages(session),
+      ...listen(session),
+    ];
+  });
+}
+
+function listen(session: Session): Cancel[] {
+  const {socket, store} = session;
+
+  function update(
+    driverId: string,
+    change: (driver: BoardDriver) => Partial<BoardDriver>,
+  ): void {
+    store.dispatch(
+      util.updateQueryData('board', undefined, drivers => {
+        const driver = drivers.find(row => row.driverId === driverId);
+        if (driver) {
+          Object.assign(driver, change(driver));
+        }
+      }),
+    );
+    // An answer that is on its way may have been read before this change.
+    if (!selectBoard(store.getState()).isSuccess) {
+      store.dispatch(util.invalidateTags(['Board']));
+    }
+  }
+
+  function refetch(): void {
+    store.dispatch(util.invalidateTags(['Board', 'Reviews']));
+  }
+
+  function countUnread({driverId, position, body}: Message): void {
+    const counted = selectBoard(store.getState()).data?.find(
+      row => row.driverId === driverId,
+    )?.lastUnread;
+    // A fetch may have counted it already, or a later message has overtaken it.
+    if (counted && counted.position >= position) {
+      refetch();
+    } else {
+      update(driverId, ({unread}) => ({
+        unread: unread + 1,
+        lastUnread: {position, body},
+      }));
+    }
+  }
+
+  return [
+    socket.on('driver:state', state => update(state.driverId, () => state)),
+    socket.on('message:new', message => {
+      if (readerOf(message) === 'company') {
+        countUnread(message);
+      }
+    }),
+    socket.on('message:read', ({driverId, readBy, unread}) => {
+      if (readBy === 'company') {
+        update(driverId, ({lastUnread}) => ({
+          unread,
+          lastUnread: unread > 0 ? lastUnread : null,
+        }));
+      }
+    }),
+    socket.on('review:changed', refetch),
+    pollWithoutSocket(session, refetch),
+  ];
+}
+
+/** Goes by the board's counts, so that it also covers what the socket missed. */
+function announceMessages({device, store}: Session): Cancel {
+  let before: Map<string, number> | undefined;
+  return watch(
+    store,
+    state => selectBoard(state).data,
+    drivers => {
+      for (const {driverId, fullName, unread, lastUnread} of drivers ?? []) {
+        if (before && unread > (before.get(driverId) ?? 0)) {
+          announce(device, {
+            driverId,
+            senderName: fullName,
+            body: lastUnread?.body ?? '',
+          });
+        }
+      }
+      before =
+        drivers && new Map(drivers.map(row => [row.driverId, row.unread]));
+    },
+  );
+}
