@@ -24,8 +24,8 @@ export interface CourierParts {
 /** Makes one call and says what its answer means. It never rejects. */
 export class Courier {
   private readonly parts: CourierParts;
-  /** A connection that left a message unacknowledged is not tried again. */
-  private silentConnection: string | null = null;
+  /** A connection that left a message undelivered is not tried again. */
+  private uselessConnection: string | null = null;
 
   constructor(parts: CourierParts) {
     this.parts = parts;
@@ -33,23 +33,23 @@ export class Courier {
 
   async deliver(item: Item, after?: string): Promise<Answer> {
     const {clock, transport} = this.parts;
+    const {socket} = transport;
     const envelope = {...item, sentAt: toInstant(clock.now()), after};
-    const connection =
-      item.kind === 'message' ? transport.socket.connectionId() : null;
-    try {
-      return connection !== null && connection !== this.silentConnection
-        ? readAnswer(
-            item.id,
-            await transport.socket.sendMessage(envelope, SOCKET_TIMEOUT_MS),
-          )
-        : readHttpAnswer(
-            item.id,
-            await transport.post(envelope, CALL_TIMEOUT_MS),
-          );
-    } catch {
-      this.silentConnection = connection ?? this.silentConnection;
-      return undelivered('no_answer');
+    const connection = item.kind === 'message' ? socket.connectionId() : null;
+    if (connection === null || connection === this.uselessConnection) {
+      return transport.post(envelope, CALL_TIMEOUT_MS).then(
+        reply => readHttpAnswer(item.id, reply),
+        () => undelivered('no_answer'),
+      );
     }
+    const answer = await socket.sendMessage(envelope, SOCKET_TIMEOUT_MS).then(
+      reply => readAnswer(item.id, reply),
+      () => undelivered('no_answer'),
+    );
+    if (answer.verdict === 'undelivered') {
+      this.uselessConnection = connection;
+    }
+    return answer;
   }
 
   async upload(photoId: string): Promise<Answer> {

@@ -112,8 +112,9 @@ export async function removeHistory(
     const old = [...group.addresses]
       .filter(({id, at}) => at < cutoff && !queue.get(id))
       .map(({id}) => id);
-    return group.isThread ||
-      (group.ended && old.length === group.addresses.size)
+    // Home still asks about an open day, however old, but not after a logout.
+    const over = group.ended || cutoff === Infinity;
+    return group.isThread || (over && old.length === group.addresses.size)
       ? old
       : [];
   });

@@ -55,7 +55,7 @@ export class Journal {
     const rows = await this.disk.read(addresses.map(({key}) => key));
     return addresses.flatMap(({id, key}) => {
       const item = decode(rows[key], itemSchema);
-      if (item?.id === id && item.kind !== 'logout') {
+      if (item && item.id === id && item.kind !== 'logout') {
         return [item];
       }
       if (rows[key] !== null) {
@@ -75,6 +75,14 @@ export class Journal {
       await this.disk.remove(batch.map(({key}) => key));
       batch.forEach(address => this.unindex(address));
     }
+  }
+
+  /** Removes a record and its outbox entry in one call, so a kill leaves both or neither. */
+  async withdraw(id: string): Promise<void> {
+    const addresses = this.addressesOf([id]);
+    const keys = addresses.map(({key}) => key);
+    await this.disk.remove([this.disk.keys.entry(id), ...keys]);
+    addresses.forEach(address => this.unindex(address));
   }
 
   private addressesOf(ids: string[]): RecordAddress[] {

@@ -126,19 +126,24 @@ export class Outbox {
     await this.change(async () => {
       const entry = queue.get(id);
       if (entry?.state === 'failed' && entry.lastError?.kept) {
-        queue.release(id);
-        this.sendNow();
         // A message that never reached the thread must not pass for a sent one.
         if (entry.kind === 'message' && entry.lastError.code === 'refused') {
-          await queue.sweep();
-          await journal.remove([id]);
+          await journal.withdraw(id);
         }
+        queue.release(id);
       }
     });
+    this.sendNow();
   }
 
   staySignedIn(): Promise<void> {
-    return this.change(() => this.namespace.logout.cancel());
+    const {logout, queue} = this.namespace;
+    return this.change(async () => {
+      await logout.cancel();
+      if (queue.counts.pending === 0) {
+        this.sender.recordLane.resetBackoff();
+      }
+    });
   }
 
   /** Lets the queued logout pass failed and unreadable items, which stay on the phone. */
@@ -220,19 +225,20 @@ export class Outbox {
   }
 
   private noteSuccess(): void {
-    const {pending, photos} = this.namespace.queue.counts;
-    const drained = pending + photos === 0;
-    const {successes} = this;
+    const {successes, namespace} = this;
     successes.lastSuccessAt = this.parts.clock.now();
-    if (drained || successes.sentOfBacklog === 0) {
+    if (namespace.queue.sendable === 0 || successes.sentOfBacklog === 0) {
       this.memos
         .write(LAST_SUCCESS, successes.lastSuccessAt)
         .catch(ignoreStorageFailure);
     }
-    successes.sentOfBacklog = drained ? 0 : successes.sentOfBacklog + 1;
+    successes.sentOfBacklog++;
   }
 
   private publish(): void {
+    if (this.namespace.queue.sendable === 0) {
+      this.successes.sentOfBacklog = 0;
+    }
     this.listener(this.view());
   }
 }

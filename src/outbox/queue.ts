@@ -37,7 +37,7 @@ export class Queue {
   readonly counts = {pending: 0, photos: 0, failed: 0, unreadable: 0};
   private readonly disk: Disk;
   private readonly entries = new Map<string, Entry>();
-  /** Keys of entries that have left the outbox but are still on disk. */
+  /** Ids of entries that have left the outbox but are still on disk. */
   private readonly leftovers = new Set<string>();
 
   private constructor(disk: Disk) {
@@ -66,6 +66,11 @@ export class Queue {
     return this.entries.size;
   }
 
+  /** How many entries will go without the user's help. */
+  get sendable(): number {
+    return this.counts.pending + this.counts.photos;
+  }
+
   get(id: string): Entry | undefined {
     return this.entries.get(id);
   }
@@ -76,7 +81,11 @@ export class Queue {
   }
 
   *inState(state: Entry['state']): Generator<Entry, undefined> {
-    for (const entry of this.counts[state] > 0 ? this.all() : []) {
+    for (const entry of this.all()) {
+      // Or each photo would cost a walk through the whole backlog behind it.
+      if (this.counts[state] === 0) {
+        return;
+      }
       if (entry.state === state) {
         yield entry;
       }
@@ -96,6 +105,7 @@ export class Queue {
   add(entries: Entry[]): void {
     for (const entry of entries) {
       this.uncount(entry.id);
+      this.leftovers.delete(entry.id);
       this.entries.set(entry.id, entry);
       this.counts[entry.state]++;
     }
@@ -113,15 +123,15 @@ export class Queue {
   release(id: string): void {
     this.uncount(id);
     this.entries.delete(id);
-    this.leftovers.add(this.disk.keys.entry(id));
+    this.leftovers.add(id);
     this.disk.inTurn(() => this.sweep()).catch(ignoreStorageFailure);
   }
 
   /** Removes released entries from disk. It must succeed before their records are removed. */
   async sweep(): Promise<void> {
-    const keys = [...this.leftovers];
-    await this.disk.remove(keys);
-    keys.forEach(key => this.leftovers.delete(key));
+    const ids = [...this.leftovers];
+    await this.disk.remove(ids.map(id => this.disk.keys.entry(id)));
+    ids.forEach(id => this.leftovers.delete(id));
   }
 
   // The entry is looked up when its turn comes, so a released one is not written back.

@@ -24,8 +24,8 @@ export class QueuedLogout {
   }
 
   /** The item, once nothing stands before it. */
-  due({size, counts}: Queue): Item | null {
-    const ahead = this.leavesRest ? counts.pending + counts.photos : size;
+  due({size, sendable}: Queue): Item | null {
+    const ahead = this.leavesRest ? sendable : size;
     return ahead === 0 ? this.item : null;
   }
 

@@ -30,6 +30,11 @@ export class RetryLoop {
     return this.retry?.dueAt ?? null;
   }
 
+  /** True from a stall until the next success, the tries between them included. */
+  get stalled(): boolean {
+    return this.stalls > 0;
+  }
+
   /** An extra try. It leaves the timer alone, so it never climbs the ladder. */
   tryNow(): void {
     this.wanted = true;
@@ -47,8 +52,11 @@ export class RetryLoop {
   }
 
   resetBackoff(): void {
-    this.stalls = 0;
-    this.clearRetry();
+    if (this.stalled) {
+      this.stalls = 0;
+      this.clearRetry();
+      this.onChange();
+    }
   }
 
   stop(): void {
@@ -59,9 +67,9 @@ export class RetryLoop {
   private async run(): Promise<void> {
     this.running = true;
     try {
-      this.onChange();
       while (this.wanted && !this.stopped) {
         this.wanted = false;
+        this.onChange();
         if ((await this.job()) === 'done') {
           this.resetBackoff();
         } else {
@@ -93,6 +101,7 @@ export class RetryLoop {
   private fallDue(): void {
     this.clearRetry();
     this.tryNow();
+    this.onChange();
   }
 
   private clearRetry(): void {

@@ -25,9 +25,13 @@ export async function saveTap(
   circumstances: Circumstances,
 ): Promise<Item[]> {
   const {disk, journal, queue, logout, recentDays, counter} = namespace;
-  if (tap.id && journal.has(tap.id)) {
-    return journal.read([tap.id]);
+  const saved =
+    tap.id && journal.has(tap.id) ? await journal.read([tap.id]) : [];
+  if (saved.length > 0) {
+    return saved;
   }
+  // A damaged row stays on disk under its id, so the form is saved under a new one.
+  const formId = tap.id && journal.unreadable.has(tap.id) ? undefined : tap.id;
 
   const [named] =
     tap.type === 'delete_note' ? await journal.read([tap.eventId]) : [];
@@ -37,7 +41,7 @@ export async function saveTap(
     day: recentDays.openDay,
     notedEvent,
   });
-  const items = toItems(drafts, tap.id, counter, circumstances);
+  const items = toItems(drafts, formId, counter, circumstances);
   if (items.length === 0) {
     return items;
   }

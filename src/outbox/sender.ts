@@ -31,8 +31,8 @@ interface Flight {
 export class Sender {
   readonly recordLane: RetryLoop;
   readonly photoLane: RetryLoop;
-  /** Why the last call was not delivered; null once one is. */
-  holdUp: Problem | null = null;
+  /** Why each lane last stalled. */
+  readonly holdUps = new Map<RetryLoop, Problem>();
   private readonly parts: SenderParts;
   private readonly uploaded = new Set<string>();
   private stopped = false;
@@ -104,6 +104,10 @@ export class Sender {
         // The calls behind it wait on the server for this item, so their answers are of no use.
         return outcome;
       }
+      if (oldest.entry.attempts > 0) {
+        // Earlier items may have been resent meanwhile, and they go first.
+        return 'done';
+      }
     }
   }
 
@@ -154,7 +158,7 @@ export class Sender {
     }
     const answer = await this.parts.courier.deliver(logout);
     if ('problem' in answer) {
-      this.holdUp = answer.problem;
+      this.holdUps.set(this.recordLane, answer.problem);
       return 'stalled';
     }
     this.parts.onSessionEnded();
@@ -175,6 +179,7 @@ export class Sender {
 
   private settle({id, state, attempts}: Entry, result: Result): Outcome {
     const {queue, onAcknowledged, onSessionEnded, onChange} = this.parts;
+    const lane = state === 'photos' ? this.photoLane : this.recordLane;
     if (this.stopped) {
       return 'stalled';
     }
@@ -183,11 +188,10 @@ export class Sender {
         onSessionEnded();
         return 'stalled';
       case 'undelivered':
-        this.holdUp = result.problem;
+        this.holdUps.set(lane, result.problem);
         queue.update(id, {attempts: attempts + 1, lastError: result.problem});
         return 'stalled';
       case 'refused':
-        this.holdUp = null;
         queue.update(id, {
           state: 'failed',
           attempts: attempts + 1,
@@ -198,8 +202,7 @@ export class Sender {
         queue.update(id, {state: 'unreadable'});
         break;
       case 'acknowledged':
-        this.holdUp = null;
-        (state === 'photos' ? this.photoLane : this.recordLane).resetBackoff();
+        lane.resetBackoff();
         if (result.hasPhotos) {
           queue.update(id, {state: 'photos', lastError: null});
           this.photoLane.tryNow();

@@ -34,25 +34,24 @@ export interface OutboxView {
 export function describeStatus(
   {queue, journal, logout}: Namespace,
   sender: Sender,
-  successes: Successes,
+  {lastSuccessAt, sentOfBacklog}: Successes,
 ): OutboxStatus {
   const {recordLane, photoLane} = sender;
-  const {pending, photos, failed, unreadable} = queue.counts;
-  const tries = [recordLane.nextTryAt, photoLane.nextTryAt].filter(
-    at => at !== null,
-  );
+  const {failed, unreadable} = queue.counts;
+  const stalled = [recordLane, photoLane].find(lane => lane.stalled);
   const uncounted = [...journal.unreadable].filter(
     id => queue.get(id)?.state !== 'unreadable',
   );
   return {
-    ...successes,
+    lastSuccessAt,
+    sentOfBacklog,
     waiting: queue.size,
-    sendable: pending + photos,
+    sendable: queue.sendable,
     failed,
     unreadable: unreadable + uncounted.length,
     sending: recordLane.running || photoLane.running,
-    holdUp: tries.length > 0 ? sender.holdUp : null,
-    nextTryAt: tries.length > 0 ? Math.min(...tries) : null,
+    holdUp: (stalled && sender.holdUps.get(stalled)) ?? null,
+    nextTryAt: stalled?.nextTryAt ?? null,
     logoutQueued: logout.item !== null,
   };
 }

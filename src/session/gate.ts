@@ -4,7 +4,12 @@ import {createHttp} from '../api/http';
 import type {Cancel, Device} from '../device';
 import {StorageFailed, type SessionEnd} from '../outbox';
 import {startServices} from '../services';
-import {forgetToken, readSavedToken, saveToken} from './savedSession';
+import {
+  forgetToken,
+  KeychainFailed,
+  readSavedToken,
+  saveToken,
+} from './savedSession';
 import {openSession, type Session} from './session';
 
 export type GateState =
@@ -38,6 +43,7 @@ export class Gate {
   /** Opens the saved session, with no network. Call it again after `unreadable`. */
   resume(): Promise<void> {
     return this.turns(async () => {
+      const retrying = this.state.phase === 'unreadable';
       this.show({phase: 'opening'});
       try {
         const token = await readSavedToken(this.device);
@@ -46,8 +52,13 @@ export class Gate {
         } else {
           this.show({phase: 'signed_out', expired: false});
         }
-      } catch {
-        this.show({phase: 'unreadable'});
+      } catch (error) {
+        // A keychain item can be lost for good, and signing in replaces it.
+        this.show(
+          retrying && error instanceof KeychainFailed
+            ? {phase: 'signed_out', expired: true}
+            : {phase: 'unreadable'},
+        );
       }
     });
   }
@@ -67,7 +78,12 @@ export class Gate {
 
   private async open(token: string): Promise<Session> {
     await this.closeSession();
-    return openSession(this.device, token, how => this.leave(how));
+    const session = await openSession(this.device, token, how =>
+      this.leave(how),
+    );
+    // Even if it is never entered, it must stop writing before the next one reads.
+    this.closeSession = session.close;
+    return session;
   }
 
   private enter(session: Session): void {

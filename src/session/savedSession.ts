@@ -8,6 +8,9 @@ const sessionRow = versionedRow.extend({userId: z.string()});
 
 type Vaults = Pick<Device, 'secrets' | 'storage'>;
 
+/** The keychain would not give up the token. The records are not affected. */
+export class KeychainFailed extends Error {}
+
 /** An iPhone's keychain outlives the app, so a token counts only beside this install's row. */
 export async function readSavedToken({
   secrets,
@@ -15,7 +18,12 @@ export async function readSavedToken({
 }: Vaults): Promise<string | null> {
   const rows = await storage.getMany([SESSION_KEY]);
   const userId = decode(rows[SESSION_KEY], sessionRow)?.userId;
-  const token = userId ? await secrets.readToken() : null;
+  if (!userId) {
+    return null;
+  }
+  const token = await secrets.readToken().catch((cause: unknown) => {
+    throw new KeychainFailed('The keychain could not be read', {cause});
+  });
   return token && subjectOf(token) === userId ? token : null;
 }
 
