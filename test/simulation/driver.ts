@@ -1,0 +1,183 @@
+import {
+  DAY_MS,
+  findOpenDay,
+  HOUR_MS,
+  replayJourney,
+  RuleBroken,
+  type Journey,
+  type Tap,
+} from '@dayhaul/core';
+import {ignoreStorageFailure} from '../../src/outbox';
+import type {PhoneSession} from '../fakes/phone';
+import * as taps from '../fakes/taps';
+import type {Step} from './scenario';
+import type {World} from './world';
+
+const CLOCK_JUMPS_MS = [HOUR_MS, 3 * DAY_MS, 100 * DAY_MS].flatMap(ms => [
+  ms,
+  -ms,
+]);
+
+function pick<Value>(values: Value[], choice: number): Value {
+  return values[choice % values.length];
+}
+
+function openDay({shown}: PhoneSession): Journey | null {
+  return findOpenDay(shown.journeys.map(replayJourney));
+}
+
+/** What Home offers in the state that it shows. */
+function offeredTaps(day: Journey | null): Tap[] {
+  if (!day) {
+    return [taps.START_DAY];
+  }
+  const trip = day.openTrip ? taps.END_TRIP : taps.DRIVE;
+  return [
+    trip,
+    trip,
+    taps.PAUSE,
+    taps.otherWork('Customs papers'),
+    taps.visit(day.openVisits.length > 0 ? 'left' : 'arrived'),
+    day.state === 'working' ? taps.END_DAY : taps.END_ACTIVITY,
+  ];
+}
+
+/** Does a scenario's steps without waiting for any, as a person and their phone would. */
+export class Driver {
+  /** Each user's last form, as its draft would bring it back after a restart. */
+  private readonly lastForms = new Map<string, Tap>();
+
+  constructor(private readonly world: World) {}
+
+  act(session: PhoneSession, {action, choice}: Step): void {
+    const {backend, clock, luck, network, phone, referee} = this.world;
+    const {userId, outbox, socket, shown} = session;
+    const failedIds = outbox
+      .entries()
+      .filter(entry => entry.state === 'failed')
+      .map(entry => entry.id);
+    const photos = (count: number): string[] =>
+      Array.from({length: count}, () => phone.takePhoto());
+
+    switch (action) {
+      case 'work':
+        return this.submit(
+          session,
+          pick(offeredTaps(openDay(session)), choice),
+        );
+      case 'checklist': {
+        const journeyId = openDay(session)?.journeyId;
+        return this.submit(
+          session,
+          journeyId
+            ? taps.checklist(journeyId, photos(choice % 3))
+            : taps.START_DAY,
+        );
+      }
+      case 'message': {
+        const [photoId] = photos(Number(choice % 5 === 4));
+        return this.submit(session, taps.message(userId, 'Late', photoId));
+      }
+      case 'submit_again': {
+        const form = this.lastForms.get(userId);
+        return form && this.tap(session, form);
+      }
+      case 'delete_note': {
+        const noted = shown.journeys
+          .flat()
+          .findLast(record => record.kind === 'event' && record.payload.note);
+        return (
+          noted && this.tap(session, {type: 'delete_note', eventId: noted.id})
+        );
+      }
+      case 'log_out':
+        return this.logOut(session);
+      case 'stay_signed_in':
+        outbox.staySignedIn().catch(ignoreStorageFailure);
+        return;
+      case 'leave_rest':
+        outbox.signOutLeavingRest().catch(ignoreStorageFailure);
+        return;
+      case 'resend':
+        return outbox.resend(failedIds.slice(choice % 2));
+      case 'hand_over':
+        // Asked of every failed item, so the outbox must turn down those the server lacks.
+        return failedIds.forEach(id => this.handOver(session, id));
+      case 'send_now':
+        return outbox.sendNow();
+      case 'location_fix':
+        return outbox.sendIfDue();
+      case 'toggle_signal':
+        network.hasSignal = !network.hasSignal;
+        // The phone does not always notice.
+        return choice % 4 === 3 ? undefined : outbox.sendNow();
+      case 'toggle_socket':
+        if (socket.connectionId() === null) {
+          return socket.connect();
+        }
+        luck.count('closed_socket');
+        return socket.disconnect();
+      case 'toggle_acknowledgements':
+        socket.dropsAcknowledgements = !socket.dropsAcknowledgements;
+        return;
+      case 'jump_clock': {
+        const ms = pick(CLOCK_JUMPS_MS, choice);
+        luck.count(ms > 0 ? 'clock_forward' : 'clock_back');
+        clock.jump(ms);
+        void outbox.prune();
+        return;
+      }
+      case 'lose_photo': {
+        const waiting = referee.owedBy(userId).flatMap(made => made.photoIds);
+        const photoId = pick(waiting, choice);
+        if (phone.photoFiles.delete(photoId)) {
+          luck.count('lost_photo', photoId);
+          referee.facts.lostPhotos.add(photoId);
+        }
+        return;
+      }
+      case 'expire_token':
+        void clock.standStillFor(backend.revokeTokens());
+        return;
+      case 'kill':
+        return phone.kill();
+    }
+  }
+
+  /** Ends whatever is open first. The rules turn down the taps that are not needed. */
+  logOut(session: PhoneSession): void {
+    this.lastForms.delete(session.userId);
+    [taps.END_TRIP, taps.END_ACTIVITY, taps.END_DAY, taps.LOGOUT].forEach(tap =>
+      this.tap(session, tap),
+    );
+  }
+
+  handOver({outbox}: PhoneSession, id: string): void {
+    this.world.referee.facts.handedOver.add(id);
+    outbox.leaveWithSupervisor(id).catch(ignoreStorageFailure);
+  }
+
+  private submit(session: PhoneSession, tap: Tap): void {
+    const form = {...tap, id: this.world.phone.newId()};
+    this.lastForms.set(session.userId, form);
+    this.tap(session, form);
+  }
+
+  private tap({outbox, userId}: PhoneSession, tap: Tap): void {
+    const {luck, phone, referee} = this.world;
+    outbox.record(tap).then(
+      items => {
+        items.forEach(({kind, id}) => luck.log(`saved ${kind} ${id}`));
+        if (tap.type === 'logout') {
+          const written = phone.storage.rows.has(`u/${userId}/logout`);
+          referee.demand(written, 'saved means on disk', 'no logout row');
+        } else {
+          referee.sawSaved(items);
+        }
+        const rows = tap.id ? phone.storage.keysWith('/r/', tap.id) : [];
+        referee.demand(rows.length < 2, 'exactly once', 'saved twice', tap.id);
+      },
+      error => error instanceof RuleBroken || ignoreStorageFailure(error),
+    );
+  }
+}

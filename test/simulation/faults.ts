@@ -1,0 +1,163 @@
+import type {HttpReply} from '../../src/device';
+import {never} from '../fakes/clock';
+import type {DiskBehaviour} from '../fakes/phone';
+import {
+  json,
+  offline,
+  portalPage,
+  spoiled,
+  UNAVAILABLE,
+  type Call,
+} from '../fakes/wire';
+import type {World} from './world';
+
+/** A disk that is slow, fails, and may take the app down before or after any call. */
+export function faultyDisk({
+  clock,
+  luck,
+  phone,
+  referee,
+}: World): DiskBehaviour {
+  return async (call, perform) => {
+    await clock.sleep(luck.between(0, 4));
+    if (luck.strikes('crash', `before a ${call.action}`)) {
+      phone.kill();
+    }
+    if (luck.strikes(call.action === 'read' ? 'failed_read' : 'failed_write')) {
+      throw new Error('Disk error');
+    }
+    const result = await perform();
+    referee.sawDiskCall(call);
+    if (luck.strikes('crash', `after a ${call.action}`)) {
+      phone.kill();
+    }
+    return result;
+  };
+}
+
+const FOREIGN_ANSWERS = [
+  portalPage(200),
+  portalPage(200),
+  portalPage(403),
+  portalPage(404),
+  json(200, {status: 'stored'}),
+  json(401, {code: 'unauthorized', message: 'Log in to the proxy'}),
+  json(429, {code: 'slow_down', message: 'Too many requests'}),
+];
+
+/** Everything between the phone and the server. */
+export class FaultyNetwork {
+  hasSignal = true;
+  private callsMade = 0;
+  private readonly newest = {reordered_requests: 0, reordered_answers: 0};
+  private lastAnswer: HttpReply | null = null;
+
+  constructor(private readonly world: World) {}
+
+  carry = async (call: Call): Promise<HttpReply> => {
+    const {luck, phone, referee} = this.world;
+    const socket = phone.session?.socket;
+    referee.sawCall(call);
+    if (!this.hasSignal) {
+      luck.count('no_signal');
+      return offline(call);
+    }
+    luck.log(`> ${call.route} ${call.id}`);
+    const reply = await this.roundTrip(call, ++this.callsMade);
+    if (luck.strikes('crash', 'before an answer')) {
+      phone.kill();
+    }
+    if (call.route === 'socket' && socket?.dropsAcknowledgements) {
+      luck.count('dropped_acknowledgement', call.id);
+    }
+    luck.log(`< ${reply.status} ${call.id}`);
+    return reply;
+  };
+
+  private async roundTrip(call: Call, number: number): Promise<HttpReply> {
+    const {clock, luck, phone} = this.world;
+    if (luck.strikes('repeated_request', call.id)) {
+      clock.schedule(this.longDelay(), () => this.reachServer(call));
+    }
+    if (luck.strikes('lost_request', call.id)) {
+      return never();
+    }
+    await this.travel('delayed_request', call);
+    this.noteOrder('reordered_requests', number);
+    if (luck.strikes('crash', 'during a call')) {
+      phone.kill();
+    }
+
+    const reply =
+      this.intercept(call) ??
+      (await this.reachServer(
+        luck.strikes('refusal', call.id) ? spoiled(call) : call,
+      ));
+
+    if (!this.hasSignal || luck.strikes('lost_answer', call.id)) {
+      return never();
+    }
+    await this.travel('delayed_answer', call);
+    this.noteOrder('reordered_answers', number);
+    // A gateway can give up on a call that the server went on to commit.
+    return luck.strikes('server_error', call.id) ? UNAVAILABLE : reply;
+  }
+
+  /** An answer from something on the way, so that the server never sees the call. */
+  private intercept({route, id}: Call): HttpReply | null {
+    const {luck, referee} = this.world;
+    if (luck.strikes('server_error', id)) {
+      return json(luck.oneOf([500, 502, 503]), {code: 'error', message: ''});
+    }
+    if (this.lastAnswer && luck.strikes('repeated_answer', id)) {
+      return this.lastAnswer;
+    }
+    if (route !== 'socket' && luck.strikes('portal_page', id)) {
+      return luck.oneOf(FOREIGN_ANSWERS);
+    }
+    if (route !== 'socket' && luck.strikes('too_large', id)) {
+      referee.facts.refused.add(id);
+      return portalPage(413);
+    }
+    return null;
+  }
+
+  private async reachServer(call: Call): Promise<HttpReply> {
+    const {backend, luck, referee} = this.world;
+    const after = call.route !== 'photo' && call.envelope.after;
+    if (after && !referee.facts.stored.has(after)) {
+      luck.count('held_call', call.id);
+    }
+    const reply = await backend.answer(call);
+    luck.log(`  server says ${reply.status} to ${call.id}`);
+    if (reply.status === 401) {
+      luck.count('session_ended');
+    }
+    referee.facts.noteAnswer(call, reply);
+    this.lastAnswer = reply;
+    return reply;
+  }
+
+  private travel(
+    fault: 'delayed_request' | 'delayed_answer',
+    {id}: Call,
+  ): Promise<void> {
+    const {clock, luck} = this.world;
+    return clock.sleep(
+      luck.strikes(fault, id) ? this.longDelay() : luck.between(10, 90),
+    );
+  }
+
+  /** Either side of the server's hold and of each of the phone's timeouts. */
+  private longDelay(): number {
+    const {luck} = this.world;
+    return luck.between(0, luck.oneOf([300, 3_000, 30_000, 200_000]));
+  }
+
+  private noteOrder(fault: keyof typeof this.newest, number: number): void {
+    if (number < this.newest[fault]) {
+      this.world.luck.count(fault);
+    }
+    this.newest[fault] = Math.max(this.newest[fault], number);
+  }
+}

@@ -1,0 +1,30 @@
+import {beforeAll, expect, test} from 'vitest';
+import {createCompany, startServer} from '../../server/test/support';
+import {START_TIME} from '../fakes/clock';
+import {onPostgres} from './realBackend';
+import {replaySeed, runSeeds} from './runSeeds';
+import {FAULTS_AND_KINDS} from './scenario';
+
+const {SEED} = process.env;
+let backend;
+
+beforeAll(async () => {
+  const server = await startServer({now: () => START_TIME});
+  backend = onPostgres(server, await createCompany(server));
+  return server.stop;
+});
+
+if (SEED) {
+  test(`seed ${SEED}`, () => replaySeed(Number(SEED), backend));
+} else {
+  test('20 seeds keep every promise against the real server', async () => {
+    const {reached, failures} = await runSeeds(20, {
+      firstSeed: 1_001,
+      backend,
+      replayWith: 'test/simulation/onPostgres.test.ts',
+    });
+
+    expect(failures).toEqual([]);
+    expect(FAULTS_AND_KINDS.filter(name => !reached[name])).toEqual([]);
+  });
+}

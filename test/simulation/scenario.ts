@@ -1,0 +1,114 @@
+import {itemSchema} from '@dayhaul/core';
+import fc from 'fast-check';
+
+/** Faults that strike single calls, each with its chance in a run of middling luck. */
+export const CALL_FAULTS = {
+  crash: 0.004,
+  failed_read: 0.02,
+  failed_write: 0.05,
+  lost_request: 0.04,
+  repeated_request: 0.06,
+  delayed_request: 0.08,
+  lost_answer: 0.04,
+  repeated_answer: 0.03,
+  delayed_answer: 0.06,
+  portal_page: 0.04,
+  server_error: 0.04,
+  refusal: 0.04,
+  too_large: 0.01,
+};
+export type CallFault = keyof typeof CALL_FAULTS;
+
+/** Faults that follow from the steps, counted when they take effect. */
+const STEP_FAULTS = [
+  'no_signal',
+  'reordered_requests',
+  'reordered_answers',
+  'held_call',
+  'dropped_acknowledgement',
+  'closed_socket',
+  'session_ended',
+  'lost_photo',
+  'clock_forward',
+  'clock_back',
+  'change_of_user',
+] as const;
+
+export type Fault = CallFault | (typeof STEP_FAULTS)[number];
+
+/** What a set of seeds has to reach to prove anything. */
+export const FAULTS_AND_KINDS = [
+  ...Object.keys(CALL_FAULTS),
+  ...STEP_FAULTS,
+  ...itemSchema.options.map(item => item.shape.kind.value),
+];
+
+/** How often each thing happens, relative to the others. */
+const ACTION_WEIGHTS = {
+  work: 36,
+  checklist: 8,
+  message: 14,
+  submit_again: 4,
+  delete_note: 3,
+  log_out: 3,
+  stay_signed_in: 2,
+  leave_rest: 2,
+  resend: 3,
+  hand_over: 2,
+  send_now: 4,
+  location_fix: 2,
+  toggle_signal: 5,
+  toggle_socket: 3,
+  toggle_acknowledgements: 2,
+  jump_clock: 3,
+  lose_photo: 1,
+  expire_token: 1,
+  kill: 1,
+};
+export type Action = keyof typeof ACTION_WEIGHTS;
+
+export interface Step {
+  action: Action;
+  /** Picks among the action's variants. */
+  choice: number;
+  thenWaitMs: number;
+}
+
+export interface Scenario {
+  faults: CallFault[];
+  /** Multiplies each fault's chance. */
+  badLuck: number;
+  startsOffline: boolean;
+  steps: Step[];
+  /** Every chance event of the run draws on this. */
+  dice: Iterator<number>;
+}
+
+export const DIE_SIDES = 1_000_000;
+
+const step = fc.record({
+  action: fc.oneof(
+    ...Object.entries(ACTION_WEIGHTS).map(([action, weight]) => ({
+      arbitrary: fc.constant(action as Action),
+      weight,
+    })),
+  ),
+  choice: fc.nat(839),
+  // Mostly short, so that steps land in the middle of writes and calls.
+  thenWaitMs: fc.constantFrom(0, 2, 10, 10, 30, 30, 100, 400, 3_000, 40_000),
+});
+
+export const scenarios: fc.Arbitrary<Scenario> = fc.noBias(
+  fc.record({
+    // A few faults at a time reach deeper than all at once, which lets little through.
+    faults: fc.subarray(Object.keys(CALL_FAULTS) as CallFault[]),
+    badLuck: fc.constantFrom(0.5, 1, 3),
+    startsOffline: fc.boolean(),
+    steps: fc.array(step, {maxLength: 150, size: 'max'}),
+    dice: fc.infiniteStream(fc.nat(DIE_SIDES - 1), {noHistory: true}),
+  }),
+);
+
+export function scenarioOf(seed: number): Scenario {
+  return fc.sample(scenarios, {seed, numRuns: 1})[0];
+}
