@@ -3,7 +3,9 @@ import {DEFAULT_POOL_SIZE} from './database/open';
 
 function address(protocol: RegExp, example: string): z.ZodString {
   const advice = `set it to an address like ${example}`;
-  return z.string(advice).regex(protocol, advice);
+  return z
+    .string(advice)
+    .refine(text => protocol.test(text) && URL.canParse(text), advice);
 }
 
 function wholeNumber(min: number, max: number): z.ZodCoercedNumber {

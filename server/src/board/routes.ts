@@ -10,7 +10,7 @@ import {
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {sql} from 'kysely';
 import type {Database} from '../database/open';
-import {allow, driverInReach} from '../http/access';
+import {allow, driverInReach, queryOf} from '../http/access';
 import {allFlags} from '../journal/records';
 import type {Services} from '../services';
 import {readCompany} from '../setup/company';
@@ -48,10 +48,12 @@ export function boardRoutes(
 
 async function readReviews(
   db: Database,
-  {caller, query}: FastifyRequest,
+  request: FastifyRequest,
 ): Promise<ReviewsReply> {
-  const {driverId, before = Number.MAX_SAFE_INTEGER} =
-    reviewsQuery.parse(query);
+  const {caller} = request;
+  const {driverId, before = Number.MAX_SAFE_INTEGER} = reviewsQuery.parse(
+    queryOf(request),
+  );
   const whose = {
     'r.companyId': caller.companyId,
     'r.userId': driverId && (await driverInReach(db, caller, driverId)),

@@ -1,7 +1,7 @@
 import {markReadSchema, messagesQuery, type MessagesReply} from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import type {Queries} from '../database/open';
-import {allow, driverInReach} from '../http/access';
+import {allow, driverInReach, queryOf} from '../http/access';
 import {notFound} from '../http/errors';
 import type {Services} from '../services';
 import {markRead, SIDES} from './markRead';
@@ -12,7 +12,7 @@ export function chatRoutes(app: FastifyInstance, services: Services): void {
 
   app.get('/messages', member, async (request): Promise<MessagesReply> => {
     const {caller} = request;
-    const query = messagesQuery.parse(request.query);
+    const query = messagesQuery.parse(queryOf(request));
     const driverId = await driverInReach(db, caller, query.driverId);
     const thread = await db
       .selectFrom('threads')

@@ -1,4 +1,4 @@
-import {Kysely, Migrator, PostgresDialect, type Migration} from 'kysely';
+import {Kysely, Migrator, PostgresDialect, sql, type Migration} from 'kysely';
 import * as accounts from './migrations/001-accounts';
 import * as setup from './migrations/002-setup';
 import * as records from './migrations/003-records';
@@ -17,12 +17,24 @@ const MIGRATIONS: Record<string, Migration> = {
 export async function migrate(url: string): Promise<void> {
   const pool = createPool(url, {max: 1, query_timeout: undefined});
   const db = new Kysely({dialect: new PostgresDialect({pool})});
-  const {error} = await new Migrator({
+  try {
+    await demandUnicode(db);
+    const provider = {getMigrations: async () => MIGRATIONS};
+    const {error} = await new Migrator({db, provider}).migrateToLatest();
+    if (error) {
+      throw error;
+    }
+  } finally {
+    await db.destroy();
+  }
+}
+
+/** In any other encoding, one emoji would block a phone's queue for ever. */
+async function demandUnicode(db: Kysely<unknown>): Promise<void> {
+  const {rows} = await sql`select where getdatabaseencoding() = 'UTF8'`.execute(
     db,
-    provider: {getMigrations: async () => MIGRATIONS},
-  }).migrateToLatest();
-  await db.destroy();
-  if (error) {
-    throw error;
+  );
+  if (rows.length === 0) {
+    throw new Error("the database's encoding must be UTF8");
   }
 }

@@ -47,6 +47,13 @@ export function tokenOf({headers}: FastifyRequest): string {
   return /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 }
 
+/** A parameter left empty counts as absent. */
+export function queryOf({query}: FastifyRequest): object {
+  return Object.fromEntries(
+    Object.entries(query as object).filter(([, value]) => value !== ''),
+  );
+}
+
 const idParams = z.object({id: idField});
 
 export function idOf(request: FastifyRequest): string {

@@ -1,3 +1,4 @@
+import type {Socket} from 'node:net';
 import {LIMITS} from '@dayhaul/core';
 import Fastify, {type FastifyError, type FastifyInstance} from 'fastify';
 import {notFound, notJson, sendError} from './errors';
@@ -39,22 +40,37 @@ export function createApp({log, trustedProxies}: HttpOptions): FastifyInstance {
       ),
   );
 
-  let closing = false;
-  app.addHook('preClose', async () => {
-    closing = true;
-  });
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header('x-content-type-options', 'nosniff');
     if (!reply.hasHeader('cache-control')) {
       reply.header('cache-control', 'no-store');
     }
+    done();
+  });
+  releaseConnectionsOnClose(app);
+  return app;
+}
+
+/** Node would wait for a connection that has sent nothing yet, and for one kept alive after its last answer. */
+function releaseConnectionsOnClose(app: FastifyInstance): void {
+  const connections = new Set<Socket>();
+  let closing = false;
+  app.server.on('connection', connection => {
+    connections.add(connection);
+    connection.on('close', () => connections.delete(connection));
+  });
+  app.addHook('preClose', async () => {
+    closing = true;
+    [...connections]
+      .filter(connection => connection.bytesRead === 0)
+      .forEach(connection => connection.destroy());
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
     if (closing) {
-      // A connection kept alive would hold the shutdown up.
       reply.header('connection', 'close');
     }
     done();
   });
-  return app;
 }
 
 /** Leaves out an error's other fields, where PostgreSQL quotes whole rows. */

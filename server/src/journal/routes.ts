@@ -14,7 +14,7 @@ import {
   type WorkRecord,
 } from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
-import {allow, driverInReach} from '../http/access';
+import {allow, driverInReach, queryOf} from '../http/access';
 import type {Services} from '../services';
 import {readNames} from './names';
 import {allFlags, readDates, readHoursContext} from './records';
@@ -25,7 +25,7 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
 
   app.get('/timeline', member, async (request): Promise<TimelineReply> => {
     const {caller} = request;
-    const query = timelineQuery.parse(request.query);
+    const query = timelineQuery.parse(queryOf(request));
     const driverId = await driverInReach(db, caller, query.driverId);
     const context = await readHoursContext(services, caller.companyId);
     const {timezone} = context;
@@ -62,7 +62,7 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
 
   app.get('/summary', member, async (request): Promise<SummaryReply> => {
     const {caller} = request;
-    const {range, date, driverId} = summaryQuery.parse(request.query);
+    const {range, date, driverId} = summaryQuery.parse(queryOf(request));
     const context = await readHoursContext(services, caller.companyId);
     const dates = datesOfPeriod(
       range,

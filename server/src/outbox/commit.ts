@@ -1,6 +1,7 @@
 import {groupBy} from '@dayhaul/core';
 import pg from 'pg';
 import type {Database} from '../database/open';
+import {isUniqueViolation} from '../database/pool';
 import {batched} from './batched';
 import {STEPS, type StepName, type Write} from './writes';
 
@@ -26,7 +27,15 @@ export function createCommit({pool}: Database): Commit {
     const values = steps.map(step =>
       JSON.stringify(byStep.get(step)?.map(({row}) => row)),
     );
-    await pool.query({name, text, values});
+    const client = await pool.connect();
+    try {
+      await client.query({name, text, values});
+      client.release();
+    } catch (error) {
+      // Losing a race for a position is routine, and no reason to hang up.
+      client.release(!isUniqueViolation(error));
+      throw error;
+    }
   }
 
   return batched<Write[], void>(async items => {

@@ -1,7 +1,7 @@
 import {idField, LIMITS, toInstant} from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
-import {allow, idOf} from '../http/access';
+import {allow, idOf, queryOf} from '../http/access';
 import {ApiError, explain, notFound, sendError} from '../http/errors';
 import {asRefusal, isAboutContent} from '../outbox/refusals';
 import type {Services} from '../services';
@@ -19,7 +19,7 @@ export function photoRoutes(app: FastifyInstance, services: Services): void {
 
   app.get('/photos/:id', allow('member'), async (request, reply) => {
     const {caller} = request;
-    const {ownerId} = photoQuery.parse(request.query);
+    const {ownerId} = photoQuery.parse(queryOf(request));
     const photo = await services.db
       .selectFrom('photos')
       .innerJoin('users as owner', 'owner.id', 'ownerId')
