@@ -41,7 +41,7 @@ test('a database of release 1.0.0 opens with its accounts and history, and its o
   expect(totals).toEqual({workedMin: 540, breakMin: 60, overtimeMin: 90});
   const photo = await boss.ok(
     'GET',
-    `/photos/${entries[1].checklist.answers[0].value}`,
+    `/photos/${entries.find(entry => entry.checklist).checklist.answers[0].value}`,
   );
   expect(photo.toString('hex')).toBe('ffd8ffd9');
   expect(await driver.ok('GET', '/messages')).toMatchObject({
