@@ -1,11 +1,11 @@
 import {expect, test} from 'vitest';
-import {distanceM, OUTSIDE_ALL, sitesFor, trackFix} from '.';
+import {distanceM, OUTSIDE_ALL, sitesFor, sitesToVisit, trackFix} from '.';
 
 const METRE = 1 / 111_195;
 const yard = {id: 'yard', lat: 52, lng: 13, radiusM: 100};
 
 /** Each fix is metres north of the yard, with an accuracy; its time is its place in the list. */
-function drive(fixes, sites = [yard]) {
+function drive(fixes, sites = [yard], visiting = []) {
   let state = OUTSIDE_ALL;
   return fixes.flatMap((fix, at) => {
     const [north, accuracyM = 10] = [fix].flat();
@@ -13,6 +13,7 @@ function drive(fixes, sites = [yard]) {
       state,
       {lat: 52 + north * METRE, lng: 13, accuracyM, at},
       sites,
+      visiting,
     );
     // As after a restart, the next fix sees only what can be stored.
     state = JSON.parse(JSON.stringify(result.state));
@@ -48,6 +49,12 @@ test('overlapping sites each have their own visit', () => {
   ]);
 });
 
+test('a visit opened by hand lasts through a wait at the gate, and ends on driving off', () => {
+  expect(drive([300, 300, 300, 700, 1200], [yard], ['yard'])).toEqual([
+    'left yard at 3',
+  ]);
+});
+
 test('one fix reported twice is not a pair', () => {
   const fix = {...yard, accuracyM: 5, at: 1};
   expect(
@@ -74,4 +81,20 @@ test("a driver's list holds shared sites and their own assignments for the date"
     'daily',
     'today',
   ]);
+});
+
+test("a night shift keeps its first date's sites after midnight in the company's timezone", () => {
+  const sites = ['2026-03-02', '2026-03-03'].map(date => ({
+    assignments: [{driverId: 'ana', date}],
+  }));
+  const me = {
+    profile: {id: 'ana'},
+    company: {timezone: 'Europe/Berlin'},
+    sites,
+  };
+  const now = Date.parse('2026-03-02T23:30Z');
+  expect(
+    sitesToVisit(me, {startedAt: Date.parse('2026-03-02T21:00Z')}, now),
+  ).toEqual(sites);
+  expect(sitesToVisit(me, null, now)).toEqual([sites[1]]);
 });

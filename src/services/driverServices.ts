@@ -1,19 +1,13 @@
-import type {Cancel} from '../device';
-import type {Session} from '../session/session';
-import {cancelAll, runWhile} from './runWhile';
+import {forRole} from './forRole';
+import {cancelAll} from './runWhile';
 import {scheduleReminders} from './scheduleReminders';
 import {stayAwake} from './stayAwake';
 import {trackLocation} from './trackLocation';
 
-export function driverServices(session: Session): Cancel {
-  return runWhile(
-    session.store,
-    state => state.profile.me?.profile.role === 'driver',
-    () =>
-      cancelAll(
-        trackLocation(session),
-        stayAwake(session),
-        scheduleReminders(session),
-      ),
-  );
-}
+export const driverServices = forRole('driver', session =>
+  cancelAll(
+    trackLocation(session),
+    stayAwake(session),
+    scheduleReminders(session),
+  ),
+);

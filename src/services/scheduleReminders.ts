@@ -6,7 +6,7 @@ import {ignoreStorageFailure, type MemoName} from '../outbox';
 import {selectJourneys} from '../redux/selectors';
 import type {RootState} from '../redux/store';
 import type {Session} from '../session/session';
-import {cancelAll} from './runWhile';
+import {afterMemo} from './afterMemo';
 import {watch} from './watch';
 
 const MEMO: MemoName = 'cache/reminders';
@@ -29,11 +29,11 @@ export const selectRemindersAt = createSelector(
 );
 
 /** Hands reminders to the phone ahead of time, so that they fire with the app closed. */
-export function scheduleReminders({device, outbox, store}: Session): Cancel {
+export function scheduleReminders(session: Session): Cancel {
+  const {device, outbox, store} = session;
   const {clock, lifecycle, notifications} = device;
   /** The last of each kind that the phone was given. One whose time has passed has fired. */
-  let given: Reminder[] | undefined;
-  let stopped = false;
+  let given: Reminder[] = [];
 
   function give(
     kind: Reminder['kind'],
@@ -41,7 +41,7 @@ export function scheduleReminders({device, outbox, store}: Session): Cancel {
     now: number,
   ): Reminder | undefined {
     const wanted = planned.find(reminder => reminder.kind === kind);
-    const fired = given?.find(last => last.kind === kind && last.at <= now);
+    const fired = given.find(last => last.kind === kind && last.at <= now);
     if (!wanted) {
       void notifications.cancel(kind);
     } else if (wanted.key !== fired?.key) {
@@ -52,9 +52,6 @@ export function scheduleReminders({device, outbox, store}: Session): Cancel {
   }
 
   function plan(): void {
-    if (stopped || !given) {
-      return;
-    }
     const now = clock.now();
     const planned = selectRemindersAt(store.getState())(now);
     const before = JSON.stringify(given);
@@ -64,21 +61,13 @@ export function scheduleReminders({device, outbox, store}: Session): Cancel {
     }
   }
 
-  void outbox.memos
-    .read<Reminder[]>(MEMO)
-    .catch(ignoreStorageFailure)
-    .then(stored => {
-      given = stored ?? [];
-      plan();
-    });
-
-  return cancelAll(
-    watch(store, selectRemindersAt, plan),
-    // The clock, or the permission for notifications and exact alarms, may have changed.
-    lifecycle.subscribe(inForeground => inForeground && plan()),
-    () => {
-      stopped = true;
-      KINDS.forEach(kind => notifications.cancel(kind));
-    },
-  );
+  return afterMemo<Reminder[]>(session, MEMO, (stored = []) => {
+    given = stored;
+    return [
+      watch(store, selectRemindersAt, plan),
+      // The clock, or the permission for notifications and exact alarms, may have changed.
+      lifecycle.subscribe(inForeground => inForeground && plan()),
+      () => KINDS.forEach(kind => notifications.cancel(kind)),
+    ];
+  });
 }

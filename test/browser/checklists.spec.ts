@@ -141,7 +141,7 @@ test('a trip end refuses bad readings, asks about a long trip, and keeps what wa
     await swipe(phone, 'End trip');
   };
   await startDay(phone, company.vehicle);
-  await press(page, 'Correct the odometer');
+  await press(page, 'Edit the odometer');
   await expect(field(page, 'Odometer at the start')).toHaveValue('120300');
   await fillIn(page, {'Odometer at the start': '120 310'});
   await phone.inspect('trip-start');

@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS} from '@dayhaul/core';
+import {HOUR_MS, MINUTE_MS, toInstant} from '@dayhaul/core';
 import {expect, postTaps, test} from './support';
 import {
   endDay,
@@ -203,7 +203,7 @@ test.describe('a day left open', () => {
     await expectState(phone, 'off');
     await expect
       .poll(() => endOf(server, company.driver))
-      .toEqual([{ended_at: new Date(friday('20:00:20')), worked_min: 480}]);
+      .toEqual([{ended_at: toInstant(friday('20:00:20')), worked_min: 480}]);
   });
 
   test('over the weekend ends with its trip at the time typed', async ({
@@ -238,12 +238,12 @@ test.describe('a day left open', () => {
     await expectState(phone, 'off');
     await expect
       .poll(() => endOf(server, company.driver))
-      .toEqual([{ended_at: new Date(friday('17:30')), worked_min: 330}]);
+      .toEqual([{ended_at: toInstant(friday('17:30')), worked_min: 330}]);
     expect(
       await server.rows(
         'select ended_at, end_odometer from trips where driver_id = $1',
         [company.driver.id],
       ),
-    ).toEqual([{ended_at: new Date(friday('17:30')), end_odometer: 120_600}]);
+    ).toEqual([{ended_at: toInstant(friday('17:30')), end_odometer: 120_600}]);
   });
 });

@@ -3,7 +3,7 @@ import type {Activity} from '@dayhaul/core';
 export const actions = {
   title: 'What are you doing?',
   startDriving: 'Start driving',
-  current: '{{activity}}, running now',
+  current: 'Running now',
   started: '{{activity}} started',
   otherStarted: 'Other work started',
   backToWork: 'Back to working',

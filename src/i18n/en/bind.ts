@@ -7,7 +7,7 @@ export const bind = {
   foreignCode: "This is not one of your company's vehicle codes",
   formTitle: 'Enter the plate',
   scan: 'Try scanning again',
-  cameraDenied: 'Dayhaul may not use the camera, so type the plate instead.',
+  cameraDenied: 'Camera access is off, so type the plate instead.',
   allowCamera: 'Allow the camera',
   cameraBroken: 'The camera is not working, so type the plate instead.',
   plate: 'Plate',

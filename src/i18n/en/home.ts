@@ -23,12 +23,12 @@ export const home = {
   swipeToEnd: 'Swipe to end day',
   dayEnded: 'Day ended',
   trip: {
-    open: 'Trip open since {{time}}',
+    open: 'Trip since {{time}}',
     none: 'No trip yet',
     odometer: 'Odometer {{reading}}',
     end: 'End trip',
-    correct: 'Correct',
-    correctLabel: 'Correct the odometer',
+    correct: 'Edit',
+    correctLabel: 'Edit the odometer',
     blocksTitle: 'End the trip first',
     blocks:
       'A trip is still open. Enter its odometer reading, then end your day.',

@@ -1,6 +1,6 @@
 export const tripEnd = {
   title: 'Trip end',
-  lasted: '{{duration}} since {{time}}',
+  lasted: 'Started {{time}} · {{duration}}',
   noDistance: '– km',
   km: 'km',
   endOdometer: 'Odometer at the end',

@@ -3,8 +3,9 @@ export const visits = {
   onSite: 'On site',
   visited: 'Visited',
   toVisit: 'To visit',
-  position: '{{lat}}, {{lng}}',
-  positionAway: '{{lat}}, {{lng}} · {{km, number}}\u00a0km\u00a0away',
+  position: '{{latitude}}, {{longitude}}',
+  positionAway:
+    '{{latitude}}, {{longitude}} · {{km, number}}\u00a0km\u00a0away',
   stayOpen: 'Since {{from}}',
   stay: '{{from}} – {{to}}',
   source: {geofence: 'Automatic', manual: 'By hand'},

@@ -19,7 +19,7 @@ import {FreshNotes} from './components/FreshNotes';
 import {LocationBanner} from './components/LocationBanner';
 import {NotificationsBanner} from './components/NotificationsBanner';
 import {OffDutyCard, OnDutyCard} from './components/StateCard';
-import {VehicleCard} from './components/VehicleCard';
+import {VehicleRow} from './components/VehicleRow';
 import {useStartDay} from './useStartDay';
 
 const REFRESH_MS = 5000;
@@ -82,11 +82,16 @@ export function HomeScreen(): ReactElement {
       )}
       <DueReminders now={now} />
       {day && <DueChecklists day={day} />}
-      {day ? <OnDutyCard day={day} /> : <OffDutyCard now={now} />}
-      <DayTotals day={day} now={now} />
-      {day && <VehicleCard day={day} now={now} activities={activities} />}
-      <FreshNotes now={now} />
       {day && <LocationBanner />}
+      <FreshNotes now={now} />
+      {day ? (
+        <OnDutyCard day={day}>
+          <VehicleRow day={day} now={now} activities={activities} />
+        </OnDutyCard>
+      ) : (
+        <OffDutyCard now={now} />
+      )}
+      <DayTotals day={day} now={now} />
       {day && <NotificationsBanner />}
       <ActionSheet activities={activities} />
     </Screen>

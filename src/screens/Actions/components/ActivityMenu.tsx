@@ -29,9 +29,8 @@ export function ActivityMenu({
         return (
           <Touchable
             key={choice}
-            aria-label={
-              current ? t('actions.current', {activity: label}) : label
-            }
+            aria-label={label}
+            accessibilityHint={current ? t('actions.current') : undefined}
             style={[
               styles.choice,
               {borderColor: current ? colors[look.tone] : colors.card},

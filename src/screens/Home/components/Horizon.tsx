@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
-import {useTheme} from '../../../theme';
+import {space, useTheme} from '../../../theme';
 
 /** A parked truck under the morning sun, or under the moon once the day is done. */
 export function Horizon({dusk}: {dusk: boolean}): ReactElement {
@@ -59,5 +59,11 @@ export function Horizon({dusk}: {dusk: boolean}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: {flexGrow: 1, width: '90%', minHeight: 90},
+  frame: {
+    flexGrow: 1,
+    width: '90%',
+    minHeight: 80,
+    maxHeight: 210,
+    marginVertical: space.sm,
+  },
 });

@@ -20,7 +20,10 @@ import {Timer} from './Timer';
 
 const BREAK_SOON_MS = HOUR_MS / 2;
 
-export function OnDutyCard({day}: {day: Journey}): ReactElement {
+export function OnDutyCard({
+  day,
+  children,
+}: PropsWithChildren<{day: Journey}>): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {company, workRule} = useMe();
@@ -30,8 +33,10 @@ export function OnDutyCard({day}: {day: Journey}): ReactElement {
   const toneWhileAllowed = leftMs > BREAK_SOON_MS ? 'blue' : 'amber';
 
   return (
-    <StateCard state={day.state}>
-      <View style={styles.words}>
+    <View style={styles.card}>
+      {children}
+      <View style={styles.centre}>
+        <StateBadge state={day.state} />
         <Timer elapsedMs={elapsedMs} />
         <Text color="muted" weight="medium">
           {t('home.since', {
@@ -58,7 +63,7 @@ export function OnDutyCard({day}: {day: Journey}): ReactElement {
           tone={leftMs > 0 ? toneWhileAllowed : 'red'}
         />
       )}
-    </StateCard>
+    </View>
   );
 }
 
@@ -75,9 +80,10 @@ export function OffDutyCard({now}: {now: number}): ReactElement {
       : null;
 
   return (
-    <StateCard state="off">
-      <Horizon dusk={endedToday !== null} />
-      <View style={styles.words}>
+    <View style={styles.card}>
+      <View style={[styles.centre, styles.offDuty]}>
+        <StateBadge state="off" />
+        <Horizon dusk={endedToday !== null} />
         <Text variant="headline" align="center">
           {t(endedToday ? 'home.done' : 'home.ready')}
         </Text>
@@ -87,32 +93,26 @@ export function OffDutyCard({now}: {now: number}): ReactElement {
             : t('home.readyHint')}
         </Text>
       </View>
-    </StateCard>
+    </View>
   );
 }
 
-function StateCard({
-  state,
-  children,
-}: PropsWithChildren<{state: WorkState}>): ReactElement {
+function StateBadge({state}: {state: WorkState}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {tints} = useTheme();
   const {icon, tone} = LOOKS[state];
   const name = t(`common.state.${state}`);
   return (
-    <View style={styles.card}>
-      <View
-        accessible
-        role="heading"
-        aria-label={t('home.state', {state: name})}
-        style={[styles.badge, {backgroundColor: tints[tone]}]}>
-        <Icon name={icon} color={tone} />
-        <Text variant="title" weight="extraBold" color={tone}>
-          {name}
-        </Text>
-      </View>
-      {children}
+    <View
+      accessible
+      role="heading"
+      aria-label={t('home.state', {state: name})}
+      style={[styles.badge, {backgroundColor: tints[tone]}]}>
+      <Icon name={icon} color={tone} />
+      <Text variant="title" weight="extraBold" color={tone}>
+        {name}
+      </Text>
     </View>
   );
 }
@@ -144,11 +144,6 @@ function Gauge({label, figure, share, tone}: GaugeProps): ReactElement {
 const useStyles = themedStyles(({colors, shadows}) => ({
   card: {
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    padding: space.lg,
-    paddingBottom: space.xl,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.sheet,
@@ -163,8 +158,14 @@ const useStyles = themedStyles(({colors, shadows}) => ({
     paddingVertical: space.sm,
     borderRadius: radius.round,
   },
-  words: {alignItems: 'center'},
-  gauge: {alignSelf: 'stretch', gap: space.sm, marginTop: space.xs},
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.md,
+  },
+  offDuty: {paddingHorizontal: space.lg, paddingVertical: space.lg},
+  gauge: {gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xl},
   gaugeWords: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -57,7 +57,7 @@ export function SiteCard({
       <View style={styles.heading}>
         <IconCircle {...STANDINGS[standing]} />
         <View style={styles.words}>
-          <View style={styles.spread}>
+          <View style={styles.titleRow}>
             <Text variant="row" weight="bold" style={styles.name}>
               {name}
             </Text>
@@ -109,7 +109,11 @@ function Whereabouts({site, now}: {site: Site; now: number}): ReactElement {
   const {t} = useTranslation();
   const fix = useAppSelector(state => state.location.lastFix);
   const awayM = fix && isFixFresh(fix.at, now) ? distanceM(fix, site) : 0;
-  const position = {lat: site.lat.toFixed(4), lng: site.lng.toFixed(4)};
+  // i18next would take a value named `lng` for the language.
+  const position = {
+    latitude: site.lat.toFixed(4),
+    longitude: site.lng.toFixed(4),
+  };
   return (
     <Text variant="caption" color="muted" selectable>
       {fix && awayM > site.radiusM + fix.accuracyM
@@ -126,7 +130,8 @@ const styles = StyleSheet.create({
   card: {marginTop: space.md},
   heading: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   words: {flex: 1, gap: 2},
-  name: {flexShrink: 1},
+  titleRow: {flexDirection: 'row', alignItems: 'flex-start', gap: space.sm},
+  name: {flex: 1, alignSelf: 'center'},
   spread: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,23 +3,23 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, LOOKS, Tag, Text} from '../../../components';
+import {Button, Tag, Text} from '../../../components';
 import {useMe} from '../../../hooks/useStore';
 import {formatKm, formatMoment} from '../../../i18n/format';
 import {space, themedStyles} from '../../../theme';
 import type {Activities} from '../../Actions/useActivities';
 
-interface VehicleCardProps {
+interface VehicleRowProps {
   day: Journey;
   now: number;
   activities: Activities;
 }
 
-export function VehicleCard({
+export function VehicleRow({
   day: {bind, openTrip},
   now,
   activities: {reading, open},
-}: VehicleCardProps): ReactElement {
+}: VehicleRowProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export function VehicleCard({
       : t('home.trip.odometer', {reading: formatKm(reading)});
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.row}>
       <View style={styles.words}>
         <View style={styles.tags}>
           <View style={styles.plate}>
@@ -55,7 +55,6 @@ export function VehicleCard({
         <Button
           small
           variant="secondary"
-          icon={LOOKS.trip_end.icon}
           label={t('home.trip.end')}
           onPress={() => navigation.navigate('TripEnd')}
         />
@@ -63,23 +62,27 @@ export function VehicleCard({
       {!openTrip && reading !== null && (
         <Button
           variant="quiet"
+          icon="speedometer-outline"
           label={t('home.trip.correct')}
           aria-label={t('home.trip.correctLabel')}
           onPress={() => open('odometer')}
         />
       )}
-    </Card>
+    </View>
   );
 }
 
 const useStyles = themedStyles(({colors}) => ({
-  card: {
+  row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
     paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
   },
-  words: {flexGrow: 1, flexShrink: 1, gap: space.xs},
+  words: {flex: 1, gap: space.xs},
   tags: {
     flexDirection: 'row',
     flexWrap: 'wrap',
