@@ -2,8 +2,7 @@ export const history = {
   worked: 'Worked',
   breaks: 'Breaks',
   overtime: 'Overtime',
-  phoneOnly:
-    'The server could not be reached, so this shows only what is on this phone.',
+  phoneOnly: 'Offline: showing what is on this phone.',
   unreadable: "The phone's storage could not be read. Nothing was changed.",
   timeline: {
     title: 'Timeline',
@@ -23,6 +22,7 @@ export const history = {
     notSent: 'Not sent yet',
     failed: 'Failed to send',
     soFar: '{{duration}} so far',
+    thenWorking: 'Then working {{duration}}',
     noGps: 'No GPS fix',
     trip: '{{distance}}, from {{start, number}} to {{end, number}}',
     tripSince: 'Began {{time}}',

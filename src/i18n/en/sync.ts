@@ -24,6 +24,7 @@ export const sync = {
     '{{count}} stored record cannot be read. It stays on this phone; tell your supervisor.',
   unreadable_other:
     '{{count}} stored records cannot be read. They stay on this phone; tell your supervisor.',
+  serverSaid: 'The server said: {{message}}',
   resend: 'Resend',
   resendAll: 'Resend all {{count}} failed',
   leave: 'Leave with my supervisor',
@@ -53,7 +54,7 @@ export const sync = {
     foreign_answer:
       'Something else answered. This Wi-Fi may want you to log in.',
     storage_trouble: "The phone's storage could not be read.",
-    refused: 'The server did not accept it.',
+    refused: 'It was not accepted, and is still on this phone.',
     too_large: 'It is too large to send.',
     photo_refused: 'The record arrived, but its photo was not accepted.',
     photo_missing:

@@ -1,10 +1,11 @@
 import {formatPosition, type TimelineEntry} from '@dayhaul/core';
 import {i18n} from '../../i18n';
-import {formatKm, formatMoment} from '../../i18n/format';
+import {formatKm, formatMinutes, formatMoment} from '../../i18n/format';
 
 interface EntryWords {
   title: string;
   summary: string;
+  duration: string | null;
   /** Short details for the line below. */
   facts: string[];
 }
@@ -24,8 +25,28 @@ export function describeEntry(
     ]
       .filter(Boolean)
       .join('\n'),
+    duration: describeDuration(entry),
     facts: circumstancesOf(entry, timezone).concat(plate ?? []),
   };
+}
+
+function describeDuration({
+  type,
+  durationMin,
+  ongoing,
+}: TimelineEntry): string | null {
+  // These two name a moment, so their time is that of the work that follows.
+  const leadsToWork = type === 'start_day' || type === 'trip_end';
+  if (durationMin === null || (leadsToWork && durationMin === 0)) {
+    return null;
+  }
+  const length = formatMinutes(durationMin);
+  const duration = ongoing
+    ? i18n.t('history.timeline.soFar', {duration: length})
+    : length;
+  return leadsToWork
+    ? i18n.t('history.timeline.thenWorking', {duration})
+    : duration;
 }
 
 function describeDistance({

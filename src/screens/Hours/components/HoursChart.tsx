@@ -75,7 +75,8 @@ export function HoursChart({
             height={HEIGHT}
             barWidth={slot * BAR_SHARE}
             spacing={slot * (1 - BAR_SHARE)}
-            initialSpacing={(slot * (1 - BAR_SHARE)) / 2}
+            // The chart applies this twice, and half a gap is wanted.
+            initialSpacing={(slot * (1 - BAR_SHARE)) / 4}
             endSpacing={0}
             maxValue={Math.ceil(tallestHours / SECTIONS) * SECTIONS}
             noOfSections={SECTIONS}

@@ -94,11 +94,12 @@ function Failure({id, problem}: {id: string; problem: Problem}): ReactElement {
 
   return (
     <>
-      <Text color="red">
-        {[t(`sync.problem.${problem.code}`), problem.message]
-          .filter(Boolean)
-          .join(' ')}
-      </Text>
+      <Text color="red">{t(`sync.problem.${problem.code}`)}</Text>
+      {problem.message ? (
+        <Text variant="caption" color="muted">
+          {t('sync.serverSaid', {message: problem.message})}
+        </Text>
+      ) : null}
       <View style={styles.actions}>
         <Button
           small

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {IconCircle, LOOKS, Tag, Text} from '../../../components';
 import {useSession} from '../../../context/SessionContext';
 import {useAppSelector, useMe} from '../../../hooks/useStore';
-import {formatDate, formatMinutes, formatTime} from '../../../i18n/format';
+import {formatDate, formatTime} from '../../../i18n/format';
 import {space, themedStyles} from '../../../theme';
 import {describeEntry} from '../describeEntry';
 import {ChecklistAnswers} from './ChecklistAnswers';
@@ -31,10 +31,8 @@ export function EntryRow({
   const sendState = useAppSelector(() =>
     entry.recordIds.map(id => outbox.entry(id)?.state).find(Boolean),
   );
-  const {title, summary, facts} = describeEntry(entry, timezone);
+  const {title, summary, duration, facts} = describeEntry(entry, timezone);
   const ownDate = dateIn(timezone, Date.parse(entry.at));
-  const duration =
-    entry.durationMin === null ? null : formatMinutes(entry.durationMin);
   const stuck = sendState === 'failed' || sendState === 'unreadable';
 
   return (
@@ -60,9 +58,7 @@ export function EntryRow({
               variant="caption"
               weight="bold"
               color={LOOKS[entry.type].tone}>
-              {entry.ongoing
-                ? t('history.timeline.soFar', {duration})
-                : duration}
+              {duration}
             </Text>
           )}
           {(duration ? ['', ...facts] : facts).join(' · ')}
