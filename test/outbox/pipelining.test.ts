@@ -1,0 +1,102 @@
+import {groupBy} from '@dayhaul/core';
+import {beforeEach, expect, test} from 'vitest';
+import {never} from '../fakes/clock';
+import {PAUSE} from '../fakes/taps';
+import {offline} from '../fakes/wire';
+import {Rig} from './rig';
+
+let rig: Rig;
+beforeEach(async () => {
+  rig = await Rig.signedIn();
+});
+
+const ROUND_TRIP_MS = 100;
+
+/** Items that have never been tried, about to go over a slow network. */
+async function freshBacklog(count, networkFor = _ids => rig.server.answer) {
+  rig.setNetwork(never);
+  const ids = await rig.startDay(count);
+  rig.setNetwork(rig.slow(ROUND_TRIP_MS, networkFor(ids)));
+  await rig.restart();
+  return ids;
+}
+
+/** The calls of each moment by item number. "3>2" is item 3 with `after` naming item 2. */
+function waves(ids) {
+  return Array.from(groupBy(rig.calls, ({at}) => String(at)).values(), calls =>
+    calls
+      .map(({id, envelope}) =>
+        [id, envelope.after]
+          .filter(Boolean)
+          .map(it => ids.indexOf(it) + 1)
+          .join('>'),
+      )
+      .join(' '),
+  );
+}
+
+test('the window opens from one call to four, each naming its unanswered predecessor', async () => {
+  const ids = await freshBacklog(12);
+  await rig.clock.advance(5 * ROUND_TRIP_MS);
+
+  expect(waves(ids)).toEqual([
+    '1',
+    '2 3>2',
+    '4>3 5>4 6>5 7>6',
+    '8>7 9>8 10>9 11>10',
+    '12>11',
+  ]);
+  expect(rig.status.waiting).toBe(0);
+});
+
+test('calls that overtake a slow one are committed after it', async () => {
+  const ids = await freshBacklog(
+    8,
+    all => call =>
+      (call.id === all[3] ? rig.slow(1_000) : rig.server.answer)(call),
+  );
+  await rig.clock.advance(2_000);
+  expect(rig.storedIds).toEqual(ids);
+});
+
+test('after a refusal the next item goes at once, alone', async () => {
+  const ids = await freshBacklog(7, all => rig.refusing(all[3]));
+  await rig.clock.advance(5 * ROUND_TRIP_MS);
+
+  expect(waves(ids).slice(3)).toEqual(['5', '6 7>6']);
+  expect(rig.states).toEqual(['failed']);
+});
+
+test('calls that fail together climb one step, and the lowest goes again alone', async () => {
+  const ids = await freshBacklog(
+    7,
+    all => call =>
+      (all.indexOf(call.id) < 3 ? rig.server.answer : offline)(call),
+  );
+  await rig.clock.advance(2.5 * ROUND_TRIP_MS);
+  expect(rig.calls).toHaveLength(7);
+  expect(rig.status.nextTryAt).toBe(rig.clock.now() + 5_000);
+
+  rig.setNetwork(offline);
+  await rig.clock.advance(5_000);
+  expect(waves(ids)).toEqual(['4']);
+  expect(rig.status.nextTryAt).toBe(rig.clock.now() + 30_000);
+});
+
+test('a record made while the queue drains goes last, without another trigger', async () => {
+  const ids = await freshBacklog(10);
+  await rig.clock.advance(2 * ROUND_TRIP_MS);
+  ids.push(...(await rig.record(PAUSE)));
+  await rig.clock.advance(4 * ROUND_TRIP_MS);
+  expect(rig.storedIds).toEqual(ids);
+});
+
+test('progress counts one backlog, also when its last item is refused', async () => {
+  await freshBacklog(5, all => rig.refusing(all[4]));
+  await rig.clock.advance(2 * ROUND_TRIP_MS);
+  expect(rig.status).toMatchObject({sentOfBacklog: 3, sendable: 2});
+  await rig.clock.advance(ROUND_TRIP_MS);
+
+  await rig.record(PAUSE);
+  expect(rig.status).toMatchObject({sentOfBacklog: 0, sendable: 1});
+});
