@@ -53,10 +53,10 @@ test('the overtime alert comes when work passes the standard, once notifications
   await phone.setPermission('notifications', 'granted');
   await expect(page.getByText('Notifications are off')).toBeHidden();
 
-  await phone.moveClock(9 * HOUR_MS);
+  await phone.moveClock(9.5 * HOUR_MS);
   await expect(page.getByText('You are in overtime')).toBeVisible();
   await expect(
-    page.getByRole('button', {name: /^Overtime: 1\sh/}),
+    page.getByRole('button', {name: /^Overtime: 1\sh 3\d\smin/}),
   ).toBeVisible();
   await phone.inspect('home-overtime');
   await press(page, /Got it/);

@@ -201,6 +201,7 @@ test.describe('a day left open', () => {
     await press(page, 'Yes, at 20:00');
     await press(page, 'End day at this time');
     await expectState(phone, 'off');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
     await expect
       .poll(() => endOf(server, company.driver))
       .toEqual([{ended_at: toInstant(friday('20:00:20')), worked_min: 480}]);

@@ -21,7 +21,7 @@ export interface SheetForms {
 }
 
 /** The forms live outside the sheet, so closing it by accident loses nothing typed. */
-export function useSheetForms({reading, start}: Activities): SheetForms {
+export function useSheetForms({sheet, reading, start}: Activities): SheetForms {
   const [id, setId] = useState(() => newId());
   const note = useForm({
     resolver: zodResolver(noteForm),
@@ -36,15 +36,14 @@ export function useSheetForms({reading, start}: Activities): SheetForms {
     activity: Activity,
     form: UseFormReturn<Typed, unknown, Read>,
   ): SheetForm<Typed, Read> {
-    return {
-      control: form.control,
-      submit: form.handleSubmit(async details => {
-        if (await start({id, activity, ...details})) {
-          form.reset();
-          setId(newId());
-        }
-      }),
-    };
+    const save = form.handleSubmit(async details => {
+      if (await start({id, activity, ...details})) {
+        form.reset();
+        setId(newId());
+      }
+    });
+    // The second half of a double tap can land while the sheet slides away.
+    return {control: form.control, submit: () => sheet.visible && save()};
   }
 
   return {

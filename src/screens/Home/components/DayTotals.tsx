@@ -61,7 +61,12 @@ export function DayTotals({
             </Text>
             <Icon name="chevron-forward" size={14} color="muted" />
           </View>
-          <Text variant="title" weight="extraBold" color={color}>
+          <Text
+            variant="title"
+            weight="extraBold"
+            color={color}
+            numberOfLines={1}
+            adjustsFontSizeToFit>
             {value}
           </Text>
         </Card>
@@ -71,8 +76,8 @@ export function DayTotals({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
-  tile: {flexGrow: 1, minWidth: '45%', gap: 2, paddingVertical: space.md},
+  row: {flexDirection: 'row', gap: space.md},
+  tile: {flex: 1, gap: 2, paddingVertical: space.md},
   heading: {flexDirection: 'row', alignItems: 'center'},
-  label: {flexGrow: 1, flexShrink: 1},
+  label: {flex: 1},
 });

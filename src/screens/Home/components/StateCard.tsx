@@ -15,6 +15,7 @@ import {useAppSelector, useMe} from '../../../hooks/useStore';
 import {formatMinutes, formatMoment, formatTime} from '../../../i18n/format';
 import {selectJourneys} from '../../../redux/selectors';
 import {radius, space, themedStyles, useTheme, type Tone} from '../../../theme';
+import {Dial} from './Dial';
 import {Horizon} from './Horizon';
 import {Timer} from './Timer';
 
@@ -36,6 +37,7 @@ export function OnDutyCard({
     <View style={styles.card}>
       {children}
       <View style={styles.centre}>
+        <Dial elapsedMs={elapsedMs} tone={LOOKS[day.state].tone} />
         <StateBadge state={day.state} />
         <Timer elapsedMs={elapsedMs} />
         <Text color="muted" weight="medium">

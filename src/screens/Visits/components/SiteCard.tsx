@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   words: {flex: 1, gap: 2},
   titleRow: {flexDirection: 'row', alignItems: 'flex-start', gap: space.sm},
-  name: {flex: 1, alignSelf: 'center'},
+  name: {flex: 1, minWidth: 0, alignSelf: 'center'},
   spread: {
     flexDirection: 'row',
     flexWrap: 'wrap',
