@@ -1,25 +1,16 @@
 import type {Profile} from '@dayhaul/core';
 import type {Cancel} from '../device';
 import type {Session} from '../session/session';
-import {watch} from './watch';
+import {runWhile} from './runWhile';
 
 type Service = (session: Session) => Cancel;
 
 /** Holds a service back until the profile has come and names this role. */
 export function forRole(role: Profile['role'], service: Service): Service {
-  return session => {
-    let stop: Cancel | undefined;
-    const unwatch = watch(
+  return session =>
+    runWhile(
       session.store,
       state => state.profile.me?.profile.role === role,
-      applies => {
-        stop?.();
-        stop = applies ? service(session) : undefined;
-      },
+      () => service(session),
     );
-    return () => {
-      unwatch();
-      stop?.();
-    };
-  };
 }
