@@ -124,6 +124,8 @@ export class Driver {
         const ms = pick(CLOCK_JUMPS_MS, choice);
         luck.count(ms > 0 ? 'clock_forward' : 'clock_back');
         clock.jump(ms);
+        // No form stays open for so long that its record and photos are pruned.
+        this.lastForms.delete(userId);
         void outbox.prune();
         return;
       }

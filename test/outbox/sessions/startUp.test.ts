@@ -1,0 +1,90 @@
+import {beforeAll, beforeEach, expect, test, vi} from 'vitest';
+import {remindersSwitched} from '../../../src/redux/settingsSlice';
+import {until, type HeadlessApp} from './app';
+import {dayOf, openDepot} from './depot';
+
+let depot, driver;
+let app: HeadlessApp;
+beforeAll(async () => {
+  depot = await openDepot();
+  return depot.server.stop;
+});
+beforeEach(async () => {
+  ({app, driver} = await depot.newDriver());
+  await app.signIn(driver);
+});
+
+async function stopWith40Waiting() {
+  app.session.store.dispatch(remindersSwitched(false));
+  const ids = await app.recordOffline(...dayOf(40));
+  await until(() =>
+    [...app.storage.rows.values()].join().includes('"remindersOn":false'),
+  );
+  await app.stop();
+  return {ids, rows: new Map(app.storage.rows)};
+}
+
+async function expectEverythingBack(ids) {
+  expect(app.state.profile.me.profile.id).toBe(driver.id);
+  expect(app.state.settings.remindersOn).toBe(false);
+  app.reconnect();
+  await app.drained();
+  expect(await depot.ledgerOf(driver)).toEqual(ids);
+}
+
+/** Has `mishap` befall the first read of a key with this part. */
+function onFirstRead(keyPart, mishap) {
+  const read = app.storage.getMany.bind(app.storage);
+  const befall = vi.fn().mockImplementationOnce(mishap);
+  app.storage.getMany = async keys => {
+    await (keys.some(key => key.includes(keyPart)) && befall());
+    return read(keys);
+  };
+  return befall;
+}
+
+test.each(['/o/', 'cache/profile'])(
+  'when reading %s takes 20 s, nothing is overwritten and all 40 items go',
+  async keyPart => {
+    const {ids, rows} = await stopWith40Waiting();
+    const reading = onFirstRead(keyPart, () => app.clock.sleep(20_000));
+    // redux-persist keeps time by the global timers.
+    vi.useFakeTimers({toFake: ['setTimeout']});
+    const opened = app.restart();
+    await vi.advanceTimersByTimeAsync(20_000);
+    vi.useRealTimers();
+    expect(reading).toHaveBeenCalled();
+    expect(app.phase).toBe('opening');
+    expect(app.storage.rows).toEqual(rows);
+
+    await app.clock.advance(20_000);
+    await opened;
+    await expectEverythingBack(ids);
+  },
+);
+
+test.each(['session', '/counter', '/o/', '/r/', 'cache/profile', 'settings'])(
+  'when reading %s fails once, nothing is overwritten and Retry sends all 40 items',
+  async keyPart => {
+    const {ids, rows} = await stopWith40Waiting();
+    onFirstRead(keyPart, () => Promise.reject(new Error('Disk error')));
+    await app.restart();
+    expect(app.phase).toBe('unreadable');
+    expect(app.storage.rows).toEqual(rows);
+
+    await app.gate.resume();
+    await expectEverythingBack(ids);
+  },
+);
+
+test('a keychain that stays unreadable leads to sign-in, with every item kept', async () => {
+  const {ids} = await stopWith40Waiting();
+  app.secrets.readToken = () => Promise.reject(new Error('Key invalidated'));
+  await app.restart();
+  expect(app.phase).toBe('unreadable');
+  await app.gate.resume();
+  expect(app.phase).toBe('signed_out');
+
+  await app.signIn(driver);
+  await expectEverythingBack(ids);
+});

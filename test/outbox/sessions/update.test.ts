@@ -1,0 +1,60 @@
+import {readFile} from 'node:fs/promises';
+import {beforeAll, expect, test} from 'vitest';
+import {jpegOf} from '../../fakes/wire';
+import {until} from './app';
+import {openDepot} from './depot';
+
+let depot;
+beforeAll(async () => {
+  depot = await openDepot();
+  return depot.server.stop;
+});
+
+// A fixture is never edited: each release that changes a format adds its own.
+test('after an update that moves its folder, the app opens what 1.0.0 stored and sends it all', async () => {
+  const {app, driver} = await depot.newDriver();
+  const text = await readFile(
+    new URL('../../fixtures/phone-1.0.0.json', import.meta.url),
+    'utf8',
+  );
+  const {rows, photoIds, waiting} = JSON.parse(
+    text.replaceAll(JSON.parse(text).userId, driver.id),
+  );
+  await app.storage.setMany(rows);
+  photoIds.forEach(id => app.photoFiles.add(id));
+  app.secrets.token = driver.token;
+  app.clock.jump(Date.parse('2026-03-03T12:00:00Z') - app.clock.now());
+  app.signal.set('none');
+
+  await app.restart();
+  const {outbox} = app.session;
+  expect(app.state.profile.me).toMatchObject({
+    profile: {fullName: 'Ana Silva'},
+    vehicles: [{plate: 'B-DH 204'}],
+  });
+  expect(app.state.settings.remindersOn).toBe(false);
+  expect(await outbox.memos.read(`draft/chat/${driver.id}`)).toMatchObject({
+    values: {text: 'Back at'},
+  });
+  expect(await outbox.readJourneysBetween(0, Infinity)).toHaveLength(13);
+  expect(await outbox.readOwnMessages(driver.id)).toHaveLength(2);
+  expect(outbox.entries()).toMatchObject(waiting);
+  expect(app.status).toMatchObject({
+    logoutQueued: true,
+    unreadable: 0,
+    lastSuccessAt: expect.any(Number),
+  });
+
+  app.reconnect();
+  await app.drained();
+  const idsIn = state =>
+    waiting.filter(entry => entry.state === state).map(({id}) => id);
+  outbox.resend(idsIn('failed'));
+  await until(() => app.phase === 'signed_out');
+  expect(await depot.ledgerOf(driver)).toEqual([
+    ...idsIn('pending'),
+    ...idsIn('failed'),
+    JSON.parse(rows[`u/${driver.id}/logout`]).item.id,
+  ]);
+  expect(await depot.photosOf(driver)).toEqual(photoIds.sort().map(jpegOf));
+});
