@@ -1,7 +1,6 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@dayhaul/core';
-import moment from 'moment';
 import type {ReactElement} from 'react';
-import {Card, type PhoneProps} from './parts';
+import {Card, formatTime, type PhoneProps} from './parts';
 
 const MOVES = {
   '−1 h': -HOUR_MS,
@@ -20,7 +19,7 @@ export function ClockCard({phone, state}: PhoneProps): ReactElement {
         moved &&
         'The server keeps real time, and flags records from a clock over 5 minutes off.'
       }>
-      <time>{moment(phone.clock.now()).format('ddd D MMM, HH:mm')}</time>
+      <time>{formatTime(phone.clock.now(), 'ddd D MMM, HH:mm z')}</time>
       <div className="chips">
         {Object.entries(MOVES).map(([text, ms]) => (
           <button key={text} onClick={() => phone.clock.move(ms)}>

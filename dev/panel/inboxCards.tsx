@@ -1,8 +1,7 @@
-import moment from 'moment';
 import type {ReactElement} from 'react';
 import type {Desk} from '../desk';
 import type {PhoneState} from '../phone/state';
-import {Card, type PhoneProps} from './parts';
+import {Card, formatTime, type PhoneProps} from './parts';
 
 interface Slip {
   title: string;
@@ -24,7 +23,7 @@ function Slips({slips}: {slips: Slip[]}): ReactElement {
   );
 }
 
-const timeOf = (at: number): string => moment(at).format('HH:mm');
+const timeOf = (at: number): string => formatTime(at, 'HH:mm');
 
 export function TrayCard({phone, state}: PhoneProps): ReactElement {
   const {service, tray, scheduled} = state;

@@ -47,6 +47,7 @@
   background: var(--desk);
   color: var(--text);
   font: 13px/1.45 PlusJakartaSans-Medium;
+  word-spacing: 1px;
   overflow-wrap: anywhere;
 
   [data-open='true'] > & {
@@ -259,6 +260,7 @@
       display: block;
       flex: 1;
       max-width: 1080px;
+      background: none;
     }
     .dev-handle {
       display: none;

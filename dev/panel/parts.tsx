@@ -1,4 +1,6 @@
+import moment from 'moment-timezone';
 import type {ReactElement, ReactNode} from 'react';
+import {COMPANY} from '../demo/company';
 import type {PhoneControls} from '../phone/startPhone';
 import type {PhoneState} from '../phone/state';
 
@@ -6,6 +8,10 @@ export interface PhoneProps {
   phone: PhoneControls;
   state: PhoneState;
 }
+
+/** The app tells the company's time, so the panel does too. */
+export const formatTime = (time: number, format: string): string =>
+  moment.tz(time, COMPANY.timezone).format(format);
 
 interface CardProps {
   title: string;
