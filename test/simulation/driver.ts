@@ -124,8 +124,6 @@ export class Driver {
         const ms = pick(CLOCK_JUMPS_MS, choice);
         luck.count(ms > 0 ? 'clock_forward' : 'clock_back');
         clock.jump(ms);
-        // No form stays open for so long that its record and photos are pruned.
-        this.lastForms.delete(userId);
         void outbox.prune();
         return;
       }
@@ -148,7 +146,6 @@ export class Driver {
 
   /** Ends whatever is open first. The rules turn down the taps that are not needed. */
   logOut(session: PhoneSession): void {
-    this.lastForms.delete(session.userId);
     [taps.END_TRIP, taps.END_ACTIVITY, taps.END_DAY, taps.LOGOUT].forEach(tap =>
       this.tap(session, tap),
     );

@@ -127,7 +127,8 @@ async function finishUp(
   outbox.resend(outbox.entries().map(entry => entry.id));
   await world.pass(HOUR_MS);
   for (const {id, photoIds} of referee.facts.madeBy(userId)) {
-    if (photoIds.some(photoId => referee.facts.lostPhotos.has(photoId))) {
+    // No resend can help an item whose photo is no longer on the phone.
+    if (outbox.entry(id) && !photoIds.every(it => phone.photoFiles.has(it))) {
       driver.handOver(session, id);
     }
   }

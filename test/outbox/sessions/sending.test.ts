@@ -1,18 +1,10 @@
-import {beforeAll, beforeEach, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {END_DAY, message, otherWork, START_DAY} from '../../fakes/taps';
-import {until, type HeadlessApp} from './app';
-import {dayOf, openDepot} from './depot';
+import {until} from './app';
+import {dayOf} from './depot';
+import {app, depot, driver, startEachSignedIn} from './signedIn';
 
-let depot, driver;
-let app: HeadlessApp;
-beforeAll(async () => {
-  depot = await openDepot();
-  return depot.server.stop;
-});
-beforeEach(async () => {
-  ({app, driver} = await depot.newDriver());
-  await app.signIn(driver);
-});
+startEachSignedIn();
 
 const postsOf = ids => depot.posted.filter(id => ids.includes(id));
 

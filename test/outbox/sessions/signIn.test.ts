@@ -1,22 +1,14 @@
-import {beforeAll, beforeEach, expect, test, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {addUser, signInAgain} from '../../../server/test/support';
 import {StorageFailed} from '../../../src/outbox';
 import {findWaitingOwners} from '../../../src/session/waitingOwners';
 import {END_DAY, LOGOUT, message, START_DAY} from '../../fakes/taps';
 import {jpegOf} from '../../fakes/wire';
-import {until, type HeadlessApp} from './app';
-import {dayOf, openDepot} from './depot';
+import {until} from './app';
+import {dayOf} from './depot';
+import {app, depot, driver, startEachSignedIn} from './signedIn';
 
-let depot, driver;
-let app: HeadlessApp;
-beforeAll(async () => {
-  depot = await openDepot();
-  return depot.server.stop;
-});
-beforeEach(async () => {
-  ({app, driver} = await depot.newDriver());
-  await app.signIn(driver);
-});
+startEachSignedIn();
 
 async function expireWith(...taps) {
   const ids = await app.recordOffline(...taps);

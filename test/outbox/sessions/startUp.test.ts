@@ -1,18 +1,10 @@
-import {beforeAll, beforeEach, expect, test, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {remindersSwitched} from '../../../src/redux/settingsSlice';
-import {until, type HeadlessApp} from './app';
-import {dayOf, openDepot} from './depot';
+import {until} from './app';
+import {dayOf} from './depot';
+import {app, depot, driver, startEachSignedIn} from './signedIn';
 
-let depot, driver;
-let app: HeadlessApp;
-beforeAll(async () => {
-  depot = await openDepot();
-  return depot.server.stop;
-});
-beforeEach(async () => {
-  ({app, driver} = await depot.newDriver());
-  await app.signIn(driver);
-});
+startEachSignedIn();
 
 async function stopWith40Waiting() {
   app.session.store.dispatch(remindersSwitched(false));
