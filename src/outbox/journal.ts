@@ -30,6 +30,10 @@ export class Journal {
     return this.addresses.has(id) && !this.unreadable.has(id);
   }
 
+  addressOf(id: string): RecordAddress | undefined {
+    return this.addresses.get(id);
+  }
+
   groups(): Group[] {
     return [...this.groupsById.values()];
   }

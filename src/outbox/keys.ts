@@ -3,7 +3,7 @@ import type {Item} from '@dayhaul/core';
 /** Logout is queued but is no part of the history. */
 export type JournalItem = Exclude<Item, {kind: 'logout'}>;
 
-/** What a record's key tells, so that start-up finds the open day without reading rows. */
+/** What a record's key tells, so that start-up finds the open day and the queue's order without reading rows. */
 export interface RecordAddress {
   key: string;
   id: string;
@@ -11,9 +11,29 @@ export interface RecordAddress {
   groupId: string;
   mark: string;
   at: number;
+  seq: number;
 }
 
-export const MARKS = {message: 'm', endOfDay: 'e', work: 'w'};
+export const MARKS = {
+  event: 'w',
+  endOfDay: 'e',
+  trip_end: 't',
+  checklist: 'c',
+  visit: 'v',
+  message: 'm',
+};
+
+export const KINDS = [
+  'event',
+  'trip_end',
+  'checklist',
+  'visit',
+  'message',
+] as const;
+
+export function kindAt({mark}: RecordAddress): JournalItem['kind'] {
+  return KINDS.find(kind => MARKS[kind] === mark) ?? 'event';
+}
 
 /** The keys of one user's namespace. */
 export class Keys {
@@ -42,18 +62,19 @@ export class Keys {
 
   addressOf(item: JournalItem): RecordAddress {
     const {groupId, mark, at} = describe(item);
-    const key = `${this.recordPrefix}${groupId}/${mark}/${at.toString(36)}/${item.id}`;
-    return {key, id: item.id, groupId, mark, at};
+    const {id, seq} = item;
+    const key = `${this.recordPrefix}${groupId}/${mark}/${at.toString(36)}/${seq}/${id}`;
+    return {key, id, groupId, mark, at, seq};
   }
 
   addressesIn(allKeys: string[]): RecordAddress[] {
     return allKeys
       .filter(key => key.startsWith(this.recordPrefix))
       .map(key => {
-        const [groupId, mark, at, id] = key
+        const [groupId, mark, at, seq, id] = key
           .slice(this.recordPrefix.length)
           .split('/');
-        return {key, id, groupId, mark, at: parseInt(at, 36)};
+        return {key, id, groupId, mark, at: parseInt(at, 36), seq: Number(seq)};
       });
   }
 
@@ -91,7 +112,7 @@ function describe({
   const endsDay = kind === 'event' && payload.type === 'end_day';
   return {
     groupId: payload.journeyId,
-    mark: endsDay ? MARKS.endOfDay : MARKS.work,
+    mark: endsDay ? MARKS.endOfDay : MARKS[kind],
     at: Date.parse(payload.at),
   };
 }

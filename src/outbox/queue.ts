@@ -2,12 +2,14 @@ import {z} from 'zod';
 import {problemSchema} from './answers';
 import {ignoreStorageFailure, type Disk} from './disk';
 import type {Journal} from './journal';
-import type {JournalItem} from './keys';
+import {kindAt, KINDS, type RecordAddress} from './keys';
 import {decode, encodeRow, versionedRow} from './rows';
+
+const ENTRIES_PER_READ = 32;
 
 const entryRow = versionedRow.extend({
   seq: z.int(),
-  kind: z.enum(['event', 'trip_end', 'checklist', 'visit', 'message']),
+  kind: z.enum(KINDS),
   // "Sending" is not among them, so a kill cannot leave an item stuck.
   state: z.enum(['pending', 'photos', 'failed']),
   attempts: z.int(),
@@ -19,12 +21,16 @@ type StoredEntry = Omit<z.infer<typeof entryRow>, 'v'>;
 /** A record's place in the outbox. `unreadable` is found afresh at each start. */
 export interface Entry extends Omit<StoredEntry, 'state' | 'kind'> {
   id: string;
-  /** Null when neither of the record's rows can be read. */
+  /** Null when the record's row is gone. */
   kind: StoredEntry['kind'] | null;
   state: StoredEntry['state'] | 'unreadable';
 }
 
-export function entryFor({id, seq, kind}: JournalItem): Entry {
+export function entryFor({
+  id,
+  seq,
+  kind,
+}: Pick<Entry, 'id' | 'seq' | 'kind'>): Entry {
   return {id, seq, kind, state: 'pending', attempts: 0, lastError: null};
 }
 
@@ -49,16 +55,13 @@ export class Queue {
     journal: Journal,
     allKeys: string[],
   ): Promise<Queue> {
-    const ids = disk.keys.entryIdsIn(allKeys);
-    const keys = ids.map(id => disk.keys.entry(id));
-    const rows = await disk.read(keys);
-    const entries: Entry[] = [];
-    for (const [index, id] of ids.entries()) {
-      const row = decode(rows[keys[index]], entryRow);
-      entries.push(row ? {...row, id} : await rebuildEntry(journal, id));
-    }
     const queue = new Queue(disk);
-    queue.add(entries.sort((a, b) => a.seq - b.seq));
+    const entries = disk.keys
+      .entryIdsIn(allKeys)
+      .map(id => entryAt(id, journal.addressOf(id)))
+      .sort((a, b) => a.seq - b.seq);
+    queue.add(entries);
+    await queue.recallTries(entries);
     return queue;
   }
 
@@ -134,6 +137,27 @@ export class Queue {
     ids.forEach(id => this.leftovers.delete(id));
   }
 
+  /**
+   * Items are tried in order, so the rows that have changed are at the front,
+   * and a long backlog's other rows are never read.
+   */
+  private async recallTries(entries: Entry[]): Promise<void> {
+    const ids = entries.filter(({kind}) => kind).map(({id}) => id);
+    for (let read = 0, found = true; found; read += ENTRIES_PER_READ) {
+      const batch = ids.slice(read, read + ENTRIES_PER_READ);
+      const keys = batch.map(id => this.disk.keys.entry(id));
+      const rows = await this.disk.read(keys);
+      const tried = batch.flatMap((id, index) => {
+        const row = decode(rows[keys[index]], entryRow);
+        return row && (row.attempts > 0 || row.state !== 'pending')
+          ? [{...row, id}]
+          : [];
+      });
+      this.add(tried);
+      found = tried.length > 0;
+    }
+  }
+
   // The entry is looked up when its turn comes, so a released one is not written back.
   private async persist(id: string): Promise<void> {
     const entry = this.entries.get(id);
@@ -150,17 +174,9 @@ export class Queue {
   }
 }
 
-/** An entry holds nothing that its record does not, so a damaged one costs no record. */
-async function rebuildEntry(journal: Journal, id: string): Promise<Entry> {
-  const [item] = await journal.read([id]);
-  return item
-    ? entryFor(item)
-    : {
-        id,
-        seq: 0,
-        kind: null,
-        state: 'unreadable',
-        attempts: 0,
-        lastError: null,
-      };
+/** A record's key tells all that its untried entry does, so a damaged entry costs no record. */
+function entryAt(id: string, address: RecordAddress | undefined): Entry {
+  return address
+    ? entryFor({id, seq: address.seq, kind: kindAt(address)})
+    : {...entryFor({id, seq: 0, kind: null}), state: 'unreadable'};
 }

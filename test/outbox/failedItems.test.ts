@@ -1,10 +1,11 @@
 import {DAY_MS} from '@dayhaul/core';
 import {beforeEach, expect, test} from 'vitest';
 import {StorageFailed} from '../../src/outbox';
+import {never} from '../fakes/clock';
 import {ANA} from '../fakes/ids';
 import {soundDisk} from '../fakes/phone';
-import {message} from '../fakes/taps';
-import {portalPage} from '../fakes/wire';
+import {DRIVE, message} from '../fakes/taps';
+import {offline, portalPage} from '../fakes/wire';
 import {failing, Rig} from './rig';
 
 let rig: Rig;
@@ -92,4 +93,21 @@ test('a refused message stays failed when its hand-over cannot be saved', async 
     StorageFailed,
   );
   expect(rig.states).toEqual(['failed']);
+});
+
+test('a restart recalls every failure, without reading all the entries behind them', async () => {
+  const refused = await rig.startDay(70);
+  await rig.reconnect(rig.refusing(...refused));
+  rig.setNetwork(offline);
+  await rig.record(DRIVE, ...Array(300).fill(message(ANA, 'Hello')));
+  const before = rig.outbox.entries();
+
+  rig.diskCalls = [];
+  rig.setNetwork(never);
+  await rig.restart();
+
+  expect(rig.outbox.entries()).toMatchObject(before);
+  expect(rig.status).toMatchObject({waiting: 371, failed: 70});
+  const read = rig.diskCalls.flatMap(({keys}) => keys);
+  expect(read.filter(key => key.includes('/o/')).length).toBeLessThan(150);
 });
