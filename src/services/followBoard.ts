@@ -2,6 +2,7 @@ import type {BoardDriver, Message} from '@dayhaul/core';
 import {boardApi, selectBoard} from '../api/board';
 import type {Cancel} from '../device';
 import {ignoreStorageFailure} from '../outbox';
+import {selectUnreadCount} from '../redux/boardSelectors';
 import {readerOf} from '../redux/thread';
 import type {Session} from '../session/session';
 import {afterMemo} from './afterMemo';
@@ -14,7 +15,7 @@ const {endpoints, util} = boardApi;
 
 /** Keeps the board live, and a copy on disk so that chats open without signal. */
 export function followBoard(session: Session): Cancel {
-  const {outbox, store} = session;
+  const {store} = session;
   return afterMemo<BoardDriver[]>(session, MEMO, value => {
     if (value) {
       store.dispatch(
@@ -26,21 +27,35 @@ export function followBoard(session: Session): Cancel {
     return [
       store.dispatch(endpoints.board.initiate(undefined, {forceRefetch: true}))
         .unsubscribe,
-      watch(
-        store,
-        state => selectBoard(state).isSuccess,
-        fetched => {
-          if (fetched) {
-            outbox.memos
-              .write(MEMO, selectBoard(store.getState()).data)
-              .catch(ignoreStorageFailure);
-          }
-        },
-      ),
+      ...keepCopy(session),
       announceMessages(session),
       ...listen(session),
     ];
   });
+}
+
+/** States change too often to write each, so the copy is made when it may be the last. */
+function keepCopy({device, outbox, socket, store}: Session): Cancel[] {
+  let written: BoardDriver[] | undefined;
+  function write(): void {
+    const {data} = selectBoard(store.getState());
+    if (data && data !== written) {
+      written = data;
+      outbox.memos.write(MEMO, data).catch(ignoreStorageFailure);
+    }
+  }
+  return [
+    watch(
+      store,
+      state => [
+        selectBoard(state).fulfilledTimeStamp,
+        selectUnreadCount(state),
+      ],
+      write,
+    ),
+    socket.on('disconnect', write),
+    device.lifecycle.subscribe(write),
+  ];
 }
 
 function listen(session: Session): Cancel[] {

@@ -8,8 +8,10 @@ export const chat = {
   removePhoto: 'Remove photo',
   tooLong: 'The message is too long. Use at most {{limit, number}} characters.',
   newest: 'Go to the newest message',
-  loadingEarlier: 'Loading earlier messages',
-  earlierFailed: 'Earlier messages did not load. Retry',
+  earlier: {
+    idle: 'Load earlier messages',
+    failed: 'Earlier messages did not load. Retry',
+  },
   mark: {pending: 'Pending', sent: 'Sent', read: 'Read', failed: 'Failed'},
   emptyTitle: 'No messages yet',
   empty: {

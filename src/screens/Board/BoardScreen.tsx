@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {boardApi, selectBoard} from '../../api/board';
 import {EmptyState, Screen, TextField} from '../../components';
 import {useNow} from '../../hooks/useNow';
+import {usePermission} from '../../hooks/usePermission';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {matchesSearch} from '../../i18n/matchesSearch';
 import {selectOutboxStatus} from '../../redux/selectors';
@@ -29,6 +30,7 @@ export function BoardScreen(): ReactElement {
   );
   const now = useNow(MINUTE_MS);
   const [search, setSearch] = useState('');
+  usePermission('notifications', 'ask');
 
   const shown = useMemo(
     () =>
@@ -70,6 +72,8 @@ export function BoardScreen(): ReactElement {
         </View>
       )}
       <LiveList
+        // Each search starts at the top.
+        key={search}
         items={shown}
         error={error}
         keyOf={keyOf}

@@ -72,6 +72,15 @@ export function readRefused(
   };
 }
 
+/** The server names a field by its path, which means nothing to a dispatcher. */
+export function readReason(message: string): string {
+  const labels = i18n.t('review.refused.field', {returnObjects: true});
+  return message.replace(
+    /payload\.(?:\w+\.)*(\w+)(?=:)/g,
+    (_, name: string) => lookUp(labels, name) ?? name,
+  );
+}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);

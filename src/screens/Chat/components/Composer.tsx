@@ -137,7 +137,8 @@ export function Composer({
 }
 
 const styles = StyleSheet.create({
-  composer: {gap: space.xs, paddingTop: space.xs, paddingBottom: space.md},
+  // The bottom clears the tab bar's raised button.
+  composer: {gap: space.xs, paddingTop: space.xs, paddingBottom: space.xl},
   row: {flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg},
   extra: {alignItems: 'center', paddingBottom: space.xs},
   bar: {alignItems: 'flex-end'},

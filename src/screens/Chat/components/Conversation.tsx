@@ -25,19 +25,9 @@ export function Conversation({driverId}: {driverId: string}): ReactElement {
   const lines = useLines(driverId, thread);
   const draft = useDraft<Writing>(`chat/${driverId}`);
   const list = useRef<FlashListRef<Line>>(null);
-  const askedToNotify = useRef(false);
   const side = sideOf(session.userId, driverId);
   const offline = error?.code === UNREACHABLE;
   useMarkSeen(driverId, thread);
-
-  function onSent(): void {
-    list.current?.scrollToEnd({animated: false});
-    // Whoever has just written wants to hear of the answer.
-    if (!askedToNotify.current) {
-      askedToNotify.current = true;
-      void session.device.permissions.request('notifications');
-    }
-  }
 
   return (
     <>
@@ -68,7 +58,7 @@ export function Conversation({driverId}: {driverId: string}): ReactElement {
           driverId={driverId}
           side={side}
           draft={draft}
-          onSent={onSent}
+          onSent={() => list.current?.scrollToEnd({animated: false})}
         />
       )}
     </>

@@ -72,7 +72,7 @@ export function MessageList({listRef, lines}: MessageListProps): ReactElement {
   );
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.list}>
       <FlashList
         ref={listRef}
         data={lines}
@@ -89,16 +89,16 @@ export function MessageList({listRef, lines}: MessageListProps): ReactElement {
         ListHeaderComponent={
           oldest > 1 ? (
             <View style={styles.earlier}>
-              {paging === 'failed' ? (
-                <Button
-                  variant="quiet"
-                  label={t('chat.earlierFailed')}
-                  onPress={loadEarlier}
+              {paging === 'busy' ? (
+                <ActivityIndicator
+                  aria-label={t('common.loading')}
+                  color={colors.muted}
                 />
               ) : (
-                <ActivityIndicator
-                  aria-label={t('chat.loadingEarlier')}
-                  color={colors.muted}
+                <Button
+                  variant="quiet"
+                  label={t(`chat.earlier.${paging}`)}
+                  onPress={loadEarlier}
                 />
               )}
             </View>
@@ -119,8 +119,8 @@ export function MessageList({listRef, lines}: MessageListProps): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({shadows}) => ({
-  fill: {flex: 1},
+const useStyles = themedStyles(({colors, shadows}) => ({
+  list: {flex: 1, borderTopWidth: 1, borderTopColor: colors.border},
   content: {paddingBottom: space.sm},
   earlier: {minHeight: size.target, justifyContent: 'center'},
   toNewest: {

@@ -6,7 +6,7 @@ import {Button, Tag, Text} from '../../../components';
 import {useMe} from '../../../hooks/useStore';
 import {describeItem} from '../../../i18n/describeItem';
 import {radius, space, themedStyles} from '../../../theme';
-import {readRefused} from '../readRefused';
+import {readReason, readRefused} from '../readRefused';
 
 interface FindingProps<Outcome> {
   review: Extract<Review, {outcome: Outcome}>;
@@ -80,7 +80,9 @@ export function Refused({
       </View>
       <View style={styles.finding}>
         <Tag tone="red" icon="close-circle" label={t('review.refused.tag')} />
-        <Text color="neutral">{t('review.refused.why', {message})}</Text>
+        <Text color="neutral">
+          {t('review.refused.why', {message: readReason(message)})}
+        </Text>
       </View>
     </>
   );
