@@ -14,6 +14,9 @@ import type {Identity, Passkeys} from '../device';
 
 export type SignUp = z.infer<typeof signUpSchema>;
 
+/** The phone, not the server, could not make or find a passkey. */
+export class PasskeyFailed extends Error {}
+
 interface PasskeyAnswer {
   challengeId: string;
   credential: PasskeyCredential;
@@ -86,6 +89,8 @@ async function answerChallenge(
 ): Promise<PasskeyAnswer | null> {
   const {challengeId, options} = (await http.post<PasskeyChallenge>(url, {}))
     .data;
-  const credential = await ceremony(options);
+  const credential = await ceremony(options).catch((cause: unknown) => {
+    throw new PasskeyFailed('The passkey ceremony failed', {cause});
+  });
   return credential && {challengeId, credential};
 }

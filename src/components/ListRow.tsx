@@ -48,7 +48,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-        {children}
+        {children ? <View style={styles.below}>{children}</View> : null}
       </View>
       {right ??
         (onPress && <Icon name="chevron-forward" size={18} color="muted" />)}
@@ -74,4 +74,5 @@ const styles = StyleSheet.create({
   },
   icon: {borderRadius: radius.field},
   words: {flex: 1, gap: 2},
+  below: {gap: space.xs, marginTop: space.xs},
 });

@@ -1,6 +1,7 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {
   useContext,
+  useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -38,6 +39,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const topOffset = useTopOffset();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [roomHeight, setRoomHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const runsUnderFooter = contentHeight - space.xxl > roomHeight;
 
   return (
     <View
@@ -61,6 +65,8 @@ export function Screen({
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
+            onLayout={event => setRoomHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             style={styles.fill}
             contentContainerStyle={[styles.scrolled, padded && styles.padded]}>
             {children}
@@ -68,7 +74,11 @@ export function Screen({
         ) : (
           <View style={[styles.fill, padded && styles.padded]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, runsUnderFooter && styles.edge]}>
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -89,5 +99,8 @@ const useStyles = themedStyles(({colors}) => ({
     paddingHorizontal: space.lg,
     paddingTop: space.md,
     paddingBottom: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
   },
+  edge: {borderTopColor: colors.border},
 }));

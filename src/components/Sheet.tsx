@@ -7,6 +7,7 @@ import {
 import {
   useEffect,
   useRef,
+  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -28,7 +29,22 @@ interface SheetProps extends PropsWithChildren {
 }
 
 /** Its children are drawn by OverlayProvider, and see only the contexts above that. */
-export function Sheet({
+export function Sheet(props: SheetProps): ReactElement | null {
+  const [{visible, openings}, setSeen] = useState({
+    visible: false,
+    openings: 0,
+  });
+  if (props.visible !== visible) {
+    setSeen({
+      visible: props.visible,
+      openings: openings + Number(props.visible),
+    });
+  }
+  // A modal that is still closing ignores `present`, so each opening gets a new one.
+  return openings > 0 ? <OpenedSheet key={openings} {...props} /> : null;
+}
+
+function OpenedSheet({
   visible,
   title,
   onClose,
@@ -71,6 +87,7 @@ export function Sheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       topInset={topOffset + insets.top + space.lg}
+      stackBehavior="push"
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={null}

@@ -7,6 +7,7 @@ import {
   type DefaultValues,
   type FieldPath,
   type FieldValues,
+  type UseFormSetFocus,
 } from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import type {z} from 'zod';
@@ -26,6 +27,7 @@ export interface ServerForm<
   Clean,
 > extends Submission {
   control: Control<Typed, unknown, Clean>;
+  setFocus: UseFormSetFocus<Typed>;
 }
 
 /** A form that goes straight to the server. Whatever `send` throws is shown, and what was typed stays. */
@@ -34,11 +36,11 @@ export function useServerForm<Typed extends FieldValues, Clean>(
   defaultValues: NoInfer<DefaultValues<Typed>>,
   send: (values: Clean) => Promise<void>,
 ): ServerForm<Typed, Clean> {
-  const {control, formState, getValues, handleSubmit, setError} = useForm<
-    Typed,
-    unknown,
-    Clean
-  >({resolver: zodResolver(schema), defaultValues});
+  const {control, formState, getValues, handleSubmit, setError, setFocus} =
+    useForm<Typed, unknown, Clean>({
+      resolver: zodResolver(schema),
+      defaultValues,
+    });
   const sending = useRef(false);
 
   function showFailure(error: unknown): void {
@@ -68,6 +70,7 @@ export function useServerForm<Typed extends FieldValues, Clean>(
 
   return {
     control,
+    setFocus,
     submit,
     busy: formState.isSubmitting,
     dirty: formState.isDirty,

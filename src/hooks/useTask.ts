@@ -8,13 +8,16 @@ export interface Task {
 }
 
 /** Work behind a button, whose failure is shown in a toast. */
-export function useTask(work: () => Promise<void>): Task {
+export function useTask(
+  work: () => Promise<void>,
+  describe = describeError,
+): Task {
   const toast = useToast();
   const [busy, setBusy] = useState(false);
 
   async function run(): Promise<void> {
     setBusy(true);
-    await work().catch((error: unknown) => toast.error(describeError(error)));
+    await work().catch((error: unknown) => toast.error(describe(error)));
     setBusy(false);
   }
 

@@ -17,6 +17,8 @@ export const auth = {
     submit: 'Sign in',
     forgot: 'Forgot password?',
     passkey: 'Use a passkey',
+    noPasskey:
+      'This phone offered no passkey. Sign in with your password, then add one in Settings.',
     newHere: 'New here?',
     inviteDetail: 'Your company mailed you a code',
     signUpDetail: 'For supervisors starting a fleet',

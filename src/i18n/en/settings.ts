@@ -4,13 +4,19 @@ export const settings = {
   account: 'Account',
   reminders: 'Reminders',
   remindersDetail: 'Take a break, and overtime',
-  notificationsOff:
-    'Notifications are off, so reminders show only while Dayhaul is open.',
+  notificationsOff: {
+    driver:
+      'Notifications are off, so reminders and messages show only while Dayhaul is open.',
+    supervisor:
+      'Notifications are off, so new messages show only while Dayhaul is open.',
+  },
   allowNotifications: 'Allow notifications',
   timezone: 'Times are shown in {{timezone}}',
   addPasskey: 'Add a passkey',
   passkeyDetail: 'Use your fingerprint or face instead of a password',
   passkeyAdded: 'Passkey added',
+  passkeyFailed:
+    'This phone made no passkey. It may have one for you already, or need a screen lock.',
   logOut: 'Log out',
   logOutTitle: 'Log out?',
   logOutMessage: 'You will need a connection to sign in again.',

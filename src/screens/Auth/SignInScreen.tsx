@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {proveWithPasskey} from '../../api/accounts';
+import {PasskeyFailed, proveWithPasskey} from '../../api/accounts';
 import {
   Banner,
   Button,
@@ -19,6 +19,7 @@ import {useDevice} from '../../context/DeviceContext';
 import {useGate} from '../../context/SessionContext';
 import {useServerForm} from '../../hooks/useServerForm';
 import {useTask} from '../../hooks/useTask';
+import {describeError} from '../../i18n/describeError';
 import {space} from '../../theme';
 import {CornerCircles} from './components/CornerCircles';
 import {EmailField} from './components/fields';
@@ -33,19 +34,25 @@ export function SignInScreen({
   const {http} = useGate();
   const {passkeys} = useDevice();
   const signIn = useSignIn();
-  const {control, submit, busy, failure} = useServerForm(
+  const {control, setFocus, submit, busy, failure} = useServerForm(
     loginSchema,
     {email: '', password: ''},
     login => signIn('login', login),
   );
   const email = useWatch({control, name: 'email'});
 
-  const withPasskey = useTask(async () => {
-    const proof = await proveWithPasskey(http, passkeys);
-    if (proof) {
-      await signIn('passkey', proof);
-    }
-  });
+  const withPasskey = useTask(
+    async () => {
+      const proof = await proveWithPasskey(http, passkeys);
+      if (proof) {
+        await signIn('passkey', proof);
+      }
+    },
+    error =>
+      error instanceof PasskeyFailed
+        ? t('auth.signIn.noPasskey')
+        : describeError(error),
+  );
 
   return (
     <Screen scroll backdrop={<CornerCircles />}>
@@ -59,7 +66,13 @@ export function SignInScreen({
         </Text>
       </View>
       <SignInNotices />
-      <EmailField control={control} name="email" />
+      <EmailField
+        control={control}
+        name="email"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
       <FormField
         control={control}
         name="password"

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Banner,
   ListRow,
   RowGroup,
   Screen,
@@ -9,6 +10,7 @@ import {
   SwitchRow,
 } from '../../components';
 import {useDevice} from '../../context/DeviceContext';
+import {usePermission} from '../../hooks/usePermission';
 import {useAppDispatch, useAppSelector, useMe} from '../../hooks/useStore';
 import {selectOutboxStatus} from '../../redux/selectors';
 import {remindersSwitched} from '../../redux/settingsSlice';
@@ -22,7 +24,9 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {passkeys} = useDevice();
-  const isDriver = useMe().profile.role === 'driver';
+  const {role} = useMe().profile;
+  const isDriver = role === 'driver';
+  const notifications = usePermission('notifications');
   const status = useAppSelector(selectOutboxStatus);
   const remindersOn = useAppSelector(state => state.settings.remindersOn);
 
@@ -55,6 +59,17 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('Sync')}
         />
       </RowGroup>
+      {notifications.granted === false && (
+        <Banner
+          tone="amber"
+          icon="notifications-off"
+          message={t(`settings.notificationsOff.${role}`)}
+          action={{
+            label: t('settings.allowNotifications'),
+            onPress: notifications.allow,
+          }}
+        />
+      )}
 
       <SectionTitle>{t('settings.account')}</SectionTitle>
       <RowGroup>

@@ -1,6 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type Svg from 'react-native-svg';
 import {Button, IconButton, Screen, Text} from '../../components';
 import {useSession} from '../../context/SessionContext';
@@ -54,10 +55,22 @@ export function VehicleScreen({
           onPress={sharing.run}
         />
       }>
-      <VehicleLabel ref={label} vehicle={vehicle} />
-      <Text color="muted" align="center">
-        {t('setup.vehicles.codeHint')}
-      </Text>
+      <View style={styles.centre}>
+        <VehicleLabel ref={label} vehicle={vehicle} />
+        <Text color="muted" align="center">
+          {t('setup.vehicles.codeHint')}
+        </Text>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  centre: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 300,
+  },
+});

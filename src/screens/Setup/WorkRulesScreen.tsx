@@ -7,8 +7,8 @@ import {FormField, FormScreen, RowGroup, SwitchRow} from '../../components';
 import {useMe} from '../../hooks/useStore';
 import {formatMinutes} from '../../i18n/format';
 import {OfflineNotice} from './components/OfflineNotice';
-import {useShowChange} from './useListEntry';
 import {useSetupForm} from './useSetupForm';
+import {useShowChange} from './useShowChange';
 
 const DURATIONS = [
   'dailyStandardMin',

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components';
+import {StyleSheet} from 'react-native';
+import {Button, Text} from '../../../components';
 import {useToast} from '../../../context/ToastContext';
 import {useNow} from '../../../hooks/useNow';
 import {useTask} from '../../../hooks/useTask';
@@ -24,13 +25,18 @@ export function ResendButton({
   // Measured both ways, so that a clock set back cannot lock the button.
   const seconds = WAIT_SECONDS - Math.floor(Math.abs(now - sentAt) / 1000);
 
-  return (
+  return seconds > 0 ? (
+    <Text color="muted" align="center" style={styles.countdown}>
+      {t('auth.resendIn', {seconds})}
+    </Text>
+  ) : (
     <Button
       variant="quiet"
-      label={seconds > 0 ? t('auth.resendIn', {seconds}) : t('auth.resend')}
-      disabled={seconds > 0}
+      label={t('auth.resend')}
       busy={busy}
       onPress={run}
     />
   );
 }
+
+const styles = StyleSheet.create({countdown: {paddingVertical: 14}});

@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {TextInputProps} from 'react-native';
 import {FormField, type FieldBinding} from '../../../components';
 
 type FieldProps<Values extends FieldValues, Output> = FieldBinding<
   Values,
   Output
-> & {onSubmitEditing?(): void};
+> &
+  Pick<TextInputProps, 'onSubmitEditing' | 'returnKeyType' | 'submitBehavior'>;
 
 export function EmailField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output>,

@@ -56,7 +56,7 @@ export function VehicleLabel({
 const useStyles = themedStyles(({colors, shadows}) => ({
   paper: {
     alignSelf: 'center',
-    marginVertical: space.lg,
+    marginBottom: space.xxl,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
