@@ -9,7 +9,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useDevice} from '../context/DeviceContext';
+import {useConfirm} from '../context/DialogContext';
 import {radius, size, space, themedStyles, useTheme} from '../theme';
+import type {Question} from './Dialog';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -24,6 +26,8 @@ interface SwipeToConfirmProps {
   name: string;
   icon?: IconName;
   variant?: 'primary' | 'danger';
+  /** A tap may be an accident, so it asks this first. Leave it out where another step follows anyway. */
+  askOnTap?: Pick<Question, 'title' | 'message' | 'icon'>;
   /** The thumb waits at the far end until this settles, and then returns. */
   onConfirm(): unknown;
 }
@@ -33,11 +37,13 @@ export function SwipeToConfirm({
   name,
   icon = 'arrow-forward',
   variant = 'primary',
+  askOnTap,
   onConfirm,
 }: SwipeToConfirmProps): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
   const {haptics} = useDevice();
+  const ask = useConfirm();
   const [busy, setBusy] = useState(false);
   const running = useRef(false);
   const travel = useSharedValue(1);
@@ -57,6 +63,12 @@ export function SwipeToConfirm({
       running.current = false;
       setBusy(false);
       progress.set(withTiming(0));
+    }
+  };
+
+  const tap = async (): Promise<void> => {
+    if (!askOnTap || (await ask({...askOnTap, confirmLabel: name}))) {
+      await confirm();
     }
   };
 
@@ -95,16 +107,15 @@ export function SwipeToConfirm({
         style={[styles.pill, {backgroundColor: colors[variant]}]}
         onAccessibilityAction={confirm}
         onAccessibilityTap={confirm}
-        onPress={confirm}>
+        onPress={tap}>
         <Animated.View style={fade}>
           <Text variant="button" color="white" align="center">
             {label}
           </Text>
         </Animated.View>
       </Pressable>
-      {/* Lies over the button and takes every touch, so only keys and screen readers can press it. */}
-      <GestureDetector gesture={drag}>
-        <View aria-hidden collapsable={false} style={styles.rail}>
+      <View aria-hidden style={styles.rail}>
+        <GestureDetector gesture={drag}>
           <Animated.View style={[styles.thumb, slide]}>
             {busy ? (
               <ActivityIndicator color={colors[variant]} />
@@ -112,8 +123,8 @@ export function SwipeToConfirm({
               <Icon name={icon} size={24} color={variant} />
             )}
           </Animated.View>
-        </View>
-      </GestureDetector>
+        </GestureDetector>
+      </View>
     </View>
   );
 }
@@ -131,6 +142,7 @@ const useStyles = themedStyles(({colors, shadows}) => ({
   rail: {
     position: 'absolute',
     inset: 0,
+    pointerEvents: 'box-none',
     justifyContent: 'center',
     paddingHorizontal: RIM,
   },

@@ -20,7 +20,7 @@ test('check 2: with the camera denied, an unknown plate starts an unverified jou
   });
   const phone = await openPhone({as: driver, permissions: {camera: 'denied'}});
   const {page} = phone;
-  await swipe(phone, 'Start day');
+  await press(page, 'Start day');
   await expect(field(page, 'Plate')).toBeVisible();
   await press(page, 'Start day');
   await expect(page.getByRole('alert')).toHaveText([

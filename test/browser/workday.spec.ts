@@ -36,11 +36,7 @@ test('check 6: End day with a trip open prompts to end the trip', async ({
   await press(page, 'Start driving');
   await expectState(phone, 'driving');
 
-  const rail = await page.getByRole('button', {name: 'End day'}).boundingBox();
-  await page.mouse.move(rail.x + 30, rail.y + 30);
-  await page.mouse.down();
-  await page.mouse.move(rail.x + rail.width - 10, rail.y + 30, {steps: 12});
-  await page.mouse.up();
+  await press(page, 'End day');
   await expect(page.getByRole('alertdialog')).toContainText(
     'End the trip first',
   );
@@ -52,7 +48,10 @@ test('check 6: End day with a trip open prompts to end the trip', async ({
   await fillIn(page, {'Odometer at the end': '120450'});
   await swipe(phone, 'End trip');
   await expectState(phone, 'working');
-  await endDay(phone);
+  await press(page, 'End day');
+  await expect(page.getByRole('alertdialog')).toContainText('End your day?');
+  await answerDialog(page, 'End day');
+  await expectState(phone, 'off');
   await phone.inspect('home-done');
   await expect
     .poll(() => typesOf(server, company.driver))

@@ -21,6 +21,8 @@ export const home = {
   swipeToStart: 'Swipe to start day',
   endDay: 'End day',
   swipeToEnd: 'Swipe to end day',
+  askEndTitle: 'End your day?',
+  askEnd: 'Your hours stop counting now.',
   dayEnded: 'Day ended',
   trip: {
     open: 'Trip since {{time}}',

@@ -9,6 +9,8 @@ export const tripEnd = {
     'Change it only if it is wrong. Your supervisor sees a correction.',
   note: 'Note (optional)',
   swipe: 'Swipe to end trip',
+  askTitle: 'End this trip?',
+  ask: 'The reading cannot be changed afterwards.',
   end: 'End trip',
   saved: 'Trip ended',
   long: {

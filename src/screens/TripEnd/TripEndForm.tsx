@@ -77,6 +77,11 @@ export function TripEndForm({
         <SwipeToConfirm
           label={t('tripEnd.swipe')}
           name={t('tripEnd.end')}
+          askOnTap={{
+            icon: LOOKS.trip_end.icon,
+            title: t('tripEnd.askTitle'),
+            message: t('tripEnd.ask'),
+          }}
           onConfirm={submit}
         />
       }>

@@ -9,12 +9,18 @@ export const PHOTO = Symbol('photo');
 
 type Answers = Record<string, string | boolean | typeof PHOTO>;
 
-/** Confirms a swipe as a keyboard or a screen reader does. */
-export const swipe = ({page}: Phone, name: string) =>
-  page
+export async function swipe({page}: Phone, name: string) {
+  const pill = page
     .getByRole('button', {name, exact: true})
-    .filter({hasText: 'Swipe'})
-    .press('Enter');
+    .filter({hasText: 'Swipe'});
+  // Hovering waits until the pill is still and nothing covers it.
+  await pill.hover();
+  const {x, y, width, height} = await pill.boundingBox();
+  await page.mouse.move(x + 30, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 10, y + height / 2, {steps: 6});
+  await page.mouse.up();
+}
 
 export const expectState = ({page}: Phone, state: keyof typeof common.state) =>
   expect(

@@ -80,6 +80,15 @@ export function DayControls({
       <SwipeToConfirm
         label={t('home.swipeToEnd')}
         name={t('home.endDay')}
+        askOnTap={
+          day.state === 'working' && !day.openTrip
+            ? {
+                icon: LOOKS.end_day.icon,
+                title: t('home.askEndTitle'),
+                message: t('home.askEnd'),
+              }
+            : undefined
+        }
         onConfirm={endDay}
       />
     </>
