@@ -47,7 +47,7 @@ export class Facts {
   noteAnswer(call: Call, reply: HttpReply): void {
     const {status, kept} = JSON.parse(reply.body);
     const kind = call.route === 'photo' ? null : call.envelope.kind;
-    if (reply.status === 401 || (status === 'stored' && kind === 'logout')) {
+    if (status === 'stored' && kind === 'logout') {
       this.endedTokens.add(call.token);
     }
     if (status === 'stored') {

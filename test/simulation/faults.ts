@@ -1,3 +1,4 @@
+import {SESSION_ENDED} from '@dayhaul/core';
 import type {HttpReply} from '../../src/device';
 import {never} from '../fakes/clock';
 import type {DiskBehaviour} from '../fakes/phone';
@@ -69,6 +70,9 @@ export class FaultyNetwork {
     }
     if (call.route === 'socket' && socket?.dropsAcknowledgements) {
       luck.count('dropped_acknowledgement', call.id);
+    }
+    if (reply.body.includes(SESSION_ENDED)) {
+      referee.facts.endedTokens.add(call.token);
     }
     luck.log(`< ${reply.status} ${call.id}`);
     return reply;
