@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components';
@@ -8,9 +9,10 @@ import {Conversation} from './components/Conversation';
 export function ChatScreen(): ReactElement {
   const {t} = useTranslation();
   const {profile, company} = useMe();
+  const focused = useIsFocused();
   return (
     <Screen title={t('chat.title')} subtitle={company.name}>
-      <Conversation driverId={profile.id} />
+      <Conversation driverId={profile.id} putAway={!focused} />
     </Screen>
   );
 }

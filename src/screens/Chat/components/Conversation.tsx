@@ -16,7 +16,16 @@ import {useMarkSeen} from '../useMarkSeen';
 import {Composer, type Writing} from './Composer';
 import {MessageList} from './MessageList';
 
-export function Conversation({driverId}: {driverId: string}): ReactElement {
+interface ConversationProps {
+  driverId: string;
+  /** A list in a hidden tab cannot follow new messages, so it is made afresh on return. */
+  putAway?: boolean;
+}
+
+export function Conversation({
+  driverId,
+  putAway = false,
+}: ConversationProps): ReactElement {
   const {t} = useTranslation();
   const session = useSession();
   const {thread, known, error} = useAppSelector(state =>
@@ -26,33 +35,38 @@ export function Conversation({driverId}: {driverId: string}): ReactElement {
   const draft = useDraft<Writing>(`chat/${driverId}`);
   const list = useRef<FlashListRef<Line>>(null);
   const side = sideOf(session.userId, driverId);
-  const offline = error?.code === UNREACHABLE;
   useMarkSeen(driverId, thread);
+
+  function renderThread(): ReactElement {
+    if (!lines || !draft || !(known || error)) {
+      return <LoadingBubbles />;
+    }
+    if (lines.length > 0) {
+      return <MessageList listRef={list} lines={lines} />;
+    }
+    return (
+      <ScrollView contentContainerStyle={styles.fill}>
+        {known ? (
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('chat.emptyTitle')}
+            message={t(`chat.empty.${side}`)}
+          />
+        ) : (
+          <ErrorState
+            title={t('chat.notLoaded')}
+            message={error?.message || t('chat.writeAnyway')}
+            offline={error?.code === UNREACHABLE}
+            onRetry={() => catchUp(session, driverId)}
+          />
+        )}
+      </ScrollView>
+    );
+  }
 
   return (
     <>
-      {!lines || !draft || !(known || error) ? (
-        <LoadingBubbles />
-      ) : lines.length > 0 ? (
-        <MessageList listRef={list} lines={lines} />
-      ) : (
-        <ScrollView contentContainerStyle={styles.fill}>
-          {known ? (
-            <EmptyState
-              icon="chatbubbles-outline"
-              title={t('chat.emptyTitle')}
-              message={t(`chat.empty.${side}`)}
-            />
-          ) : (
-            <ErrorState
-              title={t('chat.notLoaded')}
-              message={error?.message || t('chat.writeAnyway')}
-              offline={offline}
-              onRetry={() => catchUp(session, driverId)}
-            />
-          )}
-        </ScrollView>
-      )}
+      {!putAway && renderThread()}
       {draft && (
         <Composer
           driverId={driverId}
