@@ -11,7 +11,6 @@ interface StatTileProps {
   value: string;
   icon?: IconName;
   tone?: Tone;
-  onPress?(): void;
 }
 
 /** Shares a row equally with its neighbours. */
@@ -20,15 +19,13 @@ export function StatTile({
   value,
   icon,
   tone,
-  onPress,
 }: StatTileProps): ReactElement {
   return (
     <Card
       accessible
-      role={onPress ? 'button' : 'group'}
+      role="group"
       aria-label={`${label}: ${value}`}
-      style={styles.tile}
-      onPress={onPress}>
+      style={styles.tile}>
       {icon && <IconCircle icon={icon} tone={tone} />}
       <View>
         <Text variant="button" weight="extraBold">

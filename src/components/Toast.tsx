@@ -8,8 +8,6 @@ import {Text} from './Text';
 
 const LOOKS = {
   success: {icon: 'checkmark-circle', tone: 'green'},
-  info: {icon: 'information-circle', tone: 'blue'},
-  warning: {icon: 'warning', tone: 'amber'},
   error: {icon: 'alert-circle', tone: 'red'},
 } satisfies Record<string, {icon: IconName; tone: Tone}>;
 

@@ -23,8 +23,6 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
   const toaster = useMemo<Toaster>(
     () => ({
       success: message => setToast({kind: 'success', message}),
-      info: message => setToast({kind: 'info', message}),
-      warning: message => setToast({kind: 'warning', message}),
       error: message => setToast({kind: 'error', message}),
     }),
     [],

@@ -2,6 +2,7 @@ import {dateIn, shiftDate} from '@dayhaul/core';
 import {newLogin} from '../../server/test/support';
 import {test as base, expect, type Phone} from './support';
 import {answerDialog, field, fillIn, press} from './support/forms';
+import {settle} from './support/inPage';
 
 /** `office` is the supervisor's phone, open on Setup. */
 const test = base.extend<{office: Phone}>({
@@ -128,7 +129,7 @@ test('a site is placed by pin or by pasted coordinates, assigned and deleted', a
   await page.getByRole('radio', {name: 'Pick a date'}).click();
   await page.locator('input[type=date]').fill(nextWeek);
   await office.inspect('assign-sheet');
-  await press(page, 'Ana Silva');
+  await press(page, /^Ana Silva/);
   await expect(page.getByRole('dialog')).toBeHidden();
   await office.inspect('site-form');
   await press(page, 'Save');
@@ -147,6 +148,25 @@ test('a site is placed by pin or by pasted coordinates, assigned and deleted', a
   await press(page, 'Delete');
   await answerDialog(page, 'Delete');
   await expect(page.getByRole('heading', {name: 'No sites yet'})).toBeVisible();
+});
+
+test('a sheet that is opened again while it closes stays open', async ({
+  office,
+}) => {
+  const {page} = office;
+  await press(page, /^Sites/);
+  await press(page, 'Add site');
+  await press(page, 'Assign a driver');
+  await press(page, 'Close');
+  // Unlike a click, a key does not wait for the closing sheet to get out of the way.
+  await page.getByRole('button', {name: 'Assign a driver'}).press('Enter');
+  await page.evaluate(settle);
+
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await press(page, /^Ana Silva/);
+  await expect(
+    page.getByRole('button', {name: 'Remove Ana Silva, Every day'}),
+  ).toBeVisible();
 });
 
 test('an invite is corrected and withdrawn, and a driver is deactivated and let back in', async ({

@@ -8,7 +8,7 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {ActivationButton} from './components/ActivationButton';
 import {ListScreen} from './components/ListScreen';
 import {PeoplePlaceholder} from './components/PeoplePlaceholder';
-import {isInvite, PersonRow} from './components/PersonRow';
+import {isInvite, nameAndAddress, PersonRow} from './components/PersonRow';
 
 /** Open invites come first and deactivated people last. */
 function rankOf(person: Invite | Profile): number {
@@ -45,7 +45,7 @@ export function PeopleScreen({
         subject="people"
         icon="people"
         things={others}
-        nameOf={({fullName, email}) => `${fullName} ${email}`}
+        nameOf={nameAndAddress}
         rankOf={rankOf}
         renderRow={person => (
           <PersonRow person={person} onPress={() => open(person)} />

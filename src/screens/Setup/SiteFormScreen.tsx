@@ -2,11 +2,10 @@ import {formatPosition, siteForm} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSaveSiteMutation} from '../../api/setup';
-import {FormField, FormScreen} from '../../components';
+import {FormField} from '../../components';
 import type {RootScreenProps} from '../../navigation/routes';
 import {Assignments} from './components/Assignments';
-import {DeleteButton} from './components/DeleteButton';
-import {OfflineNotice} from './components/OfflineNotice';
+import {EntryFormScreen} from './components/EntryFormScreen';
 import {DEFAULT_RADIUS_M, PlaceFields} from './components/PlaceFields';
 import {useListEntry} from './useListEntry';
 import {useSetupForm} from './useSetupForm';
@@ -33,21 +32,12 @@ export function SiteFormScreen({
   );
 
   return (
-    <FormScreen
-      title={t(existing ? 'setup.sites.edit' : 'setup.sites.add')}
+    <EntryFormScreen
+      list="sites"
+      savedName={existing?.name}
       form={form}
-      submitLabel={t('common.save')}
-      right={
-        existing && (
-          <DeleteButton
-            name={existing.name}
-            consequence={t('setup.sites.deleteMessage')}
-            remove={remove}
-            onDeleted={finish}
-          />
-        )
-      }>
-      <OfflineNotice />
+      remove={remove}
+      onDeleted={finish}>
       <FormField
         control={control}
         name="name"
@@ -56,6 +46,6 @@ export function SiteFormScreen({
       />
       <PlaceFields control={control} id={id} />
       <Assignments control={control} />
-    </FormScreen>
+    </EntryFormScreen>
   );
 }

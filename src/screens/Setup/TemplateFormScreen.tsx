@@ -3,10 +3,9 @@ import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useSaveTemplateMutation} from '../../api/setup';
-import {FormField, FormScreen, SegmentedControl} from '../../components';
+import {FormField, SegmentedControl} from '../../components';
 import type {RootScreenProps} from '../../navigation/routes';
-import {DeleteButton} from './components/DeleteButton';
-import {OfflineNotice} from './components/OfflineNotice';
+import {EntryFormScreen} from './components/EntryFormScreen';
 import {blankItem, TemplateItems} from './components/TemplateItems';
 import {useListEntry} from './useListEntry';
 import {useSetupForm} from './useSetupForm';
@@ -30,21 +29,12 @@ export function TemplateFormScreen({
   const moment = useController({control, name: 'moment'}).field;
 
   return (
-    <FormScreen
-      title={t(existing ? 'setup.templates.edit' : 'setup.templates.add')}
+    <EntryFormScreen
+      list="templates"
+      savedName={existing?.name}
       form={form}
-      submitLabel={t('common.save')}
-      right={
-        existing && (
-          <DeleteButton
-            name={existing.name}
-            consequence={t('setup.templates.deleteMessage')}
-            remove={remove}
-            onDeleted={finish}
-          />
-        )
-      }>
-      <OfflineNotice />
+      remove={remove}
+      onDeleted={finish}>
       <FormField
         control={control}
         name="name"
@@ -61,6 +51,6 @@ export function TemplateFormScreen({
         onChange={moment.onChange}
       />
       <TemplateItems control={control} />
-    </FormScreen>
+    </EntryFormScreen>
   );
 }

@@ -2,11 +2,10 @@ import {vehicleForm} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSaveVehicleMutation} from '../../api/setup';
-import {FormField, FormScreen} from '../../components';
+import {FormField} from '../../components';
 import {useMe} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/routes';
-import {DeleteButton} from './components/DeleteButton';
-import {OfflineNotice} from './components/OfflineNotice';
+import {EntryFormScreen} from './components/EntryFormScreen';
 import {useListEntry} from './useListEntry';
 import {useSetupForm} from './useSetupForm';
 
@@ -43,23 +42,14 @@ export function VehicleFormScreen({
   );
 
   return (
-    <FormScreen
-      title={t(existing ? 'setup.vehicles.edit' : 'setup.vehicles.add')}
+    <EntryFormScreen
+      list="vehicles"
+      savedName={existing?.plate}
       form={form}
-      submitLabel={t('common.save')}
-      right={
-        existing && (
-          <DeleteButton
-            name={existing.plate}
-            consequence={t('setup.vehicles.deleteMessage')}
-            remove={remove}
-            onDeleted={outcome =>
-              finish({...outcome, leave: () => navigation.popTo('Vehicles')})
-            }
-          />
-        )
+      remove={remove}
+      onDeleted={outcome =>
+        finish({...outcome, leave: () => navigation.popTo('Vehicles')})
       }>
-      <OfflineNotice />
       <FormField
         control={control}
         name="plate"
@@ -78,6 +68,6 @@ export function VehicleFormScreen({
         inputMode="numeric"
         onSubmitEditing={form.submit}
       />
-    </FormScreen>
+    </EntryFormScreen>
   );
 }

@@ -13,6 +13,7 @@ import {
 import {matchesSearch} from '../../../i18n/matchesSearch';
 import {DayChoice} from './DayChoice';
 import {PeoplePlaceholder} from './PeoplePlaceholder';
+import {nameAndAddress} from './PersonRow';
 import {MOST_WITHOUT_SEARCH, SearchField} from './SearchField';
 
 export function AssignmentPicker({
@@ -34,7 +35,9 @@ export function AssignmentPicker({
   if (drivers.length === 0) {
     return <Banner message={t('setup.sites.noDrivers')} />;
   }
-  const found = drivers.filter(({fullName}) => matchesSearch(fullName, search));
+  const found = drivers.filter(driver =>
+    matchesSearch(nameAndAddress(driver), search),
+  );
   const unshown = found.length - MOST_WITHOUT_SEARCH;
 
   return (
@@ -45,10 +48,11 @@ export function AssignmentPicker({
       )}
       {found.length > 0 ? (
         <RowGroup>
-          {found.slice(0, MOST_WITHOUT_SEARCH).map(({id, fullName}) => (
+          {found.slice(0, MOST_WITHOUT_SEARCH).map(({id, fullName, email}) => (
             <ListRow
               key={id}
               title={fullName}
+              subtitle={email}
               left={<Avatar name={fullName} size={36} />}
               right={<Icon name="add-circle" size={24} color="accent" />}
               onPress={() => onPick({driverId: id, date})}

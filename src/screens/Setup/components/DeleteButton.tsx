@@ -5,11 +5,14 @@ import {useConfirm} from '../../../context/DialogContext';
 import {useTask} from '../../../hooks/useTask';
 import type {Outcome} from '../useSetupForm';
 
-interface DeleteButtonProps {
-  name: string;
-  consequence: string;
+export interface Deletion {
   remove(): Promise<unknown>;
   onDeleted(outcome: Outcome): void;
+}
+
+interface DeleteButtonProps extends Deletion {
+  name: string;
+  consequence: string;
 }
 
 export function DeleteButton({

@@ -10,6 +10,11 @@ export function isInvite(person: Invite | Profile): person is Invite {
   return 'expiresAt' in person;
 }
 
+/** Two people can share a name, so searches look at the address too. */
+export function nameAndAddress({fullName, email}: Invite | Profile): string {
+  return `${fullName} ${email}`;
+}
+
 interface PersonRowProps {
   person: Invite | Profile;
   onPress?(): void;
