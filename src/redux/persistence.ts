@@ -17,12 +17,26 @@ export const SETTINGS_MEMO: MemoName = 'state/settings';
 export async function memoEngine(
   memos: Memos,
   name: MemoName,
-): Promise<Storage> {
+): Promise<Storage & {retryFailedWrite(): void}> {
   const stored = await memos.read(name);
+  let newest: unknown;
+  let failed = false;
+
+  async function write(state: unknown): Promise<void> {
+    newest = state;
+    failed = false;
+    await memos.write(name, state).catch(error => {
+      ignoreStorageFailure(error);
+      failed = true;
+    });
+  }
+
   return {
     getItem: async () => stored,
-    setItem: (_, state) => memos.write(name, state).catch(ignoreStorageFailure),
+    setItem: (_, state) => write(state),
     removeItem: () => memos.remove(name),
+    // redux-persist would try again only when this slice changes.
+    retryFailedWrite: () => failed && write(newest),
   };
 }
 

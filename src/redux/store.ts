@@ -43,20 +43,14 @@ export async function openStore(
   outbox: Outbox,
   http: AxiosInstance,
 ): Promise<AppStore> {
+  const profile = await memoEngine(outbox.memos, PROFILE_MEMO);
+  const settings = await memoEngine(outbox.memos, SETTINGS_MEMO);
   const store = configureStore({
     reducer: combineReducers({
       ...reducers,
       outbox: persisted('outbox', outboxEngine(outbox), reducers.outbox),
-      profile: persisted(
-        'profile',
-        await memoEngine(outbox.memos, PROFILE_MEMO),
-        reducers.profile,
-      ),
-      settings: persisted(
-        'settings',
-        await memoEngine(outbox.memos, SETTINGS_MEMO),
-        reducers.settings,
-      ),
+      profile: persisted('profile', profile, reducers.profile),
+      settings: persisted('settings', settings, reducers.settings),
     }),
     middleware: defaults =>
       defaults({
@@ -68,5 +62,7 @@ export async function openStore(
   });
   await new Promise<void>(rehydrated => persistStore(store, null, rehydrated));
   outbox.onChange(view => store.dispatch(outboxChanged(view)));
+  store.subscribe(profile.retryFailedWrite);
+  store.subscribe(settings.retryFailedWrite);
   return store;
 }

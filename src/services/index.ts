@@ -8,7 +8,6 @@ import {keepInTouch} from './keepInTouch';
 
 /** What runs for as long as a session does, whichever screen shows, or none. */
 const SERVICES: ((session: Session) => Cancel)[] = [
-  // One a line.
   driverServices,
   keepInTouch,
   forRole('driver', followOwnThread),

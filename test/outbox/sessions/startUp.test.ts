@@ -80,3 +80,16 @@ test('a keychain that stays unreadable leads to sign-in, with every item kept', 
   await app.signIn(driver);
   await expectEverythingBack(ids);
 });
+
+test('a setting that met a full disk is written once there is room', async () => {
+  const full = vi
+    .spyOn(app.storage, 'setMany')
+    .mockRejectedValue(new Error('Disk full'));
+  app.session.store.dispatch(remindersSwitched(false));
+  await until(() => JSON.stringify(full.mock.calls).includes('remindersOn'));
+  full.mockRestore();
+
+  const ids = await app.recordOffline(...dayOf(4));
+  await app.restart();
+  await expectEverythingBack(ids);
+});
