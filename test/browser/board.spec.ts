@@ -131,6 +131,12 @@ test('an empty board leads to Setup, and one of 500 draws only what is near', as
   await expect(cards(page, 'Driver 001')).toBeInViewport();
   await scrollUntil(cards(page, 'Driver 500'), 100_000);
   expect(await cards(page).count()).toBeLessThan(30);
+  await press(page, 'Chat with Driver 500');
+  await write(page, 'Welcome');
+  expect(
+    await page.getByRole('group', {includeHidden: true}).count(),
+  ).toBeLessThan(30);
+  await press(page, 'Back');
 
   await field(page, 'Search by name').fill('driver 2');
   await expect(cards(page, 'Driver 002')).toBeInViewport();

@@ -202,6 +202,24 @@ test('a phone catches up on more than a page of missed messages', async ({
   await expect(bubble(page, 'Missed 1')).toBeVisible();
 });
 
+test('an open thread follows a burst of long messages to its end', async ({
+  company,
+  openPhone,
+}) => {
+  await post(company.supervisor, company.driver, 'Orders follow');
+  const phone = await openPhone({as: company.driver});
+  await chatTab(phone.page).click();
+  await expect(bubble(phone.page, 'Orders follow')).toBeVisible();
+  await phone.goOffline();
+  const orders = Array.from({length: 60}, (_, index) =>
+    'Order '.repeat(index < 52 ? 1 : 50),
+  );
+  await post(company.supervisor, company.driver, ...orders, 'That is all');
+
+  await phone.goOnline();
+  await expect(bubble(phone.page, 'That is all')).toBeInViewport();
+});
+
 test('in the background a message is a notification, and stays unread', async ({
   company,
   openPhone,

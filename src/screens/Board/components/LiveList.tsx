@@ -1,5 +1,5 @@
 import {FlashList, type ListRenderItem} from '@shopify/flash-list';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, StyleSheet, View} from 'react-native';
 import {toErrorBody, UNREACHABLE} from '../../../api/http';
@@ -39,6 +39,8 @@ export function LiveList<Item>({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const online = useAppSelector(selectOnline);
+  // With no room every row measures nothing, and the list would draw them all.
+  const [hasRoom, setHasRoom] = useState(true);
   const refresh = useTask(async () => {
     await refetch().unwrap();
   });
@@ -53,7 +55,9 @@ export function LiveList<Item>({
   );
 
   return (
-    <>
+    <View
+      style={styles.fill}
+      onLayout={event => setHasRoom(event.nativeEvent.layout.width > 0)}>
       {items && (Boolean(error) || !online) && (
         <View style={styles.notice}>
           <Banner
@@ -63,33 +67,36 @@ export function LiveList<Item>({
           />
         </View>
       )}
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        tabIndex={0}
-        maintainVisibleContentPosition={SHOW_NEW_ROWS}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.busy}
-            onRefresh={refresh.run}
-            tintColor={colors.muted}
-          />
-        }
-        onEndReached={loadMore}
-        ListEmptyComponent={items && !loadMore ? empty : placeholder}
-        ListFooterComponent={
-          loadMore && !error ? <SkeletonRows count={1} /> : null
-        }
-      />
-    </>
+      {hasRoom && (
+        <FlashList
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={keyOf}
+          tabIndex={0}
+          maintainVisibleContentPosition={SHOW_NEW_ROWS}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+          refreshControl={
+            <RefreshControl
+              refreshing={refresh.busy}
+              onRefresh={refresh.run}
+              tintColor={colors.muted}
+            />
+          }
+          onEndReached={loadMore}
+          ListEmptyComponent={items && !loadMore ? empty : placeholder}
+          ListFooterComponent={
+            loadMore && !error ? <SkeletonRows count={1} /> : null
+          }
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: {flex: 1},
   notice: {paddingHorizontal: space.lg, paddingBottom: space.sm},
   content: {
     flexGrow: 1,

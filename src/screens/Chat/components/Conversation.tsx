@@ -8,7 +8,7 @@ import {useSession} from '../../../context/SessionContext';
 import {useDraft} from '../../../hooks/useDraft';
 import {useAppSelector} from '../../../hooks/useStore';
 import {selectThread} from '../../../redux/chatSlice';
-import {sideOf, type Line} from '../../../redux/thread';
+import {lastPosition, sideOf, type Line} from '../../../redux/thread';
 import {catchUp} from '../../../services/chat/pages';
 import {space} from '../../../theme';
 import {useLines} from '../useLines';
@@ -42,7 +42,13 @@ export function Conversation({
       return <LoadingBubbles />;
     }
     if (lines.length > 0) {
-      return <MessageList listRef={list} lines={lines} />;
+      return (
+        <MessageList
+          listRef={list}
+          lines={lines}
+          newest={lastPosition(thread.messages)}
+        />
+      );
     }
     return (
       <ScrollView contentContainerStyle={styles.fill}>

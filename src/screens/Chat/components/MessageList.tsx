@@ -4,7 +4,14 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import {useCallback, useState, type ReactElement, type RefObject} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View, type NativeScrollEvent} from 'react-native';
 import {Button, IconButton} from '../../../components';
@@ -21,6 +28,8 @@ interface MessageListProps {
   listRef: RefObject<FlashListRef<Line> | null>;
   /** At least one. */
   lines: Line[];
+  /** The position of the server's last message. */
+  newest: number;
 }
 
 const STICK_TO_NEWEST = {
@@ -37,7 +46,11 @@ function isFarFromEnd(scroll: NativeScrollEvent): boolean {
   return contentSize.height - contentOffset.y > 1.5 * layoutMeasurement.height;
 }
 
-export function MessageList({listRef, lines}: MessageListProps): ReactElement {
+export function MessageList({
+  listRef,
+  lines,
+  newest,
+}: MessageListProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
@@ -48,6 +61,15 @@ export function MessageList({listRef, lines}: MessageListProps): ReactElement {
   const [scrolledAway, setScrolledAway] = useState(false);
   const {driverId} = lines[0];
   const oldest = lines[0].position ?? 1;
+
+  // The list's own following goes by estimated heights, and falls short when many come at once.
+  const followed = useRef(newest);
+  useEffect(() => {
+    if (newest > followed.current + 1 && !scrolledAway) {
+      listRef.current?.scrollToEnd({animated: false});
+    }
+    followed.current = newest;
+  }, [newest, scrolledAway, listRef]);
 
   function loadEarlier(): void {
     if (oldest > 1 && paging !== 'busy') {
