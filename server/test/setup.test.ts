@@ -62,6 +62,16 @@ test.each([
   },
 );
 
+test('an edit without a reading leaves the newest one standing', async () => {
+  const {boss, vehicle} = await createTeam(server);
+  const path = `/vehicles/${vehicle.id}`;
+  const newest = await boss.ok('PUT', path, {...VEHICLE, startOdometer: 777});
+  expect(await boss.ok('PUT', path, {plate: 'NEW-2'})).toEqual({
+    ...newest,
+    plate: 'NEW-2',
+  });
+});
+
 test('a printed QR code outlives an edit, and a deleted plate can be used again', async () => {
   const {boss, vehicle, add} = await createTeam(server);
   const {company} = await boss.ok('GET', '/me');

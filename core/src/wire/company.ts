@@ -49,7 +49,8 @@ export interface StandardChange {
 
 export const vehicleSchema = z.object({
   plate: plateField,
-  startOdometer: odometerField,
+  // An edit leaves it out to keep the reading, which a trip end may have moved meanwhile.
+  startOdometer: odometerField.optional(),
 });
 export type VehicleInput = z.infer<typeof vehicleSchema>;
 

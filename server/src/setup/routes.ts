@@ -72,13 +72,19 @@ async function saveVehicle(
   try {
     return await db
       .insertInto('vehicles')
-      .values({...key, ...fields, odometerAt, qrPayload})
+      .values({
+        ...key,
+        ...fields,
+        startOdometer: startOdometer ?? 0,
+        odometerAt,
+        qrPayload,
+      })
       .onConflict(conflict =>
         conflict.columns(KEY_COLUMNS).doUpdateSet({
           ...fields,
           // Mending only the plate must not outrank a trip end still on its way.
-          odometerAt: sql`case when vehicles.start_odometer = ${startOdometer}
-            then vehicles.odometer_at else ${odometerAt} end`,
+          odometerAt: sql`case when vehicles.start_odometer <> ${startOdometer ?? null}
+            then ${odometerAt} else vehicles.odometer_at end`,
         }),
       )
       .returning(VEHICLE_COLUMNS)

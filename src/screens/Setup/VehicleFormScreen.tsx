@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSaveVehicleMutation} from '../../api/setup';
 import {FormField} from '../../components';
-import {useMe} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/routes';
 import {EntryFormScreen} from './components/EntryFormScreen';
 import {useListEntry} from './useListEntry';
@@ -16,7 +15,6 @@ export function VehicleFormScreen({
   const {t} = useTranslation();
   const [saveVehicle] = useSaveVehicleMutation();
   const {id, showSaved, remove} = useListEntry('vehicles', existing?.id);
-  const newest = useMe().vehicles.find(vehicle => vehicle.id === id);
 
   const {control, finish, ...form} = useSetupForm(
     vehicleForm,
@@ -27,9 +25,7 @@ export function VehicleFormScreen({
     async ({plate, startOdometer: typed}) => {
       // A reading left as it was must not undo a newer one.
       const startOdometer =
-        newest && typed === existing?.startOdometer
-          ? newest.startOdometer
-          : typed;
+        typed === existing?.startOdometer ? undefined : typed;
       const saved = await saveVehicle({id, plate, startOdometer}).unwrap();
       showSaved(saved);
       return {
