@@ -1,19 +1,14 @@
 import {Readable} from 'node:stream';
-import type {MeReply, Site, Vehicle} from '@dayhaul/core';
+import type {MeReply, Site} from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
-import type {Queries} from '../database/open';
+import {sql} from 'kysely';
+import type {Database} from '../database/open';
 import {allow} from '../http/access';
 import {readOpenDay} from '../journal/records';
 import type {Services} from '../services';
 import {readCompany} from './company';
 import {sharedRead} from './sharedRead';
-import {
-  inUseAt,
-  PLACE_COLUMNS,
-  TEMPLATE_COLUMNS,
-  toSite,
-  VEHICLE_COLUMNS,
-} from './things';
+import {inUseAt, PLACE_COLUMNS, TEMPLATE_COLUMNS, toSite} from './things';
 
 interface Setup extends Omit<MeReply, 'profile' | 'vehicles' | 'openDay'> {
   /** Half a megabyte for 2,000 trucks, so replies share these bytes. */
@@ -42,16 +37,11 @@ export function meRoute(app: FastifyInstance, {db}: Services): void {
   });
 }
 
-async function readSetup(db: Queries, companyId: string): Promise<Setup> {
+async function readSetup(db: Database, companyId: string): Promise<Setup> {
   const inUse = inUseAt(companyId);
-  const [company, vehicles, templates, sites] = await Promise.all([
+  const [company, vehiclesJson, templates, sites] = await Promise.all([
     readCompany(db, companyId),
-    db
-      .selectFrom('vehicles')
-      .select(VEHICLE_COLUMNS)
-      .where(inUse)
-      .orderBy('plate')
-      .execute(),
+    readVehiclesJson(db, companyId),
     db
       .selectFrom('checklistTemplates')
       .select(TEMPLATE_COLUMNS)
@@ -67,10 +57,24 @@ async function readSetup(db: Queries, companyId: string): Promise<Setup> {
   ]);
   return {
     ...company,
-    vehiclesJson: Buffer.from(JSON.stringify(vehicles satisfies Vehicle[])),
+    vehiclesJson,
     templates,
     sites: sites.map(toSite),
   };
+}
+
+/** PostgreSQL writes the `Vehicle[]`, since parsing thousands of rows here would hold up every other call. */
+async function readVehiclesJson(
+  db: Database,
+  companyId: string,
+): Promise<Buffer> {
+  const [{json}] = await db.prepared(sql<{json: string}>`
+    select array_to_json(array(select vehicle from (
+      select id, plate, qr_payload as "qrPayload", start_odometer as "startOdometer",
+        to_char(odometer_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "odometerAt"
+      from vehicles where ${inUseAt(companyId)}
+    ) vehicle order by plate))::text as json`);
+  return Buffer.from(json);
 }
 
 function asSeenBy(driverId: string, site: Site): Site {
