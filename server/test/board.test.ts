@@ -50,6 +50,23 @@ test("the board follows a driver's day live, and a late upload of an older day d
   expect(await rowOf(boss)).toMatchObject(state);
 });
 
+test('a day dated in the future holds the board only until the next one starts', async () => {
+  const {boss, phone, truck} = await createTeam(server);
+  const future = phone.day('2126-03-01T06:00:00Z');
+  await phone.deliver(
+    future.start(truck),
+    future.event('meal', 30),
+    phone.message('Hello'),
+  );
+  expect((await rowOf(boss)).state).toBe('meal');
+
+  await phone.deliver(
+    future.event('end_day', 60),
+    phone.day('2026-03-02T06:00:00Z').start(truck),
+  );
+  expect((await rowOf(boss)).state).toBe('working');
+});
+
 test('reviews are announced, paged newest first, and counted until seen', async () => {
   const {boss, driver, phone, reviews} = await createTeam(server);
   const colleague = createPhone(

@@ -34,6 +34,7 @@ const journeyPlan = fc.record({
         minutes(300),
         minutes(1800),
         minutes(120).map(back => -back),
+        minutes(1500).map(back => -back),
       ),
     }),
     {maxLength: 4},

@@ -133,6 +133,36 @@ test('a clock set back gives no negative time, and is flagged once', () => {
   ]);
 });
 
+test('a tap made while the clock was a year ahead does not stretch the day', () => {
+  const book = logbook()
+    .at(monday('08:00'), 'start')
+    .at(monday('09:00', 365), 'loading')
+    .at(monday('12:00'), 'meal')
+    .at(monday('13:00'), 'driving');
+  expect(book.day().since).toBe(monday('13:00'));
+  book.at(monday('18:00'), 'end');
+  expect(totals(book)).toEqual({workedMin: 540, breakMin: 60, overtimeMin: 60});
+  expect(book.journeys()[0].steps.flatMap(step => step.flags)).toEqual([
+    'clock_moved_back',
+  ]);
+});
+
+test.each([
+  ['started on a clock that was years behind', -5000, 2],
+  ['ended on a clock that was a year ahead', -1, 365],
+])('a day %s takes nothing from the dates that it covers', (_, from, to) => {
+  const wrong = logbook()
+    .at(monday('08:00', from), 'start')
+    .at(monday('16:00', to), 'end');
+  const sound = logbook()
+    .at(monday('08:00'), 'start')
+    .at(monday('17:00'), 'meal')
+    .at(monday('18:00'), 'end');
+  expect(totals(logbook([...wrong.records, ...sound.records]))).toEqual(
+    totals(sound),
+  );
+});
+
 test('a week runs from Monday, and a month has all its dates', () => {
   const book = logbook()
     .at(monday('08:00', 6), 'start')

@@ -1,6 +1,7 @@
 import {dateIn, MINUTE_MS} from '../calendar';
 import {groupBy} from '../groupBy';
 import {DEFAULT_WORK_RULE, type StandardChange} from '../wire/company';
+import {compareText} from './order';
 import {byStart, type Journey} from './replay';
 import {isBreak} from './states';
 
@@ -40,6 +41,8 @@ interface Span {
   from: number;
   to: number;
   resting: boolean;
+  /** The date that its journey counts on. */
+  date: string;
   /** The journey's place, oldest first. */
   rank: number;
 }
@@ -54,17 +57,23 @@ export function tallyDays(
   context: HoursContext,
 ): Map<string, DayTally> {
   const ordered = [...journeys].sort(byStart);
-  const counted = ordered.map(journey => ({journey, workedMs: 0, breakMs: 0}));
+  const dates = ordered.map(({startedAt}) =>
+    dateIn(context.timezone, startedAt),
+  );
+  const counted = ordered.map((journey, rank) => ({
+    journey,
+    date: dates[rank],
+    workedMs: 0,
+    breakMs: 0,
+  }));
   for (const {from, to, resting, rank} of countedOnce(
-    spansOf(ordered, context.now),
+    spansOf(ordered, dates, context.now),
   )) {
     counted[rank][resting ? 'breakMs' : 'workedMs'] += to - from;
   }
 
   const tallies = new Map<string, DayTally>();
-  for (const [date, ofDate] of groupBy(counted, ({journey}) =>
-    dateIn(context.timezone, journey.startedAt),
-  )) {
+  for (const [date, ofDate] of groupBy(counted, part => part.date)) {
     const standardMin = standardAt(
       context.standardChanges,
       ofDate[0].journey.startedAt,
@@ -131,18 +140,32 @@ export function toMinutes(durationMs: number): number {
   return Math.round(durationMs / MINUTE_MS);
 }
 
-function spansOf(ordered: Journey[], now: number): Span[] {
+function spansOf(ordered: Journey[], dates: string[], now: number): Span[] {
   return ordered.flatMap((journey, rank) =>
     journey.stints.map(({from, to, state}) => ({
       from,
       to: to ?? runsUntil(journey, ordered, now),
       resting: isBreak(state),
+      date: dates[rank],
       rank,
     })),
   );
 }
 
-/** Cuts overlapping spans so that each moment counts once: as work if any phone says so. */
+/**
+ * Which span a moment counts for. The later date comes first, so that a day
+ * stretched by a wrong clock or a missed end empties no other. Within a date it
+ * is work if any phone says so.
+ */
+function byClaim(a: Span, b: Span): number {
+  return (
+    compareText(b.date, a.date) ||
+    Number(a.resting) - Number(b.resting) ||
+    a.rank - b.rank
+  );
+}
+
+/** Cuts overlapping spans so that each moment counts once. */
 function countedOnce(spans: Span[]): Span[] {
   const upcoming = spans.sort((a, b) => b.from - a.from);
   const edges = [...new Set(spans.flatMap(({from, to}) => [from, to]))].sort(
@@ -153,9 +176,7 @@ function countedOnce(spans: Span[]): Span[] {
     while (upcoming.at(-1)?.from === from) {
       running.push(...upcoming.splice(-1));
     }
-    running = running
-      .filter(span => span.to > from)
-      .sort((a, b) => Number(a.resting) - Number(b.resting) || a.rank - b.rank);
+    running = running.filter(span => span.to > from).sort(byClaim);
     return running.length > 0
       ? [{...running[0], from, to: edges[index + 1]}]
       : [];

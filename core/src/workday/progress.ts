@@ -1,6 +1,10 @@
+import {HOUR_MS} from '../calendar';
 import type {Flag, ItemOf, WorkRecord} from '../wire/items';
 import type {Bind} from '../wire/payloads';
 import {isAllowed, stateAfter, type WorkState} from './states';
+
+/** A clock that comes back this far, to a time within the day, had been wrong. */
+const CLOCK_LEAP_MS = 12 * HOUR_MS;
 
 export interface OpenTrip {
   id: string;
@@ -21,7 +25,7 @@ export interface OpenVisit {
 export interface Progress {
   journeyId: string;
   state: WorkState;
-  /** When the state began. It never moves back, so no interval is negative. */
+  /** When the state began. It moves back only to undo a leap of the clock. */
   since: number;
   /** The phone's own time on the last event or trip end; null before the first. */
   lastStampAt: number | null;
@@ -156,12 +160,12 @@ function readStamp(step: Step, stamp: {at: string; lateEnd?: boolean}): number {
   if (progress.lastStampAt === null) {
     progress.startedAt = at;
     progress.since = at;
-  } else {
-    flagIf(
-      step,
-      'clock_moved_back',
-      at < progress.lastStampAt && !stamp.lateEnd,
-    );
+  } else if (!stamp.lateEnd) {
+    flagIf(step, 'clock_moved_back', at < progress.lastStampAt);
+    const withinDay = progress.endedAt === null && at >= progress.startedAt;
+    if (withinDay && progress.since - at > CLOCK_LEAP_MS) {
+      progress.since = at;
+    }
   }
   progress.lastStampAt = at;
   return Math.max(at, progress.since);

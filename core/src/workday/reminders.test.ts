@@ -37,6 +37,20 @@ test('other work stops the counter, and splits a break', () => {
   expect(reminder('take_break', book, '11:40').at).toBe(monday('12:10'));
 });
 
+test.each([
+  ['10:29', '10:59'],
+  ['10:30', '16:00'],
+])(
+  'time between two days is a break like any other: off from 10:00 to %s, the reminder is at %s',
+  (resumed, due) => {
+    const book = drove300()
+      .at(monday('10:10'), 'end')
+      .at(monday(resumed), 'start')
+      .at(monday(resumed), 'driving');
+    expect(reminder('take_break', book, resumed).at).toBe(monday(due));
+  },
+);
+
 test('a reminder keeps its key until a full break', () => {
   const book = drove300().at(monday('10:05'), 'driving');
   const {key} = reminder('take_break', book, '10:05');

@@ -1,7 +1,7 @@
 import {dateIn, HOUR_MS, MINUTE_MS} from '../calendar';
 import type {WorkRule} from '../wire/company';
 import {tallyDays, type HoursContext} from './hours';
-import {findOpenDay, type Journey} from './replay';
+import {byStart, findOpenDay, type Journey, type Stint} from './replay';
 import {isBreak} from './states';
 
 const NIGHT_IN_CAB_MS = 7 * HOUR_MS;
@@ -24,11 +24,13 @@ interface DrivingRun {
 /** Negative once the limit is passed. */
 export function drivingLeftMs(
   day: Journey,
+  journeys: readonly Journey[],
   rule: WorkRule,
   now: number,
 ): number {
   return (
-    rule.maxContinuousDriveMin * MINUTE_MS - drivingRun(day, rule, now).drivenMs
+    rule.maxContinuousDriveMin * MINUTE_MS -
+    drivingRun(day, journeys, rule, now).drivenMs
   );
 }
 
@@ -47,8 +49,8 @@ export function planReminders(
   if (day.state === 'driving') {
     reminders.push({
       kind: 'take_break',
-      key: `${drivingRun(day, rule, now).firstRecordId}/${rule.maxContinuousDriveMin}`,
-      at: now + drivingLeftMs(day, rule, now),
+      key: `${drivingRun(day, journeys, rule, now).firstRecordId}/${rule.maxContinuousDriveMin}`,
+      at: now + drivingLeftMs(day, journeys, rule, now),
     });
   }
   const date = dateIn(timezone, day.startedAt);
@@ -81,10 +83,30 @@ export function forgottenEnd(
   return now - breakBegan > NIGHT_IN_CAB_MS ? {suggestedAt: breakBegan} : null;
 }
 
-function drivingRun(day: Journey, rule: WorkRule, now: number): DrivingRun {
+/** Changing trucks takes a new day, so earlier days count too, with the time between as rest. */
+function stintsUpTo(day: Journey, journeys: readonly Journey[]): Stint[] {
+  const stints = journeys
+    .filter(({endedAt}) => endedAt !== null && endedAt <= day.startedAt)
+    .sort(byStart)
+    .concat(day)
+    .flatMap(journey => journey.stints);
+  return stints.flatMap((stint, index): Stint[] => {
+    const from = stints[index - 1]?.to ?? stint.from;
+    return from < stint.from
+      ? [{...stint, state: 'rest', from, to: stint.from}, stint]
+      : [stint];
+  });
+}
+
+function drivingRun(
+  day: Journey,
+  journeys: readonly Journey[],
+  rule: WorkRule,
+  now: number,
+): DrivingRun {
   let run: DrivingRun = {drivenMs: 0, firstRecordId: null};
   let breakMs = 0;
-  for (const {state, from, to, recordId} of day.stints) {
+  for (const {state, from, to, recordId} of stintsUpTo(day, journeys)) {
     const lengthMs = Math.max(0, (to ?? now) - from);
     if (isBreak(state)) {
       breakMs += lengthMs;

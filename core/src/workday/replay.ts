@@ -64,6 +64,10 @@ function stintsOf(steps: Step[], endedAt: number): Stint[] {
   });
   // A day ended afterwards can end before its last records, which then count for nothing.
   const times = changes.map(({progress}) => Math.min(progress.since, endedAt));
+  // A time from a clock that leapt ahead gives way to the next, so no stint is negative.
+  for (let index = times.length - 2; index >= 0; index--) {
+    times[index] = Math.min(times[index], times[index + 1]);
+  }
   return changes
     .map(({record, progress}, index) => ({
       state: progress.state,

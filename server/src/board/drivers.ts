@@ -57,6 +57,7 @@ export async function readDriverStates(
 /**
  * The newest journey is the last to start, so a late upload of an older day
  * rewinds nothing. One known only from a stray checklist or visit is no day.
+ * One that a wrong clock dated in the future counts only until another is heard of.
  */
 function driversWhere(condition: RawBuilder<unknown>): RawBuilder<StateRow> {
   return sql`
@@ -69,6 +70,9 @@ function driversWhere(condition: RawBuilder<unknown>): RawBuilder<StateRow> {
     left join lateral (
       select progress, vehicle_id from journeys
       where driver_id = u.id and (state <> 'off' or ended_at is not null)
+        and (started_at < now() + interval '1 hour' or id = (
+          select journey_id from ledger where user_id = u.id and kind = 'event'
+          order by position desc limit 1))
       order by started_at desc limit 1
     ) j on true
     where u.role = 'driver' and ${condition}`;

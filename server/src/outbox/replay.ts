@@ -70,7 +70,7 @@ export async function replayWith(
   };
 }
 
-/** The hours of every journey on the dates that an ended journey covers, since they share a standard and may overlap. */
+/** The hours of every journey on the dates that an ended journey bears on, since they share a standard and may overlap. */
 async function sharesAround(
   {services, caller}: Arrival,
   journey: Journey,
@@ -80,14 +80,33 @@ async function sharesAround(
   }
   const context = await readHoursContext(services, caller.companyId);
   const {timezone} = context;
-  const first = dateIn(timezone, journey.startedAt);
+  const own = dateIn(timezone, journey.startedAt);
   const last = dateIn(timezone, journey.endedAt);
-  const around = await readDates(services.db, caller.id, timezone, first, last);
-  const others = replayJourneys(
-    around
-      .map(({item}) => item)
-      .filter(({payload}) => payload.journeyId !== journey.journeyId),
+  async function othersFrom(date: string): Promise<Journey[]> {
+    const stored = await readDates(
+      services.db,
+      caller.id,
+      timezone,
+      date,
+      last,
+    );
+    return replayJourneys(
+      stored
+        .map(({item}) => item)
+        .filter(({payload}) => payload.journeyId !== journey.journeyId),
+    );
+  }
+
+  const near = await othersFrom(own);
+  // An earlier date's journey that runs into this one gives up the time that they share.
+  const overrunning = near.find(
+    ({startedAt, endedAt}) =>
+      startedAt < journey.startedAt &&
+      endedAt !== null &&
+      endedAt > journey.startedAt,
   );
+  const first = dateIn(timezone, (overrunning ?? journey).startedAt);
+  const others = first === own ? near : await othersFrom(first);
   return [...tallyDays([journey, ...others], context)]
     .filter(([date]) => date >= first && date <= last)
     .flatMap(([, tally]) => tally.shares);

@@ -28,9 +28,10 @@ export function OnDutyCard({
   const {t} = useTranslation();
   const styles = useStyles();
   const {company, workRule} = useMe();
+  const journeys = useAppSelector(selectJourneys);
   const now = useNow(1000);
   const elapsedMs = Math.max(0, now - day.since);
-  const leftMs = drivingLeftMs(day, workRule, now);
+  const leftMs = drivingLeftMs(day, journeys, workRule, now);
   const toneWhileAllowed = leftMs > BREAK_SOON_MS ? 'blue' : 'amber';
 
   return (
