@@ -78,9 +78,14 @@ export function eventually(read: () => unknown) {
 }
 
 /** Connects a socket for the length of the test. Rejects with the server's refusal. */
-export async function connect({url}: {url: string}, {token}: {token?: string}) {
+export async function connect(
+  {url}: {url: string},
+  {token}: {token?: string},
+  extraHeaders = {},
+) {
   const socket = io(url, {
     auth: {token},
+    extraHeaders,
     transports: ['websocket'],
     forceNew: true,
     reconnection: false,

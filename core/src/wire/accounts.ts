@@ -28,7 +28,8 @@ const timezoneField = z
 
 const deviceLabel = z.object({id: textField(200), model: textField(200)});
 export type DeviceLabel = z.infer<typeof deviceLabel>;
-const device = deviceLabel.optional();
+// Nobody types it, so an odd one must not keep its user from signing in.
+const device = deviceLabel.optional().catch(undefined);
 
 export const signUpSchema = z.object({
   companyName: requiredText(LIMITS.nameChars, "Enter the company's name"),

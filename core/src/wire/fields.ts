@@ -45,10 +45,24 @@ export function requiredText(maxChars: number, whenEmpty: string): z.ZodString {
   return textField(maxChars).trim().min(1, whenEmpty);
 }
 
+/** Many JSON writers put null for a field that they leave out. */
+export function omissible<Value>(
+  field: z.ZodType<Value>,
+): z.ZodOptional<z.ZodType<Value | undefined>> {
+  return field
+    .nullable()
+    .transform(value => value ?? undefined)
+    .optional();
+}
+
 export const idField = z.guid('Must be a UUID').toLowerCase();
 
-export const instantField = z.iso
-  .datetime('Must be an ISO 8601 time in UTC')
+const INSTANT_FORMAT = 'Must be an ISO 8601 time in UTC';
+
+export const instantField = z
+  .string(INSTANT_FORMAT)
+  .overwrite(time => time.replace(/\+00:00$/, 'Z'))
+  .check(z.iso.datetime(INSTANT_FORMAT))
   .max(30)
   .regex(/^(19|2\d)/, 'Must be between the years 1900 and 2999');
 

@@ -8,6 +8,7 @@ import {
   longitudeField,
   noteField,
   odometerField,
+  omissible,
   plateField,
   textField,
 } from './fields';
@@ -25,14 +26,14 @@ const bindSchema = z.discriminatedUnion('method', [
   z.object({
     method: z.literal('qr'),
     vehicleId: idField,
-    plate: plateField.optional(),
+    plate: omissible(plateField),
   }),
   // `vehicleId` is the driver's pick when the typed plate fits several vehicles.
   z.object({
     method: z.literal('manual'),
     plate: plateField,
     reason: z.enum(BIND_REASONS),
-    vehicleId: idField.optional(),
+    vehicleId: omissible(idField),
   }),
 ]);
 export type Bind = z.infer<typeof bindSchema>;
@@ -47,7 +48,7 @@ export const EVENT_TYPES = [
 export type EventType = (typeof EVENT_TYPES)[number];
 
 /** Marks a time that the driver gave afterwards, for a day left open. */
-const lateEndField = z.boolean().optional();
+const lateEndField = omissible(z.boolean());
 
 export const eventPayload = z
   .object({
@@ -55,13 +56,13 @@ export const eventPayload = z
     type: z.enum(EVENT_TYPES),
     at: instantField,
     note: textField(LIMITS.noteChars).nullish(),
-    noteDeleted: z.boolean().optional(),
+    noteDeleted: omissible(z.boolean()),
     lat: latitudeField.nullable(),
     lng: longitudeField.nullable(),
     gpsWeak: z.boolean(),
-    bind: bindSchema.optional(),
-    trip: z.object({id: idField, startOdometer: odometerField}).optional(),
-    eventId: idField.optional(),
+    bind: omissible(bindSchema),
+    trip: omissible(z.object({id: idField, startOdometer: odometerField})),
+    eventId: omissible(idField),
     lateEnd: lateEndField,
   })
   .refine(event => event.type !== 'start_day' || event.bind, {
@@ -89,7 +90,7 @@ export const tripEndPayload = z.object({
   tripId: idField,
   at: instantField,
   endOdometer: odometerField,
-  startOdometer: odometerField.optional(),
+  startOdometer: omissible(odometerField),
   note: textField(LIMITS.tripNoteChars).nullish(),
   lateEnd: lateEndField,
 });

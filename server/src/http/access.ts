@@ -43,7 +43,7 @@ export function guardRoutes(app: FastifyInstance, services: Services): void {
   });
 }
 
-export function tokenOf({headers}: FastifyRequest): string {
+export function tokenOf({headers}: Pick<FastifyRequest, 'headers'>): string {
   return /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 }
 

@@ -3,6 +3,7 @@ import type {FastifyInstance} from 'fastify';
 import {sql} from 'kysely';
 import {identifyActive} from '../accounts/sessions';
 import {markRead} from '../chat/markRead';
+import {tokenOf} from '../http/access';
 import {explain} from '../http/errors';
 import {fromSocket} from '../outbox/delivery';
 import type {Ingest} from '../outbox/ingest';
@@ -46,7 +47,7 @@ export function serveSockets(
 
   io.use(async (socket, next) => {
     try {
-      socket.data = await identifyActive(services, tokenOf(socket));
+      socket.data = await identifyActive(services, tokenOfSocket(socket));
       next();
     } catch (error) {
       const {body} = explain(error, services.log);
@@ -58,7 +59,7 @@ export function serveSockets(
     socket.join(roomsOf(socket));
     for (const [event, handle] of Object.entries(handlers)) {
       socket.on(event as keyof ClientEvents, (...sent) =>
-        answer(handle(tokenOf(socket), sent[0]), sent.at(-1)),
+        answer(handle(tokenOfSocket(socket), sent[0]), sent.at(-1)),
       );
     }
   });
@@ -70,9 +71,9 @@ export function serveSockets(
   });
 }
 
-function tokenOf({handshake}: Connection): string {
+function tokenOfSocket({handshake}: Connection): string {
   const {token} = handshake.auth;
-  return typeof token === 'string' ? token : '';
+  return typeof token === 'string' ? token : tokenOf(handshake);
 }
 
 function roomsOf({data: caller}: Connection): string[] {

@@ -6,7 +6,12 @@ import {ApiError, explain, notFound, sendError} from '../http/errors';
 import {asRefusal, isAboutContent} from '../outbox/refusals';
 import type {Services} from '../services';
 
-const IMAGE_TYPES = ['image/jpeg', 'image/png'];
+/** The type that a photo is served as, by the type that it was sent as. */
+const IMAGE_TYPES = {
+  'image/jpeg': 'image/jpeg',
+  'image/png': 'image/png',
+  'application/octet-stream': 'image/jpeg',
+};
 const photoQuery = z.object({ownerId: idField.optional()});
 
 interface Upload {
@@ -58,9 +63,9 @@ function uploadRoute(
   {db, limits, now}: Services,
 ): void {
   scope.removeAllContentTypeParsers();
-  for (const contentType of IMAGE_TYPES) {
+  for (const [sentAs, contentType] of Object.entries(IMAGE_TYPES)) {
     scope.addContentTypeParser(
-      contentType,
+      sentAs,
       {parseAs: 'buffer'},
       (_request, bytes, done) => done(null, {contentType, bytes}),
     );
