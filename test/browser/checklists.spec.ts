@@ -110,6 +110,7 @@ test('checklists name what is missing, and outlive a restart and a full disk', a
   await phone.setDisk('full');
   await press(page, 'Submit');
   await expect(page.getByText('Not saved')).toBeVisible();
+  expect((await phone.read('haptics')).at(-1)).toBe('error');
   await expect(field(page, 'Reefer temperature')).toHaveValue('-18,5');
   await phone.setDisk('working');
   await page.getByRole('button', {name: 'Submit'}).dblclick();

@@ -45,7 +45,6 @@ export const EVENT_TYPES = [
   'end_day',
   'note_deleted',
 ] as const;
-export type EventType = (typeof EVENT_TYPES)[number];
 
 /** Marks a time that the driver gave afterwards, for a day left open. */
 const lateEndField = omissible(z.boolean());

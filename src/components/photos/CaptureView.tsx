@@ -4,9 +4,9 @@ import {ActivityIndicator, View} from 'react-native';
 import {useDevice} from '../../context/DeviceContext';
 import type {Shutter} from '../../device';
 import {radius, space, themedStyles, useTheme} from '../../theme';
-import {IconButton} from '../IconButton';
 import {Touchable} from '../Touchable';
 import {DarkRoom} from './DarkRoom';
+import {TorchButton} from './TorchButton';
 
 interface CaptureViewProps {
   busy: boolean;
@@ -32,15 +32,7 @@ export function CaptureView({
     <DarkRoom
       label={t('photos.useCamera')}
       onClose={onClose}
-      corner={
-        <IconButton
-          icon={torch ? 'flashlight' : 'flashlight-outline'}
-          variant="overlay"
-          color={torch ? 'sun' : 'white'}
-          label={t(torch ? 'photos.torchOff' : 'photos.torchOn')}
-          onPress={() => setTorch(!torch)}
-        />
-      }
+      corner={<TorchButton lit={torch} onChange={setTorch} />}
       footer={
         <Touchable
           aria-label={t('photos.shutter')}

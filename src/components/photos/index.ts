@@ -1,2 +1,3 @@
 export {Photo} from './Photo';
 export {PhotoPicker} from './PhotoPicker';
+export {TorchButton} from './TorchButton';

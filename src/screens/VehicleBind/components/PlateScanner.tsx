@@ -5,6 +5,7 @@ import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Path} from 'react-native-svg';
 import {Banner, Button, IconButton, Text} from '../../../components';
+import {TorchButton} from '../../../components/photos';
 import {useDevice} from '../../../context/DeviceContext';
 import {useMe} from '../../../hooks/useStore';
 import {space, themedStyles, useTheme} from '../../../theme';
@@ -81,13 +82,7 @@ export function PlateScanner({
             style={styles.title}>
             {t('bind.scanTitle')}
           </Text>
-          <IconButton
-            icon={torch ? 'flashlight' : 'flashlight-outline'}
-            variant="overlay"
-            color={torch ? 'sun' : 'white'}
-            label={t(torch ? 'photos.torchOff' : 'photos.torchOn')}
-            onPress={() => setTorch(!torch)}
-          />
+          <TorchButton lit={torch} onChange={setTorch} />
         </View>
       </View>
       <View aria-hidden style={styles.middle}>
