@@ -58,3 +58,14 @@ test("the start reading is the newer of the list's and this phone's last trip", 
     startReading({...BIND, plate: 'NEW 1'}, listedAt('13:00'), journeys),
   ).toBeNull();
 });
+
+test('a trip dated ahead by a wrong clock does not outrank the next one', () => {
+  const book = logbook()
+    .at(monday('08:00', 365), 'start')
+    .at(monday('08:00', 365), 'driving')
+    .at(monday('09:00', 365), 'end')
+    .at(monday('10:00'), 'start')
+    .at(monday('10:00'), 'driving');
+  book.tap(monday('11:00'), {type: 'end_trip', endOdometer: 1500});
+  expect(startReading(BIND, [], book.journeys())).toBe(1500);
+});

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import type {Vehicle} from './wire/company';
 import {idField, plateField} from './wire/fields';
 import type {Bind} from './wire/payloads';
+import {inOrderMade} from './workday/order';
 import type {Journey} from './workday/replay';
 
 /** A longer trip is more likely a slip of the thumb, so the driver confirms it. */
@@ -81,17 +82,16 @@ export function startReading(
   const readings = listed
     ? [{km: listed.startOdometer, at: Date.parse(listed.odometerAt)}]
     : [];
-  for (const journey of journeys) {
-    const tripEnd = journey.steps
-      .map(step => step.record)
-      .filter(record => record.kind === 'trip_end')
-      .at(-1);
-    if (tripEnd && journey.bind && identify(journey.bind) === wanted) {
-      readings.push({
-        km: tripEnd.payload.endOdometer,
-        at: Date.parse(tripEnd.payload.at),
-      });
-    }
+  // In the order made, or one dated ahead by a wrong clock would outrank all that follow.
+  const lastTrip = inOrderMade(
+    journeys
+      .filter(journey => journey.bind && identify(journey.bind) === wanted)
+      .flatMap(journey => journey.steps.map(step => step.record))
+      .filter(record => record.kind === 'trip_end'),
+  ).at(-1);
+  if (lastTrip?.kind === 'trip_end') {
+    const {endOdometer, at} = lastTrip.payload;
+    readings.push({km: endOdometer, at: Date.parse(at)});
   }
   return readings.sort((a, b) => a.at - b.at).at(-1)?.km ?? null;
 }

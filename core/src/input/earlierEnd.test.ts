@@ -51,10 +51,23 @@ test.each([
   [{time: '24:00'}, monday('23:00')],
   [{time: '06:00'}, monday('05:00:30')],
   [{time: '8'}, 'time: That could be morning or evening. Type 08:00 or 20:00'],
+  [{time: 'evening'}, 'time: Enter a time, like 18:30'],
   [{time: '05:59'}, 'time: That time is before your day started'],
   [{time: '05:01', date: '2026-03-03'}, 'time: That time has not come yet'],
 ])("%j in the company's timezone gives %j", (typed, result) => {
   expect(read(typed)).toBe(result);
+});
+
+test.each([
+  ['10:30', 'time: That could be morning or evening. Type 10:30 am or 22:30'],
+  ['10:30 am', monday('09:30')],
+  ['11', monday('10:00')],
+])('with work recorded at 11:00, %j gives %j', (time, result) => {
+  const day = logbook()
+    .at(monday('05:00'), 'start')
+    .at(monday('10:00:30'), 'loading')
+    .day();
+  expect(read({time}, {day})).toBe(result);
 });
 
 test('an open trip needs a reading from its start upwards', () => {

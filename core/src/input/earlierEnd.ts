@@ -67,13 +67,29 @@ export function earlierEndForm({
       known => known >= minute && known < minute + MINUTE_MS,
     ) ?? minute;
 
+  const instantOf = (date: string, time: string): number =>
+    exactly(moment.tz(`${date}T${time}`, timezone).valueOf());
+
+  // "10:30" is the morning on a 24-hour clock, but is in doubt where that would drop recorded work.
+  function readingsOf(date: string, typed: string): string[] {
+    const times = readTimeOfDay(typed);
+    const at = instantOf(date, times[0]);
+    const dropsWork =
+      at >= startedAt && at + MINUTE_MS <= (suggestedAt ?? day.since);
+    return /^1[01]/.test(times[0]) && dropsWork
+      ? [...times, ...readTimeOfDay(`${typed}pm`)]
+      : times;
+  }
+
   return z
     .object({
       date: dateField,
       time: z
         .string()
-        .transform(readTimeOfDay)
-        .refine(times => times.length > 0, 'Enter a time, like 18:30'),
+        .refine(
+          typed => readTimeOfDay(typed).length > 0,
+          'Enter a time, like 18:30',
+        ),
       endOdometer: openTrip
         ? typedOdometer.refine(
             km => km >= openTrip.startOdometer,
@@ -81,13 +97,15 @@ export function earlierEndForm({
           )
         : z.string().transform(() => undefined),
     })
-    .transform(({date, time: times, endOdometer}, context) => {
+    .transform(({date, time: typed, endOdometer}, context) => {
+      const times = readingsOf(date, typed);
       const afterStart = times
-        .map(time => exactly(moment.tz(`${date}T${time}`, timezone).valueOf()))
+        .map(time => instantOf(date, time))
         .filter(at => at >= startedAt);
       const possible = afterStart.filter(at => at <= now);
       if (possible.length !== 1) {
-        const [early, late] = times;
+        const [morning, late] = times;
+        const early = morning.startsWith('0') ? morning : `${morning} am`;
         const whyNone =
           afterStart.length > 0
             ? 'That time has not come yet'
