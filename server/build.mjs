@@ -38,7 +38,8 @@ delete dependencies[CORE];
 write('package.json', {
   ...server,
   engines: read('package.json').engines,
-  scripts: {start: 'node main.js'},
+  // With its default limit on a large machine, Node lets garbage grow to thrice the live heap.
+  scripts: {start: 'node --max-old-space-size=768 main.js'},
   dependencies,
 });
 write('package-lock.json', {
