@@ -17,7 +17,6 @@ const HEIGHT = 150;
 const AXIS_WIDTH = 34;
 const SECTIONS = 3;
 const BAR_SHARE = 0.6;
-const DAYS_BETWEEN_LABELS = 7;
 
 /** From the bottom of a bar to its top. */
 const PARTS = [
@@ -53,6 +52,7 @@ export function HoursChart({
   const tallestHours =
     Math.max(...days.map(day => day.workedMin + day.breakMin)) / 60;
   const weekly = period === 'week';
+  const daysPerLabel = weekly ? 1 : 7;
 
   return (
     <View
@@ -99,7 +99,7 @@ export function HoursChart({
       {/* The chart's own labels are cut to a bar's width, which in a month holds no digit. */}
       <View style={styles.labels}>
         {days
-          .filter((_, index) => weekly || index % DAYS_BETWEEN_LABELS === 0)
+          .filter((_, index) => index % daysPerLabel === 0)
           .map(({date}, index) => (
             <Text
               key={date}
@@ -108,12 +108,10 @@ export function HoursChart({
               align={weekly ? 'center' : 'left'}
               maxFontSizeMultiplier={1}
               style={{
-                flex: weekly
-                  ? 1
-                  : Math.min(
-                      DAYS_BETWEEN_LABELS,
-                      days.length - index * DAYS_BETWEEN_LABELS,
-                    ),
+                flex: Math.min(
+                  daysPerLabel,
+                  days.length - index * daysPerLabel,
+                ),
                 minWidth: space.lg,
               }}>
               {formatDate(date, weekly ? 'weekday' : 'dayOfMonth')}
