@@ -4,7 +4,7 @@ import {expect, test} from './support';
 import {expectState, swipe} from './support/driverSteps';
 import {field, fillIn, logOut, press, signIn} from './support/forms';
 
-test('1. a new company adds a vehicle and invites a driver, who scans its code and starts the day', async ({
+test('check 1: a new company adds a vehicle and invites a driver, who scans its code and starts the day', async ({
   mail,
   openPhone,
   server,

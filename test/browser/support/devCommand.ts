@@ -6,7 +6,8 @@ import {ROOT} from '../../../dev/host/page';
 export function runDev(settings: Record<string, string>) {
   const child = spawn('npm', ['run', '--silent', 'dev'], {
     cwd: ROOT,
-    env: {...process.env, ...settings},
+    // Playwright forces colour, and Node warns when that meets a user's NO_COLOR.
+    env: {...process.env, FORCE_COLOR: undefined, ...settings},
     detached: true,
   });
   // The pipes close only once every process that it started has gone.

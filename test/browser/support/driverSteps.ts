@@ -13,13 +13,13 @@ export async function swipe({page}: Phone, name: string) {
   const pill = page
     .getByRole('button', {name, exact: true})
     .filter({hasText: 'Swipe'});
-  // Hovering waits until the pill is still and nothing covers it.
-  await pill.hover();
+  // The thumb's icon. Hovering waits until it has slid back and nothing covers it.
+  await pill.locator('xpath=following-sibling::*//*[@dir]').hover();
   const {x, y, width, height} = await pill.boundingBox();
-  await page.mouse.move(x + 30, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 10, y + height / 2, {steps: 6});
-  await page.mouse.up();
+  const {mouse} = pill.page();
+  await mouse.down();
+  await mouse.move(x + width - 10, y + height / 2, {steps: 6});
+  await mouse.up();
 }
 
 export const expectState = ({page}: Phone, state: keyof typeof common.state) =>
