@@ -124,12 +124,17 @@ const FACTS = sql`
   ) journey on true`;
 
 export function createFactReader(db: Database): ReadFacts {
+  // Compiled once, since every item runs it. Its one parameter is the batch.
+  const {sql: text} = sql`
+    select (select to_json(facts) from (${FACTS}) facts) as facts
+    from rows from (json_to_recordset($1) as ${QUESTIONS}) with ordinality ask
+    order by ordinality`.compile(db.withoutPlugins());
   const answer = batched<object, Facts | null>(async questions => {
-    const rows = await db.prepared(sql<{facts: Facts | null}>`
-      select (select to_json(facts) from (${FACTS}) facts) as facts
-      from rows from (json_to_recordset(${JSON.stringify(questions)}) as ${QUESTIONS})
-        with ordinality ask
-      order by ordinality`);
+    const {rows} = await db.pool.query<{facts: Facts | null}>({
+      name: 'read_facts',
+      text,
+      values: [JSON.stringify(questions)],
+    });
     return rows.map(row => row.facts);
   });
   return (token, {id, after, item}) =>
