@@ -86,8 +86,7 @@ test('the thread, the badge and the draft outlive a restart without signal', asy
   await chatTab(page).click();
   await write(page, 'Understood');
   await field(page, 'Message').fill('And the pall');
-  // Reads wait for earlier writes, so the draft is on disk after this.
-  await page.evaluate(() => window.phone.storage.getAllKeys());
+  await phone.untilDrafted('And the pall');
 
   await phone.restart();
   await expect(chatTab(page)).toHaveAccessibleName('Chat');

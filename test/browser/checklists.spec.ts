@@ -101,6 +101,8 @@ test('checklists name what is missing, and outlive a restart and a full disk', a
     Load: PHOTO,
   });
   await phone.inspect('checklist');
+  // The photo's id is the last answer.
+  await phone.untilDrafted(/"values".*[\da-f-]{36}/);
   await phone.restart();
   await expect(page.getByText('2 checklists are due')).toBeVisible();
   await phone.inspect('home-checklist-due');
@@ -161,6 +163,7 @@ test('a trip end refuses bad readings, asks about a long trip, and keeps what wa
   await answerDialog(page, 'Check again');
   await fillIn(page, {'Odometer at the end': '122,000'});
   await phone.inspect('trip-end');
+  await phone.untilDrafted('122,000');
 
   await phone.restart();
   await press(page, 'End trip');

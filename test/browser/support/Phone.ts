@@ -24,6 +24,19 @@ export class Phone {
     await this.page.goto(`${APP_ORIGIN}/?bare`);
   }
 
+  /** Nothing on screen says when a draft has been written, so wait for it before a restart. */
+  async untilDrafted(text: string | RegExp) {
+    const readDrafts = async () => {
+      const {storage} = window.phone;
+      const keys = await storage.getAllKeys();
+      const rows = await storage.getMany(
+        keys.filter(key => key.includes('/draft/')),
+      );
+      return Object.values(rows).join();
+    };
+    await expect.poll(() => this.page.evaluate(readDrafts)).toMatch(text);
+  }
+
   async switchOff() {
     await this.page.context().close();
     this.link.close();
