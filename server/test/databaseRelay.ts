@@ -1,9 +1,10 @@
 import {once} from 'node:events';
 import {connect, createServer} from 'node:net';
-import {pipeline} from 'node:stream';
+import {pipeline, Transform} from 'node:stream';
+import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
 
-/** A way to the database that a test can cut, which to the server is a restart of PostgreSQL. */
+/** A way to the database that a test can cut, as a restart of PostgreSQL does, or silence. */
 export async function openDatabaseRelay(databaseUrl: string) {
   const {host, port} = new pg.Client(databaseUrl);
   const target = host.startsWith('/')
@@ -11,13 +12,29 @@ export async function openDatabaseRelay(databaseUrl: string) {
     : {host, port};
   const connections = new Set();
   let up = true;
+  let trap = null;
+
+  const holdTrapped = () =>
+    new Transform({
+      async transform(bytes, _encoding, pass) {
+        if (trap?.statement.test(bytes.toString())) {
+          const {ms, passed} = trap;
+          trap = null;
+          await sleep(ms);
+          passed();
+        }
+        pass(null, bytes);
+      },
+    });
+
   const relay = createServer({noDelay: true}, client => {
     if (!up) {
       client.destroy();
       return;
     }
     connections.add(client);
-    pipeline(client, connect({...target, noDelay: true}), client, () =>
+    const database = connect({...target, noDelay: true});
+    pipeline(client, holdTrapped(), database, client, () =>
       connections.delete(client),
     );
   });
@@ -35,5 +52,10 @@ export async function openDatabaseRelay(databaseUrl: string) {
     mend() {
       up = true;
     },
+    /** Holds the next such statement for a time, and resolves when it has gone on. */
+    delay: (statement: RegExp, ms: number) =>
+      new Promise(passed => {
+        trap = {statement, ms, passed};
+      }),
   };
 }

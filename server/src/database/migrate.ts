@@ -13,9 +13,11 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-instances': instances,
 };
 
+const NO_TIME_LIMITS = {};
+
 /** Instances that start together take turns, under the migrator's lock. */
 export async function migrate(url: string): Promise<void> {
-  const pool = createPool(url, {max: 1, query_timeout: undefined});
+  const pool = createPool(url, 1, NO_TIME_LIMITS);
   const db = new Kysely({dialect: new PostgresDialect({pool})});
   try {
     await demandUnicode(db);

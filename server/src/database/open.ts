@@ -24,7 +24,7 @@ export class Database extends Kysely<Tables> {
   private readonly statementNames = new Map<string, string>();
 
   constructor(url: string, poolSize: number) {
-    const pool = createPool(url, {max: poolSize});
+    const pool = createPool(url, poolSize);
     super({
       dialect: new PostgresDialect({pool}),
       plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],

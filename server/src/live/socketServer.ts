@@ -53,7 +53,7 @@ export function createSocketServer(
     maxHttpBufferSize: 2 * LIMITS.itemBytes,
   });
   // One connection listens and one publishes, so events keep their order and never queue behind ingest.
-  const pool = createPool(databaseUrl, {max: 2});
+  const pool = createPool(databaseUrl, 2);
 
   app.decorate('io', io);
   app.addHook('onReady', async () => {
