@@ -7,7 +7,10 @@ import {
 } from 'react-native-safe-area-context';
 import {OverlayProvider} from './src/components';
 import {DeviceProvider} from './src/context/DeviceContext';
-import {GateContext, SessionProvider} from './src/context/SessionContext';
+import {
+  SessionManagerContext,
+  SessionProvider,
+} from './src/context/SessionContext';
 import type {Device} from './src/device';
 import './src/i18n';
 import {AuthNavigator} from './src/navigation/AuthNavigator';
@@ -16,15 +19,15 @@ import {
   OpeningScreen,
   StorageUnreadableScreen,
 } from './src/screens/Opening/OpeningScreen';
-import {Gate} from './src/session/gate';
+import {SessionManager} from './src/session/sessionManager';
 import {ThemeProvider} from './src/theme';
 
 // Android unmounts the screens when the app is swiped away, while the location
 // service and the outbox run on. So the session lives outside React, once a device.
-const gateOf = weakMapMemoize((device: Device): Gate => {
-  const gate = new Gate(device);
-  void gate.resume();
-  return gate;
+const sessionManagerOf = weakMapMemoize((device: Device): SessionManager => {
+  const sessions = new SessionManager(device);
+  void sessions.resume();
+  return sessions;
 });
 
 export default function App({device}: {device: Device}): ReactElement {
@@ -33,7 +36,7 @@ export default function App({device}: {device: Device}): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <DeviceProvider device={device}>
-            <Screens gate={gateOf(device)} />
+            <Screens sessions={sessionManagerOf(device)} />
           </DeviceProvider>
         </ThemeProvider>
       </SafeAreaProvider>
@@ -41,20 +44,20 @@ export default function App({device}: {device: Device}): ReactElement {
   );
 }
 
-function Screens({gate}: {gate: Gate}): ReactElement {
-  const state = useSyncExternalStore(gate.subscribe, gate.getState);
+function Screens({sessions}: {sessions: SessionManager}): ReactElement {
+  const state = useSyncExternalStore(sessions.subscribe, sessions.getState);
   switch (state.phase) {
     case 'opening':
       return <OpeningScreen />;
     case 'unreadable':
-      return <StorageUnreadableScreen onRetry={() => gate.resume()} />;
+      return <StorageUnreadableScreen onRetry={() => sessions.resume()} />;
     case 'signed_out':
       return (
-        <GateContext value={gate}>
+        <SessionManagerContext value={sessions}>
           <OverlayProvider>
             <AuthNavigator />
           </OverlayProvider>
-        </GateContext>
+        </SessionManagerContext>
       );
     case 'signed_in':
       return (

@@ -47,7 +47,7 @@ const api = await startServer({
 await servePage({
   port,
   apiUrl: api.url,
-  readDesk: async () => ({
+  readPanelData: async () => ({
     logins: [SUPERVISOR, ...DRIVERS],
     password: PASSWORD,
     mail: api.mailbox.mails,

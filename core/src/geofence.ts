@@ -119,10 +119,10 @@ export function sitesFor(
 /** Today's sites, and those of the date that the open day counts on, so a night shift keeps its list. */
 export function sitesToVisit(
   {profile, company, sites}: Pick<MeReply, 'profile' | 'company' | 'sites'>,
-  day: Progress | null,
+  journey: Progress | null,
   now: number,
 ): Site[] {
-  const listed = [day?.startedAt ?? now, now].flatMap(time =>
+  const listed = [journey?.startedAt ?? now, now].flatMap(time =>
     sitesFor(profile.id, dateIn(company.timezone, time), sites),
   );
   return [...new Set(listed)];

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
-  findOpenDay,
+  findOpenJourney,
   itemSchema,
   planTap,
   replayJourneys,
@@ -16,7 +16,7 @@ export function logbook(records = []) {
   const book = {
     records,
     journeys: () => replayJourneys(records),
-    day: () => findOpenDay(book.journeys()),
+    day: () => findOpenJourney(book.journeys()),
     /** Skips the rules, as a faulty phone might. */
     add(now, draft) {
       const item = itemSchema.parse({
@@ -34,7 +34,7 @@ export function logbook(records = []) {
       const now = new Date(time).getTime();
       return planTap(tap, {
         now,
-        day: book.day(),
+        journey: book.day(),
         lastFix: null,
         newId: randomUUID,
         ...context,

@@ -32,13 +32,13 @@ export async function postTaps(user: Client, taps: PastTap[]): Promise<Item[]> {
 export function itemsOf(taps: PastTap[]): Item[] {
   const installId = newId();
   const items: Item[] = [];
-  let day = null as Progress | null;
+  let journey = null as Progress | null;
 
   for (const {time: now, place, ...tap} of taps) {
     const lastFix = place ? {...place, accuracyM: 10, at: now} : null;
     const drafts = planTap(
-      tap.type === 'checklist' ? {...tap, journeyId: day!.journeyId} : tap,
-      {now, day, lastFix, newId},
+      tap.type === 'checklist' ? {...tap, journeyId: journey!.journeyId} : tap,
+      {now, journey, lastFix, newId},
     );
     for (const draft of drafts) {
       const item: Item = {
@@ -51,8 +51,8 @@ export function itemsOf(taps: PastTap[]): Item[] {
       };
       items.push(item);
       if (isWorkRecord(item)) {
-        const {progress} = advance(day, item);
-        day = progress.state === 'off' ? null : progress;
+        const {progress} = advance(journey, item);
+        journey = progress.state === 'off' ? null : progress;
       }
     }
   }

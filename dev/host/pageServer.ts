@@ -5,21 +5,21 @@ import {
   type ServerResponse,
 } from 'node:http';
 import {createConnectMiddleware, loadConfig} from 'metro';
-import {SIGNALS, type Desk} from '../desk';
+import {SIGNALS, type PanelData} from '../panelData';
 import {renderPage, ROOT} from './page';
 import {openRadioLink, type RadioLink} from './radioLink';
 
 interface Options {
   port: number;
   apiUrl: string;
-  readDesk(): Promise<Omit<Desk, 'apiUrl' | 'signal'>>;
+  readPanelData(): Promise<Omit<PanelData, 'apiUrl' | 'signal'>>;
 }
 
-/** Serves the page, the panel's desk, and through Metro the app's code and assets. */
+/** Serves the page, the panel's data, and through Metro the app's code and assets. */
 export async function servePage({
   port,
   apiUrl,
-  readDesk,
+  readPanelData,
 }: Options): Promise<void> {
   const config = await loadConfig({cwd: ROOT});
   const metro = await createConnectMiddleware({
@@ -60,16 +60,20 @@ export async function servePage({
     } else if (pathname === '/') {
       const page = renderPage((await linkOf(phone)).url);
       response.setHeader('content-type', 'text/html').end(page);
-    } else if (pathname === '/desk') {
+    } else if (pathname === '/panel-data') {
       const link = await linkOf(phone);
       const signal = SIGNALS.find(name => name === searchParams.get('signal'));
       if (request.method === 'PUT' && signal) {
         link.setSignal(signal);
       }
-      const desk: Desk = {...(await readDesk()), apiUrl, signal: link.signal()};
+      const data: PanelData = {
+        ...(await readPanelData()),
+        apiUrl,
+        signal: link.signal(),
+      };
       response
         .setHeader('content-type', 'application/json')
-        .end(JSON.stringify(desk));
+        .end(JSON.stringify(data));
     } else {
       metro.middleware(request, response, () => response.writeHead(404).end());
     }

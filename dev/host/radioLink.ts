@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {connect, createServer, type AddressInfo, type Socket} from 'node:net';
 import {pipeline, Transform} from 'node:stream';
-import type {Signal} from '../desk';
+import type {Signal} from '../panelData';
 
 const BAD_DELAY_MS = 600;
 const BAD_DROP_RATE = 0.12;

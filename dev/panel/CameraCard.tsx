@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import type {Desk} from '../desk';
+import type {PanelData} from '../panelData';
 import {Card, Choice, type PhoneProps} from './parts';
 
 const FOREIGN_CODE = 'https://example.com/canteen-menu';
@@ -8,7 +8,7 @@ export function CameraCard({
   phone,
   state,
   vehicles,
-}: PhoneProps & Pick<Desk, 'vehicles'>): ReactElement {
+}: PhoneProps & Pick<PanelData, 'vehicles'>): ReactElement {
   const [problem, setProblem] = useState('');
 
   function holdUp(codeInView: string): void {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {shallowEqual} from 'react-redux';
-import type {Desk} from '../desk';
+import type {PanelData} from '../panelData';
 import type {Place} from '../phone/state';
 import {Card, type PhoneProps} from './parts';
 
@@ -10,7 +10,7 @@ export function GpsCard({
   phone,
   state,
   sites,
-}: PhoneProps & Pick<Desk, 'sites'>): ReactElement {
+}: PhoneProps & Pick<PanelData, 'sites'>): ReactElement {
   const choices: {name: string; place: Place | null}[] = [
     ...sites.map(({name, lat, lng}) => ({
       name,

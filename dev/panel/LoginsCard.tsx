@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
-import type {Desk} from '../desk';
+import type {PanelData} from '../panelData';
 import {Card} from './parts';
 
-export function LoginsCard({desk}: {desk: Desk}): ReactElement {
+export function LoginsCard({data}: {data: PanelData}): ReactElement {
   const [copied, setCopied] = useState('');
   const rows = [
-    ...desk.logins.map(({role, email}) => [role, email]),
-    ['password', desk.password],
-    ['API', desk.apiUrl],
+    ...data.logins.map(({role, email}) => [role, email]),
+    ['password', data.password],
+    ['API', data.apiUrl],
   ];
 
   async function copy(text: string): Promise<void> {

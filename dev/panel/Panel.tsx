@@ -6,7 +6,7 @@ import {MailCard, SharedCard, TrayCard} from './inboxCards';
 import {LoginsCard} from './LoginsCard';
 import {Card, Choice, type PhoneProps} from './parts';
 import {PermissionsCard} from './PermissionsCard';
-import {useDesk} from './useDesk';
+import {usePanelData} from './usePanelData';
 
 interface Props extends Pick<PhoneProps, 'phone'> {
   name: string;
@@ -15,7 +15,7 @@ interface Props extends Pick<PhoneProps, 'phone'> {
 
 export function Panel({name, phone, onRestart}: Props): ReactElement {
   const state = useSyncExternalStore(phone.store.subscribe, phone.store.get);
-  const {desk, setSignal} = useDesk(name);
+  const {data, setSignal} = usePanelData(name);
   const nextPhone = (Number(name) || 0) + 1;
 
   return (
@@ -29,18 +29,18 @@ export function Panel({name, phone, onRestart}: Props): ReactElement {
         </a>
         <button onClick={onRestart}>Restart the app</button>
       </header>
-      {desk ? (
+      {data ? (
         <div className="cards">
-          <LoginsCard desk={desk} />
+          <LoginsCard data={data} />
           <Card
             title="Phone"
             hint={
-              desk.signal === 'bad' &&
+              data.signal === 'bad' &&
               'Everything is slow, and connections break at random.'
             }>
             <Choice
               label="Network"
-              value={desk.signal}
+              value={data.signal}
               options={{Good: 'good', Bad: 'bad', 'Airplane mode': 'none'}}
               onChange={signal => setSignal(signal).then(phone.noticeSignal)}
             />
@@ -58,11 +58,11 @@ export function Panel({name, phone, onRestart}: Props): ReactElement {
             />
           </Card>
           <PermissionsCard phone={phone} state={state} />
-          <CameraCard phone={phone} state={state} vehicles={desk.vehicles} />
-          <GpsCard phone={phone} state={state} sites={desk.sites} />
+          <CameraCard phone={phone} state={state} vehicles={data.vehicles} />
+          <GpsCard phone={phone} state={state} sites={data.sites} />
           <ClockCard phone={phone} state={state} />
           <TrayCard phone={phone} state={state} />
-          <MailCard mail={desk.mail} />
+          <MailCard mail={data.mail} />
           <SharedCard shared={state.shared} />
         </div>
       ) : (

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import type {Desk} from '../desk';
+import type {PanelData} from '../panelData';
 import type {PhoneState} from '../phone/state';
 import {Card, formatTime, type PhoneProps} from './parts';
 
@@ -47,7 +47,7 @@ export function TrayCard({phone, state}: PhoneProps): ReactElement {
   );
 }
 
-export function MailCard({mail}: Pick<Desk, 'mail'>): ReactElement {
+export function MailCard({mail}: Pick<PanelData, 'mail'>): ReactElement {
   const slips = mail.map(({to, subject, text}) => ({
     title: subject,
     tag: `To ${to}`,

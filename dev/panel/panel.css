@@ -1,6 +1,6 @@
 .dev-page {
   color-scheme: light dark;
-  --desk: light-dark(#eef1f6, #060b14);
+  --backdrop: light-dark(#eef1f6, #060b14);
   --card: light-dark(#ffffff, #1a2438);
   --well: light-dark(#f1f3f7, #0b1320);
   --line: light-dark(#dde1e8, #2e3b52);
@@ -44,7 +44,7 @@
   display: none;
   overflow-y: auto;
   padding: 16px 20px;
-  background: var(--desk);
+  background: var(--backdrop);
   color: var(--text);
   font: 13px/1.45 PlusJakartaSans-Medium;
   word-spacing: 1px;
@@ -243,7 +243,7 @@
     display: flex;
     justify-content: center;
     padding-left: 20px;
-    background: var(--desk);
+    background: var(--backdrop);
 
     iframe {
       position: static;

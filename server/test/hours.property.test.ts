@@ -5,7 +5,7 @@ import {
   MINUTE_MS,
   replayJourneys,
   summarise,
-  tallyDays,
+  tallyDates,
   totalsOn,
 } from '@dayhaul/core';
 import fc from 'fast-check';
@@ -86,7 +86,7 @@ test("the server's hours are those of the whole history replayed on a phone, in 
 
       const context = {timezone, now, standardChanges: []};
       const journeys = replayJourneys(records);
-      const tallies = tallyDays(journeys, context);
+      const tallies = tallyDates(journeys, context);
       for (const [date, {totals}] of tallies) {
         const day = await driver.ok('GET', `/timeline?date=${date}`);
         expect(day.totals).toEqual(totals);

@@ -1,10 +1,10 @@
 import {createContext, type PropsWithChildren, type ReactElement} from 'react';
 import {Provider} from 'react-redux';
-import type {Gate} from '../session/gate';
+import type {SessionManager} from '../session/sessionManager';
 import type {Session} from '../session/session';
 import {useProvided} from './useProvided';
 
-export const GateContext = createContext<Gate | null>(null);
+export const SessionManagerContext = createContext<SessionManager | null>(null);
 const SessionContext = createContext<Session | null>(null);
 
 export function SessionProvider({
@@ -19,8 +19,8 @@ export function SessionProvider({
 }
 
 /** For the screens before sign-in. */
-export function useGate(): Gate {
-  return useProvided(GateContext, 'GateContext');
+export function useSessionManager(): SessionManager {
+  return useProvided(SessionManagerContext, 'SessionManagerContext');
 }
 
 export function useSession(): Session {

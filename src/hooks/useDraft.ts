@@ -1,7 +1,9 @@
 import {useEffect, useState} from 'react';
 import {v4 as newId} from 'uuid';
 import {useSession} from '../context/SessionContext';
-import {ignoreStorageFailure, type MemoName, type Outbox} from '../outbox';
+import type {Outbox} from '../outbox';
+import {ignoreStorageFailure} from '../storage/disk';
+import type {StoredValueKey} from '../storage/storedValues';
 
 interface StoredDraft<Values> {
   /** The id to record the form under, so that submitting it twice saves once. */
@@ -24,21 +26,21 @@ export function useDraft<Values>(name: string): FormDraft<Values> | null {
   >(null);
 
   useEffect(() => {
-    const memo: MemoName = `draft/${name}`;
+    const storageKey: StoredValueKey = `draft/${name}`;
     let current = true;
 
     function open({id, values}: StoredDraft<Values>, writable: boolean): void {
       let keeping = writable;
       const keep = (typed: Values): void => {
         if (keeping) {
-          outbox.memos
-            .write(memo, {id, values: typed})
+          outbox.storedValues
+            .write(storageKey, {id, values: typed})
             .catch(ignoreStorageFailure);
         }
       };
       const discard = (): void => {
         keeping = false;
-        outbox.memos.remove(memo).catch(ignoreStorageFailure);
+        outbox.storedValues.remove(storageKey).catch(ignoreStorageFailure);
         open({id: newId()}, true);
       };
       if (current) {
@@ -47,7 +49,7 @@ export function useDraft<Values>(name: string): FormDraft<Values> | null {
     }
 
     // A draft that cannot be read is not written over, and the form still works.
-    readDraft<Values>(outbox, memo).then(
+    readDraft<Values>(outbox, storageKey).then(
       stored => open(stored, true),
       () => open({id: newId()}, false),
     );
@@ -61,9 +63,10 @@ export function useDraft<Values>(name: string): FormDraft<Values> | null {
 
 async function readDraft<Values>(
   outbox: Outbox,
-  memo: MemoName,
+  storageKey: StoredValueKey,
 ): Promise<StoredDraft<Values>> {
-  const stored = await outbox.memos.read<StoredDraft<Values>>(memo);
+  const stored =
+    await outbox.storedValues.read<StoredDraft<Values>>(storageKey);
   // After a kill between recording and discarding, its spent id would swallow the next record.
   const spent = stored && (await outbox.readRecords([stored.id])).length > 0;
   return stored && !spent ? stored : {id: newId()};

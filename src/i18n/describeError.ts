@@ -3,7 +3,7 @@ import {isAxiosError} from 'axios';
 import {ZodError} from 'zod';
 import {i18n} from '.';
 import {toErrorBody, UNREACHABLE} from '../api/http';
-import {StorageFailed} from '../outbox';
+import {StorageFailed} from '../storage/disk';
 
 /** Why a save or a call failed, in the user's words. */
 export function describeError(error: unknown): string {

@@ -4,7 +4,7 @@ import {ConnectionPill} from '../components';
 import {useAppSelector} from '../hooks/useStore';
 import {
   selectOnline,
-  selectOpenDay,
+  selectOpenJourney,
   selectOutboxStatus,
 } from '../redux/selectors';
 import {HoursScreen} from '../screens/Hours/HoursScreen';
@@ -54,7 +54,7 @@ function SessionScreens(): ReactElement {
   );
   // A deactivated driver may still end an open day, since those hours are owed.
   const shutOut = useAppSelector(
-    state => state.profile.deactivated && selectOpenDay(state) === null,
+    state => state.profile.deactivated && selectOpenJourney(state) === null,
   );
 
   if (signingOut) {

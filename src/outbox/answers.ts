@@ -1,7 +1,7 @@
 import {SESSION_ENDED} from '@dayhaul/core';
 import {z} from 'zod';
 import type {HttpReply} from '../device';
-import {decode} from './rows';
+import {decode} from '../storage/rows';
 
 export const problemSchema = z.object({
   code: z.enum([

@@ -18,18 +18,18 @@ export const KEPT_MS = (LIMITS.historyDays + 1) * DAY_MS;
 const SENT_MESSAGES_READ = 50;
 
 /** Brings in the journeys that Home needs: the recent, the open, and the last for its odometer. */
-export async function loadRecentDays(
-  {journal, recentDays}: Namespace,
+export async function loadRecentJourneys(
+  {journal, recentJourneys}: Namespace,
   now: number,
 ): Promise<void> {
   const journeys = journeysIn(journal).sort((a, b) => b.lastAt - a.lastAt);
   const missing = journeys.filter(
     (group, index) =>
       (index === 0 || !group.ended || group.lastAt >= now - RECENT_MS) &&
-      !recentDays.holds(group.id),
+      !recentJourneys.holds(group.id),
   );
   if (missing.length > 0) {
-    recentDays.merge(await readWork(journal, missing));
+    recentJourneys.merge(await readWork(journal, missing));
   }
 }
 
@@ -73,7 +73,7 @@ export async function adoptRecords(
   fromServer: readonly WorkRecord[],
   now: number,
 ): Promise<void> {
-  const {journal, recentDays} = namespace;
+  const {journal, recentJourneys} = namespace;
   const blanked = fromServer.filter(
     record => record.kind === 'event' && record.payload.noteDeleted,
   );
@@ -89,11 +89,11 @@ export async function adoptRecords(
     .filter(isWorkRecord);
   if (news.length > 0) {
     await journal.write(news);
-    recentDays.merge(
-      news.filter(record => recentDays.holds(record.payload.journeyId)),
+    recentJourneys.merge(
+      news.filter(record => recentJourneys.holds(record.payload.journeyId)),
     );
   }
-  await loadRecentDays(namespace, now);
+  await loadRecentJourneys(namespace, now);
 }
 
 /**

@@ -1,7 +1,7 @@
 import {itemSchema} from '@dayhaul/core';
-import type {Disk} from './disk';
-import {MARKS, type JournalItem, type RecordAddress} from './keys';
-import {decode} from './rows';
+import type {Disk} from '../storage/disk';
+import {MARKS, type JournalItem, type RecordAddress} from '../storage/keys';
+import {decode} from '../storage/rows';
 
 /** A journey's records, or a thread's messages. */
 export interface Group {

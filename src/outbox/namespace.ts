@@ -1,12 +1,12 @@
 import {idField} from '@dayhaul/core';
 import {z} from 'zod';
 import type {KeyValueStorage} from '../device';
-import {Disk} from './disk';
+import {Disk} from '../storage/disk';
 import {Journal} from './journal';
 import {Queue} from './queue';
 import {QueuedLogout} from './queuedLogout';
-import {RecentDays} from './recentDays';
-import {decode, versionedRow} from './rows';
+import {RecentJourneys} from './recentJourneys';
+import {decode, versionedRow} from '../storage/rows';
 
 const counterRow = versionedRow.extend({
   installId: idField,
@@ -19,7 +19,7 @@ export interface Namespace {
   journal: Journal;
   queue: Queue;
   logout: QueuedLogout;
-  recentDays: RecentDays;
+  recentJourneys: RecentJourneys;
   counter: {installId: string; nextSeq: number};
 }
 
@@ -41,5 +41,12 @@ export async function loadNamespace(
     nextSeq: ([...queue.all()].at(-1)?.seq ?? 0) + 1,
   };
   const logout = new QueuedLogout(disk, rows[keys.logout]);
-  return {disk, journal, queue, logout, counter, recentDays: new RecentDays()};
+  return {
+    disk,
+    journal,
+    queue,
+    logout,
+    counter,
+    recentJourneys: new RecentJourneys(),
+  };
 }

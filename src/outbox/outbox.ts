@@ -1,17 +1,17 @@
 import type {Fix, Item, ItemOf, Tap, WorkRecord} from '@dayhaul/core';
 import type {KeyValueStorage} from '../device';
-import {Courier, type CourierParts} from './courier';
-import {ignoreStorageFailure} from './disk';
+import {OutboxClient, type OutboxClientParts} from './outboxClient';
+import {ignoreStorageFailure} from '../storage/disk';
 import {
   adoptRecords,
   KEPT_MS,
-  loadRecentDays,
+  loadRecentJourneys,
   readJourneysBetween,
   readOwnMessages,
   removeHistory,
 } from './history';
-import type {JournalItem} from './keys';
-import {Memos, removeCaches} from './memos';
+import type {JournalItem} from '../storage/keys';
+import {StoredValues, removeCaches} from '../storage/storedValues';
 import {loadNamespace, type Namespace} from './namespace';
 import type {Entry} from './queue';
 import {saveTap} from './saveTap';
@@ -20,7 +20,7 @@ import {describeStatus, type OutboxView, type Successes} from './status';
 
 export type SessionEnd = 'signed_out' | 'expired';
 
-export interface OutboxParts extends CourierParts {
+export interface OutboxParts extends OutboxClientParts {
   userId: string;
   storage: KeyValueStorage;
   newId(): string;
@@ -35,7 +35,7 @@ const LAST_SUCCESS = 'state/lastSuccess';
 
 /** One user's records under one token: saved first, then sent in order until acknowledged. */
 export class Outbox {
-  readonly memos: Memos;
+  readonly storedValues: StoredValues;
   private readonly parts: OutboxParts;
   private readonly namespace: Namespace;
   private readonly sender: Sender;
@@ -48,11 +48,11 @@ export class Outbox {
   private constructor(parts: OutboxParts, namespace: Namespace) {
     this.parts = parts;
     this.namespace = namespace;
-    this.memos = new Memos(namespace.disk);
+    this.storedValues = new StoredValues(namespace.disk);
     this.sender = new Sender({
       ...namespace,
       clock: parts.clock,
-      courier: new Courier(parts),
+      client: new OutboxClient(parts),
       dueLogout: () => namespace.logout.due(namespace.queue),
       onAcknowledged: () => this.noteSuccess(),
       onSessionEnded: () => this.tokenRejected(),
@@ -67,16 +67,16 @@ export class Outbox {
       parts.userId,
       parts.newId,
     );
-    await loadRecentDays(namespace, parts.clock.now());
+    await loadRecentJourneys(namespace, parts.clock.now());
     const outbox = new Outbox(parts, namespace);
     outbox.successes.lastSuccessAt =
-      (await outbox.memos.read<number>(LAST_SUCCESS)) ?? null;
+      (await outbox.storedValues.read<number>(LAST_SUCCESS)) ?? null;
     return outbox;
   }
 
   view(): OutboxView {
     return {
-      journeys: this.namespace.recentDays.journeys,
+      journeys: this.namespace.recentJourneys.journeys,
       status: describeStatus(this.namespace, this.sender, this.successes),
     };
   }
@@ -228,7 +228,7 @@ export class Outbox {
     const {successes, namespace} = this;
     successes.lastSuccessAt = this.parts.clock.now();
     if (namespace.queue.sendable === 0 || successes.sentOfBacklog === 0) {
-      this.memos
+      this.storedValues
         .write(LAST_SUCCESS, successes.lastSuccessAt)
         .catch(ignoreStorageFailure);
     }

@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {problemSchema} from './answers';
-import {ignoreStorageFailure, type Disk} from './disk';
+import {ignoreStorageFailure, type Disk} from '../storage/disk';
 import type {Journal} from './journal';
-import {kindAt, KINDS, type RecordAddress} from './keys';
-import {decode, encodeRow, versionedRow} from './rows';
+import {kindAt, KINDS, type RecordAddress} from '../storage/keys';
+import {decode, encodeRow, versionedRow} from '../storage/rows';
 
 const ENTRIES_PER_READ = 32;
 

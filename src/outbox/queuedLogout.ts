@@ -1,8 +1,8 @@
 import {itemSchema, type Item} from '@dayhaul/core';
 import {z} from 'zod';
-import type {Disk} from './disk';
+import type {Disk} from '../storage/disk';
 import type {Queue} from './queue';
-import {decode, encodeRow, versionedRow} from './rows';
+import {decode, encodeRow, versionedRow} from '../storage/rows';
 
 const logoutRow = versionedRow.extend({
   item: itemSchema,

@@ -4,14 +4,14 @@ import {
   planTap,
   toInstant,
   withoutNote,
-  type Draft,
+  type PlannedItem,
   type Item,
   type Tap,
   type TapContext,
 } from '@dayhaul/core';
 import type {Namespace} from './namespace';
 import {entryFor} from './queue';
-import {encodeRow} from './rows';
+import {encodeRow} from '../storage/rows';
 
 type Circumstances = Pick<TapContext, 'now' | 'lastFix' | 'newId'>;
 
@@ -24,7 +24,7 @@ export async function saveTap(
   tap: Tap,
   circumstances: Circumstances,
 ): Promise<Item[]> {
-  const {disk, journal, queue, logout, recentDays, counter} = namespace;
+  const {disk, journal, queue, logout, recentJourneys, counter} = namespace;
   const saved =
     tap.id && journal.has(tap.id) ? await journal.read([tap.id]) : [];
   if (saved.length > 0) {
@@ -36,12 +36,12 @@ export async function saveTap(
   const [named] =
     tap.type === 'delete_note' ? await journal.read([tap.eventId]) : [];
   const notedEvent = named?.kind === 'event' ? named : undefined;
-  const drafts = planTap(tap, {
+  const planned = planTap(tap, {
     ...circumstances,
-    day: recentDays.openDay,
+    journey: recentJourneys.openJourney,
     notedEvent,
   });
-  const items = toItems(drafts, formId, counter, circumstances);
+  const items = toItems(planned, formId, counter, circumstances);
   if (items.length === 0) {
     return items;
   }
@@ -63,29 +63,29 @@ export async function saveTap(
 
   queue.add(entries);
   if (tap.type !== 'message') {
-    recentDays.append(records.filter(isWorkRecord));
+    recentJourneys.append(records.filter(isWorkRecord));
   }
   if (blanked.length > 0) {
-    recentDays.merge(blanked);
+    recentJourneys.merge(blanked);
   }
   return items;
 }
 
 /** The form's id goes to the last record, which is the one that the user asked for. */
 function toItems(
-  drafts: Draft[],
+  planned: PlannedItem[],
   formId: string | undefined,
   counter: Namespace['counter'],
   {now, newId}: Circumstances,
 ): Item[] {
-  return drafts.map((draft, index) =>
+  return planned.map((content, index) =>
     itemSchema.parse({
       v: 1,
-      id: (index === drafts.length - 1 && formId) || newId(),
+      id: (index === planned.length - 1 && formId) || newId(),
       installId: counter.installId,
       seq: counter.nextSeq + index,
       createdAt: toInstant(now),
-      ...draft,
+      ...content,
     }),
   );
 }

@@ -1,16 +1,16 @@
 import {photoIdsOf, type Item} from '@dayhaul/core';
 import type {Clock} from '../device';
 import {undelivered, type Answer, type Problem} from './answers';
-import type {Courier} from './courier';
+import type {OutboxClient} from './outboxClient';
 import type {Journal} from './journal';
 import type {Entry, Queue} from './queue';
-import {RetryLoop, type Outcome} from './retryLoop';
+import {RetryLoop, type TryResult} from '../utils/retryLoop';
 
 const MAX_IN_FLIGHT = 4;
 
 export interface SenderParts {
   clock: Clock;
-  courier: Courier;
+  client: OutboxClient;
   journal: Journal;
   queue: Queue;
   /** The queued logout, once nothing stands before it. */
@@ -68,7 +68,7 @@ export class Sender {
     this.photoLane.stop();
   }
 
-  private async sendRecords(): Promise<Outcome> {
+  private async sendRecords(): Promise<TryResult> {
     while (this.parts.queue.counts.pending > 0) {
       if ((await this.sendRun()) === 'stalled') {
         return 'stalled';
@@ -78,7 +78,7 @@ export class Sender {
   }
 
   /** Sends from the lowest pending `seq` for as long as every answer is an acknowledgement. */
-  private async sendRun(): Promise<Outcome> {
+  private async sendRun(): Promise<TryResult> {
     const pending = this.parts.queue.inState('pending');
     const flights: Flight[] = [];
     let next = pending.next().value;
@@ -113,12 +113,12 @@ export class Sender {
 
   private deliver(entry: Entry, after: string | undefined): Promise<Result> {
     return this.withRecord(entry, async item => ({
-      ...(await this.parts.courier.deliver(item, after)),
+      ...(await this.parts.client.deliver(item, after)),
       hasPhotos: photoIdsOf(item).length > 0,
     }));
   }
 
-  private async sendPhotos(): Promise<Outcome> {
+  private async sendPhotos(): Promise<TryResult> {
     for (const entry of this.parts.queue.inState('photos')) {
       const result = await this.withRecord(entry, item =>
         this.uploadAll(photoIdsOf(item)),
@@ -137,7 +137,7 @@ export class Sender {
   private async uploadAll(photoIds: string[]): Promise<Answer> {
     let overall: Answer = {verdict: 'acknowledged'};
     for (const photoId of photoIds.filter(id => !this.uploaded.has(id))) {
-      const answer = await this.parts.courier.upload(photoId);
+      const answer = await this.parts.client.upload(photoId);
       if (answer.verdict === 'acknowledged') {
         this.uploaded.add(photoId);
         this.photoLane.resetBackoff();
@@ -151,12 +151,12 @@ export class Sender {
     return overall;
   }
 
-  private async sendLogout(): Promise<Outcome> {
+  private async sendLogout(): Promise<TryResult> {
     const logout = this.parts.dueLogout();
     if (!logout) {
       return 'done';
     }
-    const answer = await this.parts.courier.deliver(logout);
+    const answer = await this.parts.client.deliver(logout);
     if ('problem' in answer) {
       this.holdUps.set(this.recordLane, answer.problem);
       return 'stalled';
@@ -177,7 +177,7 @@ export class Sender {
     );
   }
 
-  private settle({id, state, attempts}: Entry, result: Result): Outcome {
+  private settle({id, state, attempts}: Entry, result: Result): TryResult {
     const {queue, onAcknowledged, onSessionEnded, onChange} = this.parts;
     const lane = state === 'photos' ? this.photoLane : this.recordLane;
     if (this.stopped) {

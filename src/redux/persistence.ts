@@ -1,31 +1,28 @@
 import type {Reducer} from '@reduxjs/toolkit';
 import {persistReducer, type PersistConfig, type Storage} from 'redux-persist';
-import {
-  ignoreStorageFailure,
-  type MemoName,
-  type Memos,
-  type Outbox,
-} from '../outbox';
+import type {Outbox} from '../outbox';
+import {ignoreStorageFailure} from '../storage/disk';
+import type {StoredValueKey, StoredValues} from '../storage/storedValues';
 
-export const PROFILE_MEMO: MemoName = 'cache/profile';
-export const SETTINGS_MEMO: MemoName = 'state/settings';
+export const PROFILE_KEY: StoredValueKey = 'cache/profile';
+export const SETTINGS_KEY: StoredValueKey = 'state/settings';
 
 /**
  * redux-persist writes empty state over a row that it failed to read. This
  * engine exists only after a good read, so that cannot happen.
  */
-export async function memoEngine(
-  memos: Memos,
-  name: MemoName,
+export async function storedValueEngine(
+  storedValues: StoredValues,
+  name: StoredValueKey,
 ): Promise<Storage & {retryFailedWrite(): void}> {
-  const stored = await memos.read(name);
+  const stored = await storedValues.read(name);
   let newest: unknown;
   let failed = false;
 
   async function write(state: unknown): Promise<void> {
     newest = state;
     failed = false;
-    await memos.write(name, state).catch(error => {
+    await storedValues.write(name, state).catch(error => {
       ignoreStorageFailure(error);
       failed = true;
     });
@@ -34,7 +31,7 @@ export async function memoEngine(
   return {
     getItem: async () => stored,
     setItem: (_, state) => write(state),
-    removeItem: () => memos.remove(name),
+    removeItem: () => storedValues.remove(name),
     // redux-persist would try again only when this slice changes.
     retryFailedWrite: () => failed && write(newest),
   };

@@ -1,4 +1,9 @@
-import {byStart, findOpenDay, replayJourney, type Journey} from '@dayhaul/core';
+import {
+  byStart,
+  findOpenJourney,
+  replayJourney,
+  type Journey,
+} from '@dayhaul/core';
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import type {OutboxStatus} from '../outbox';
 import type {RootState} from './store';
@@ -12,9 +17,9 @@ export const selectJourneys = createSelector(
     journeys.map(records => replayOnce(records)).sort(byStart),
 );
 
-export const selectOpenDay = createSelector(
+export const selectOpenJourney = createSelector(
   selectJourneys,
-  (journeys): Journey | null => findOpenDay(journeys),
+  (journeys): Journey | null => findOpenJourney(journeys),
 );
 
 export const selectOutboxStatus = (state: RootState): OutboxStatus =>

@@ -15,11 +15,11 @@ import {connectionSlice} from './connectionSlice';
 import {locationSlice} from './locationSlice';
 import {outboxChanged, outboxReducer} from './outboxSlice';
 import {
-  memoEngine,
+  storedValueEngine,
   outboxEngine,
   persisted,
-  PROFILE_MEMO,
-  SETTINGS_MEMO,
+  PROFILE_KEY,
+  SETTINGS_KEY,
 } from './persistence';
 import {profileSlice} from './profileSlice';
 import {settingsSlice} from './settingsSlice';
@@ -43,8 +43,8 @@ export async function openStore(
   outbox: Outbox,
   http: AxiosInstance,
 ): Promise<AppStore> {
-  const profile = await memoEngine(outbox.memos, PROFILE_MEMO);
-  const settings = await memoEngine(outbox.memos, SETTINGS_MEMO);
+  const profile = await storedValueEngine(outbox.storedValues, PROFILE_KEY);
+  const settings = await storedValueEngine(outbox.storedValues, SETTINGS_KEY);
   const store = configureStore({
     reducer: combineReducers({
       ...reducers,

@@ -1,13 +1,13 @@
 import {forRole} from './forRole';
 import {cancelAll} from './runWhile';
 import {scheduleReminders} from './scheduleReminders';
-import {stayAwake} from './stayAwake';
+import {runBackgroundService} from './runBackgroundService';
 import {trackLocation} from './trackLocation';
 
 export const driverServices = forRole('driver', session =>
   cancelAll(
     trackLocation(session),
-    stayAwake(session),
+    runBackgroundService(session),
     scheduleReminders(session),
   ),
 );

@@ -1,7 +1,7 @@
 import type {BoardDriver, Message} from '@dayhaul/core';
 import {boardApi, selectBoard} from '../api/board';
 import type {Cancel} from '../device';
-import {ignoreStorageFailure} from '../outbox';
+import {ignoreStorageFailure} from '../storage/disk';
 import {selectUnreadCount} from '../redux/boardSelectors';
 import {readerOf} from '../redux/thread';
 import type {Session} from '../session/session';
@@ -10,13 +10,13 @@ import {announce} from './chat/announce';
 import {pollWithoutSocket} from './pollWithoutSocket';
 import {watch} from './watch';
 
-const MEMO = 'cache/board';
+const CACHE_KEY = 'cache/board';
 const {endpoints, util} = boardApi;
 
 /** Keeps the board live, and a copy on disk so that chats open without signal. */
 export function followBoard(session: Session): Cancel {
   const {store} = session;
-  return afterMemo<BoardDriver[]>(session, MEMO, value => {
+  return afterMemo<BoardDriver[]>(session, CACHE_KEY, value => {
     if (value) {
       store.dispatch(
         util.upsertQueryEntries([
@@ -41,7 +41,7 @@ function keepCopy({device, outbox, socket, store}: Session): Cancel[] {
     const {data} = selectBoard(store.getState());
     if (data && data !== written) {
       written = data;
-      outbox.memos.write(MEMO, data).catch(ignoreStorageFailure);
+      outbox.storedValues.write(CACHE_KEY, data).catch(ignoreStorageFailure);
     }
   }
   return [

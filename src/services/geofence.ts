@@ -10,12 +10,13 @@ import {
   type Progress,
 } from '@dayhaul/core';
 import pLimit from 'p-limit';
-import {ignoreStorageFailure, type MemoName} from '../outbox';
+import {ignoreStorageFailure} from '../storage/disk';
+import type {StoredValueKey} from '../storage/storedValues';
 import type {Me} from '../redux/profileSlice';
-import {selectOpenDay} from '../redux/selectors';
+import {selectOpenJourney} from '../redux/selectors';
 import type {Session} from '../session/session';
 
-const MEMO: MemoName = 'cache/geofence';
+const CACHE_KEY: StoredValueKey = 'cache/geofence';
 
 /** What must outlive a restart. It holds no position of the driver's. */
 interface Tracking {
@@ -42,11 +43,11 @@ export class Geofence {
   follow(fix: Fix | null): Promise<void> {
     return this.inTurn(async () => {
       const state = this.session.store.getState();
-      const day = selectOpenDay(state);
-      if (day && state.profile.me) {
-        const before = await this.trackingOf(day.journeyId);
+      const journey = selectOpenJourney(state);
+      if (journey && state.profile.me) {
+        const before = await this.trackingOf(journey.journeyId);
         this.tracking = fix
-          ? track(before, fix, day, state.profile.me)
+          ? track(before, fix, journey, state.profile.me)
           : before;
         await this.saveCrossings(this.tracking.unsaved);
         await this.remember().catch(ignoreStorageFailure);
@@ -57,8 +58,8 @@ export class Geofence {
   private async trackingOf(journeyId: string): Promise<Tracking> {
     const known =
       this.tracking ??
-      (await this.session.outbox.memos
-        .read<Tracking>(MEMO)
+      (await this.session.outbox.storedValues
+        .read<Tracking>(CACHE_KEY)
         .catch(ignoreStorageFailure));
     return known?.journeyId === journeyId
       ? known
@@ -86,26 +87,31 @@ export class Geofence {
   private async remember(): Promise<void> {
     const text = JSON.stringify(this.tracking);
     if (text !== this.written) {
-      await this.session.outbox.memos.write(MEMO, this.tracking);
+      await this.session.outbox.storedValues.write(CACHE_KEY, this.tracking);
       this.written = text;
     }
   }
 }
 
-function track(before: Tracking, fix: Fix, day: Progress, me: Me): Tracking {
-  const visiting = day.openVisits.map(({siteId}) => siteId);
+function track(
+  before: Tracking,
+  fix: Fix,
+  journey: Progress,
+  me: Me,
+): Tracking {
+  const visiting = journey.openVisits.map(({siteId}) => siteId);
   // Later entries replace earlier ones, so an edited site has its new circle.
   const byId = new Map(
     [
       ...before.visited,
       ...me.sites.filter(({id}) => visiting.includes(id)),
-      ...sitesToVisit(me, day, fix.at),
+      ...sitesToVisit(me, journey, fix.at),
     ].map(({id, lat, lng, radiusM}) => [id, {id, lat, lng, radiusM}]),
   );
   const fences = [...byId.values()];
   const {state, crossings} = trackFix(before.state, fix, fences, visiting);
   return {
-    journeyId: day.journeyId,
+    journeyId: journey.journeyId,
     state,
     unsaved: [...before.unsaved, ...crossings],
     visited: fences.filter(

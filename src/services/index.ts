@@ -4,12 +4,12 @@ import {driverServices} from './driverServices';
 import {followOwnThread} from './chat/followOwnThread';
 import {followBoard} from './followBoard';
 import {forRole} from './forRole';
-import {keepInTouch} from './keepInTouch';
+import {syncOnReconnect} from './syncOnReconnect';
 
 /** What runs for as long as a session does, whichever screen shows, or none. */
 const SERVICES: ((session: Session) => Cancel)[] = [
   driverServices,
-  keepInTouch,
+  syncOnReconnect,
   forRole('driver', followOwnThread),
   forRole('supervisor', followBoard),
 ];

@@ -2,14 +2,15 @@ import {planReminders, type Reminder} from '@dayhaul/core';
 import {createSelector} from '@reduxjs/toolkit';
 import type {Cancel} from '../device';
 import {describeNotice} from '../i18n/describeNotice';
-import {ignoreStorageFailure, type MemoName} from '../outbox';
+import {ignoreStorageFailure} from '../storage/disk';
+import type {StoredValueKey} from '../storage/storedValues';
 import {selectJourneys} from '../redux/selectors';
 import type {RootState} from '../redux/store';
 import type {Session} from '../session/session';
 import {afterMemo} from './afterMemo';
 import {watch} from './watch';
 
-const MEMO: MemoName = 'cache/reminders';
+const CACHE_KEY: StoredValueKey = 'cache/reminders';
 const KINDS: Reminder['kind'][] = ['take_break', 'overtime'];
 
 /** The reminders that the driver wants, whether still to come or already due. */
@@ -57,11 +58,11 @@ export function scheduleReminders(session: Session): Cancel {
     const before = JSON.stringify(given);
     given = KINDS.flatMap(kind => give(kind, planned, now) ?? []);
     if (JSON.stringify(given) !== before) {
-      outbox.memos.write(MEMO, given).catch(ignoreStorageFailure);
+      outbox.storedValues.write(CACHE_KEY, given).catch(ignoreStorageFailure);
     }
   }
 
-  return afterMemo<Reminder[]>(session, MEMO, (stored = []) => {
+  return afterMemo<Reminder[]>(session, CACHE_KEY, (stored = []) => {
     given = stored;
     return [
       watch(store, selectRemindersAt, plan),

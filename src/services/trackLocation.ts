@@ -1,6 +1,6 @@
 import type {Cancel} from '../device';
 import {fixTaken, locationGrantRead} from '../redux/locationSlice';
-import {selectOpenDay} from '../redux/selectors';
+import {selectOpenJourney} from '../redux/selectors';
 import type {RootState} from '../redux/store';
 import type {Session} from '../session/session';
 import {Geofence} from './geofence';
@@ -8,7 +8,7 @@ import {cancelAll, runWhile} from './runWhile';
 
 const takesFixes = (state: RootState): boolean =>
   state.location.granted === true &&
-  (state.location.startingDay || selectOpenDay(state) !== null);
+  (state.location.startingDay || selectOpenJourney(state) !== null);
 
 /** Takes fixes from the start of a day to its end, and at no other time. */
 export function trackLocation(session: Session): Cancel {

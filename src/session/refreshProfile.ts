@@ -1,12 +1,12 @@
 import {dateIn, type MeReply, type TimelineReply} from '@dayhaul/core';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {toErrorBody} from '../api/http';
-import type {Outcome} from '../outbox';
+import type {TryResult} from '../utils/retryLoop';
 import {accountDeactivated, profileLoaded} from '../redux/profileSlice';
 import {selectJourneys} from '../redux/selectors';
 import type {Session} from './session';
 
-export async function refreshProfile(session: Session): Promise<Outcome> {
+export async function refreshProfile(session: Session): Promise<TryResult> {
   const {http, store, userId} = session;
   try {
     const {openDay, ...me} = (await http.get<MeReply>('/me')).data;

@@ -1,7 +1,7 @@
 import {subjectOf} from '@dayhaul/core';
 import {z} from 'zod';
 import type {Device} from '../device';
-import {decode, encodeRow, versionedRow} from '../outbox/rows';
+import {decode, encodeRow, versionedRow} from '../storage/rows';
 
 const SESSION_KEY = 'session';
 const sessionRow = versionedRow.extend({userId: z.string()});

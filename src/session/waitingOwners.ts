@@ -1,8 +1,8 @@
 import type {KeyValueStorage} from '../device';
-import {Disk} from '../outbox/disk';
-import {countWaitingByUser} from '../outbox/keys';
-import {Memos} from '../outbox/memos';
-import {PROFILE_MEMO} from '../redux/persistence';
+import {Disk} from '../storage/disk';
+import {countWaitingByUser} from '../storage/keys';
+import {StoredValues} from '../storage/storedValues';
+import {PROFILE_KEY} from '../redux/persistence';
 import type {ProfileState} from '../redux/profileSlice';
 
 export interface WaitingOwner {
@@ -18,9 +18,9 @@ export async function findWaitingOwners(
   const counts = countWaitingByUser(await storage.getAllKeys());
   return Promise.all(
     Array.from(counts, async ([userId, count]) => {
-      const cached = await new Memos(
+      const cached = await new StoredValues(
         new Disk(storage, userId),
-      ).read<ProfileState>(PROFILE_MEMO);
+      ).read<ProfileState>(PROFILE_KEY);
       return {userId, count, fullName: cached?.me?.profile.fullName ?? null};
     }),
   );

@@ -1,6 +1,6 @@
 import {DAY_MS} from '@dayhaul/core';
 import {beforeEach, expect, test} from 'vitest';
-import {StorageFailed} from '../../src/outbox';
+import {StorageFailed} from '../../src/storage/disk';
 import {never} from '../fakes/clock';
 import {ANA} from '../fakes/ids';
 import {soundDisk} from '../fakes/phone';

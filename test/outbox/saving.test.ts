@@ -1,6 +1,6 @@
 import {RuleBroken} from '@dayhaul/core';
 import {beforeEach, expect, test, vi} from 'vitest';
-import {StorageFailed} from '../../src/outbox';
+import {StorageFailed} from '../../src/storage/disk';
 import {ANA} from '../fakes/ids';
 import {soundDisk} from '../fakes/phone';
 import {

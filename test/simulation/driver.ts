@@ -1,16 +1,16 @@
 import {
   DAY_MS,
-  findOpenDay,
+  findOpenJourney,
   HOUR_MS,
   replayJourney,
   RuleBroken,
   type Journey,
   type Tap,
 } from '@dayhaul/core';
-import {ignoreStorageFailure} from '../../src/outbox';
+import {ignoreStorageFailure} from '../../src/storage/disk';
 import type {PhoneSession} from '../fakes/phone';
 import * as taps from '../fakes/taps';
-import type {Step} from './scenario';
+import type {ScenarioStep} from './scenario';
 import type {World} from './world';
 
 const CLOCK_JUMPS_MS = [HOUR_MS, 3 * DAY_MS, 100 * DAY_MS].flatMap(ms => [
@@ -23,7 +23,7 @@ function pick<Value>(values: Value[], choice: number): Value {
 }
 
 function openDay({shown}: PhoneSession): Journey | null {
-  return findOpenDay(shown.journeys.map(replayJourney));
+  return findOpenJourney(shown.journeys.map(replayJourney));
 }
 
 /** What Home offers in the state that it shows. */
@@ -49,7 +49,7 @@ export class Driver {
 
   constructor(private readonly world: World) {}
 
-  act(session: PhoneSession, {action, choice}: Step): void {
+  act(session: PhoneSession, {action, choice}: ScenarioStep): void {
     const {backend, clock, luck, network, phone, referee} = this.world;
     const {userId, outbox, socket, shown} = session;
     const failedIds = outbox

@@ -67,7 +67,7 @@ const ACTION_WEIGHTS = {
 };
 export type Action = keyof typeof ACTION_WEIGHTS;
 
-export interface Step {
+export interface ScenarioStep {
   action: Action;
   /** Picks among the action's variants. */
   choice: number;
@@ -79,7 +79,7 @@ export interface Scenario {
   /** Multiplies each fault's chance. */
   badLuck: number;
   startsOffline: boolean;
-  steps: Step[];
+  steps: ScenarioStep[];
   /** Every chance event of the run draws on this. */
   dice: Iterator<number>;
 }

@@ -21,7 +21,7 @@ export interface EarlierEnd {
 }
 
 export interface EndContext {
-  day: Progress;
+  journey: Progress;
   timezone: string;
   now: number;
   suggestedAt: number | null;
@@ -47,20 +47,27 @@ export function readTimeOfDay(typed: string): string[] {
 }
 
 /** The dates on which a forgotten day can have ended: those around its last record. */
-export function earlierEndDates({day, timezone, now}: EndContext): string[] {
-  const first = dateIn(timezone, Math.max(day.startedAt, day.since - DAY_MS));
+export function earlierEndDates({
+  journey,
+  timezone,
+  now,
+}: EndContext): string[] {
+  const first = dateIn(
+    timezone,
+    Math.max(journey.startedAt, journey.since - DAY_MS),
+  );
   return Array.from({length: DATES_OFFERED}, (_, days) =>
     shiftDate(first, days),
   ).filter(date => date <= dateIn(timezone, now));
 }
 
 export function earlierEndForm({
-  day,
+  journey,
   timezone,
   now,
   suggestedAt,
 }: EndContext): z.ZodType<EarlierEnd, TypedEnd> {
-  const {startedAt, openTrip} = day;
+  const {startedAt, openTrip} = journey;
   // Times are typed to the minute, while the moments that they name have seconds.
   const exactly = (minute: number): number =>
     [suggestedAt ?? startedAt, startedAt].find(
@@ -75,7 +82,7 @@ export function earlierEndForm({
     const times = readTimeOfDay(typed);
     const at = instantOf(date, times[0]);
     const dropsWork =
-      at >= startedAt && at + MINUTE_MS <= (suggestedAt ?? day.since);
+      at >= startedAt && at + MINUTE_MS <= (suggestedAt ?? journey.since);
     return /^1[01]/.test(times[0]) && dropsWork
       ? [...times, ...readTimeOfDay(`${typed}pm`)]
       : times;

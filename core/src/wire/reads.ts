@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {DayTotals, Totals} from '../workday/hours';
+import type {DateTotals, Totals} from '../workday/hours';
 import type {WorkState} from '../workday/states';
 import {ENTRY_TYPES, type TimelineEntry} from '../workday/timeline';
 import type {Profile} from './accounts';
@@ -41,7 +41,7 @@ export interface TimelineReply {
   totals: Totals;
   /** Every record of the journeys that count on this date, whatever the filter. */
   records: WorkRecord[];
-  /** Records of other dates' journeys that bear on the totals: see `tallyDays`. */
+  /** Records of other dates' journeys that bear on the totals: see `tallyDates`. */
   neighbours: WorkRecord[];
   /** By record id, for the records that have any. */
   flags: Record<string, Flag[]>;
@@ -57,7 +57,7 @@ export type SummaryQuery = z.infer<typeof summaryQuery>;
 
 export interface SummaryReply {
   /** Every date of the period, in order. */
-  days: DayTotals[];
+  days: DateTotals[];
 }
 
 /** The replayed state of a driver's newest journey. */

@@ -10,7 +10,7 @@ import {
   NO_HOURS,
   replayJourneys,
   summarise,
-  tallyDays,
+  tallyDates,
   totalsOn,
 } from '..';
 
@@ -54,7 +54,7 @@ test('three journeys on one date share one standard', () => {
   ]) {
     book.at(monday(from), 'start').at(monday(to), 'end');
   }
-  const tally = tallyDays(book.journeys(), hoursContext()).get(MONDAY);
+  const tally = tallyDates(book.journeys(), hoursContext()).get(MONDAY);
   expect(tally.totals).toMatchObject({workedMin: 529, overtimeMin: 49});
   expect(
     tally.shares.map(share => [share.workedMin, share.overtimeMin]),

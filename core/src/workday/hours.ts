@@ -11,7 +11,7 @@ export interface Totals {
   overtimeMin: number;
 }
 
-export interface DayTotals extends Totals {
+export interface DateTotals extends Totals {
   date: string;
 }
 
@@ -22,7 +22,7 @@ export interface JourneyShare {
   overtimeMin: number;
 }
 
-export interface DayTally {
+export interface DateTally {
   totals: Totals;
   workedMs: number;
   standardMin: number;
@@ -52,10 +52,10 @@ interface Span {
  * own journeys and their neighbours: any that overlap them, and the next to
  * start after one that was left open.
  */
-export function tallyDays(
+export function tallyDates(
   journeys: readonly Journey[],
   context: HoursContext,
-): Map<string, DayTally> {
+): Map<string, DateTally> {
   const ordered = [...journeys].sort(byStart);
   const dates = ordered.map(({startedAt}) =>
     dateIn(context.timezone, startedAt),
@@ -72,13 +72,13 @@ export function tallyDays(
     counted[rank][resting ? 'breakMs' : 'workedMs'] += to - from;
   }
 
-  const tallies = new Map<string, DayTally>();
+  const tallies = new Map<string, DateTally>();
   for (const [date, ofDate] of groupBy(counted, part => part.date)) {
     const standardMin = standardAt(
       context.standardChanges,
       ofDate[0].journey.startedAt,
     );
-    const tally: DayTally = {
+    const tally: DateTally = {
       totals: NO_HOURS,
       workedMs: 0,
       standardMin,
@@ -106,15 +106,15 @@ export function totalsOn(
   journeys: readonly Journey[],
   context: HoursContext,
 ): Totals {
-  return tallyDays(journeys, context).get(date)?.totals ?? NO_HOURS;
+  return tallyDates(journeys, context).get(date)?.totals ?? NO_HOURS;
 }
 
 export function summarise(
   dates: readonly string[],
   journeys: readonly Journey[],
   context: HoursContext,
-): DayTotals[] {
-  const tallies = tallyDays(journeys, context);
+): DateTotals[] {
+  const tallies = tallyDates(journeys, context);
   return dates.map(date => ({
     date,
     ...(tallies.get(date)?.totals ?? NO_HOURS),

@@ -4,7 +4,7 @@ import type {OpenVisit, Progress} from './progress';
 import {isAllowed} from './states';
 import {
   RuleBroken,
-  type Draft,
+  type PlannedItem,
   type Rule,
   type Tap,
   type TapContext,
@@ -14,7 +14,7 @@ import {
 const FRESH_FIX_MS = 5 * MINUTE_MS;
 const NOTE_DELETION_MS = 10 * MINUTE_MS;
 
-type DayContext = TapContext & {day: Progress};
+type JourneyContext = TapContext & {journey: Progress};
 
 /** When a day is ended afterwards, its closing records carry the time given. */
 type Backdating = {at: string; lateEnd: true} | undefined;
@@ -23,8 +23,8 @@ type Backdating = {at: string; lateEnd: true} | undefined;
  * The records that a tap makes, in order. Throws `RuleBroken` when it is not
  * allowed, and gives none when it asks for what is already so, as a double tap does.
  */
-export function planTap(tap: Tap, context: TapContext): Draft[] {
-  const {day} = context;
+export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
+  const {journey} = context;
   switch (tap.type) {
     case 'message':
       return [
@@ -38,7 +38,7 @@ export function planTap(tap: Tap, context: TapContext): Draft[] {
         },
       ];
     case 'logout':
-      demand(day === null, 'day_still_open');
+      demand(journey === null, 'day_still_open');
       return [{kind: 'logout', payload: {}}];
     case 'checklist': {
       const {journeyId, templateId, answers} = tap;
@@ -52,7 +52,7 @@ export function planTap(tap: Tap, context: TapContext): Draft[] {
     case 'delete_note':
       return deleteNote(context);
     case 'start_day':
-      demand(day === null, 'day_already_open');
+      demand(journey === null, 'day_already_open');
       return [
         event(context, {
           journeyId: context.newId(),
@@ -62,23 +62,23 @@ export function planTap(tap: Tap, context: TapContext): Draft[] {
       ];
   }
 
-  demand(day !== null, 'no_open_day');
-  const inDay = {...context, day};
+  demand(journey !== null, 'no_open_day');
+  const inJourney = {...context, journey};
   switch (tap.type) {
     case 'start_activity':
-      return startActivity(tap, inDay);
+      return startActivity(tap, inJourney);
     case 'end_activity':
-      return endActivity(inDay);
+      return endActivity(inJourney);
     case 'end_trip':
-      return [endTrip(tap, inDay)];
+      return [endTrip(tap, inJourney)];
     case 'visit':
-      return visit(tap, inDay);
+      return visit(tap, inJourney);
     case 'end_day':
-      demand(day.openTrip === null, 'trip_still_open');
-      demand(isAllowed(day.state, 'end_day'), 'activity_still_running');
-      return endDay(inDay);
+      demand(journey.openTrip === null, 'trip_still_open');
+      demand(isAllowed(journey.state, 'end_day'), 'activity_still_running');
+      return endDay(inJourney);
     case 'end_day_earlier':
-      return endDayEarlier(tap, inDay);
+      return endDayEarlier(tap, inJourney);
   }
 }
 
@@ -92,9 +92,9 @@ export function isFixFresh(fixAt: number, now: number): boolean {
 
 function startActivity(
   {activity, note, startOdometer}: TapOf<'start_activity'>,
-  context: DayContext,
-): Draft[] {
-  const {journeyId, state, openTrip} = context.day;
+  context: JourneyContext,
+): PlannedItem[] {
+  const {journeyId, state, openTrip} = context.journey;
   // A second "other" is new work with a note of its own; its form's id stops a double tap.
   if (state === activity && activity !== 'other') {
     return [];
@@ -110,8 +110,11 @@ function startActivity(
   ];
 }
 
-function endActivity(context: DayContext, backdating?: Backdating): Draft[] {
-  const {journeyId, state} = context.day;
+function endActivity(
+  context: JourneyContext,
+  backdating?: Backdating,
+): PlannedItem[] {
+  const {journeyId, state} = context.journey;
   return isAllowed(state, 'working')
     ? [event(context, {journeyId, type: 'working', ...backdating})]
     : [];
@@ -119,25 +122,25 @@ function endActivity(context: DayContext, backdating?: Backdating): Draft[] {
 
 function endTrip(
   reading: Omit<TapOf<'end_trip'>, 'type'>,
-  {day, now}: DayContext,
+  {journey, now}: JourneyContext,
   backdating?: Backdating,
-): Draft {
-  demand(day.openTrip !== null, 'no_open_trip');
+): PlannedItem {
+  demand(journey.openTrip !== null, 'no_open_trip');
   const {
     endOdometer,
     note,
-    startOdometer = day.openTrip.startOdometer,
+    startOdometer = journey.openTrip.startOdometer,
   } = reading;
   demand(endOdometer >= startOdometer, 'odometer_below_start');
   return {
     kind: 'trip_end',
     payload: {
-      journeyId: day.journeyId,
-      tripId: day.openTrip.id,
+      journeyId: journey.journeyId,
+      tripId: journey.openTrip.id,
       at: toInstant(now),
       endOdometer,
       startOdometer:
-        startOdometer === day.openTrip.startOdometer
+        startOdometer === journey.openTrip.startOdometer
           ? undefined
           : startOdometer,
       note: note || undefined,
@@ -146,8 +149,11 @@ function endTrip(
   };
 }
 
-function endDay(context: DayContext, backdating?: Backdating): Draft[] {
-  const {journeyId, openVisits} = context.day;
+function endDay(
+  context: JourneyContext,
+  backdating?: Backdating,
+): PlannedItem[] {
+  const {journeyId, openVisits} = context.journey;
   const at = backdating ? Date.parse(backdating.at) : context.now;
   return [
     ...openVisits.map(open => leave(journeyId, open, at, 'manual')),
@@ -157,25 +163,30 @@ function endDay(context: DayContext, backdating?: Backdating): Draft[] {
 
 function endDayEarlier(
   {at, endOdometer}: TapOf<'end_day_earlier'>,
-  live: DayContext,
-): Draft[] {
-  demand(at >= live.day.startedAt, 'end_before_start');
+  live: JourneyContext,
+): PlannedItem[] {
+  demand(at >= live.journey.startedAt, 'end_before_start');
   demand(at <= live.now, 'end_in_future');
   // Where the phone is now says nothing about where it was then.
   const context = {...live, lastFix: null};
   const backdating: Backdating = {at: toInstant(at), lateEnd: true};
-  const drafts = endActivity(context, backdating);
-  if (context.day.openTrip) {
+  const planned = endActivity(context, backdating);
+  if (context.journey.openTrip) {
     demand(endOdometer !== undefined, 'odometer_needed');
-    drafts.push(endTrip({endOdometer}, context, backdating));
+    planned.push(endTrip({endOdometer}, context, backdating));
   }
-  return [...drafts, ...endDay(context, backdating)];
+  return [...planned, ...endDay(context, backdating)];
 }
 
-function visit(tap: TapOf<'visit'>, {day, now, newId}: DayContext): Draft[] {
+function visit(
+  tap: TapOf<'visit'>,
+  {journey, now, newId}: JourneyContext,
+): PlannedItem[] {
   const {siteId, step, source, at = now} = tap;
-  const {journeyId} = day;
-  const open = day.openVisits.find(candidate => candidate.siteId === siteId);
+  const {journeyId} = journey;
+  const open = journey.openVisits.find(
+    candidate => candidate.siteId === siteId,
+  );
   if (step === 'left') {
     return open ? [leave(journeyId, open, at, source)] : [];
   }
@@ -201,7 +212,7 @@ function leave(
   {visitId, siteId, arrivedAt}: OpenVisit,
   at: number,
   source: VisitPayload['source'],
-): Draft {
+): PlannedItem {
   return {
     kind: 'visit',
     payload: {
@@ -215,7 +226,7 @@ function leave(
   };
 }
 
-function deleteNote(context: TapContext): Draft[] {
+function deleteNote(context: TapContext): PlannedItem[] {
   const {notedEvent} = context;
   if (!notedEvent?.payload.note) {
     return [];
@@ -230,7 +241,7 @@ function deleteNote(context: TapContext): Draft[] {
 function event(
   {now, lastFix}: TapContext,
   fields: Pick<EventPayload, 'journeyId' | 'type'> & Partial<EventPayload>,
-): Draft {
+): PlannedItem {
   const fix = lastFix && isFixFresh(lastFix.at, now) ? lastFix : null;
   return {
     kind: 'event',

@@ -38,7 +38,7 @@ export interface Progress {
   openVisits: OpenVisit[];
 }
 
-export interface Step {
+export interface ReplayStep {
   record: WorkRecord;
   /** The journey after this record. */
   progress: Progress;
@@ -49,8 +49,11 @@ export interface Step {
  * Applies the journey's next record. What the driver did has already happened,
  * so a record that does not fit is flagged and followed as far as it can be.
  */
-export function advance(before: Progress | null, record: WorkRecord): Step {
-  const step: Step = {
+export function advance(
+  before: Progress | null,
+  record: WorkRecord,
+): ReplayStep {
+  const step: ReplayStep = {
     record,
     progress: {...(before ?? blankProgress(record))},
     flags: [],
@@ -81,7 +84,7 @@ function blankProgress({payload}: WorkRecord): Progress {
   };
 }
 
-function applyEvent(step: Step, {payload}: ItemOf<'event'>): void {
+function applyEvent(step: ReplayStep, {payload}: ItemOf<'event'>): void {
   const {progress} = step;
   const {type} = payload;
   if (type === 'note_deleted') {
@@ -117,7 +120,7 @@ function applyEvent(step: Step, {payload}: ItemOf<'event'>): void {
   }
 }
 
-function applyTripEnd(step: Step, {payload}: ItemOf<'trip_end'>): void {
+function applyTripEnd(step: ReplayStep, {payload}: ItemOf<'trip_end'>): void {
   const {progress} = step;
   const trip =
     progress.openTrip?.id === payload.tripId ? progress.openTrip : null;
@@ -137,7 +140,7 @@ function applyTripEnd(step: Step, {payload}: ItemOf<'trip_end'>): void {
   }
 }
 
-function applyVisit(step: Step, {payload}: ItemOf<'visit'>): void {
+function applyVisit(step: ReplayStep, {payload}: ItemOf<'visit'>): void {
   const {progress} = step;
   const {visitId, siteId} = payload;
   const others = progress.openVisits.filter(visit => visit.visitId !== visitId);
@@ -154,7 +157,10 @@ function applyVisit(step: Step, {payload}: ItemOf<'visit'>): void {
 }
 
 /** Notes a record's time, and gives the time at which it takes effect. */
-function readStamp(step: Step, stamp: {at: string; lateEnd?: boolean}): number {
+function readStamp(
+  step: ReplayStep,
+  stamp: {at: string; lateEnd?: boolean},
+): number {
   const {progress} = step;
   const at = Date.parse(stamp.at);
   if (progress.lastStampAt === null) {
@@ -162,8 +168,8 @@ function readStamp(step: Step, stamp: {at: string; lateEnd?: boolean}): number {
     progress.since = at;
   } else if (!stamp.lateEnd) {
     flagIf(step, 'clock_moved_back', at < progress.lastStampAt);
-    const withinDay = progress.endedAt === null && at >= progress.startedAt;
-    if (withinDay && progress.since - at > CLOCK_LEAP_MS) {
+    const withinJourney = progress.endedAt === null && at >= progress.startedAt;
+    if (withinJourney && progress.since - at > CLOCK_LEAP_MS) {
       progress.since = at;
     }
   }
@@ -171,7 +177,7 @@ function readStamp(step: Step, stamp: {at: string; lateEnd?: boolean}): number {
   return Math.max(at, progress.since);
 }
 
-function flagIf(step: Step, flag: Flag, applies: boolean): void {
+function flagIf(step: ReplayStep, flag: Flag, applies: boolean): void {
   if (applies && !step.flags.includes(flag)) {
     step.flags.push(flag);
   }

@@ -1,7 +1,7 @@
 import {dateIn, HOUR_MS, MINUTE_MS} from '../calendar';
 import type {WorkRule} from '../wire/company';
-import {tallyDays, type HoursContext} from './hours';
-import {byStart, findOpenDay, type Journey, type Stint} from './replay';
+import {tallyDates, type HoursContext} from './hours';
+import {byStart, findOpenJourney, type Journey, type Stint} from './replay';
 import {isBreak} from './states';
 
 const NIGHT_IN_CAB_MS = 7 * HOUR_MS;
@@ -23,14 +23,14 @@ interface DrivingRun {
 
 /** Negative once the limit is passed. */
 export function drivingLeftMs(
-  day: Journey,
+  journey: Journey,
   journeys: readonly Journey[],
   rule: WorkRule,
   now: number,
 ): number {
   return (
     rule.maxContinuousDriveMin * MINUTE_MS -
-    drivingRun(day, journeys, rule, now).drivenMs
+    drivingRun(journey, journeys, rule, now).drivenMs
   );
 }
 
@@ -40,21 +40,21 @@ export function planReminders(
   rule: WorkRule,
   context: HoursContext,
 ): Reminder[] {
-  const day = findOpenDay(journeys);
-  if (day === null || isBreak(day.state)) {
+  const journey = findOpenJourney(journeys);
+  if (journey === null || isBreak(journey.state)) {
     return [];
   }
   const {now, timezone} = context;
   const reminders: Reminder[] = [];
-  if (day.state === 'driving') {
+  if (journey.state === 'driving') {
     reminders.push({
       kind: 'take_break',
-      key: `${drivingRun(day, journeys, rule, now).firstRecordId}/${rule.maxContinuousDriveMin}`,
-      at: now + drivingLeftMs(day, journeys, rule, now),
+      key: `${drivingRun(journey, journeys, rule, now).firstRecordId}/${rule.maxContinuousDriveMin}`,
+      at: now + drivingLeftMs(journey, journeys, rule, now),
     });
   }
-  const date = dateIn(timezone, day.startedAt);
-  const tally = tallyDays(journeys, context).get(date);
+  const date = dateIn(timezone, journey.startedAt);
+  const tally = tallyDates(journeys, context).get(date);
   if (rule.overtimeAlert && tally) {
     reminders.push({
       kind: 'overtime',
@@ -70,26 +70,28 @@ export function planReminders(
  * the time that the break began; otherwise only the driver can say.
  */
 export function forgottenEnd(
-  day: Journey,
+  journey: Journey,
   now: number,
 ): {suggestedAt: number | null} | null {
-  if (!isBreak(day.state)) {
-    return now - day.since > FORGOTTEN_STATE_MS ? {suggestedAt: null} : null;
+  if (!isBreak(journey.state)) {
+    return now - journey.since > FORGOTTEN_STATE_MS
+      ? {suggestedAt: null}
+      : null;
   }
-  const lastWork = day.stints
+  const lastWork = journey.stints
     .filter(({state, from, to}) => !isBreak(state) && to !== from)
     .at(-1);
-  const breakBegan = lastWork?.to ?? day.startedAt;
+  const breakBegan = lastWork?.to ?? journey.startedAt;
   return now - breakBegan > NIGHT_IN_CAB_MS ? {suggestedAt: breakBegan} : null;
 }
 
 /** Changing trucks takes a new day, so earlier days count too, with the time between as rest. */
-function stintsUpTo(day: Journey, journeys: readonly Journey[]): Stint[] {
+function stintsUpTo(journey: Journey, journeys: readonly Journey[]): Stint[] {
   const stints = journeys
-    .filter(({endedAt}) => endedAt !== null && endedAt <= day.startedAt)
+    .filter(({endedAt}) => endedAt !== null && endedAt <= journey.startedAt)
     .sort(byStart)
-    .concat(day)
-    .flatMap(journey => journey.stints);
+    .concat(journey)
+    .flatMap(each => each.stints);
   return stints.flatMap((stint, index): Stint[] => {
     const from = stints[index - 1]?.to ?? stint.from;
     return from < stint.from
@@ -99,14 +101,14 @@ function stintsUpTo(day: Journey, journeys: readonly Journey[]): Stint[] {
 }
 
 function drivingRun(
-  day: Journey,
+  journey: Journey,
   journeys: readonly Journey[],
   rule: WorkRule,
   now: number,
 ): DrivingRun {
   let run: DrivingRun = {drivenMs: 0, firstRecordId: null};
   let breakMs = 0;
-  for (const {state, from, to, recordId} of stintsUpTo(day, journeys)) {
+  for (const {state, from, to, recordId} of stintsUpTo(journey, journeys)) {
     const lengthMs = Math.max(0, (to ?? now) - from);
     if (isBreak(state)) {
       breakMs += lengthMs;

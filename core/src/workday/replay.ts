@@ -1,7 +1,7 @@
 import {groupBy} from '../groupBy';
 import type {WorkRecord} from '../wire/items';
 import {compareText, inOrderMade} from './order';
-import {advance, type Progress, type Step} from './progress';
+import {advance, type Progress, type ReplayStep} from './progress';
 import type {WorkState} from './states';
 
 /** Unbroken time in one state. `to` is null while it lasts. */
@@ -14,13 +14,13 @@ export interface Stint {
 }
 
 export interface Journey extends Progress {
-  steps: Step[];
+  steps: ReplayStep[];
   stints: Stint[];
 }
 
 /** Replays one journey from its records, given in any order. There must be at least one. */
 export function replayJourney(records: readonly WorkRecord[]): Journey {
-  const steps: Step[] = [];
+  const steps: ReplayStep[] = [];
   for (const record of inOrderMade(records)) {
     steps.push(advance(steps.at(-1)?.progress ?? null, record));
   }
@@ -46,9 +46,9 @@ export function byStart(a: Progress, b: Progress): number {
 }
 
 /** The day that the driver is in: the newest journey still open. */
-export function findOpenDay<Day extends Progress>(
-  journeys: readonly Day[],
-): Day | null {
+export function findOpenJourney<Replayed extends Progress>(
+  journeys: readonly Replayed[],
+): Replayed | null {
   return (
     journeys
       .filter(journey => journey.state !== 'off')
@@ -57,7 +57,7 @@ export function findOpenDay<Day extends Progress>(
   );
 }
 
-function stintsOf(steps: Step[], endedAt: number): Stint[] {
+function stintsOf(steps: ReplayStep[], endedAt: number): Stint[] {
   const changes = steps.filter(({progress}, index) => {
     const before: Progress | undefined = steps[index - 1]?.progress;
     return progress.state !== before?.state || progress.since !== before.since;

@@ -45,13 +45,13 @@ export type Tap = {id?: string} & (
 export type TapOf<Type extends Tap['type']> = Extract<Tap, {type: Type}>;
 
 /** An item before the outbox has given it an id and a place in the queue. */
-export type Draft = {
+export type PlannedItem = {
   [Kind in ItemKind]: Pick<ItemOf<Kind>, 'kind' | 'payload'>;
 }[ItemKind];
 
 export interface TapContext {
   now: number;
-  day: Progress | null;
+  journey: Progress | null;
   lastFix: Fix | null;
   /** The event that a `delete_note` names. */
   notedEvent?: ItemOf<'event'>;

@@ -14,7 +14,7 @@ import {allow} from '../http/access';
 import {accountInactive} from '../http/errors';
 import type {Services} from '../services';
 import {makeCode, redeemCode, wrongCode} from './codes';
-import {resetLetter, sendLetter, signUpLetter} from './letters';
+import {resetMail, sendCodeMail, signUpMail} from './codeMails';
 import {
   checkPassword,
   forgiveFailures,
@@ -35,7 +35,7 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
     const signUp = {...names, passwordHash: await hashPassword(password)};
     const {code, row} = makeCode('sign_up', email, now());
     const due = (await findUser(db, email)) ? null : code;
-    await sendLetter(services, ip, email, signUpLetter(due, names));
+    await sendCodeMail(services, ip, email, signUpMail(due, names));
     await db
       .insertInto('codes')
       .values({...row, signUp})
@@ -78,7 +78,7 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
     const {email} = forgotPasswordSchema.parse(body);
     const {code, row} = makeCode('reset', email, now());
     const due = (await findUser(db, email)) ? code : null;
-    await sendLetter(services, ip, email, resetLetter(due));
+    await sendCodeMail(services, ip, email, resetMail(due));
     await db
       .with('earlier', query =>
         query

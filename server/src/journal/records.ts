@@ -66,7 +66,7 @@ export function readJourney(
   return readRecords(db, driverId, sql`select ${journeyId}::uuid as id`);
 }
 
-export async function readOpenDay(
+export async function readOpenJourney(
   db: Database,
   driverId: string,
 ): Promise<WorkRecord[]> {
@@ -80,7 +80,7 @@ export async function readOpenDay(
   return records.map(record => record.item);
 }
 
-/** The records of the journeys that start on some dates, and of the neighbours that `tallyDays` asks for. */
+/** The records of the journeys that start on some dates, and of the neighbours that `tallyDates` asks for. */
 export function readDates(
   db: Database,
   driverId: string,

@@ -2,11 +2,11 @@ import {
   dateIn,
   replayJourney,
   replayJourneys,
-  tallyDays,
+  tallyDates,
   type Flag,
   type Journey,
   type JourneyShare,
-  type Step,
+  type ReplayStep,
   type WorkRecord,
 } from '@dayhaul/core';
 import {readDates, readHoursContext, readJourney} from '../journal/records';
@@ -16,7 +16,7 @@ import {write, type Write} from './writes';
 /** What follows from putting a record in its place in the journey. */
 export interface Placement {
   /** The journey's last step, which may be another record's. */
-  last: Step;
+  last: ReplayStep;
   flags: Flag[];
   /** Stored records whose flags the newcomer changes. */
   reflagged: {id: string; flags: Flag[]}[];
@@ -107,7 +107,7 @@ async function sharesAround(
   );
   const first = dateIn(timezone, (overrunning ?? journey).startedAt);
   const others = first === own ? near : await othersFrom(first);
-  return [...tallyDays([journey, ...others], context)]
+  return [...tallyDates([journey, ...others], context)]
     .filter(([date]) => date >= first && date <= last)
     .flatMap(([, tally]) => tally.shares);
 }

@@ -7,7 +7,7 @@ import {
 } from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import {makeCode, redeemCode, wrongCode} from '../accounts/codes';
-import {inviteLetter, sendLetter} from '../accounts/letters';
+import {inviteMail, sendCodeMail} from '../accounts/codeMails';
 import {hashPassword} from '../accounts/passwords';
 import {startSession} from '../accounts/sessions';
 import {createUser, findUser} from '../accounts/users';
@@ -105,8 +105,8 @@ async function invite(
   }
   const {company} = await readCompany(db, companyId);
   const {code, row} = makeCode('invite', email, now());
-  const letter = inviteLetter(holder ? null : code, input, company.name);
-  await sendLetter(services, companyId, email, letter);
+  const content = inviteMail(holder ? null : code, input, company.name);
+  await sendCodeMail(services, companyId, email, content);
 
   const saved = await db.transaction().execute(async tx => {
     await lockCompany(tx, companyId);

@@ -4,7 +4,7 @@ import type {FastifyInstance} from 'fastify';
 import {sql} from 'kysely';
 import type {Database} from '../database/open';
 import {allow} from '../http/access';
-import {readOpenDay} from '../journal/records';
+import {readOpenJourney} from '../journal/records';
 import type {Services} from '../services';
 import {readCompany} from './company';
 import {sharedRead} from './sharedRead';
@@ -23,7 +23,7 @@ export function meRoute(app: FastifyInstance, {db}: Services): void {
     const {id, companyId, role, fullName, email, active} = caller;
     const [{vehiclesJson, sites, ...setup}, openDay] = await Promise.all([
       setupOf(companyId),
-      readOpenDay(db, id),
+      readOpenJourney(db, id),
     ]);
     const rest: Omit<MeReply, 'vehicles'> = {
       profile: {id, companyId, role, fullName, email, active},

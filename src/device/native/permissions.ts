@@ -19,7 +19,7 @@ import type {
 
 const {ANDROID, IOS} = PERMISSIONS;
 
-interface Gate {
+interface PermissionCalls {
   check(): Promise<PermissionStatus>;
   request(): Promise<PermissionStatus>;
 }
@@ -27,7 +27,7 @@ interface Gate {
 const CAMERA = Platform.OS === 'android' ? ANDROID.CAMERA : IOS.CAMERA;
 
 // Approximate location is kilometres off, so on both phones only precise counts.
-const androidLocation: Gate = {
+const androidLocation: PermissionCalls = {
   check: () => check(ANDROID.ACCESS_FINE_LOCATION),
   async request() {
     // Android ignores a request for precise location that comes alone.
@@ -45,12 +45,12 @@ async function ifPrecise(status: PermissionStatus): Promise<PermissionStatus> {
     : status;
 }
 
-const iosLocation: Gate = {
+const iosLocation: PermissionCalls = {
   check: () => check(IOS.LOCATION_WHEN_IN_USE).then(ifPrecise),
   request: () => request(IOS.LOCATION_WHEN_IN_USE).then(ifPrecise),
 };
 
-const GATES: Record<PermissionName, Gate> = {
+const CALLS: Record<PermissionName, PermissionCalls> = {
   camera: {check: () => check(CAMERA), request: () => request(CAMERA)},
   location: Platform.OS === 'android' ? androidLocation : iosLocation,
   notifications: {
@@ -72,7 +72,7 @@ const ANSWERS: Record<PermissionStatus, PermissionAnswer> = {
 const onePromptAtATime = pLimit(1);
 
 export const permissions: Permissions = {
-  isGranted: async name => ANSWERS[await GATES[name].check()] === 'granted',
-  request: async name => ANSWERS[await onePromptAtATime(GATES[name].request)],
+  isGranted: async name => ANSWERS[await CALLS[name].check()] === 'granted',
+  request: async name => ANSWERS[await onePromptAtATime(CALLS[name].request)],
   openSettings: () => openSettings('application'),
 };

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, LOOKS, Sheet} from '../../components';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectOpenDay} from '../../redux/selectors';
+import {selectOpenJourney} from '../../redux/selectors';
 import {useStartDay} from '../Home/useStartDay';
 import {ActivityMenu} from './components/ActivityMenu';
 import {NoteForm} from './components/NoteForm';
@@ -22,7 +22,7 @@ export function ActionSheet({
   activities: Activities;
 }): ReactElement {
   const {t} = useTranslation();
-  const day = useAppSelector(selectOpenDay);
+  const journey = useAppSelector(selectOpenJourney);
   const startDay = useStartDay();
   const forms = useSheetForms(activities);
   const {sheet, reading, close} = activities;
@@ -30,11 +30,11 @@ export function ActionSheet({
   return (
     <Sheet
       visible={sheet.visible}
-      title={t(day ? TITLES[sheet.page] : 'tabs.actions')}
+      title={t(journey ? TITLES[sheet.page] : 'tabs.actions')}
       onClose={close}>
-      {day ? (
+      {journey ? (
         {
-          menu: <ActivityMenu state={day.state} activities={activities} />,
+          menu: <ActivityMenu state={journey.state} activities={activities} />,
           note: <NoteForm {...forms.note} />,
           odometer: <TripStartForm {...forms.odometer} reading={reading} />,
         }[sheet.page]

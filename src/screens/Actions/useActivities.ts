@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRecord} from '../../hooks/useRecord';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectJourneys, selectOpenDay} from '../../redux/selectors';
+import {selectJourneys, selectOpenJourney} from '../../redux/selectors';
 import type {RootState} from '../../redux/store';
 
 export type SheetPage = 'menu' | 'note' | 'odometer';
@@ -23,11 +23,11 @@ export interface Activities {
 }
 
 const selectReading = createSelector(
-  selectOpenDay,
+  selectOpenJourney,
   selectJourneys,
   (state: RootState) => state.profile.me?.vehicles,
-  (day, journeys, vehicles = []) =>
-    day?.bind ? startReading(day.bind, vehicles, journeys) : null,
+  (journey, journeys, vehicles = []) =>
+    journey?.bind ? startReading(journey.bind, vehicles, journeys) : null,
 );
 
 /** Starts and ends activities, with an `ActionSheet` for those that need typing. */
@@ -36,7 +36,7 @@ export function useActivities(): Activities {
   const record = useRecord();
   const reading = useAppSelector(selectReading);
   const onTrip = useAppSelector(state =>
-    Boolean(selectOpenDay(state)?.openTrip),
+    Boolean(selectOpenJourney(state)?.openTrip),
   );
   const [page, setPage] = useState<SheetPage>('menu');
   const [visible, setVisible] = useState(false);

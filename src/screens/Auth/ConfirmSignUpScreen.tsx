@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {mailSignUpCode} from '../../api/accounts';
 import {FormScreen} from '../../components';
-import {useGate} from '../../context/SessionContext';
+import {useSessionManager} from '../../context/SessionContext';
 import {useServerForm} from '../../hooks/useServerForm';
 import {CodeField} from './components/CodeField';
 import {Intro} from './components/Intro';
@@ -15,7 +15,7 @@ export function ConfirmSignUpScreen({
   route,
 }: AuthScreenProps<'ConfirmSignUp'>): ReactElement {
   const {t} = useTranslation();
-  const {http} = useGate();
+  const {http} = useSessionManager();
   const signIn = useSignIn();
   const {email} = route.params;
   const {control, ...form} = useServerForm(

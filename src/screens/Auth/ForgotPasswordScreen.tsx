@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {mailResetCode} from '../../api/accounts';
 import {FormScreen} from '../../components';
-import {useGate} from '../../context/SessionContext';
+import {useSessionManager} from '../../context/SessionContext';
 import {useServerForm} from '../../hooks/useServerForm';
 import {EmailField} from './components/fields';
 import {Intro} from './components/Intro';
@@ -14,7 +14,7 @@ export function ForgotPasswordScreen({
   route,
 }: AuthScreenProps<'ForgotPassword'>): ReactElement {
   const {t} = useTranslation();
-  const {http} = useGate();
+  const {http} = useSessionManager();
   const {control, ...form} = useServerForm(
     forgotPasswordSchema,
     route.params,

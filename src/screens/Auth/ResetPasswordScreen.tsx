@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {mailResetCode} from '../../api/accounts';
 import {Banner, FormScreen} from '../../components';
-import {useGate} from '../../context/SessionContext';
+import {useSessionManager} from '../../context/SessionContext';
 import {useServerForm} from '../../hooks/useServerForm';
 import {CodeField} from './components/CodeField';
 import {NewPasswordField} from './components/fields';
@@ -16,7 +16,7 @@ export function ResetPasswordScreen({
   route,
 }: AuthScreenProps<'ResetPassword'>): ReactElement {
   const {t} = useTranslation();
-  const {http} = useGate();
+  const {http} = useSessionManager();
   const signIn = useSignIn();
   const {email} = route.params;
   const {control, ...form} = useServerForm(

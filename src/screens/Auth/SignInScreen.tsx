@@ -16,7 +16,7 @@ import {
   Text,
 } from '../../components';
 import {useDevice} from '../../context/DeviceContext';
-import {useGate} from '../../context/SessionContext';
+import {useSessionManager} from '../../context/SessionContext';
 import {useServerForm} from '../../hooks/useServerForm';
 import {useTask} from '../../hooks/useTask';
 import {describeError} from '../../i18n/describeError';
@@ -31,7 +31,7 @@ export function SignInScreen({
   navigation,
 }: AuthScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation();
-  const {http} = useGate();
+  const {http} = useSessionManager();
   const {passkeys} = useDevice();
   const signIn = useSignIn();
   const {control, setFocus, submit, busy, failure} = useServerForm(

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {mailSignUpCode} from '../../api/accounts';
 import {FormField, FormScreen} from '../../components';
-import {useGate} from '../../context/SessionContext';
+import {useSessionManager} from '../../context/SessionContext';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useServerForm} from '../../hooks/useServerForm';
 import {EmailField, NewPasswordField} from './components/fields';
@@ -16,7 +16,7 @@ export function SignUpScreen({
   navigation,
 }: AuthScreenProps<'SignUp'>): ReactElement {
   const {t} = useTranslation();
-  const {http} = useGate();
+  const {http} = useSessionManager();
   const {control, ...form} = useServerForm(
     signUpSchema,
     {

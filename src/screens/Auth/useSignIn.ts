@@ -1,6 +1,6 @@
 import {fetchToken, type Proofs} from '../../api/accounts';
 import {useDevice} from '../../context/DeviceContext';
-import {useGate} from '../../context/SessionContext';
+import {useSessionManager} from '../../context/SessionContext';
 
 type SignIn = <Route extends keyof Proofs>(
   route: Route,
@@ -9,8 +9,8 @@ type SignIn = <Route extends keyof Proofs>(
 
 /** Trades a proof for a token, and opens the app with it. */
 export function useSignIn(): SignIn {
-  const gate = useGate();
+  const sessions = useSessionManager();
   const {identity} = useDevice();
   return async (route, proof) =>
-    gate.signIn(await fetchToken(gate.http, identity, route, proof));
+    sessions.signIn(await fetchToken(sessions.http, identity, route, proof));
 }

@@ -3,7 +3,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {useCallback, useMemo, useState} from 'react';
 import {useSession} from '../../context/SessionContext';
-import {RetryLoop} from '../../outbox';
+import {RetryLoop} from '../../utils/retryLoop';
 import {selectOutboxStatus} from '../../redux/selectors';
 import {linesOf, type Line, type Thread} from '../../redux/thread';
 import {watch} from '../../services/watch';

@@ -6,7 +6,7 @@ import {Banner, IconButton, Screen, SwipeToConfirm} from '../../components';
 import {useNow} from '../../hooks/useNow';
 import {useAppSelector, useMe} from '../../hooks/useStore';
 import {formatDate} from '../../i18n/format';
-import {selectOpenDay} from '../../redux/selectors';
+import {selectOpenJourney} from '../../redux/selectors';
 import {ActionSheet} from '../Actions/ActionSheet';
 import {useActivities} from '../Actions/useActivities';
 import {SyncBadge} from '../Sync/SyncBadge';
@@ -28,7 +28,7 @@ export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {profile, company} = useMe();
-  const day = useAppSelector(selectOpenDay);
+  const journey = useAppSelector(selectOpenJourney);
   const deactivated = useAppSelector(state => state.profile.deactivated);
   const now = useNow(REFRESH_MS);
   const activities = useActivities();
@@ -36,7 +36,7 @@ export function HomeScreen(): ReactElement {
   const [goesOnSince, setGoesOnSince] = useState<number | null>(null);
 
   function dock(): ReactElement {
-    if (!day) {
+    if (!journey) {
       return (
         <SwipeToConfirm
           label={t('home.swipeToStart')}
@@ -45,18 +45,18 @@ export function HomeScreen(): ReactElement {
         />
       );
     }
-    const forgotten = forgottenEnd(day, now);
-    const idleSince = forgotten?.suggestedAt ?? day.since;
+    const forgotten = forgottenEnd(journey, now);
+    const idleSince = forgotten?.suggestedAt ?? journey.since;
     return forgotten && idleSince !== goesOnSince ? (
       <ForgottenDay
-        day={day}
+        journey={journey}
         now={now}
         timezone={company.timezone}
         suggestedAt={forgotten.suggestedAt}
         onDecline={() => setGoesOnSince(idleSince)}
       />
     ) : (
-      <DayControls day={day} activities={activities} />
+      <DayControls journey={journey} activities={activities} />
     );
   }
 
@@ -81,18 +81,18 @@ export function HomeScreen(): ReactElement {
         <Banner tone="red" message={t('sync.deactivated.dayOpen')} />
       )}
       <DueReminders now={now} />
-      {day && <DueChecklists day={day} />}
-      {day && <LocationBanner />}
+      {journey && <DueChecklists journey={journey} />}
+      {journey && <LocationBanner />}
       <FreshNotes now={now} />
-      {day ? (
-        <OnDutyCard day={day}>
-          <VehicleRow day={day} now={now} activities={activities} />
+      {journey ? (
+        <OnDutyCard journey={journey}>
+          <VehicleRow journey={journey} now={now} activities={activities} />
         </OnDutyCard>
       ) : (
         <OffDutyCard now={now} />
       )}
-      <DayTotals day={day} now={now} />
-      {day && <NotificationsBanner />}
+      <DayTotals journey={journey} now={now} />
+      {journey && <NotificationsBanner />}
       <ActionSheet activities={activities} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import {
   datesOfPeriod,
   replayJourneys,
   summarise,
-  type DayTotals,
+  type DateTotals,
   type Period,
 } from '@dayhaul/core';
 import {useMemo} from 'react';
@@ -23,7 +23,7 @@ export function useSummary(
   period: Period,
   date: string,
   now: number,
-): {days: DayTotals[]; sources: Sources} {
+): {days: DateTotals[]; sources: Sources} {
   const {outbox} = useSession();
   const {company, standardChanges} = useMe();
   const {timezone} = company;

@@ -5,7 +5,7 @@ import {useToast} from '../../context/ToastContext';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useServerForm, type ServerForm} from '../../hooks/useServerForm';
 
-export interface Outcome {
+export interface SaveConfirmation {
   message: string;
   /** Where to go next, if not back. */
   leave?(): void;
@@ -15,14 +15,14 @@ interface SetupForm<Typed extends FieldValues, Clean> extends ServerForm<
   Typed,
   Clean
 > {
-  finish(outcome: Outcome): void;
+  finish(confirmation: SaveConfirmation): void;
 }
 
 /** A form that closes once it is saved, and asks before closing otherwise. */
 export function useSetupForm<Typed extends FieldValues, Clean>(
   schema: z.ZodType<Clean, Typed>,
   defaultValues: NoInfer<DefaultValues<Typed>>,
-  save: (values: Clean) => Promise<Outcome>,
+  save: (values: Clean) => Promise<SaveConfirmation>,
 ): SetupForm<Typed, Clean> {
   const navigation = useNavigation();
   const toast = useToast();
@@ -31,7 +31,10 @@ export function useSetupForm<Typed extends FieldValues, Clean>(
   );
   const liftGuard = useLeaveGuard(form.dirty);
 
-  function finish({message, leave = navigation.goBack}: Outcome): void {
+  function finish({
+    message,
+    leave = navigation.goBack,
+  }: SaveConfirmation): void {
     toast.success(message);
     // The user may have moved on during a slow call.
     if (navigation.isFocused()) {

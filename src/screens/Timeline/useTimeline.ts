@@ -15,7 +15,7 @@ import {
   type Sources,
 } from '../../hooks/useHistory';
 import {useMe} from '../../hooks/useStore';
-import {ignoreStorageFailure} from '../../outbox';
+import {ignoreStorageFailure} from '../../storage/disk';
 
 interface Timeline {
   entries: TimelineEntry[];

@@ -4,7 +4,7 @@ import {Banner, Screen, SkeletonRows} from '../../components';
 import {useDraft} from '../../hooks/useDraft';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/routes';
-import {selectOpenDay} from '../../redux/selectors';
+import {selectOpenJourney} from '../../redux/selectors';
 import {useChecklistNext} from '../Checklist/useChecklistNext';
 import {TripEndForm, type TypedTripEnd} from './TripEndForm';
 
@@ -13,16 +13,16 @@ export function TripEndScreen({
 }: RootScreenProps<'TripEnd'>): ReactElement {
   const {t} = useTranslation();
   // The day as it was on opening, so that the form stays while the screen slides away.
-  const [day] = useState(useAppSelector(selectOpenDay));
-  const draft = useDraft<TypedTripEnd>(`tripEnd/${day?.openTrip?.id}`);
+  const [journey] = useState(useAppSelector(selectOpenJourney));
+  const draft = useDraft<TypedTripEnd>(`tripEnd/${journey?.openTrip?.id}`);
   const goOn = useChecklistNext('end_trip');
 
-  return day?.openTrip && draft ? (
+  return journey?.openTrip && draft ? (
     <TripEndForm
-      trip={day.openTrip}
+      trip={journey.openTrip}
       draft={draft}
       onBack={navigation.goBack}
-      onSaved={() => goOn(day.journeyId)}
+      onSaved={() => goOn(journey.journeyId)}
     />
   ) : (
     <Screen padded title={t('tripEnd.title')} onBack={navigation.goBack}>

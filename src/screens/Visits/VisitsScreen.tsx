@@ -7,7 +7,7 @@ import {Banner, EmptyState, LOOKS, Screen} from '../../components';
 import {useDevice} from '../../context/DeviceContext';
 import {useNow} from '../../hooks/useNow';
 import {useAppSelector, useMe} from '../../hooks/useStore';
-import {selectJourneys, selectOpenDay} from '../../redux/selectors';
+import {selectJourneys, selectOpenJourney} from '../../redux/selectors';
 import {radius, space, themedStyles, useTheme} from '../../theme';
 import {LocationBanner} from '../Home/components/LocationBanner';
 import {useStartDay} from '../Home/useStartDay';
@@ -20,7 +20,7 @@ export function VisitsScreen(): ReactElement {
   const {colors} = useTheme();
   const {SiteMap} = useDevice();
   const me = useMe();
-  const day = useAppSelector(selectOpenDay);
+  const journey = useAppSelector(selectOpenJourney);
   const journeys = useAppSelector(selectJourneys);
   const now = useNow(MINUTE_MS);
   const startDay = useStartDay();
@@ -29,14 +29,14 @@ export function VisitsScreen(): ReactElement {
   const stays = groupBy(
     staysOf(
       journeys.filter(
-        journey => journey === day || dateOf(journey.startedAt) === dateOf(now),
+        each => each === journey || dateOf(each.startedAt) === dateOf(now),
       ),
     ),
     stay => stay.siteId,
   );
   // A site that was visited stays on the list, even when it has since been taken off it.
   const siteIds = new Set([
-    ...sitesToVisit(me, day, now).map(({id}) => id),
+    ...sitesToVisit(me, journey, now).map(({id}) => id),
     ...stays.keys(),
   ]);
   const sites = me.sites.filter(({id}) => siteIds.has(id));
@@ -71,7 +71,7 @@ export function VisitsScreen(): ReactElement {
                 <SiteMap sites={sites} color={colors.accent} />
               </View>
             )}
-            {day ? (
+            {journey ? (
               <LocationBanner />
             ) : (
               <Banner
@@ -86,7 +86,7 @@ export function VisitsScreen(): ReactElement {
             siteId={siteId}
             site={sites.find(({id}) => id === siteId)}
             stays={stays.get(siteId) ?? []}
-            day={day}
+            journey={journey}
             now={now}
           />
         )}

@@ -1,12 +1,9 @@
 import type {Message} from '@dayhaul/core';
 import {sendReadMark} from '../../api/chat';
 import type {Cancel} from '../../device';
-import {
-  ignoreStorageFailure,
-  RetryLoop,
-  type MemoName,
-  type Outcome,
-} from '../../outbox';
+import {ignoreStorageFailure} from '../../storage/disk';
+import type {StoredValueKey} from '../../storage/storedValues';
+import {RetryLoop, type TryResult} from '../../utils/retryLoop';
 import {selectThread, threadActions} from '../../redux/chatSlice';
 import {lastPosition, sideOf, toStored, type Thread} from '../../redux/thread';
 import type {Session} from '../../session/session';
@@ -18,10 +15,10 @@ import {catchUp} from './pages';
 /** Keeps a thread in the store, up to date and on disk, until cancelled. */
 export function followThread(session: Session, driverId: string): Cancel {
   const {outbox, store, userId} = session;
-  const memo: MemoName = `cache/thread/${driverId}`;
+  const storageKey: StoredValueKey = `cache/thread/${driverId}`;
 
   store.dispatch(threadActions.opened(driverId));
-  const stop = afterMemo<Thread>(session, memo, stored => {
+  const stop = afterMemo<Thread>(session, storageKey, stored => {
     if (stored) {
       store.dispatch(threadActions.restored({driverId, stored}));
     }
@@ -34,8 +31,8 @@ export function followThread(session: Session, driverId: string): Cancel {
         },
         thread => {
           if (thread && thread !== stored) {
-            outbox.memos
-              .write(memo, toStored(thread, userId))
+            outbox.storedValues
+              .write(storageKey, toStored(thread, userId))
               .catch(ignoreStorageFailure);
           }
         },
@@ -84,7 +81,7 @@ function reportReading(session: Session, driverId: string): Cancel[] {
   const {device, http, socket, store, userId} = session;
   const readBy = sideOf(userId, driverId);
 
-  async function report(): Promise<Outcome> {
+  async function report(): Promise<TryResult> {
     const {thread} = selectThread(store.getState(), driverId);
     const mark = {driverId, position: thread.seenUpTo};
     try {

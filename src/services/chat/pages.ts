@@ -1,7 +1,7 @@
 import {LIMITS} from '@dayhaul/core';
 import {fetchMessages} from '../../api/chat';
 import {toErrorBody} from '../../api/http';
-import type {Outcome} from '../../outbox';
+import type {TryResult} from '../../utils/retryLoop';
 import {selectThread, threadActions} from '../../redux/chatSlice';
 import {contradicts, gapBetween} from '../../redux/thread';
 import type {Session} from '../../session/session';
@@ -17,7 +17,7 @@ const LONGEST_GAP_FILLED = 1000;
 export async function catchUp(
   {http, outbox, store}: Session,
   driverId: string,
-): Promise<Outcome> {
+): Promise<TryResult> {
   // Whatever was acknowledged before the call is on the server when it answers.
   const placedIds = await outbox.readOwnMessages(driverId).then(
     own => own.map(({id}) => id).filter(id => !outbox.entry(id)),

@@ -1,5 +1,5 @@
 import {expect, type Page} from '@playwright/test';
-import type {Signal} from '../../../dev/desk';
+import type {Signal} from '../../../dev/panelData';
 import type {RadioLink} from '../../../dev/host/radioLink';
 import type {
   Disk,

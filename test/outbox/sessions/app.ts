@@ -3,7 +3,7 @@ import {EventEmitter} from 'node:events';
 import type {Tap} from '@dayhaul/core';
 import {onTestFinished, vi} from 'vitest';
 import type {Device} from '../../../src/device';
-import {Gate} from '../../../src/session/gate';
+import {SessionManager} from '../../../src/session/sessionManager';
 import type {Session} from '../../../src/session/session';
 import {FakeClock} from '../../fakes/clock';
 import {MemorySecrets, MemoryStorage} from '../../fakes/storage';
@@ -16,7 +16,7 @@ export function until(condition: () => unknown): Promise<unknown> {
 
 const nothing = async () => {};
 
-/** The app without its screens: the real gate, store, services, axios and socket.io. */
+/** The app without its screens: the real session manager, store, services, axios and socket.io. */
 export class HeadlessApp {
   readonly clock = new FakeClock(Date.now());
   readonly storage = new MemoryStorage();
@@ -25,10 +25,10 @@ export class HeadlessApp {
   readonly system = new EventEmitter().setMaxListeners(0);
   readonly photoFiles = new Set<string>();
   folder = `/containers/${randomUUID()}`;
-  gate: Gate;
+  sessions: SessionManager;
 
   private constructor(readonly signal: Awaited<ReturnType<typeof openSignal>>) {
-    this.gate = new Gate(this.device());
+    this.sessions = new SessionManager(this.device());
   }
 
   static async install(serverUrl: string): Promise<HeadlessApp> {
@@ -38,11 +38,11 @@ export class HeadlessApp {
   }
 
   get phase(): string {
-    return this.gate.getState().phase;
+    return this.sessions.getState().phase;
   }
 
   get session(): Session {
-    return this.gate.getState().session;
+    return this.sessions.getState().session;
   }
 
   get state() {
@@ -55,7 +55,7 @@ export class HeadlessApp {
 
   /** Resolves once the profile is on disk. */
   async signIn({token, email}: {token: string; email: string}): Promise<void> {
-    await this.gate.signIn(token);
+    await this.sessions.signIn(token);
     await until(() => [...this.storage.rows.values()].join().includes(email));
   }
 
@@ -66,8 +66,8 @@ export class HeadlessApp {
 
   async restart(): Promise<void> {
     await this.stop();
-    this.gate = new Gate(this.device());
-    await this.gate.resume();
+    this.sessions = new SessionManager(this.device());
+    await this.sessions.resume();
   }
 
   /** Gives the ids of the records made, once the try that they prompt has failed. */

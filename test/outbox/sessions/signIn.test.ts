@@ -1,6 +1,6 @@
 import {expect, test, vi} from 'vitest';
 import {addUser, signInAgain} from '../../../server/test/support';
-import {StorageFailed} from '../../../src/outbox';
+import {StorageFailed} from '../../../src/storage/disk';
 import {findWaitingOwners} from '../../../src/session/waitingOwners';
 import {END_DAY, LOGOUT, message, START_DAY} from '../../fakes/taps';
 import {jpegOf} from '../../fakes/wire';
@@ -25,7 +25,7 @@ async function comeBack() {
 
 test('a token that expires with 30 items waiting opens sign-in, and afterwards all 30 go', async () => {
   const ids = await expireWith(...dayOf(30));
-  expect(app.gate.getState()).toEqual({phase: 'signed_out', expired: true});
+  expect(app.sessions.getState()).toEqual({phase: 'signed_out', expired: true});
 
   await comeBack();
   expect(await depot.ledgerOf(driver)).toEqual(ids);
@@ -92,7 +92,10 @@ test('a restart while signing out sends the rest, the photo and the logout, and 
 
   app.reconnect();
   await until(() => app.storage.keysWith('/logout').length === 0);
-  expect(app.gate.getState()).toEqual({phase: 'signed_out', expired: false});
+  expect(app.sessions.getState()).toEqual({
+    phase: 'signed_out',
+    expired: false,
+  });
   expect(await depot.ledgerOf(driver)).toEqual(ids);
   expect(await depot.photosOf(driver)).toEqual([jpegOf(photoId)]);
   expect((await driver.call('GET', '/me')).status).toBe(401);

@@ -64,7 +64,7 @@ test.each(['session', '/counter', '/o/', '/r/', 'cache/profile', 'settings'])(
     expect(app.phase).toBe('unreadable');
     expect(app.storage.rows).toEqual(rows);
 
-    await app.gate.resume();
+    await app.sessions.resume();
     await expectEverythingBack(ids);
   },
 );
@@ -74,7 +74,7 @@ test('a keychain that stays unreadable leads to sign-in, with every item kept', 
   app.secrets.readToken = () => Promise.reject(new Error('Key invalidated'));
   await app.restart();
   expect(app.phase).toBe('unreadable');
-  await app.gate.resume();
+  await app.sessions.resume();
   expect(app.phase).toBe('signed_out');
 
   await app.signIn(driver);

@@ -33,7 +33,9 @@ test('after an update that moves its folder, the app opens what 1.0.0 stored and
     vehicles: [{plate: 'B-DH 204'}],
   });
   expect(app.state.settings.remindersOn).toBe(false);
-  expect(await outbox.memos.read(`draft/chat/${driver.id}`)).toMatchObject({
+  expect(
+    await outbox.storedValues.read(`draft/chat/${driver.id}`),
+  ).toMatchObject({
     values: {text: 'Back at'},
   });
   expect(await outbox.readJourneysBetween(0, Infinity)).toHaveLength(13);

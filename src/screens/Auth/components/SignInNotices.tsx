@@ -2,7 +2,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components';
 import {useDevice} from '../../../context/DeviceContext';
-import {useGate} from '../../../context/SessionContext';
+import {useSessionManager} from '../../../context/SessionContext';
 import {
   findWaitingOwners,
   type WaitingOwner,
@@ -12,7 +12,7 @@ import {
 export function SignInNotices(): ReactElement {
   const {t} = useTranslation();
   const {storage} = useDevice();
-  const gateState = useGate().getState();
+  const sessionState = useSessionManager().getState();
   const [owners, setOwners] = useState<WaitingOwner[]>([]);
 
   useEffect(() => {
@@ -29,7 +29,7 @@ export function SignInNotices(): ReactElement {
 
   return (
     <>
-      {gateState.phase === 'signed_out' && gateState.expired && (
+      {sessionState.phase === 'signed_out' && sessionState.expired && (
         <Banner
           icon="time"
           title={t('auth.signIn.expiredTitle')}

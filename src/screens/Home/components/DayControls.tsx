@@ -22,17 +22,17 @@ interface Move {
 
 /** The two likeliest moves from the present state, each in the colour of where it leads. */
 export function DayControls({
-  day,
+  journey,
   activities: {pick, end},
 }: {
-  day: Journey;
+  journey: Journey;
   activities: Activities;
 }): ReactElement {
   const {t} = useTranslation();
   const {tints} = useTheme();
-  const endDay = useEndDay(day);
-  const settled = useSettled(day.lastStampAt ?? day.since);
-  const {state} = day;
+  const endDay = useEndDay(journey);
+  const settled = useSettled(journey.lastStampAt ?? journey.since);
+  const {state} = journey;
 
   const drive: Move = {
     to: 'driving',
@@ -81,7 +81,7 @@ export function DayControls({
         label={t('home.swipeToEnd')}
         name={t('home.endDay')}
         askOnTap={
-          day.state === 'working' && !day.openTrip
+          journey.state === 'working' && !journey.openTrip
             ? {
                 icon: LOOKS.end_day.icon,
                 title: t('home.askEndTitle'),

@@ -11,10 +11,10 @@ import {space} from '../../../theme';
 
 /** A day that crosses midnight counts on the date that it started. */
 export function DayTotals({
-  day,
+  journey,
   now,
 }: {
-  day: Journey | null;
+  journey: Journey | null;
   now: number;
 }): ReactElement {
   const {t} = useTranslation();
@@ -24,7 +24,7 @@ export function DayTotals({
     standardChanges,
   } = useMe();
   const journeys = useAppSelector(selectJourneys);
-  const date = dateIn(timezone, day?.startedAt ?? now);
+  const date = dateIn(timezone, journey?.startedAt ?? now);
   const {workedMin, overtimeMin} = totalsOn(date, journeys, {
     timezone,
     standardChanges,

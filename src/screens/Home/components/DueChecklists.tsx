@@ -6,10 +6,10 @@ import {Banner, LOOKS} from '../../../components';
 import {useMe} from '../../../hooks/useStore';
 
 /** The way back to a checklist that was left, or cut short by a restart. */
-export function DueChecklists({day}: {day: Journey}): ReactNode {
+export function DueChecklists({journey}: {journey: Journey}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const due = dueChecklists(day, useMe().templates).map(
+  const due = dueChecklists(journey, useMe().templates).map(
     ({template}) => template,
   );
   return (
@@ -22,7 +22,7 @@ export function DueChecklists({day}: {day: Journey}): ReactNode {
           label: t('home.checklistDue.action'),
           onPress: () =>
             navigation.navigate('Checklist', {
-              journeyId: day.journeyId,
+              journeyId: journey.journeyId,
               moment: due[0].moment,
             }),
         }}

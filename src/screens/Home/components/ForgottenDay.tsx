@@ -33,7 +33,7 @@ export function ForgottenDay({
   onDecline,
   ...context
 }: EndContext & {onDecline(): void}): ReactElement {
-  const {day, now, timezone, suggestedAt} = context;
+  const {journey, now, timezone, suggestedAt} = context;
   const {t} = useTranslation();
   const record = useRecord();
   const confirmDistance = useConfirmDistance();
@@ -42,19 +42,19 @@ export function ForgottenDay({
   const {control, handleSubmit, setValue} = useForm({
     resolver: zodResolver(earlierEndForm(context)),
     defaultValues: {
-      date: dateIn(timezone, suggestedAt ?? day.since),
+      date: dateIn(timezone, suggestedAt ?? journey.since),
       time: suggestedAt ? formatTime(suggestedAt, timezone) : '',
       endOdometer: '',
     },
   });
   const chosenDate = useWatch({control, name: 'date'});
-  const time = formatMoment(suggestedAt ?? day.since, timezone, now);
+  const time = formatMoment(suggestedAt ?? journey.since, timezone, now);
 
   const submit = handleSubmit(async ({at, endOdometer}) => {
     const plausible =
-      !day.openTrip ||
+      !journey.openTrip ||
       endOdometer === undefined ||
-      (await confirmDistance(day.openTrip.startOdometer, endOdometer));
+      (await confirmDistance(journey.openTrip.startOdometer, endOdometer));
     if (plausible) {
       await record(
         {type: 'end_day_earlier', id, at, endOdometer},
@@ -73,7 +73,7 @@ export function ForgottenDay({
           suggestedAt
             ? t('home.forgotten.onBreak', {time})
             : t('home.forgotten.message', {
-                state: t(`common.state.${day.state}`),
+                state: t(`common.state.${journey.state}`),
                 time,
               })
         }
@@ -115,13 +115,13 @@ export function ForgottenDay({
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
         />
-        {day.openTrip && (
+        {journey.openTrip && (
           <OdometerField
             control={control}
             name="endOdometer"
             label={t('tripEnd.endOdometer')}
             hint={t('home.forgotten.tripHint', {
-              reading: formatKm(day.openTrip.startOdometer),
+              reading: formatKm(journey.openTrip.startOdometer),
             })}
           />
         )}

@@ -6,7 +6,7 @@ import {IconButton, ListRow, LOOKS, RowGroup} from '../../../components';
 import {useConfirm} from '../../../context/DialogContext';
 import {useRecord} from '../../../hooks/useRecord';
 import {useAppSelector} from '../../../hooks/useStore';
-import {selectJourneys, selectOpenDay} from '../../../redux/selectors';
+import {selectJourneys, selectOpenJourney} from '../../../redux/selectors';
 
 const selectNotes = createSelector(selectJourneys, journeys =>
   journeys
@@ -24,7 +24,7 @@ export function FreshNotes({now}: {now: number}): ReactNode {
   const confirm = useConfirm();
   const record = useRecord();
   const runningId = useAppSelector(
-    state => selectOpenDay(state)?.stints.at(-1)?.recordId,
+    state => selectOpenJourney(state)?.stints.at(-1)?.recordId,
   );
   const notes = useAppSelector(selectNotes)
     .map(note => ({...note, deletable: canDeleteNote(note.at, now)}))

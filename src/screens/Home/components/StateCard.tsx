@@ -22,32 +22,32 @@ import {Timer} from './Timer';
 const BREAK_SOON_MS = HOUR_MS / 2;
 
 export function OnDutyCard({
-  day,
+  journey,
   children,
-}: PropsWithChildren<{day: Journey}>): ReactElement {
+}: PropsWithChildren<{journey: Journey}>): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {company, workRule} = useMe();
   const journeys = useAppSelector(selectJourneys);
   const now = useNow(1000);
-  const elapsedMs = Math.max(0, now - day.since);
-  const leftMs = drivingLeftMs(day, journeys, workRule, now);
+  const elapsedMs = Math.max(0, now - journey.since);
+  const leftMs = drivingLeftMs(journey, journeys, workRule, now);
   const toneWhileAllowed = leftMs > BREAK_SOON_MS ? 'blue' : 'amber';
 
   return (
     <View style={styles.card}>
       {children}
       <View style={styles.centre}>
-        <Dial elapsedMs={elapsedMs} tone={LOOKS[day.state].tone} />
-        <StateBadge state={day.state} />
+        <Dial elapsedMs={elapsedMs} tone={LOOKS[journey.state].tone} />
+        <StateBadge state={journey.state} />
         <Timer elapsedMs={elapsedMs} />
         <Text color="muted" weight="medium">
           {t('home.since', {
-            time: formatMoment(day.since, company.timezone, now),
+            time: formatMoment(journey.since, company.timezone, now),
           })}
         </Text>
       </View>
-      {day.state === 'meal' ? (
+      {journey.state === 'meal' ? (
         <Gauge
           label={t('home.mealTarget')}
           figure={formatMinutes(workRule.mealMin)}

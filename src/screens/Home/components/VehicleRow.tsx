@@ -10,13 +10,13 @@ import {space, themedStyles} from '../../../theme';
 import type {Activities} from '../../Actions/useActivities';
 
 interface VehicleRowProps {
-  day: Journey;
+  journey: Journey;
   now: number;
   activities: Activities;
 }
 
 export function VehicleRow({
-  day: {bind, openTrip},
+  journey: {bind, openTrip},
   now,
   activities: {reading, open},
 }: VehicleRowProps): ReactElement {

@@ -1,4 +1,4 @@
-import type {DayTotals, Period} from '@dayhaul/core';
+import type {DateTotals, Period} from '@dayhaul/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -23,17 +23,17 @@ const PARTS = [
   {
     name: 'worked',
     color: 'activeTab',
-    minutes: (day: DayTotals): number => day.workedMin - day.overtimeMin,
+    minutes: (day: DateTotals): number => day.workedMin - day.overtimeMin,
   },
   {
     name: 'overtime',
     color: 'green',
-    minutes: (day: DayTotals): number => day.overtimeMin,
+    minutes: (day: DateTotals): number => day.overtimeMin,
   },
   {
     name: 'breaks',
     color: 'sun',
-    minutes: (day: DayTotals): number => day.breakMin,
+    minutes: (day: DateTotals): number => day.breakMin,
   },
 ] as const;
 
@@ -41,7 +41,7 @@ export function HoursChart({
   days,
   period,
 }: {
-  days: DayTotals[];
+  days: DateTotals[];
   period: Period;
 }): ReactElement {
   const {t} = useTranslation();

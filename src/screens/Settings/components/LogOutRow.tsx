@@ -5,14 +5,14 @@ import {ListRow} from '../../../components';
 import {useConfirm} from '../../../context/DialogContext';
 import {useRecord} from '../../../hooks/useRecord';
 import {useAppSelector} from '../../../hooks/useStore';
-import {selectOpenDay, selectOutboxStatus} from '../../../redux/selectors';
+import {selectOpenJourney, selectOutboxStatus} from '../../../redux/selectors';
 
 export function LogOutRow(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const record = useRecord();
-  const dayIsOpen = useAppSelector(selectOpenDay) !== null;
+  const dayIsOpen = useAppSelector(selectOpenJourney) !== null;
   const {waiting} = useAppSelector(selectOutboxStatus);
 
   async function pointToHome(): Promise<void> {

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components';
 import {useConfirm} from '../../../context/DialogContext';
 import {useTask} from '../../../hooks/useTask';
-import type {Outcome} from '../useSetupForm';
+import type {SaveConfirmation} from '../useSetupForm';
 
 export interface Deletion {
   remove(): Promise<unknown>;
-  onDeleted(outcome: Outcome): void;
+  onDeleted(confirmation: SaveConfirmation): void;
 }
 
 interface DeleteButtonProps extends Deletion {

@@ -9,12 +9,8 @@ import {useAppSelector} from '../../../hooks/useStore';
 import {describeError} from '../../../i18n/describeError';
 import {describeItem} from '../../../i18n/describeItem';
 import {formatMoment} from '../../../i18n/format';
-import {
-  ignoreStorageFailure,
-  type Entry,
-  type JournalItem,
-  type Problem,
-} from '../../../outbox';
+import type {Entry, JournalItem, Problem} from '../../../outbox';
+import {ignoreStorageFailure} from '../../../storage/disk';
 import {selectTimezone} from '../../../redux/selectors';
 import {space, type Tone} from '../../../theme';
 

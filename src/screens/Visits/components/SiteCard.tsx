@@ -29,7 +29,7 @@ interface SiteCardProps {
   /** Undefined once the company has deleted it. */
   site: Site | undefined;
   stays: Stay[];
-  day: Progress | null;
+  journey: Progress | null;
   now: number;
 }
 
@@ -37,7 +37,7 @@ export function SiteCard({
   siteId,
   site,
   stays,
-  day,
+  journey,
   now,
 }: SiteCardProps): ReactElement {
   const {t} = useTranslation();
@@ -46,7 +46,7 @@ export function SiteCard({
   const last = stays.at(-1);
   const settled = useSettled(last ? Date.parse(last.leftAt ?? last.at) : 0);
   const name = site?.name ?? t('visits.removedSite');
-  const onSite = day?.openVisits.some(visit => visit.siteId === siteId);
+  const onSite = journey?.openVisits.some(visit => visit.siteId === siteId);
   const whenAway = last ? 'visited' : 'toVisit';
   const standing = onSite ? 'onSite' : whenAway;
   const step = onSite ? 'left' : 'arrived';
@@ -87,7 +87,7 @@ export function SiteCard({
           </View>
         );
       })}
-      {day && (
+      {journey && (
         <Button
           small
           variant={onSite ? 'primary' : 'secondary'}

@@ -5,7 +5,7 @@ import {selectOnline} from '../redux/selectors';
 import type {Session} from '../session/session';
 
 /** Sends and refreshes at every sign that the server may be within reach. */
-export function keepInTouch({
+export function syncOnReconnect({
   device,
   outbox,
   socket,

@@ -41,7 +41,7 @@ export class Keys {
   readonly logout: string;
   private readonly recordPrefix: string;
   private readonly entryPrefix: string;
-  private readonly memoPrefix: string;
+  private readonly valuePrefix: string;
 
   constructor(userId: string) {
     const namespace = `u/${userId}`;
@@ -49,15 +49,15 @@ export class Keys {
     this.logout = `${namespace}/logout`;
     this.recordPrefix = `${namespace}/r/`;
     this.entryPrefix = `${namespace}/o/`;
-    this.memoPrefix = `${namespace}/m/`;
+    this.valuePrefix = `${namespace}/m/`;
   }
 
   entry(id: string): string {
     return this.entryPrefix + id;
   }
 
-  memo(name: string): string {
-    return this.memoPrefix + name;
+  storedValue(name: string): string {
+    return this.valuePrefix + name;
   }
 
   addressOf(item: JournalItem): RecordAddress {

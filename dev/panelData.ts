@@ -3,14 +3,14 @@ import type {Position, Role} from '@dayhaul/core';
 export const SIGNALS = ['good', 'bad', 'none'] as const;
 export type Signal = (typeof SIGNALS)[number];
 
-export interface Letter {
+export interface SentMail {
   to: string;
   subject: string;
   text: string;
 }
 
 /** What the dev server tells one phone's panel. */
-export interface Desk {
+export interface PanelData {
   apiUrl: string;
   signal: Signal;
   logins: {email: string; role: Role}[];
@@ -18,5 +18,5 @@ export interface Desk {
   vehicles: {plate: string; qrPayload: string}[];
   sites: (Position & {name: string})[];
   /** Oldest first. */
-  mail: Letter[];
+  mail: SentMail[];
 }

@@ -1,13 +1,13 @@
 import {
   advance,
-  findOpenDay,
+  findOpenJourney,
   replayJourney,
   splitByJourney,
   type Progress,
   type WorkRecord,
 } from '@dayhaul/core';
 
-interface Day {
+interface HeldJourney {
   records: WorkRecord[];
   progress: Progress;
   /** The one install that made every record; null when there were several. */
@@ -15,23 +15,23 @@ interface Day {
 }
 
 /** The journeys that Home and the workday's rules need, in memory. */
-export class RecentDays {
+export class RecentJourneys {
   /** Each journey's records. An array is replaced, never changed, so replays can be cached by it. */
   journeys: WorkRecord[][] = [];
-  openDay: Progress | null = null;
-  private readonly days = new Map<string, Day>();
+  openJourney: Progress | null = null;
+  private readonly held = new Map<string, HeldJourney>();
 
   holds(journeyId: string): boolean {
-    return this.days.has(journeyId);
+    return this.held.has(journeyId);
   }
 
   /** Adds records that this phone has just made. */
   append(records: WorkRecord[]): void {
     for (const record of records) {
-      const day = this.days.get(record.payload.journeyId);
-      if (day?.installId === record.installId) {
-        day.records = day.records.concat(record);
-        day.progress = advance(day.progress, record).progress;
+      const journey = this.held.get(record.payload.journeyId);
+      if (journey?.installId === record.installId) {
+        journey.records = journey.records.concat(record);
+        journey.progress = advance(journey.progress, record).progress;
       } else {
         // Among another phone's records, time decides where this one goes.
         this.replay([record]);
@@ -50,10 +50,10 @@ export class RecentDays {
     const {installId, payload} = added[0];
     const {steps} = replayJourney([
       ...added,
-      ...(this.days.get(payload.journeyId)?.records ?? []),
+      ...(this.held.get(payload.journeyId)?.records ?? []),
     ]);
     const records = steps.map(step => step.record);
-    this.days.set(payload.journeyId, {
+    this.held.set(payload.journeyId, {
       records,
       progress: steps[steps.length - 1].progress,
       installId: records.every(record => record.installId === installId)
@@ -63,8 +63,8 @@ export class RecentDays {
   }
 
   private derive(): void {
-    const days = [...this.days.values()];
-    this.journeys = days.map(day => day.records);
-    this.openDay = findOpenDay(days.map(day => day.progress));
+    const held = [...this.held.values()];
+    this.journeys = held.map(journey => journey.records);
+    this.openJourney = findOpenJourney(held.map(journey => journey.progress));
   }
 }

@@ -2,13 +2,13 @@ import {z} from 'zod';
 import type {Disk} from './disk';
 import {decode, encodeRow, versionedRow} from './rows';
 
-const memoRow = versionedRow.extend({value: z.unknown()});
+const valueRow = versionedRow.extend({value: z.unknown()});
 
 /** Copies of what the server holds go under `cache/`, and a logout clears them. */
-export type MemoName = `${'cache' | 'draft' | 'state'}/${string}`;
+export type StoredValueKey = `${'cache' | 'draft' | 'state'}/${string}`;
 
 /** A user's small JSON values that are not records: drafts, settings and caches. */
-export class Memos {
+export class StoredValues {
   private readonly disk: Disk;
 
   constructor(disk: Disk) {
@@ -16,23 +16,23 @@ export class Memos {
   }
 
   /** Undefined when missing or damaged. It waits for earlier writes, and rejects when storage fails. */
-  read<Value>(name: MemoName): Promise<Value | undefined> {
-    const key = this.disk.keys.memo(name);
+  read<Value>(name: StoredValueKey): Promise<Value | undefined> {
+    const key = this.disk.keys.storedValue(name);
     return this.disk.inTurn(async () => {
       const rows = await this.disk.read([key]);
-      return decode(rows[key], memoRow)?.value as Value | undefined;
+      return decode(rows[key], valueRow)?.value as Value | undefined;
     });
   }
 
-  write(name: MemoName, value: unknown): Promise<void> {
+  write(name: StoredValueKey, value: unknown): Promise<void> {
     // Encoded at once, because the caller may go on to change the value.
-    const rows = {[this.disk.keys.memo(name)]: encodeRow({value})};
+    const rows = {[this.disk.keys.storedValue(name)]: encodeRow({value})};
     return this.disk.inTurn(() => this.disk.write(rows));
   }
 
-  remove(name: MemoName): Promise<void> {
+  remove(name: StoredValueKey): Promise<void> {
     return this.disk.inTurn(() =>
-      this.disk.remove([this.disk.keys.memo(name)]),
+      this.disk.remove([this.disk.keys.storedValue(name)]),
     );
   }
 }
@@ -40,6 +40,6 @@ export class Memos {
 export async function removeCaches(disk: Disk): Promise<void> {
   const allKeys = await disk.listKeys();
   await disk.remove(
-    allKeys.filter(key => key.startsWith(disk.keys.memo('cache/'))),
+    allKeys.filter(key => key.startsWith(disk.keys.storedValue('cache/'))),
   );
 }

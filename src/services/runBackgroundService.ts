@@ -4,7 +4,7 @@ import type {Cancel} from '../device';
 import {describeNotice} from '../i18n/describeNotice';
 import {
   selectJourneys,
-  selectOpenDay,
+  selectOpenJourney,
   selectOutboxStatus,
 } from '../redux/selectors';
 import type {RootState} from '../redux/store';
@@ -32,8 +32,8 @@ const selectClosedAt = createSelector(selectJourneys, journeys =>
 
 const selectNeeds = (
   state: RootState,
-): Record<'dayOpen' | 'waiting' | 'sendable' | 'located', boolean> => ({
-  dayOpen: selectOpenDay(state) !== null,
+): Record<'journeyOpen' | 'waiting' | 'sendable' | 'located', boolean> => ({
+  journeyOpen: selectOpenJourney(state) !== null,
   waiting: selectOutboxStatus(state).waiting > 0,
   sendable: selectOutboxStatus(state).sendable > 0,
   located: state.location.granted === true,
@@ -43,7 +43,7 @@ const selectNeeds = (
  * Keeps the app running through the day, and afterwards for as long as the
  * day's records wait. If they stay unsent, a notification says so.
  */
-export function stayAwake({device, store}: Session): Cancel {
+export function runBackgroundService({device, store}: Session): Cancel {
   const {backgroundService, clock, lifecycle, notifications} = device;
   let shown: 'onDuty' | 'sending' | null = null;
   let handedIn = false;
@@ -57,25 +57,27 @@ export function stayAwake({device, store}: Session): Cancel {
   }
 
   function update(): void {
-    const {dayOpen, waiting, sendable, located} = selectNeeds(store.getState());
+    const {journeyOpen, waiting, sendable, located} = selectNeeds(
+      store.getState(),
+    );
     // A message written in the evening is no reason to wake up again.
-    handedIn = !dayOpen && (handedIn || !waiting);
+    handedIn = !journeyOpen && (handedIn || !waiting);
     const closedAt =
-      dayOpen || handedIn ? -Infinity : selectClosedAt(store.getState());
+      journeyOpen || handedIn ? -Infinity : selectClosedAt(store.getState());
     const sendingMs = closedAt + SENDING_AFTER_DAY_MS - clock.now();
     const afterDay = sendable && sendingMs > 0 ? 'sending' : null;
 
     cancelDeadline?.();
     cancelDeadline = afterDay ? clock.schedule(sendingMs, update) : undefined;
 
-    const wanted = dayOpen ? 'onDuty' : afterDay;
+    const wanted = journeyOpen ? 'onDuty' : afterDay;
     const notice = located ? wanted : null;
     if (notice !== shown) {
       runService(notice);
     }
 
     const noticeAt = closedAt + UNSENT_NOTICE_AFTER_MS;
-    if (dayOpen || handedIn) {
+    if (journeyOpen || handedIn) {
       void notifications.cancel(UNSENT);
     } else if (noticeAt > clock.now()) {
       void notifications.schedule(describeNotice(UNSENT), noticeAt);

@@ -5,7 +5,7 @@ import type {Mail} from '../mail/mailer';
 import type {Services} from '../services';
 import {CODE_MINUTES, INVITE_DAYS} from './codes';
 
-type Letter = Omit<Mail, 'to'>;
+type MailContent = Omit<Mail, 'to'>;
 
 const NOT_YOU = 'If you did not expect this e-mail, you can ignore it.';
 const HAS_ACCOUNT =
@@ -15,17 +15,17 @@ const HAS_ACCOUNT =
  * Every request for a code mails something, with a null `code` where none is
  * due. So only the mailbox's owner learns whether the address has an account.
  */
-export async function sendLetter(
+export async function sendCodeMail(
   {mailer, limits, log}: Services,
   requester: string,
   to: string,
-  letter: Letter,
+  content: MailContent,
 ): Promise<void> {
-  const mailbox = digest(`${letter.subject} ${to}`);
+  const mailbox = digest(`${content.subject} ${to}`);
   await limits.mailsPerRequester.spend(digest(requester));
   await limits.mailsPerEmail.spend(mailbox);
   try {
-    await mailer.send({to, ...letter});
+    await mailer.send({to, ...content});
   } catch (err) {
     log.error({err}, 'a mail could not be sent');
     await limits.mailsPerEmail.refund(mailbox);
@@ -37,10 +37,10 @@ export async function sendLetter(
   }
 }
 
-export function signUpLetter(
+export function signUpMail(
   code: string | null,
   {fullName, companyName}: {fullName: string; companyName: string},
-): Letter {
+): MailContent {
   return write(
     'Confirm your Dayhaul sign-up',
     code,
@@ -50,11 +50,11 @@ export function signUpLetter(
   );
 }
 
-export function inviteLetter(
+export function inviteMail(
   code: string | null,
   {fullName, role}: InviteInput,
   companyName: string,
-): Letter {
+): MailContent {
   return write(
     'You are invited to Dayhaul',
     code,
@@ -65,7 +65,7 @@ export function inviteLetter(
   );
 }
 
-export function resetLetter(code: string | null): Letter {
+export function resetMail(code: string | null): MailContent {
   return write(
     'Reset your Dayhaul password',
     code,
@@ -79,7 +79,7 @@ function write(
   subject: string,
   code: string | null,
   ...paragraphs: string[]
-): Letter {
+): MailContent {
   const opening = code ? [`Your Dayhaul code is ${code}`] : [];
   return {subject, text: [...opening, ...paragraphs, NOT_YOU].join('\n\n')};
 }

@@ -3,13 +3,13 @@ import type {Cancel, Clock} from '../device';
 
 const BACKOFF_MS = [5_000, 30_000, 2 * MINUTE_MS, 10 * MINUTE_MS];
 
-export type Outcome = 'done' | 'stalled';
+export type TryResult = 'done' | 'stalled';
 
 /** Runs a job one try at a time, and again after each stall, for ever. */
 export class RetryLoop {
   running = false;
   private readonly clock: Clock;
-  private readonly job: () => Promise<Outcome>;
+  private readonly job: () => Promise<TryResult>;
   private readonly onChange: () => void;
   private retry: {setAt: number; dueAt: number; cancel: Cancel} | null = null;
   private stalls = 0;
@@ -18,7 +18,7 @@ export class RetryLoop {
 
   constructor(
     clock: Clock,
-    job: () => Promise<Outcome>,
+    job: () => Promise<TryResult>,
     onChange: () => void = () => {},
   ) {
     this.clock = clock;

@@ -15,19 +15,19 @@ export interface Transport {
   photoTarget(photoId: string): Omit<UploadRequest, 'timeoutMs'>;
 }
 
-export interface CourierParts {
+export interface OutboxClientParts {
   clock: Clock;
   transport: Transport;
   photos: Pick<Photos, 'locate' | 'upload' | 'remove'>;
 }
 
 /** Makes one call and says what its answer means. It never rejects. */
-export class Courier {
-  private readonly parts: CourierParts;
+export class OutboxClient {
+  private readonly parts: OutboxClientParts;
   /** A connection that left a message undelivered is not tried again. */
   private uselessConnection: string | null = null;
 
-  constructor(parts: CourierParts) {
+  constructor(parts: OutboxClientParts) {
     this.parts = parts;
   }
 

@@ -2,7 +2,8 @@ import type {AxiosInstance} from 'axios';
 import pLimit from 'p-limit';
 import {createHttp} from '../api/http';
 import type {Cancel, Device} from '../device';
-import {StorageFailed, type SessionEnd} from '../outbox';
+import type {SessionEnd} from '../outbox';
+import {StorageFailed} from '../storage/disk';
 import {startServices} from '../services';
 import {
   forgetToken,
@@ -12,20 +13,20 @@ import {
 } from './savedSession';
 import {openSession, type Session} from './session';
 
-export type GateState =
+export type SessionState =
   | {phase: 'opening'}
   | {phase: 'unreadable'}
   | {phase: 'signed_out'; expired: boolean}
   | {phase: 'signed_in'; session: Session};
 
 /** Knows who is signed in on this phone, and keeps at most one session alive. */
-export class Gate {
+export class SessionManager {
   /** For the calls that are made before there is a token. */
   readonly http: AxiosInstance;
   private readonly device: Device;
   private readonly listeners = new Set<() => void>();
   private readonly turns = pLimit(1);
-  private state: GateState = {phase: 'opening'};
+  private state: SessionState = {phase: 'opening'};
   private closeSession = async (): Promise<void> => {};
 
   constructor(device: Device) {
@@ -33,7 +34,7 @@ export class Gate {
     this.http = createHttp(device.serverUrl);
   }
 
-  getState = (): GateState => this.state;
+  getState = (): SessionState => this.state;
 
   subscribe = (listener: () => void): Cancel => {
     this.listeners.add(listener);
@@ -103,7 +104,7 @@ export class Gate {
     return forgotten;
   }
 
-  private show(state: GateState): void {
+  private show(state: SessionState): void {
     this.state = state;
     this.listeners.forEach(listener => listener());
   }
