@@ -7,8 +7,9 @@ export default defineConfig({
   globalSetup: './test/browser/support/buildBundle.ts',
   fullyParallel: true,
   workers: 2,
-  // A test that passes only the second time is still reported, as flaky.
+  // The retry only tells a flaky test from a broken one. Both fail the run.
   retries: process.env.CI ? 1 : 0,
+  failOnFlakyTests: true,
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 20_000},
