@@ -60,7 +60,7 @@ export function Panel({name, phone, onRestart}: Props): ReactElement {
           <PermissionsCard phone={phone} state={state} />
           <CameraCard phone={phone} state={state} vehicles={data.vehicles} />
           <GpsCard phone={phone} state={state} sites={data.sites} />
-          <ClockCard phone={phone} state={state} />
+          <ClockCard phone={phone} state={state} onRestart={onRestart} />
           <TrayCard phone={phone} state={state} />
           <MailCard mail={data.mail} />
           <SharedCard shared={state.shared} />

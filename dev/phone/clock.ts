@@ -5,6 +5,10 @@ import type {PhoneStore} from './state';
 export interface MovableClock extends Clock {
   /** Forward is time passing, so timers fall due. Back only resets the clock. */
   move(ms: number): void;
+  /** Sets the phone's clock ahead or back. No time passes. */
+  misset(ms: number): void;
+  /** Starts the uptime again. The app is then to be restarted. */
+  reboot(): void;
 }
 
 interface Timer {
@@ -30,17 +34,46 @@ export function createClock(store: PhoneStore): MovableClock {
     timers.set(timer, cancel);
   }
 
+  function now(): number {
+    return realClock.now() + store.get().clockOffsetMs;
+  }
+
+  function misset(ms: number): void {
+    const {boot, clockOffsetMs} = store.get();
+    store.set({
+      boot: {...boot, at: boot.at + ms},
+      clockOffsetMs: clockOffsetMs + ms,
+    });
+  }
+
+  function reboot(): void {
+    store.set({boot: {count: store.get().boot.count + 1, at: now()}});
+  }
+
+  if (store.get().boot.count === 0) {
+    reboot();
+  }
+
   return {
-    now: () => realClock.now() + store.get().clockOffsetMs,
+    now,
+    misset,
+    reboot,
+    uptime() {
+      const {count, at} = store.get().boot;
+      return {bootId: String(count), ms: now() - at};
+    },
     schedule(delayMs, task) {
       const timer = {due: performance.now() + delayMs, task};
       arm(timer);
       return () => disarm(timer);
     },
     move(ms) {
+      if (ms < 0) {
+        return misset(ms);
+      }
       for (const timer of [...timers.keys()].sort((a, b) => a.due - b.due)) {
         disarm(timer);
-        timer.due -= Math.max(0, ms);
+        timer.due -= ms;
         arm(timer);
       }
       store.set({clockOffsetMs: store.get().clockOffsetMs + ms});

@@ -24,6 +24,8 @@ export interface SharedImage {
 
 /** What the phone remembers when the app is closed. */
 export interface LastingState {
+  /** `at` is when the phone was switched on, by its clock as it is set now. */
+  boot: {count: number; at: number};
   clockOffsetMs: number;
   disk: Disk;
   permissions: Record<PermissionName, PermissionSetting>;
@@ -56,6 +58,7 @@ export interface PhoneStore {
 }
 
 const NEW_PHONE: LastingState = {
+  boot: {count: 0, at: 0},
   clockOffsetMs: 0,
   disk: 'working',
   permissions: {camera: 'ask', location: 'ask', notifications: 'ask'},

@@ -13,6 +13,7 @@ export class FakeClock implements Clock {
   /** Timers follow this, whatever the phone's clock is set to. */
   elapsed = 0;
   private offset: number;
+  private boot = {count: 1, elapsed: 0};
   private readonly timers: Timer[] = [];
   private readonly realWork: Promise<unknown>[] = [];
 
@@ -24,8 +25,18 @@ export class FakeClock implements Clock {
     return this.offset + this.elapsed;
   }
 
+  uptime(): ReturnType<Clock['uptime']> {
+    const {count, elapsed} = this.boot;
+    return {bootId: String(count), ms: this.elapsed - elapsed};
+  }
+
+  /** Sets the phone's clock. No time passes. */
   jump(ms: number): void {
     this.offset += ms;
+  }
+
+  reboot(): void {
+    this.boot = {count: this.boot.count + 1, elapsed: this.elapsed};
   }
 
   schedule(delayMs: number, task: () => void): Cancel {

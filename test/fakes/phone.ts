@@ -176,6 +176,7 @@ export class FakePhone {
     const {photoFiles} = this;
     const clock: Clock = {
       now: () => this.clock.now(),
+      uptime: () => this.clock.uptime(),
       schedule: (ms, task) =>
         this.clock.schedule(ms, () => process.alive && task()),
     };
