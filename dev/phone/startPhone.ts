@@ -4,6 +4,7 @@ import App from '../../App';
 import type {Device} from '../../src/device';
 import {createNetwork} from '../../src/device/native/network';
 import {createStorage} from '../../src/device/native/storage';
+import {createRecentLog} from '../../src/device/recentLog';
 import {saveToken} from '../../src/session/savedSession';
 import {createCamera, readQrImage} from './camera';
 import {createClock, type MovableClock} from './clock';
@@ -57,6 +58,7 @@ export function startPhone(name: string): PhoneControls {
     identity: {describe: async () => ({id, model: 'Browser'})},
     lifecycle: createLifecycle(store),
     location: gps,
+    log: createRecentLog(clock),
     network: createNetwork(serverUrl),
     notifications: createNotifications(store, clock),
     passkeys,

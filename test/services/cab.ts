@@ -1,5 +1,6 @@
 import {randomUUID as newId} from 'node:crypto';
 import {DEFAULT_WORK_RULE} from '@dayhaul/core';
+import {createRecentLog} from '../../src/device/recentLog';
 import {Outbox} from '../../src/outbox';
 import {profileLoaded} from '../../src/redux/profileSlice';
 import {openStore} from '../../src/redux/store';
@@ -24,6 +25,7 @@ export async function openCab(company = {}) {
   const alarms = new Map();
   const device = {
     clock,
+    log: createRecentLog(clock),
     location: {watch: join(watchers)},
     lifecycle: {subscribe: join(onForeground)},
     permissions: {isGranted: async () => cab.locationGranted},
@@ -61,6 +63,7 @@ export async function openCab(company = {}) {
       userId,
       storage,
       clock,
+      log: device.log,
       newId,
       transport: {
         post: async ({id}) =>

@@ -1,4 +1,5 @@
 import type {Device} from '..';
+import {createRecentLog} from '../recentLog';
 import {backgroundService} from './backgroundService';
 import {clock} from './clock';
 import {readConfig} from './config';
@@ -30,6 +31,7 @@ export function createNativeDevice(): Device {
     identity,
     lifecycle,
     location: createLocation(),
+    log: createRecentLog(clock),
     network: createNetwork(serverUrl),
     notifications: createNotifications(),
     passkeys,

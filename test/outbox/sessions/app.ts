@@ -3,6 +3,7 @@ import {EventEmitter} from 'node:events';
 import type {Tap} from '@dayhaul/core';
 import {onTestFinished, vi} from 'vitest';
 import type {Device} from '../../../src/device';
+import {createRecentLog} from '../../../src/device/recentLog';
 import {SessionManager} from '../../../src/session/sessionManager';
 import type {Session} from '../../../src/session/session';
 import {FakeClock} from '../../fakes/clock';
@@ -107,6 +108,7 @@ export class HeadlessApp {
       clock,
       storage,
       secrets,
+      log: createRecentLog(clock),
       network: {subscribe: subscribeTo('network')},
       lifecycle: {
         isInForeground: () => true,
