@@ -1,14 +1,12 @@
 import {subjectOf, type Item, type Tap} from '@dayhaul/core';
 import type {AxiosInstance} from 'axios';
-import {v4 as newId} from 'uuid';
-import {createHttp} from '../api/http';
 import {createTransport} from '../api/outboxTransport';
 import type {Device} from '../device';
 import {Outbox, type OutboxParts} from '../outbox';
 import {RetryLoop} from '../utils/retryLoop';
 import {openStore, type AppStore} from '../redux/store';
 import type {ChatSocket} from '../socket/chatSocket';
-import {createSocketIoClient} from '../socket/socketIoClient';
+import {DEFAULT_FACTORIES} from './factories';
 import {refreshProfile} from './refreshProfile';
 
 /** Everything that belongs to one user under one token. */
@@ -31,12 +29,13 @@ export async function openSession(
   device: Device,
   token: string,
   endSession: OutboxParts['endSession'],
+  {createHttp, createSocket, newId} = DEFAULT_FACTORIES,
 ): Promise<Session> {
   const {serverUrl, clock, storage, photos} = device;
   const userId = subjectOf(token);
   const onSessionEnded = (): void => outbox.tokenRejected();
   const http = createHttp(serverUrl, {token, onSessionEnded});
-  const socket = createSocketIoClient({
+  const socket = createSocket({
     serverUrl,
     token,
     clock,

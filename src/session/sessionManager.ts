@@ -1,10 +1,10 @@
 import type {AxiosInstance} from 'axios';
 import pLimit from 'p-limit';
-import {createHttp} from '../api/http';
 import type {Cancel, Device} from '../device';
 import type {SessionEnd} from '../outbox';
 import {StorageFailed} from '../storage/disk';
 import {startServices} from '../services';
+import {DEFAULT_FACTORIES, type SessionFactories} from './factories';
 import {
   forgetToken,
   KeychainFailed,
@@ -24,14 +24,16 @@ export class SessionManager {
   /** For the calls that are made before there is a token. */
   readonly http: AxiosInstance;
   private readonly device: Device;
+  private readonly factories: SessionFactories;
   private readonly listeners = new Set<() => void>();
   private readonly turns = pLimit(1);
   private state: SessionState = {phase: 'opening'};
   private closeSession = async (): Promise<void> => {};
 
-  constructor(device: Device) {
+  constructor(device: Device, factories = DEFAULT_FACTORIES) {
     this.device = device;
-    this.http = createHttp(device.serverUrl);
+    this.factories = factories;
+    this.http = factories.createHttp(device.serverUrl);
   }
 
   getState = (): SessionState => this.state;
@@ -79,8 +81,11 @@ export class SessionManager {
 
   private async open(token: string): Promise<Session> {
     await this.closeSession();
-    const session = await openSession(this.device, token, how =>
-      this.leave(how),
+    const session = await openSession(
+      this.device,
+      token,
+      how => this.leave(how),
+      this.factories,
     );
     // Even if it is never entered, it must stop writing before the next one reads.
     this.closeSession = session.close;
