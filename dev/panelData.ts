@@ -1,6 +1,6 @@
 import type {Position, Role} from '@dayhaul/core';
 
-export const SIGNALS = ['good', 'bad', 'none'] as const;
+export const SIGNALS = ['good', 'bad', 'thin', 'hills', 'none'] as const;
 export type Signal = (typeof SIGNALS)[number];
 
 export interface SentMail {
@@ -13,6 +13,8 @@ export interface SentMail {
 export interface PanelData {
   apiUrl: string;
   signal: Signal;
+  /** False in airplane mode, and between two spells in the hills. */
+  hasSignal: boolean;
   logins: {email: string; role: Role}[];
   password: string;
   vehicles: {plate: string; qrPayload: string}[];

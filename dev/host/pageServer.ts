@@ -5,14 +5,14 @@ import {
   type ServerResponse,
 } from 'node:http';
 import {createConnectMiddleware, loadConfig} from 'metro';
-import {SIGNALS, type PanelData} from '../panelData';
+import {SIGNALS, type PanelData, type Signal} from '../panelData';
 import {renderPage, ROOT} from './page';
 import {openRadioLink, type RadioLink} from './radioLink';
 
 interface Options {
   port: number;
   apiUrl: string;
-  readPanelData(): Promise<Omit<PanelData, 'apiUrl' | 'signal'>>;
+  readPanelData(): Promise<Omit<PanelData, 'apiUrl' | 'signal' | 'hasSignal'>>;
 }
 
 /** Serves the page, the panel's data, and through Metro the app's code and assets. */
@@ -34,6 +34,7 @@ export async function servePage({
   });
 
   const links = new Map<string, Promise<RadioLink>>();
+  const signals = new Map<string, Signal>();
   function linkOf(phone: string): Promise<RadioLink> {
     const link = links.get(phone) ?? openRadioLink(apiUrl);
     links.set(phone, link);
@@ -65,11 +66,13 @@ export async function servePage({
       const signal = SIGNALS.find(name => name === searchParams.get('signal'));
       if (request.method === 'PUT' && signal) {
         link.setSignal(signal);
+        signals.set(phone, signal);
       }
       const data: PanelData = {
         ...(await readPanelData()),
         apiUrl,
-        signal: link.signal(),
+        signal: signals.get(phone) ?? 'good',
+        hasSignal: link.hasSignal,
       };
       response
         .setHeader('content-type', 'application/json')

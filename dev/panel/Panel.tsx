@@ -1,4 +1,5 @@
-import {useSyncExternalStore, type ReactElement} from 'react';
+import {useEffect, useSyncExternalStore, type ReactElement} from 'react';
+import type {Signal} from '../panelData';
 import {CameraCard} from './CameraCard';
 import {ClockCard} from './ClockCard';
 import {GpsCard} from './GpsCard';
@@ -13,10 +14,20 @@ interface Props extends Pick<PhoneProps, 'phone'> {
   onRestart(): void;
 }
 
+const SIGNAL_HINTS: Partial<Record<Signal, string>> = {
+  bad: 'Everything is slow, and connections break at random.',
+  thin: '32 kbit/s up and 64 down, with a round trip of 600 ms.',
+  hills: '2G for 20 seconds, and then no signal for 40.',
+};
+
 export function Panel({name, phone, onRestart}: Props): ReactElement {
   const state = useSyncExternalStore(phone.store.subscribe, phone.store.get);
   const {data, setSignal} = usePanelData(name);
   const nextPhone = (Number(name) || 0) + 1;
+
+  useEffect(() => {
+    void phone.noticeSignal();
+  }, [phone, data?.hasSignal]);
 
   return (
     <aside className="dev-panel" aria-label="Dev panel">
@@ -32,17 +43,18 @@ export function Panel({name, phone, onRestart}: Props): ReactElement {
       {data ? (
         <div className="cards">
           <LoginsCard data={data} />
-          <Card
-            title="Phone"
-            hint={
-              data.signal === 'bad' &&
-              'Everything is slow, and connections break at random.'
-            }>
+          <Card title="Phone" hint={SIGNAL_HINTS[data.signal]}>
             <Choice
               label="Network"
               value={data.signal}
-              options={{Good: 'good', Bad: 'bad', 'Airplane mode': 'none'}}
-              onChange={signal => setSignal(signal).then(phone.noticeSignal)}
+              options={{
+                Good: 'good',
+                Bad: 'bad',
+                '2G': 'thin',
+                Hills: 'hills',
+                'Airplane mode': 'none',
+              }}
+              onChange={setSignal}
             />
             <Choice
               label="App"

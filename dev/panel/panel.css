@@ -176,6 +176,7 @@
     div {
       display: flex;
       flex: 1;
+      flex-wrap: wrap;
       padding: 2px;
       border-radius: 11px;
       background: var(--well);
