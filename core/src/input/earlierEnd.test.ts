@@ -4,7 +4,7 @@ import {earlierEndDates, earlierEndForm, readTimeOfDay} from '..';
 
 // Berlin is an hour ahead of UTC, so the day starts at 06:00:30 there.
 const context = {
-  day: logbook().at(monday('05:00:30'), 'start').day(),
+  journey: logbook().at(monday('05:00:30'), 'start').day(),
   timezone: 'Europe/Berlin',
   now: monday('04:00', 1),
   suggestedAt: null,
@@ -63,19 +63,19 @@ test.each([
   ['10:30 am', monday('09:30')],
   ['11', monday('10:00')],
 ])('with work recorded at 11:00, %j gives %j', (time, result) => {
-  const day = logbook()
+  const journey = logbook()
     .at(monday('05:00'), 'start')
     .at(monday('10:00:30'), 'loading')
     .day();
-  expect(read({time}, {day})).toBe(result);
+  expect(read({time}, {journey})).toBe(result);
 });
 
 test('an open trip needs a reading from its start upwards', () => {
-  const day = logbook()
+  const journey = logbook()
     .at(monday('05:00'), 'start')
     .at(monday('06:00'), 'driving')
     .day();
-  expect(read({time: '18:00', endOdometer: '999'}, {day})).toBe(
+  expect(read({time: '18:00', endOdometer: '999'}, {journey})).toBe(
     'endOdometer: The odometer cannot be below the start reading of 1,000 km',
   );
 });
