@@ -1,3 +1,4 @@
+import {SERVER_HEADER} from '@dayhaul/core';
 import cors from '@fastify/cors';
 import type {TestServerOptions} from '../../server/test/support';
 
@@ -5,6 +6,12 @@ import type {TestServerOptions} from '../../server/test/support';
 export function forBrowserAt(origin: string): TestServerOptions {
   return {
     passkeys: {rpId: 'localhost', origins: [origin]},
-    prepare: app => app.register(cors, {origin, methods: '*', maxAge: 7200}),
+    prepare: app =>
+      app.register(cors, {
+        origin,
+        methods: '*',
+        exposedHeaders: [SERVER_HEADER, 'etag'],
+        maxAge: 7200,
+      }),
   };
 }

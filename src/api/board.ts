@@ -1,26 +1,10 @@
-import type {
-  BoardDriver,
-  BoardReply,
-  ErrorBody,
-  ReviewsReply,
-} from '@dayhaul/core';
-import {z} from 'zod';
+import type {BoardDriver, BoardReply, ReviewsReply} from '@dayhaul/core';
 import {api} from './api';
-import {toErrorBody} from './http';
-
-/** Some portals answer in JSON, and that must not replace what the phone holds. */
-const holding = (
-  list: string,
-): {rawResponseSchema: z.ZodType; catchSchemaFailure(): ErrorBody} => ({
-  rawResponseSchema: z.looseObject({[list]: z.array(z.unknown())}),
-  catchSchemaFailure: () => toErrorBody(null),
-});
 
 export const boardApi = api.injectEndpoints({
   endpoints: build => ({
     board: build.query<BoardDriver[], void>({
       query: () => ({url: '/board'}),
-      ...holding('drivers'),
       transformResponse: ({drivers}: BoardReply) => drivers,
       providesTags: ['Board'],
     }),
@@ -31,7 +15,6 @@ export const boardApi = api.injectEndpoints({
           hasMore ? {before: reviews.at(-1)?.id} : undefined,
       },
       query: ({pageParam}) => ({url: '/reviews', params: pageParam}),
-      ...holding('reviews'),
       providesTags: ['Reviews'],
     }),
     markSeen: build.mutation<unknown, number[]>({

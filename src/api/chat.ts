@@ -4,7 +4,7 @@ import {
   type Message,
   type MessagesReply,
 } from '@dayhaul/core';
-import {AxiosError, type AxiosInstance} from 'axios';
+import type {AxiosInstance} from 'axios';
 import type {ChatSocket} from '../socket/chatSocket';
 
 const SOCKET_TIMEOUT_MS = 10_000;
@@ -20,11 +20,7 @@ export async function fetchMessages(
   http: AxiosInstance,
   params: PageRequest,
 ): Promise<Message[]> {
-  const {data} = await http.get<MessagesReply | null>('/messages', {params});
-  // Some portals answer in JSON, and that must not replace the stored thread.
-  if (!Array.isArray(data?.messages)) {
-    throw new AxiosError('Not a page of messages', AxiosError.ERR_BAD_RESPONSE);
-  }
+  const {data} = await http.get<MessagesReply>('/messages', {params});
   return data.messages;
 }
 
@@ -37,6 +33,6 @@ export async function sendReadMark(
   try {
     markReadSchema.parse(await socket.markRead(mark, SOCKET_TIMEOUT_MS));
   } catch {
-    markReadSchema.parse((await http.post('/messages/read', mark)).data);
+    await http.post('/messages/read', mark);
   }
 }

@@ -1,11 +1,37 @@
-import {SESSION_ENDED, type ErrorBody} from '@dayhaul/core';
-import axios, {isAxiosError, type AxiosInstance} from 'axios';
+import {SERVER_HEADER, SESSION_ENDED, type ErrorBody} from '@dayhaul/core';
+import axios, {
+  AxiosError,
+  isAxiosError,
+  type AxiosInstance,
+  type AxiosResponseTransformer,
+} from 'axios';
 import {z} from 'zod';
 
 const TIMEOUT_MS = 15_000;
 
 /** The `code` of a call that our server did not answer. */
 export const UNREACHABLE = 'unreachable';
+/** The `code` of a call that a proxy failed in our server's place. */
+export const SERVER_DOWN = 'server_down';
+
+const PROXY_FAILURES = [500, 502, 503, 504];
+
+/** Something other than our server answered, such as a Wi-Fi portal. It has no `response`. */
+export class ForeignAnswer extends AxiosError {
+  readonly foreignStatus: number;
+
+  constructor(status: number) {
+    super('The answer is not from our server', `FOREIGN_${status}`);
+    this.foreignStatus = status;
+  }
+}
+
+const rejectForeign: AxiosResponseTransformer = (body, headers, status = 0) => {
+  if (!headers.has(SERVER_HEADER)) {
+    throw new ForeignAnswer(status);
+  }
+  return body;
+};
 
 const errorBody = z.object({
   code: z.string(),
@@ -30,7 +56,10 @@ export function createHttp(
     baseURL: serverUrl,
     timeout: TIMEOUT_MS,
     headers: credentials && bearerHeader(credentials.token),
-    // Together these make a Wi-Fi portal's page an error instead of a result.
+    transformResponse: [rejectForeign].concat(
+      axios.defaults.transformResponse ?? [],
+    ),
+    // Together these make a body that was cut short an error instead of a result.
     responseType: 'json',
     transitional: {silentJSONParsing: false},
   });
@@ -45,6 +74,17 @@ export function createHttp(
 
 /** What our server said about a failed call, given axios's error or RTK Query's. */
 export function toErrorBody(error: unknown): ErrorBody {
+  if (
+    error instanceof ForeignAnswer &&
+    PROXY_FAILURES.includes(error.foreignStatus)
+  ) {
+    return {code: SERVER_DOWN, message: ''};
+  }
   const body: unknown = isAxiosError(error) ? error.response?.data : error;
   return errorBody.safeParse(body).data ?? {code: UNREACHABLE, message: ''};
+}
+
+/** As against a server that was reached and failed. */
+export function isOffline(error: unknown): boolean {
+  return toErrorBody(error).code === UNREACHABLE;
 }

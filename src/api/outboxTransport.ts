@@ -1,7 +1,7 @@
 import type {AxiosInstance} from 'axios';
 import type {Transport} from '../outbox';
 import type {MessageChannel} from '../socket/chatSocket';
-import {bearerHeader} from './http';
+import {bearerHeader, ForeignAnswer} from './http';
 
 export function createTransport(
   http: AxiosInstance,
@@ -11,12 +11,20 @@ export function createTransport(
   return {
     socket,
     async post(envelope, timeout) {
-      const {status, data} = await http.post<string>('/outbox', envelope, {
-        timeout,
-        responseType: 'text',
-        validateStatus: null,
-      });
-      return {status, body: data};
+      try {
+        const {status, data} = await http.post<string>('/outbox', envelope, {
+          timeout,
+          responseType: 'text',
+          validateStatus: null,
+        });
+        return {status, body: data};
+      } catch (error) {
+        // Its status still tells Sync what stands in the way.
+        if (error instanceof ForeignAnswer) {
+          return {status: error.foreignStatus, body: ''};
+        }
+        throw error;
+      }
     },
     photoTarget: photoId => ({
       url: http.getUri({url: `/photos/${photoId}`}),

@@ -17,7 +17,7 @@ export const {usePhotoQuery} = api.injectEndpoints({
     photo: build.query<string | null, PhotoAddress>({
       async queryFn({photoId, ownerId}, {extra, signal}) {
         try {
-          const {data, headers} = await (extra as ApiExtra).http.get<Blob>(
+          const {data} = await (extra as ApiExtra).http.get<Blob>(
             `/photos/${photoId}`,
             {
               params: {ownerId},
@@ -26,10 +26,7 @@ export const {usePhotoQuery} = api.injectEndpoints({
               signal,
             },
           );
-          // Anything else is a Wi-Fi portal's page.
-          return String(headers['content-type']).startsWith('image/')
-            ? {data: await toDataAddress(data)}
-            : {error: toErrorBody(null)};
+          return {data: await toDataAddress(data)};
         } catch (error) {
           return isAxiosError(error) && error.status === NOT_FOUND
             ? {data: null}

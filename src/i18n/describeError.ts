@@ -2,7 +2,7 @@ import {RuleBroken} from '@dayhaul/core';
 import {isAxiosError} from 'axios';
 import {ZodError} from 'zod';
 import {i18n} from '.';
-import {toErrorBody, UNREACHABLE} from '../api/http';
+import {SERVER_DOWN, toErrorBody, UNREACHABLE} from '../api/http';
 import {StorageFailed} from '../storage/disk';
 
 /** Why a save or a call failed, in the user's words. */
@@ -20,5 +20,8 @@ export function describeError(error: unknown): string {
     return i18n.t('errors.unexpected');
   }
   const {code, message} = toErrorBody(error);
+  if (code === SERVER_DOWN) {
+    return i18n.t('errors.serverDown');
+  }
   return code === UNREACHABLE ? i18n.t('errors.unreachable') : message;
 }

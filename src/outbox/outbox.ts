@@ -1,5 +1,5 @@
 import type {Fix, Item, ItemOf, Tap, WorkRecord} from '@dayhaul/core';
-import type {KeyValueStorage} from '../device';
+import type {KeyValueStorage, Logger} from '../device';
 import {OutboxClient, type OutboxClientParts} from './outboxClient';
 import {ignoreStorageFailure} from '../storage/disk';
 import {
@@ -23,6 +23,7 @@ export type SessionEnd = 'signed_out' | 'expired';
 export interface OutboxParts extends OutboxClientParts {
   userId: string;
   storage: KeyValueStorage;
+  log: Logger;
   newId(): string;
   /**
    * Forgets the token, and says whether that is on disk. It runs in the write

@@ -7,13 +7,9 @@ import {selectJourneys} from '../redux/selectors';
 import type {Session} from './session';
 
 export async function refreshProfile(session: Session): Promise<TryResult> {
-  const {http, store, userId} = session;
+  const {http, store} = session;
   try {
     const {openDay, ...me} = (await http.get<MeReply>('/me')).data;
-    // Some portals answer in JSON, and that must not replace the cached profile.
-    if (me.profile?.id !== userId) {
-      return 'stalled';
-    }
     try {
       // First, so that a new phone never offers to start a day that is already open.
       await session.outbox.adopt(openDay);

@@ -31,7 +31,7 @@ export async function openSession(
   endSession: OutboxParts['endSession'],
   {createHttp, createSocket, newId} = DEFAULT_FACTORIES,
 ): Promise<Session> {
-  const {serverUrl, clock, storage, photos} = device;
+  const {serverUrl, clock, storage, photos, log} = device;
   const userId = subjectOf(token);
   const onSessionEnded = (): void => outbox.tokenRejected();
   const http = createHttp(serverUrl, {token, onSessionEnded});
@@ -47,6 +47,7 @@ export async function openSession(
     storage,
     clock,
     photos,
+    log,
     transport,
     newId,
     endSession,

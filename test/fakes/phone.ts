@@ -1,6 +1,7 @@
 import {subjectOf, type Envelope} from '@dayhaul/core';
 import pLimit from 'p-limit';
 import type {Clock, Device} from '../../src/device';
+import {createRecentLog} from '../../src/device/recentLog';
 import {
   Outbox,
   type OutboxParts,
@@ -109,6 +110,7 @@ export class FakePhone {
       ...links,
       userId,
       storage: vaults.storage,
+      log: createRecentLog(links.clock),
       newId: () => this.newId(),
       endSession: how => {
         this.session = null;

@@ -62,6 +62,9 @@ export interface ErrorBody {
   fields?: Record<string, string>;
 }
 
+/** On every answer of our server, so that a Wi-Fi portal's or a proxy's can be told from it. */
+export const SERVER_HEADER = 'x-dayhaul';
+
 /** The `code` of a 401 that means the token is no good. */
 export const SESSION_ENDED = 'session_ended';
 

@@ -1,5 +1,5 @@
 import type {Socket} from 'node:net';
-import {LIMITS} from '@dayhaul/core';
+import {LIMITS, SERVER_HEADER} from '@dayhaul/core';
 import Fastify, {type FastifyError, type FastifyInstance} from 'fastify';
 import {notFound, notJson, sendError} from './errors';
 
@@ -41,6 +41,7 @@ export function createApp({log, trustedProxies}: HttpOptions): FastifyInstance {
   );
 
   app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_HEADER, '1');
     reply.header('x-content-type-options', 'nosniff');
     if (!reply.hasHeader('cache-control')) {
       reply.header('cache-control', 'no-store');

@@ -5,6 +5,7 @@ export const errors = {
     'Not saved: the phone could not store it. Free up some space and try again.',
   unreachable:
     'The server could not be reached. Check your connection and try again.',
+  serverDown: 'The server cannot answer right now. Try again in a moment.',
   unexpected: 'That did not work. Try again.',
   rule: {
     day_already_open: 'Your day has already started',
