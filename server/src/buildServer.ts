@@ -14,8 +14,7 @@ import {createAnnouncer} from './live/announcer';
 import {serveSockets} from './live/connections';
 import {createSocketServer} from './live/socketServer';
 import type {Mailer} from './mail/mailer';
-import {createIngest} from './outbox/ingest';
-import {outboxRoutes} from './outbox/routes';
+import {createIngest, outboxRoute} from './outbox/ingest';
 import type {PasskeySettings} from './passkeys/relyingParty';
 import {passkeyRoutes} from './passkeys/routes';
 import {inviteRoutes} from './people/invites';
@@ -66,7 +65,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
     inviteRoutes(api, services);
     meRoute(api, services);
     setupRoutes(api, services);
-    outboxRoutes(api, ingest);
+    outboxRoute(api, ingest);
     photoRoutes(api, services);
     journalRoutes(api, services);
     chatRoutes(api, services);

@@ -5,7 +5,6 @@ import {
   type RawBuilder,
 } from 'kysely';
 import type pg from 'pg';
-import {migrate} from './migrate';
 import {createPool} from './pool';
 import type {Tables} from './tables';
 
@@ -23,8 +22,8 @@ export class Database extends Kysely<Tables> {
   private readonly verbatim = this.withoutPlugins();
   private readonly statementNames = new Map<string, string>();
 
-  constructor(url: string, poolSize: number) {
-    const pool = createPool(url, poolSize);
+  constructor(url: string, poolSize: number, timeLimits?: pg.PoolConfig) {
+    const pool = createPool(url, poolSize, timeLimits);
     super({
       dialect: new PostgresDialect({pool}),
       plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
@@ -50,13 +49,4 @@ export class Database extends Kysely<Tables> {
   override destroy(): Promise<void> {
     return this.pool.end();
   }
-}
-
-/** Connects to PostgreSQL and brings its tables up to date. */
-export async function openDatabase(
-  url: string,
-  poolSize = DEFAULT_POOL_SIZE,
-): Promise<Database> {
-  await migrate(url);
-  return new Database(url, poolSize);
 }

@@ -1,18 +1,25 @@
 import type {
   Assignment,
+  Bind,
+  BindReason,
+  ChecklistAnswer,
   ChecklistItem,
   ChecklistTemplate,
   Company,
+  EventPayload,
   Flag,
   Invite,
   Item,
   Message,
   Profile,
+  Progress,
   Review,
   SiteInput,
   StandardChange,
   Vehicle,
+  VisitPayload,
   WorkRule,
+  WorkState,
 } from '@dayhaul/core';
 import type {Generated, GeneratedAlways, JSONColumnType} from 'kysely';
 
@@ -32,6 +39,12 @@ interface SetupRow {
   companyId: string;
   id: string;
   deletedAt: string | null;
+}
+
+interface JourneyPart {
+  driverId: string;
+  id: string;
+  journeyId: string;
 }
 
 /** The tables that the query builder reaches. The migrations hold them all. */
@@ -82,10 +95,63 @@ export interface Tables {
   ledger: {
     userId: string;
     id: string;
+    position: number;
+    kind: Item['kind'];
+    installId: string;
+    seq: number;
+    journeyId: string | null;
+    vehicleId: string | null;
     item: JSONColumnType<Item>;
     arrivalFlags: Flag[];
     replayFlags: Flag[];
+    /** By how much, for the arrival flags that can say. */
+    amounts: JSONColumnType<Partial<Record<Flag, number>>>;
+    receivedAt: string;
   };
+  pendingRebuilds: {userId: string};
+  journeys: {
+    driverId: string;
+    id: string;
+    vehicleId: string | null;
+    manualPlate: string | null;
+    bindMethod: Bind['method'] | null;
+    bindReason: BindReason | null;
+    unverified: boolean;
+    state: WorkState;
+    startedAt: string;
+    reachedAt: string;
+    endedAt: string | null;
+    spansDays: GeneratedAlways<boolean>;
+    overlapping: boolean;
+    workedMin: Generated<number>;
+    overtimeMin: Generated<number>;
+    progress: JSONColumnType<Progress>;
+    lastInstallId: string;
+    lastSeq: number;
+  };
+  journeyEvents: JourneyPart &
+    Pick<EventPayload, 'type' | 'at' | 'lat' | 'lng' | 'gpsWeak'> & {
+      note: string | null;
+      erasesNoteOf: string | null;
+    };
+  trips: JourneyPart & {
+    startedAt: string | null;
+    startOdometer: number | null;
+    endedAt: string | null;
+    endOdometer: number | null;
+    note: string | null;
+  };
+  checklistResponses: JourneyPart & {
+    templateId: string;
+    answers: JSONColumnType<ChecklistAnswer[]>;
+    photoIds: string[];
+    submittedAt: string;
+  };
+  visits: JourneyPart &
+    Pick<VisitPayload, 'siteId' | 'source'> & {
+      arrivedAt: string | null;
+      leftAt: string | null;
+    };
   threads: {
     driverId: string;
     lastPosition: number;
@@ -106,8 +172,8 @@ export interface Tables {
     userId: string;
     itemId: string;
     outcome: Review['outcome'];
-    message: string;
-    content: string;
+    message: Generated<string>;
+    content: Generated<string>;
     receivedAt: string;
     seenAt: string | null;
   };

@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   shiftDate,
   startOfDate,
   toInstant,
@@ -6,9 +7,9 @@ import {
   type HoursContext,
   type WorkRecord,
 } from '@dayhaul/core';
-import {sql, type RawBuilder} from 'kysely';
-import type {Database, Operand} from '../database/open';
-import type {Services} from '../services';
+import type {SelectQueryBuilder} from 'kysely';
+import type {Queries} from '../database/open';
+import type {Tables} from '../database/tables';
 
 /** What was found when an item arrived stands. What the replay finds can change with later records. */
 export interface Flags {
@@ -18,6 +19,8 @@ export interface Flags {
 
 export interface StoredRecord extends Flags {
   item: WorkRecord;
+  /** The vehicle that a `start_day` meant when it arrived. */
+  vehicleId: string | null;
 }
 
 export function allFlags({arrivalFlags, replayFlags}: Flags): Flag[] {
@@ -25,13 +28,25 @@ export function allFlags({arrivalFlags, replayFlags}: Flags): Flag[] {
 }
 
 export async function readHoursContext(
-  {db, now}: Services,
+  {db, now}: {db: Queries; now(): number},
   companyId: string,
 ): Promise<HoursContext> {
-  const [company] = await db.prepared(sql<Omit<HoursContext, 'now'>>`
-    select timezone, standard_changes as "standardChanges"
-    from companies join work_rules on company_id = id where id = ${companyId}`);
+  const company = await db
+    .selectFrom('companies')
+    .innerJoin('workRules', 'companyId', 'id')
+    .select(['timezone', 'standardChanges'])
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
   return {...company, now: now()};
+}
+
+type JourneyQuery = SelectQueryBuilder<Tables, 'journeys', {id: string}>;
+
+function journeysOf(db: Queries, driverId: string): JourneyQuery {
+  return db
+    .selectFrom('journeys')
+    .select('id')
+    .where('driverId', '=', driverId);
 }
 
 /**
@@ -39,86 +54,84 @@ export async function readHoursContext(
  * over 24 hours have an index of their own, so the rest of history is never read.
  */
 export function journeysTouching(
-  driverId: Operand,
-  from: Operand,
-  to: Operand,
-): RawBuilder<unknown> {
-  return sql`
-    select near.* from (select ${driverId}::uuid, ${from}::timestamptz, ${to}::timestamptz)
-      as period (driver_id, first, last),
-    lateral (
-      select id, started_at, reached_at, state from journeys
-      where driver_id = period.driver_id
-        and started_at between period.first - interval '24 hours' and period.last
-      union all
-      select id, started_at, reached_at, state from journeys
-      where driver_id = period.driver_id
-        and spans_days and started_at < period.first - interval '24 hours'
-    ) near
-    where near.reached_at >= period.first`;
+  db: Queries,
+  driverId: string,
+  from: number,
+  to: number,
+): JourneyQuery {
+  return journeysOf(db, driverId)
+    .where('startedAt', '<=', toInstant(to))
+    .where('reachedAt', '>=', toInstant(from))
+    .where(eb =>
+      eb('startedAt', '>=', toInstant(from - DAY_MS)).or(eb.ref('spansDays')),
+    );
 }
 
 export function readJourney(
-  db: Database,
+  db: Queries,
   driverId: string,
   journeyId: string,
 ): Promise<StoredRecord[]> {
-  return readRecords(db, driverId, sql`select ${journeyId}::uuid as id`);
+  return readRecords(db, driverId, [{id: journeyId}]);
 }
 
 export async function readOpenJourney(
-  db: Database,
+  db: Queries,
   driverId: string,
 ): Promise<WorkRecord[]> {
-  const records = await readRecords(
-    db,
-    driverId,
-    sql`select id from journeys
-      where driver_id = ${driverId} and ended_at is null and state <> 'off'
-      order by started_at desc, id desc limit 1`,
-  );
+  const open = await journeysOf(db, driverId)
+    .where('endedAt', 'is', null)
+    .where('state', '<>', 'off')
+    .orderBy('startedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .execute();
+  const records = await readRecords(db, driverId, open);
   return records.map(record => record.item);
 }
 
 /** The records of the journeys that start on some dates, and of the neighbours that `tallyDates` asks for. */
-export function readDates(
-  db: Database,
+export async function readDates(
+  db: Queries,
   driverId: string,
   timezone: string,
   firstDate: string,
   lastDate: string,
 ): Promise<StoredRecord[]> {
-  const from = toInstant(startOfDate(timezone, firstDate));
-  const to = toInstant(startOfDate(timezone, shiftDate(lastDate, 1)));
-  const end = sql`(select greatest(max(reached_at), ${to}) from own)`;
-  return readRecords(
-    db,
-    driverId,
-    sql`
-      with own as (
-        select reached_at, ended_at from journeys
-        where driver_id = ${driverId} and started_at >= ${from} and started_at < ${to}
-      )
-      select id from (${journeysTouching(driverId, from, end)}) touching
-      union all
-      (select id from journeys
-        where driver_id = ${driverId} and started_at > ${end}
-          and exists (select from own where ended_at is null)
-        order by started_at limit 1)`,
-  );
+  const from = startOfDate(timezone, firstDate);
+  const to = startOfDate(timezone, shiftDate(lastDate, 1));
+  const own = await journeysOf(db, driverId)
+    .select(['reachedAt', 'endedAt'])
+    .where('startedAt', '>=', toInstant(from))
+    .where('startedAt', '<', toInstant(to))
+    .execute();
+  const end = Math.max(to, ...own.map(({reachedAt}) => Date.parse(reachedAt)));
+  const touching = await journeysTouching(db, driverId, from, end).execute();
+  const next = own.some(({endedAt}) => endedAt === null)
+    ? await journeysOf(db, driverId)
+        .where('startedAt', '>', toInstant(end))
+        .orderBy('startedAt')
+        .limit(1)
+        .execute()
+    : [];
+  return readRecords(db, driverId, [...touching, ...next]);
 }
 
-// The inner order keeps this a look-up for each journey, whatever the planner's statistics say.
-function readRecords(
-  db: Database,
+async function readRecords(
+  db: Queries,
   driverId: string,
-  journeyIds: RawBuilder<unknown>,
+  journeys: {id: string}[],
 ): Promise<StoredRecord[]> {
-  return db.prepared(sql<StoredRecord>`
-    select record.* from (${journeyIds}) journey,
-    lateral (
-      select item, arrival_flags as "arrivalFlags", replay_flags as "replayFlags"
-      from ledger where journey_id = journey.id and user_id = ${driverId}
-      order by seq
-    ) record`);
+  if (journeys.length === 0) {
+    return [];
+  }
+  const ids = journeys.map(({id}) => id);
+  return db
+    .selectFrom('ledger')
+    .select(['item', 'arrivalFlags', 'replayFlags', 'vehicleId'])
+    .where(eb => eb('journeyId', '=', eb.fn.any(eb.val(ids))))
+    .where('userId', '=', driverId)
+    .orderBy('seq')
+    .$narrowType<{item: WorkRecord}>()
+    .execute();
 }

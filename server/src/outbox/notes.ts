@@ -1,57 +1,84 @@
-import {
-  canDeleteNote,
-  withoutNote,
-  type Flag,
-  type WorkRecord,
-} from '@dayhaul/core';
-import {sql, type RawBuilder} from 'kysely';
-import type {Operand} from '../database/open';
-import type {Arrival} from './plan';
-import {write, type Write} from './writes';
+import {canDeleteNote, withoutNote, type EventPayload} from '@dayhaul/core';
+import type {Finding, Turn} from './arrival';
+import {findInLedger} from './ledger';
 
-interface NoteDeletion {
-  flag?: Flag;
-  /** The event as the ledger is to hold it from now on. */
-  erased?: WorkRecord;
-  writes: Write[];
+/** A refused copy may not parse, so its note is found by its look. */
+const NOTE_IN_JSON = /"note"\s*:\s*"([^"\\]|\\.)*"/g;
+
+export function withoutNoteText(json: string): string {
+  return json.replace(NOTE_IN_JSON, '"note":null');
 }
 
 /** Whether a deletion came ahead of its event, as it does when the event was refused at first. */
-export function noteErasedQuery(
-  driverId: Operand,
-  eventId: Operand,
-): RawBuilder<boolean> {
-  return sql`exists (select from journey_events
-    where erases_note_of = ${eventId} and driver_id = ${driverId} offset 0)`;
+export async function isNoteErased(
+  {tx, userId}: Turn,
+  eventId: string,
+): Promise<boolean> {
+  const deletion = await tx
+    .selectFrom('journeyEvents')
+    .select('id')
+    .where('erasesNoteOf', '=', eventId)
+    .where('driverId', '=', userId)
+    .executeTakeFirst();
+  return deletion !== undefined;
 }
 
-/** Erases a note from every copy that the server holds. Does nothing for any other record. */
-export async function planNoteDeletion(
-  {services, caller}: Arrival,
-  {kind, payload}: WorkRecord,
-): Promise<NoteDeletion> {
-  if (kind !== 'event' || payload.type !== 'note_deleted' || !payload.eventId) {
-    return {writes: []};
+export async function judgeNoteDeletion(
+  turn: Turn,
+  {type, eventId, at}: EventPayload,
+): Promise<Finding[]> {
+  if (type !== 'note_deleted' || !eventId) {
+    return [];
   }
-  const {eventId} = payload;
-  const noted = await services.db
-    .selectFrom('ledger')
-    .select('item')
-    .where(eb => eb.and({userId: caller.id, id: eventId}))
-    .executeTakeFirst();
+  const [noted] = await findInLedger(turn, [eventId]);
   if (noted?.item.kind !== 'event') {
-    return {
-      flag: 'unknown_reference',
-      writes: [
-        write('erasedNoteInRefusal', {user_id: caller.id, item_id: eventId}),
-      ],
-    };
+    return [{flag: 'unknown_reference'}];
   }
-  if (!canDeleteNote(noted.item.payload.at, Date.parse(payload.at))) {
-    return {flag: 'out_of_sequence', writes: []};
+  const inTime = canDeleteNote(noted.item.payload.at, Date.parse(at));
+  return inTime ? [] : [{flag: 'out_of_sequence'}];
+}
+
+/** Erases a deleted note from every copy that the server holds. */
+export async function eraseNote(
+  turn: Turn,
+  {type, eventId, at}: EventPayload,
+): Promise<void> {
+  if (type !== 'note_deleted' || !eventId) {
+    return;
   }
-  return {
-    erased: withoutNote(noted.item),
-    writes: [write('erasedNote', {driver_id: caller.id, id: eventId})],
-  };
+  const {tx, userId, companyId} = turn;
+  const [noted] = await findInLedger(turn, [eventId]);
+  if (noted?.item.kind !== 'event') {
+    await eraseFromRefusal(turn, eventId);
+  } else if (canDeleteNote(noted.item.payload.at, Date.parse(at))) {
+    await tx
+      .updateTable('ledger')
+      .set({item: JSON.stringify(withoutNote(noted.item))})
+      .where(eb => eb.and({userId, id: eventId}))
+      .execute();
+    await tx
+      .updateTable('journeyEvents')
+      .set({note: null})
+      .where(eb => eb.and({driverId: userId, id: eventId}))
+      .execute();
+  }
+  turn.afterCommit(announce => announce.reviewsChanged(companyId));
+}
+
+async function eraseFromRefusal(
+  {tx, userId}: Turn,
+  itemId: string,
+): Promise<void> {
+  const copy = await tx
+    .selectFrom('reviews')
+    .select(['id', 'content'])
+    .where(eb => eb.and({userId, itemId, outcome: 'refused'}))
+    .executeTakeFirst();
+  if (copy) {
+    await tx
+      .updateTable('reviews')
+      .set({content: withoutNoteText(copy.content)})
+      .where('id', '=', copy.id)
+      .execute();
+  }
 }

@@ -1,12 +1,10 @@
 import {storableText, toInstant, type RefusedReply} from '@dayhaul/core';
-import {sql} from 'kysely';
-import type {Caller} from '../accounts/sessions';
 import {digest} from '../digest';
 import type {ApiError} from '../http/errors';
 import type {Services} from '../services';
+import type {Turn} from './arrival';
 import type {Delivery} from './delivery';
-import {noteErasedQuery} from './notes';
-import {withoutNoteText} from './writes';
+import {isNoteErased, withoutNoteText} from './notes';
 
 /** As against the session or the moment, which say nothing about what was sent. */
 export function isAboutContent({status}: ApiError): boolean {
@@ -22,56 +20,68 @@ export function asRefusal(
   return Object.assign(error, {body});
 }
 
-/** Keeps a copy for the supervisor where it can, and gives the refusal to throw. */
+/** Keeps a copy for the supervisor where it can, and gives the refusal to answer with. */
 export async function refuse(
-  services: Services,
-  caller: Caller,
-  delivery: Delivery,
+  {limits, log}: Services,
+  turn: Turn,
+  {id, sentId, text}: Delivery,
   problem: ApiError,
 ): Promise<ApiError> {
-  const kept = await keepCopy(services, caller, delivery, problem);
-  services.log.warn(
-    {userId: caller.id, itemId: delivery.id, reason: problem.body.code, kept},
-    'an item was refused',
-  );
-  return asRefusal(problem, delivery.sentId, kept);
-}
-
-async function keepCopy(
-  {db, limits, announce, now}: Services,
-  {id: userId, companyId}: Caller,
-  {id, sentId, text}: Delivery,
-  {message}: ApiError,
-): Promise<boolean> {
+  const {userId} = turn;
   // Past the limit the item is still refused, so that the queue behind it moves.
   const hasRoom = await limits.keptRefusalsPerUser.spend(userId).then(
     () => true,
     () => false,
   );
-  if (text === null || !hasRoom) {
-    return false;
+  const kept = text !== null && hasRoom;
+  if (kept) {
+    // What has no UUID gets one from its looks, so that resending it adds no copy.
+    const itemId = id ?? digest(sentId ?? text).slice(0, 32);
+    await keepCopy(turn, itemId, storableText(text), problem.message);
   }
-  await db
+  log.warn(
+    {userId, itemId: id, reason: problem.body.code, kept},
+    'an item was refused',
+  );
+  return asRefusal(problem, sentId, kept);
+}
+
+async function keepCopy(
+  turn: Turn,
+  itemId: string,
+  text: string,
+  message: string,
+): Promise<void> {
+  const {tx, userId, companyId, now, afterCommit} = turn;
+  const erased = await isNoteErased(turn, itemId);
+  const copy = {message, content: erased ? withoutNoteText(text) : text};
+  await tx
     .insertInto('reviews')
     .values({
       companyId,
       userId,
-      // What has no UUID gets one from its looks, so that resending it adds no copy.
-      itemId: id ?? digest(sentId ?? text).slice(0, 32),
+      itemId,
       outcome: 'refused',
-      message,
-      content: sql`(select case when ${noteErasedQuery(userId, id)}
-          then ${sql.raw(withoutNoteText('sent'))} else sent end
-        from cast(${storableText(text)} as text) as sent)`,
-      receivedAt: toInstant(now()),
+      receivedAt: toInstant(now),
+      ...copy,
     })
     .onConflict(conflict =>
-      conflict.columns(['itemId', 'userId', 'outcome']).doUpdateSet(eb => ({
-        message: eb.ref('excluded.message'),
-        content: eb.ref('excluded.content'),
-      })),
+      conflict.columns(['itemId', 'userId', 'outcome']).doUpdateSet(copy),
     )
     .execute();
-  announce.reviewsChanged(companyId);
-  return true;
+  afterCommit(announce => announce.reviewsChanged(companyId));
+}
+
+/** An item that is stored after all needs no copy. */
+export async function withdrawRefusal(
+  {tx, userId, companyId, afterCommit}: Turn,
+  itemId: string,
+): Promise<void> {
+  const {numDeletedRows} = await tx
+    .deleteFrom('reviews')
+    .where(eb => eb.and({itemId, userId, outcome: 'refused'}))
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows > 0) {
+    afterCommit(announce => announce.reviewsChanged(companyId));
+  }
 }

@@ -1,0 +1,45 @@
+import type {Flag, Item} from '@dayhaul/core';
+import type {Caller} from '../accounts/sessions';
+import type {Queries} from '../database/open';
+import type {ApiError} from '../http/errors';
+import type {Announcer} from '../live/announcer';
+
+/** A transaction that alone may change one user's records. */
+export interface Turn {
+  tx: Queries;
+  userId: string;
+  companyId: string;
+  now: number;
+  afterCommit(tell: (announce: Announcer) => void): void;
+}
+
+/** The turn in which an item is stored. */
+export interface Arrival extends Turn {
+  caller: Caller;
+}
+
+/** A flag, and by how much where that can be said: in minutes, or for `odometer` in km. */
+export interface Finding {
+  flag: Flag;
+  amount?: number;
+}
+
+/** What only the moment of arrival can tell about an item. The ledger keeps it. */
+export interface Verdict<Judged extends Item = Item> {
+  refusal?: ApiError;
+  findings?: Finding[];
+  /** To be stored in place of what was sent. */
+  item?: Judged;
+  /** The vehicle that a `start_day` means. */
+  vehicleId?: string;
+}
+
+/** Waits for the user's other transactions, on any instance, and holds off further ones. */
+export async function takeTurn({tx, userId}: Turn): Promise<void> {
+  await tx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .execute();
+}

@@ -1,0 +1,76 @@
+import {
+  dateIn,
+  replayJourneys,
+  tallyDates,
+  type Journey,
+  type JourneyShare,
+  type Progress,
+} from '@dayhaul/core';
+import {readDates, readHoursContext} from '../journal/records';
+import type {Turn} from './arrival';
+
+/** Worked minutes gained or lost, by journey id. */
+export type HoursChanges = Map<string, number>;
+
+/** Stores the hours of an ended journey, and of all on its dates, since they share a standard and may overlap. */
+export async function saveHours(
+  turn: Turn,
+  {startedAt, endedAt}: Progress,
+): Promise<HoursChanges> {
+  const changes: HoursChanges = new Map();
+  if (endedAt === null) {
+    return changes;
+  }
+  for (const share of await sharesAround(turn, startedAt, endedAt)) {
+    changes.set(share.journeyId, await saveShare(turn, share));
+  }
+  return changes;
+}
+
+async function sharesAround(
+  {tx, userId, companyId, now}: Turn,
+  startedAt: number,
+  endedAt: number,
+): Promise<JourneyShare[]> {
+  const context = await readHoursContext({db: tx, now: () => now}, companyId);
+  const {timezone} = context;
+  const own = dateIn(timezone, startedAt);
+  const last = dateIn(timezone, endedAt);
+  async function journeysFrom(date: string): Promise<Journey[]> {
+    const stored = await readDates(tx, userId, timezone, date, last);
+    return replayJourneys(stored.map(({item}) => item));
+  }
+
+  const near = await journeysFrom(own);
+  // An earlier date's journey that runs into this one gives up the time that they share.
+  const overrunning = near.find(
+    other =>
+      other.startedAt < startedAt &&
+      other.endedAt !== null &&
+      other.endedAt > startedAt,
+  );
+  const first = dateIn(timezone, overrunning?.startedAt ?? startedAt);
+  const journeys = first === own ? near : await journeysFrom(first);
+  return [...tallyDates(journeys, context)]
+    .filter(([date]) => date >= first && date <= last)
+    .flatMap(([, tally]) => tally.shares);
+}
+
+/** Gives the change in worked minutes. An open journey's are not final, so there it is none. */
+async function saveShare(
+  {tx, userId}: Turn,
+  {journeyId, workedMin, overtimeMin}: JourneyShare,
+): Promise<number> {
+  const which = {id: journeyId, driverId: userId};
+  const before = await tx
+    .selectFrom('journeys')
+    .select(['workedMin', 'endedAt'])
+    .where(eb => eb.and(which))
+    .executeTakeFirstOrThrow();
+  await tx
+    .updateTable('journeys')
+    .set({workedMin, overtimeMin})
+    .where(eb => eb.and(which))
+    .execute();
+  return before.endedAt === null ? 0 : workedMin - before.workedMin;
+}

@@ -1,0 +1,82 @@
+import {
+  advance,
+  toInstant,
+  type ReplayStep,
+  type WorkRecord,
+} from '@dayhaul/core';
+import type {Selectable} from 'kysely';
+import type {Tables} from '../database/tables';
+import type {Turn} from './arrival';
+
+const STANDING = [
+  'progress',
+  'vehicleId',
+  'overlapping',
+  'reachedAt',
+  'lastInstallId',
+  'lastSeq',
+] as const;
+
+/** Where a journey stands after its last record in the order made. */
+export type StoredJourney = Pick<
+  Selectable<Tables['journeys']>,
+  (typeof STANDING)[number]
+>;
+
+export function findJourney(
+  {tx, userId}: Turn,
+  journeyId: string,
+): Promise<StoredJourney | undefined> {
+  return tx
+    .selectFrom('journeys')
+    .select(STANDING)
+    .where('id', '=', journeyId)
+    .where('driverId', '=', userId)
+    .executeTakeFirst();
+}
+
+/**
+ * A record that follows the journey's last is one step, however long the day.
+ * Null for any other, whose whole journey has to be replayed.
+ */
+export function nextStep(
+  journey: StoredJourney | undefined,
+  record: WorkRecord,
+): ReplayStep | null {
+  const follows =
+    !journey ||
+    (record.installId === journey.lastInstallId &&
+      record.seq > journey.lastSeq);
+  return follows ? advance(journey?.progress ?? null, record) : null;
+}
+
+export async function saveJourney(
+  {tx, userId}: Turn,
+  {progress, record}: ReplayStep,
+  {vehicleId, overlapping}: Pick<StoredJourney, 'vehicleId' | 'overlapping'>,
+): Promise<void> {
+  const {bind, endedAt} = progress;
+  const manual = bind?.method === 'manual' ? bind : null;
+  const row = {
+    vehicleId,
+    manualPlate: manual?.plate ?? null,
+    bindMethod: bind?.method ?? null,
+    bindReason: manual?.reason ?? null,
+    unverified: vehicleId === null,
+    state: progress.state,
+    startedAt: toInstant(progress.startedAt),
+    reachedAt: toInstant(endedAt ?? progress.since),
+    endedAt: endedAt === null ? null : toInstant(endedAt),
+    overlapping,
+    progress: JSON.stringify(progress),
+    lastInstallId: record.installId,
+    lastSeq: record.seq,
+  };
+  await tx
+    .insertInto('journeys')
+    .values({driverId: userId, id: progress.journeyId, ...row})
+    .onConflict(conflict =>
+      conflict.columns(['id', 'driverId']).doUpdateSet(row),
+    )
+    .execute();
+}

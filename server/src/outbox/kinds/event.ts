@@ -1,0 +1,74 @@
+import {withoutNote, type ItemOf} from '@dayhaul/core';
+import type {Turn} from '../arrival';
+import {eraseNote, isNoteErased, judgeNoteDeletion} from '../notes';
+import {judgeBind, judgeOverlap, judgeStartReading} from './eventFindings';
+import type {Kind} from './kind';
+
+export const event: Kind<ItemOf<'event'>> = {
+  async judge(arrival, record, journey) {
+    const {payload} = record;
+    const {vehicleId, findings = []} = await judgeBind(arrival, payload);
+    const erased = payload.note && (await isNoteErased(arrival, record.id));
+    return {
+      item: erased ? withoutNote(record) : record,
+      vehicleId,
+      findings: [
+        ...findings,
+        ...(await judgeNoteDeletion(arrival, payload)),
+        ...(await judgeOverlap(arrival, payload, journey)),
+        ...(await judgeStartReading(arrival, payload, journey)),
+      ],
+    };
+  },
+
+  async derive(turn, record) {
+    const {journeyId, type, note, at, lat, lng, gpsWeak, eventId} =
+      record.payload;
+    await turn.tx
+      .insertInto('journeyEvents')
+      .values({
+        driverId: turn.userId,
+        id: record.id,
+        journeyId,
+        type,
+        note: note ?? null,
+        at,
+        lat,
+        lng,
+        gpsWeak,
+        erasesNoteOf: type === 'note_deleted' ? eventId : null,
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+    await openTrip(turn, record);
+  },
+
+  apply: (arrival, {payload}) => eraseNote(arrival, payload),
+};
+
+/** The first start stands, but a reading that the trip's end corrected stays corrected. */
+async function openTrip(
+  {tx, userId}: Turn,
+  {payload: {type, trip, journeyId, at}}: ItemOf<'event'>,
+): Promise<void> {
+  if (type !== 'driving' || !trip) {
+    return;
+  }
+  const {id, startOdometer} = trip;
+  await tx
+    .insertInto('trips')
+    .values({driverId: userId, id, journeyId, startedAt: at, startOdometer})
+    .onConflict(conflict =>
+      conflict
+        .columns(['driverId', 'id'])
+        .doUpdateSet(({fn}) => ({
+          startedAt: at,
+          startOdometer: fn.coalesce(
+            'trips.startOdometer',
+            'excluded.startOdometer',
+          ),
+        }))
+        .where('trips.startedAt', 'is', null),
+    )
+    .execute();
+}
