@@ -1,6 +1,6 @@
 import {dateIn} from './calendar';
 import type {Site} from './wire/company';
-import type {MeReply} from './wire/reads';
+import type {MeReply} from './wire/me';
 import type {Progress} from './workday/progress';
 
 const EARTH_RADIUS_M = 6_371_000;

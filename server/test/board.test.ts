@@ -45,6 +45,7 @@ test("the board follows a driver's day live, and a late upload of an older day d
     since: '2026-03-02T06:30:00.000Z',
     plate: vehicle.plate,
     updatedAt: receivedAt,
+    needsReview: (await rowOf(boss)).needsReview,
   };
   await eventually(() => socket.heard('driver:state').at(-1)).toEqual(state);
   expect(await rowOf(boss)).toMatchObject(state);
@@ -91,7 +92,12 @@ test('reviews are announced, paged newest first, and counted until seen', async 
   });
 
   expect((await rowOf(boss)).needsReview).toBe(51);
+  const announced = () =>
+    socket.heard('driver:state').findLast(row => row.driverId === driver.id)
+      ?.needsReview;
+  await eventually(announced).toBe(51);
   await boss.ok('POST', '/reviews/seen', {ids});
+  await eventually(announced).toBe(1);
   expect((await rowOf(boss)).needsReview).toBe(1);
   expect(await reviews()).toHaveLength(2);
 });

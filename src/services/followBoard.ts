@@ -113,7 +113,9 @@ function listen(session: Session): Cancel[] {
         }));
       }
     }),
-    socket.on('review:changed', refetch),
+    socket.on('review:changed', () => {
+      store.dispatch(util.invalidateTags(['Reviews']));
+    }),
     pollWithoutSocket(session, refetch),
   ];
 }

@@ -49,7 +49,7 @@ export interface ReadReceipt extends MarkRead {
 export interface ServerEvents {
   'message:new'(message: Message): void;
   'message:read'(receipt: ReadReceipt): void;
-  'company:changed'(): void;
+  'company:changed'(change: {about: 'people' | 'setup'}): void;
   /** To supervisors. */
   'driver:state'(state: DriverState): void;
   /** To supervisors. */

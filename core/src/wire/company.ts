@@ -120,6 +120,9 @@ export type SiteInput = z.infer<typeof siteSchema>;
 /** A driver receives only their own assignments, so `forEveryone` says that there are none at all. */
 export type Site = SiteInput & {id: string; forEveryone: boolean};
 
+/** The `code` of an edit that would overwrite what someone else saved after its form was opened. */
+export const CHANGED_MEANWHILE = 'changed_meanwhile';
+
 /** What history needs to put names to ids. Deleted things are included. */
 export interface Names {
   vehicles: Pick<Vehicle, 'id' | 'plate'>[];

@@ -2,31 +2,9 @@ import {z} from 'zod';
 import type {DateTotals, Totals} from '../workday/hours';
 import type {WorkState} from '../workday/states';
 import {ENTRY_TYPES, type TimelineEntry} from '../workday/timeline';
-import type {Profile} from './accounts';
-import type {
-  ChecklistTemplate,
-  Company,
-  Names,
-  Site,
-  StandardChange,
-  Vehicle,
-  WorkRule,
-} from './company';
+import type {Names} from './company';
 import {dateField, idField} from './fields';
 import type {Flag, Item, WorkRecord} from './items';
-
-export interface MeReply {
-  profile: Profile;
-  company: Company;
-  workRule: WorkRule;
-  /** Oldest first. Before the first, the default standard held. */
-  standardChanges: StandardChange[];
-  vehicles: Vehicle[];
-  templates: ChecklistTemplate[];
-  sites: Site[];
-  /** The records of the caller's newest open journey; empty when there is none. */
-  openDay: WorkRecord[];
-}
 
 export const timelineQuery = z.object({
   date: dateField.optional(),
@@ -68,6 +46,7 @@ export interface DriverState {
   plate: string | null;
   /** When the server last received a record from the driver. */
   updatedAt: string | null;
+  needsReview: number;
 }
 
 export interface BoardDriver extends DriverState {
@@ -76,7 +55,6 @@ export interface BoardDriver extends DriverState {
   unread: number;
   /** The start of the newest unread message. */
   lastUnread: {position: number; body: string} | null;
-  needsReview: number;
 }
 
 export interface BoardReply {

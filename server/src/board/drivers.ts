@@ -11,7 +11,7 @@ const PREVIEW_CHARS = 200;
 
 interface StateRow extends Pick<
   DriverState,
-  'driverId' | 'plate' | 'updatedAt'
+  'driverId' | 'plate' | 'updatedAt' | 'needsReview'
 > {
   progress: Progress | null;
 }
@@ -28,22 +28,17 @@ export async function readBoard(
         from messages
         where t.unread_by_company > 0 and driver_id = d."driverId"
           and sender_id = driver_id and read_at is null
-        order by position desc limit 1) as "lastUnread",
-      (select count(*) from reviews
-        where user_id = d."driverId" and seen_at is null) as "needsReview"
+        order by position desc limit 1) as "lastUnread"
     from (${driversWhere(sql`u.company_id = ${companyId}`)}) d
     left join threads t on t.driver_id = d."driverId"
     order by d.active desc, lower(d."fullName"), d."driverId"`);
-  return rows.map(
-    ({fullName, active, unread, lastUnread, needsReview, ...row}) => ({
-      ...toState(row),
-      fullName,
-      active,
-      unread,
-      lastUnread,
-      needsReview,
-    }),
-  );
+  return rows.map(({fullName, active, unread, lastUnread, ...row}) => ({
+    ...toState(row),
+    fullName,
+    active,
+    unread,
+    lastUnread,
+  }));
 }
 
 export async function readDriverStates(
@@ -65,7 +60,9 @@ function driversWhere(condition: RawBuilder<unknown>): RawBuilder<StateRow> {
       (select plate from vehicles
         where company_id = u.company_id and id = j.vehicle_id) as plate,
       (select received_at from ledger
-        where user_id = u.id order by position desc limit 1) as "updatedAt"
+        where user_id = u.id order by position desc limit 1) as "updatedAt",
+      (select count(*) from reviews
+        where user_id = u.id and seen_at is null) as "needsReview"
     from users u
     left join lateral (
       select progress, vehicle_id from journeys
@@ -83,6 +80,7 @@ function toState({
   progress,
   plate,
   updatedAt,
+  needsReview,
 }: StateRow): DriverState {
   const state = progress?.state ?? 'off';
   return {
@@ -91,5 +89,6 @@ function toState({
     since: progress && toInstant(progress.endedAt ?? progress.since),
     plate: state === 'off' ? null : (plate ?? progress?.bind?.plate ?? null),
     updatedAt,
+    needsReview,
   };
 }

@@ -39,8 +39,11 @@ export function boardRoutes(
       .where('id', 'in', reviewsSeenSchema.parse(body).ids)
       .where('companyId', '=', caller.companyId)
       .where('seenAt', 'is', null)
-      .returning('id')
+      .returning(['id', 'userId'])
       .execute();
+    seen.forEach(({userId}) =>
+      announce.driverUpdated(caller.companyId, userId),
+    );
     announce.reviewsChanged(caller.companyId);
     return {ids: seen.map(review => review.id)};
   });

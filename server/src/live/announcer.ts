@@ -7,6 +7,8 @@ import {rooms, type SocketServer} from './socketServer';
 /** Tells connected phones, on every instance, about what has been committed. */
 export interface Announcer extends BoardFeed {
   companyChanged(companyId: string): void;
+  /** With `driverIds`, only they and the supervisors hear it. */
+  setupChanged(companyId: string, driverIds?: string[]): void;
   /** Only supervisors hear this, since drivers see nothing of other people. */
   invitesChanged(companyId: string): void;
   messageStored(companyId: string, message: Message): void;
@@ -28,9 +30,18 @@ export function createAnnouncer(
   return {
     ...createBoardFeed(app, io, db),
     companyChanged: companyId =>
-      io.to(rooms.company(companyId)).emit('company:changed'),
+      io
+        .to(rooms.company(companyId))
+        .emit('company:changed', {about: 'people'}),
+    setupChanged: (companyId, driverIds) =>
+      io
+        .to(driverIds?.map(rooms.user) ?? rooms.company(companyId))
+        .to(rooms.supervisors(companyId))
+        .emit('company:changed', {about: 'setup'}),
     invitesChanged: companyId =>
-      io.to(rooms.supervisors(companyId)).emit('company:changed'),
+      io
+        .to(rooms.supervisors(companyId))
+        .emit('company:changed', {about: 'people'}),
     messageStored: (companyId, message) =>
       io.to(thread(companyId, message.driverId)).emit('message:new', message),
     messagesRead: (companyId, receipt) =>

@@ -69,7 +69,10 @@ async function keepCopy(
       conflict.columns(['itemId', 'userId', 'outcome']).doUpdateSet(copy),
     )
     .execute();
-  afterCommit(announce => announce.reviewsChanged(companyId));
+  afterCommit(announce => {
+    announce.driverUpdated(companyId, userId);
+    announce.reviewsChanged(companyId);
+  });
 }
 
 /** An item that is stored after all needs no copy. */
