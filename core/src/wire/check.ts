@@ -1,0 +1,90 @@
+import {z} from 'zod';
+import {DAY_MS} from '../calendar';
+import {idField, instantField} from './fields';
+
+export const IDS_PER_CALL = 2_000;
+export const WANTED_PER_CALL = 20;
+
+const DIGESTS = 2 ** 32;
+
+/** `POST /check`: what a phone holds, and what waits on it. */
+export const checkSchema = z.object({
+  installId: idField,
+  sentAt: instantField,
+  waiting: z.int32().min(0),
+  waitingSince: instantField.nullable(),
+  /** The times of the phone's oldest work record and of its oldest message. */
+  journeysFrom: instantField.nullable(),
+  messagesFrom: instantField.nullable(),
+  /** Of the ids that the server should hold from those times on. */
+  digest: z.uint32(),
+});
+export type CheckRequest = z.infer<typeof checkSchema>;
+
+export const checkReplySchema = z.object({
+  /** The highest `seq` that the server holds of this install. */
+  lastSeq: z.int().nullable(),
+  /** The photos of this install's records that have neither arrived nor been reported lost. */
+  lackingPhotos: z.array(
+    z.object({
+      photoId: idField,
+      recordId: idField,
+      journeyId: idField.nullable(),
+    }),
+  ),
+  /** Null when the digests agree. */
+  difference: z
+    .object({
+      /** The server's digests: by journey id, by `messageGroupOf`, and of its kept refusals. */
+      groups: z.record(z.string(), z.uint32()),
+      /** The open and recent journeys, which each of the user's phones should hold. */
+      recent: z.array(idField),
+    })
+    .nullable(),
+});
+export type CheckReply = z.infer<typeof checkReplySchema>;
+
+/** `POST /check/ids`: narrows a difference down. */
+export const checkIdsSchema = z.object({
+  held: z.array(idField).max(IDS_PER_CALL),
+  /** Ids of journeys, or of single messages. */
+  wanted: z.array(idField).max(WANTED_PER_CALL),
+});
+export type CheckIdsRequest = z.infer<typeof checkIdsSchema>;
+
+export const checkIdsReplySchema = z.object({
+  /** Those of `held` that the server lacks. */
+  missing: z.array(idField),
+  /** The wanted records that are not in `held`, or whose note has been deleted. */
+  records: z.array(z.unknown()),
+});
+export type CheckIdsReply = z.infer<typeof checkIdsReplySchema>;
+
+/** `POST /photos/:id/lost` */
+export const lostPhotoSchema = z.object({recordId: idField});
+
+export function messageGroupOf(createdAt: number): string {
+  return `messages/${Math.floor(createdAt / DAY_MS)}`;
+}
+
+/** A sum, so order does not matter and the digests of parts add up to the whole's. */
+export function digestOfIds(ids: readonly string[]): number {
+  return addDigests(ids.map(hashId));
+}
+
+/** A negative one is taken away. */
+export function addDigests(digests: readonly number[]): number {
+  return digests.reduce((sum, next) => (sum + next + DIGESTS) % DIGESTS, 0);
+}
+
+/* eslint-disable no-bitwise -- a hash */
+function hashId(id: string): number {
+  const hex = id.replaceAll('-', '');
+  let hash = 1;
+  for (let start = 0; start < hex.length; start += 8) {
+    hash ^= parseInt(hex.slice(start, start + 8), 16);
+    hash = Math.imul(hash ^ (hash >>> 16), 0x9e3779b1);
+    hash = Math.imul(hash ^ (hash >>> 15), 0x9e3779b1);
+  }
+  return hash >>> 0;
+}

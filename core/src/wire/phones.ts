@@ -1,0 +1,52 @@
+import {dateIn, toInstant} from '../calendar';
+
+/** A phone that may hold records of a user: it has signed in, and its logout has not arrived. */
+export interface Phone {
+  id: string;
+  model: string | null;
+  /** The one that is asking. */
+  isCaller: boolean;
+  heardAt: string;
+  /** The company has everything that it made before this time. Null when that is unknown. */
+  completeUpTo: string | null;
+  /** How many items it last reported waiting. */
+  waiting: number;
+}
+
+export interface PhonesReply {
+  phones: Phone[];
+}
+
+/** How much of a driver's records the company is sure to have. */
+export interface Completeness {
+  /** Null when a phone has never said. */
+  upTo: string | null;
+  waiting: number;
+}
+
+/** Null when no phone can hold anything more. */
+export function completenessOf(
+  phones: readonly Pick<Phone, 'completeUpTo' | 'waiting'>[],
+): Completeness | null {
+  if (phones.length === 0) {
+    return null;
+  }
+  const times = phones.map(({completeUpTo}) => Date.parse(completeUpTo ?? ''));
+  const earliest = Math.min(...times);
+  return {
+    upTo: Number.isNaN(earliest) ? null : toInstant(earliest),
+    waiting: phones.reduce((sum, {waiting}) => sum + waiting, 0),
+  };
+}
+
+export function mayBeIncomplete(
+  date: string,
+  completeness: Completeness | null,
+  timezone: string,
+): boolean {
+  return (
+    completeness !== null &&
+    (completeness.upTo === null ||
+      date >= dateIn(timezone, Date.parse(completeness.upTo)))
+  );
+}
