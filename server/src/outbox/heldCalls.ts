@@ -1,8 +1,18 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'kysely';
 import type {Database} from '../database/open';
+import {ApiError} from '../http/errors';
 
+const HOLD_MS = 2_000;
 const LOOK_EVERY_MS = 5;
+
+export function predecessorMissing(): ApiError {
+  return new ApiError(
+    503,
+    'predecessor_missing',
+    'An earlier record has not arrived yet.',
+  );
+}
 
 interface Awaited {
   userId: string;
@@ -24,7 +34,7 @@ export class HeldCalls {
   }
 
   /** Resolves when the item has been stored or the time is up. */
-  waitFor(userId: string, itemId: string, timeoutMs: number): Promise<void> {
+  waitFor(userId: string, itemId: string): Promise<void> {
     const key = userId + itemId;
     const entry = this.awaited.get(key) ?? {userId, itemId, calls: new Set()};
     this.awaited.set(key, entry);
@@ -40,7 +50,7 @@ export class HeldCalls {
         }
         resolve();
       };
-      const timer = setTimeout(wake, timeoutMs);
+      const timer = setTimeout(wake, HOLD_MS);
       entry.calls.add(wake);
     });
   }

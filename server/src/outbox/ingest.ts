@@ -1,19 +1,14 @@
-import {
-  isWorkRecord,
-  type Progress,
-  type StoredReply,
-  type WorkRecord,
-} from '@dayhaul/core';
+import {isWorkRecord, type StoredReply, type WorkRecord} from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import {identify, type Caller} from '../accounts/sessions';
 import {allow, tokenOf} from '../http/access';
-import {ApiError, explain, unavailable} from '../http/errors';
+import {ApiError, unavailable} from '../http/errors';
 import {allFlags} from '../journal/records';
-import type {Services} from '../services';
 import {updateReviews} from '../reviews/flagged';
+import type {Services} from '../services';
 import {takeTurn, type Arrival, type Verdict} from './arrival';
 import {fromHttp, unreadable, type Delivery} from './delivery';
-import {HeldCalls} from './heldCalls';
+import {HeldCalls, predecessorMissing} from './heldCalls';
 import {saveHours} from './hours';
 import {
   findJourney,
@@ -29,12 +24,12 @@ import {
   type LedgerEntry,
 } from './ledger';
 import {rebuildJourney} from './rebuild';
-import {isAboutContent, refuse, withdrawRefusal} from './refusals';
+import {refuse, withdrawRefusal} from './refusals';
 import {judgeSender} from './senderFindings';
+import {takeBodiesAsText} from './textBodies';
 import {Turns} from './turns';
 
-const HOLD_MS = 2_000;
-/** A call that has waited this long for its turn is shed: its phone is about to give up. */
+/** A call that has waited this long is shed: its phone is about to give up. */
 const GIVE_UP_MS = 12_000;
 
 /** Resolves only after the commit. Anything else, a refusal included, is thrown. */
@@ -43,28 +38,11 @@ export type Ingest = (
   delivery: Delivery,
 ) => Promise<StoredReply>;
 
-/** The stored entry, a refusal, or the id of an item that must be stored first. */
-type Result = LedgerEntry | ApiError | {waitsFor: string};
-
 export function outboxRoute(app: FastifyInstance, ingest: Ingest): void {
   app.register(async scope => {
-    // Ingest reads the text itself, so that even what is not JSON is refused and kept.
-    scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser(
-      '*',
-      {parseAs: 'buffer'},
-      (_request, bytes, done) => done(null, bytes.toString()),
+    takeBodiesAsText(scope, (request, problem) =>
+      ingest(tokenOf(request), unreadable(problem)),
     );
-
-    // A body that Fastify would not read is refused in the same form as any other.
-    scope.setErrorHandler(async (thrown, request) => {
-      const error = explain(thrown, request.log);
-      if (thrown instanceof ApiError || !isAboutContent(error)) {
-        throw error;
-      }
-      return ingest(tokenOf(request), unreadable(error));
-    });
-
     // The ledger is this route's log.
     scope.post<{Body?: string}>(
       '/outbox',
@@ -76,53 +54,39 @@ export function outboxRoute(app: FastifyInstance, ingest: Ingest): void {
 
 /** The one way in for outbox items, over HTTP and the socket alike. */
 export function createIngest(services: Services): Ingest {
-  // A user's calls queue here, so that only one of them at a time takes up a connection.
-  const turns = new Turns();
   const held = new HeldCalls(services.db);
+  const turns = new Turns();
 
   return async (token, delivery) => {
     const giveUpAt = performance.now() + GIVE_UP_MS;
     const caller = await identify(services, token);
     await services.limits.itemsPerUser.spend(caller.id);
-    const attempt = (): Promise<Result> =>
-      turns.take(caller.id, () =>
-        performance.now() < giveUpAt
-          ? commit(services, caller, delivery)
-          : Promise.reject(unavailable()),
-      );
-
-    let result = await attempt();
-    if ('waitsFor' in result) {
-      await held.waitFor(caller.id, result.waitsFor, HOLD_MS);
-      result = await attempt();
+    if (delivery.after) {
+      await held.waitFor(caller.id, delivery.after);
     }
-    if ('waitsFor' in result) {
-      throw new ApiError(
-        503,
-        'predecessor_missing',
-        'An earlier record has not arrived yet.',
-      );
-    }
-    if (result instanceof ApiError) {
-      throw result;
-    }
-    held.release(caller.id, result.item.id);
+    // A user's calls queue here, so that only one of them takes up a connection.
+    const entry = await turns.take(caller.id, () =>
+      performance.now() < giveUpAt
+        ? commit(services, caller, delivery)
+        : Promise.reject(unavailable()),
+    );
+    held.release(caller.id, entry.item.id);
     return {
-      id: delivery.sentId ?? result.item.id,
+      id: delivery.sentId ?? entry.item.id,
       status: 'stored',
-      receivedAt: result.receivedAt,
-      flags: allFlags(result),
-      record: result.item,
+      receivedAt: entry.receivedAt,
+      flags: allFlags(entry),
+      record: entry.item,
     };
   };
 }
 
-/** One transaction for each item. Nobody hears of it before it is committed. */
+/** One transaction for each item. A refusal is thrown only after it, since its copy must be committed too. */
 async function commit(
   services: Services,
   caller: Caller,
   delivery: Delivery,
-): Promise<Result> {
+): Promise<LedgerEntry> {
   const announcements: (() => void)[] = [];
   const result = await services.db.transaction().execute(tx =>
     store(services, delivery, {
@@ -135,6 +99,9 @@ async function commit(
     }),
   );
   announcements.forEach(announce => announce());
+  if (result instanceof ApiError) {
+    throw result;
+  }
   return result;
 }
 
@@ -143,7 +110,7 @@ async function store(
   services: Services,
   delivery: Delivery,
   arrival: Arrival,
-): Promise<Result> {
+): Promise<LedgerEntry | ApiError> {
   await takeTurn(arrival);
 
   const {id, after = null} = delivery;
@@ -155,7 +122,7 @@ async function store(
     return refuse(services, arrival, delivery, delivery.problem);
   }
   if (after && !predecessor) {
-    return {waitsFor: after};
+    return predecessorMissing();
   }
 
   const kind = kindOf(delivery.item);
@@ -175,11 +142,9 @@ async function store(
   await kind.apply?.(arrival, item, journey);
   await updateReviews(arrival, item.id, [], allFlags(entry));
   await withdrawRefusal(arrival, item.id);
-  if (arrival.caller.role === 'driver') {
-    arrival.afterCommit(announce =>
-      announce.driverUpdated(arrival.companyId, arrival.userId),
-    );
-  }
+  arrival.afterCommit(announce =>
+    announce.driverUpdated(arrival.companyId, arrival.userId),
+  );
   return entry;
 }
 
@@ -192,19 +157,16 @@ async function addToJourney(
 ): Promise<LedgerEntry> {
   const step = nextStep(before, record);
   const entry = await addToLedger(arrival, record, verdict, step?.flags ?? []);
-  let progress: Progress;
-  if (step) {
-    progress = step.progress;
-    await kindOf(record).derive?.(arrival, record);
-    const binds = progress.bind !== null && !before?.progress.bind;
-    await saveJourney(arrival, step, {
-      vehicleId: (binds ? verdict : before)?.vehicleId ?? null,
-      overlapping:
-        before?.overlapping || entry.arrivalFlags.includes('overlap'),
-    });
-  } else {
-    progress = await rebuildJourney(arrival, record.payload.journeyId);
+  if (!step) {
+    const progress = await rebuildJourney(arrival, record.payload.journeyId);
+    await saveHours(arrival, progress);
+    return addFindings(arrival, record.id, []);
   }
-  await saveHours(arrival, progress);
-  return step ? entry : addFindings(arrival, record.id, []);
+
+  await kindOf(record).derive?.(arrival, record);
+  await saveJourney(arrival, step, {
+    vehicleId: (before?.progress.bind ? before : verdict).vehicleId ?? null,
+    overlapping: before?.overlapping || entry.arrivalFlags.includes('overlap'),
+  });
+  return entry;
 }

@@ -37,7 +37,7 @@ export function findJourney(
 
 /**
  * A record that follows the journey's last is one step, however long the day.
- * Null for any other, whose whole journey has to be replayed.
+ * Null for any other, and once the day has ended: then the whole journey is replayed.
  */
 export function nextStep(
   journey: StoredJourney | undefined,
@@ -47,7 +47,8 @@ export function nextStep(
     !journey ||
     (record.installId === journey.lastInstallId &&
       record.seq > journey.lastSeq);
-  return follows ? advance(journey?.progress ?? null, record) : null;
+  const step = advance(journey?.progress ?? null, record);
+  return follows && step.progress.endedAt === null ? step : null;
 }
 
 export async function saveJourney(
