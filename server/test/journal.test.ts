@@ -1,4 +1,10 @@
-import {dateIn, DAY_MS, DEFAULT_WORK_RULE, NO_HOURS} from '@dayhaul/core';
+import {
+  dateIn,
+  DAY_MS,
+  DEFAULT_WORK_RULE,
+  fingerprintOf,
+  NO_HOURS,
+} from '@dayhaul/core';
 import {expect, test} from 'vitest';
 import {createTeam, idsOf, serverForFile, SITE} from './harness';
 
@@ -50,6 +56,29 @@ test("a date's timeline holds its own entries, filtered by type, for the driver 
     entries: [],
     totals: NO_HOURS,
   });
+});
+
+test('a journey that the caller holds whole is not sent again', async () => {
+  const team = await createTeam(server);
+  await work(team, '2026-03-02T06:00:00Z', 60);
+  await work(team, '2026-03-03T06:00:00Z', 90);
+  const monday = held =>
+    team.driver.ok('GET', `/timeline?date=2026-03-02&held=${held}`);
+  const week = held =>
+    team.driver.ok('GET', `/summary?range=week&date=2026-03-02&held=${held}`);
+  const {records} = await monday('');
+
+  expect(await monday(fingerprintOf(records))).toMatchObject({
+    records: [],
+    entries: [],
+    totals: {workedMin: 60},
+  });
+  expect(await monday(fingerprintOf(records.slice(1)))).toMatchObject({
+    records,
+  });
+  expect((await week(fingerprintOf(records))).records).toHaveLength(2);
+  expect((await week('none')).records).toHaveLength(4);
+  expect(await week('')).not.toHaveProperty('records');
 });
 
 test('a parameter left empty counts as absent, and a wrong one is named', async () => {

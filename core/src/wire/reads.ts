@@ -6,10 +6,14 @@ import type {Names} from './company';
 import {dateField, idField} from './fields';
 import type {Flag, Item, WorkRecord} from './items';
 
+/** The journeys that the caller holds already, each by its `fingerprintOf`. The reply leaves them out. */
+const heldField = z.string().transform(list => list.split(','));
+
 export const timelineQuery = z.object({
   date: dateField.optional(),
   type: z.enum(ENTRY_TYPES).optional(),
   driverId: idField.optional(),
+  held: heldField.optional(),
 });
 export type TimelineQuery = z.infer<typeof timelineQuery>;
 
@@ -30,12 +34,15 @@ export const summaryQuery = z.object({
   range: z.enum(['week', 'month']),
   date: dateField.optional(),
   driverId: idField.optional(),
+  held: heldField.optional(),
 });
 export type SummaryQuery = z.infer<typeof summaryQuery>;
 
 export interface SummaryReply {
   /** Every date of the period, in order. */
   days: DateTotals[];
+  /** With `held`, the records of the other journeys that bear on those dates. */
+  records?: WorkRecord[];
 }
 
 /** The replayed state of a driver's newest journey. */

@@ -1,6 +1,8 @@
 import {
   dateIn,
   datesOfPeriod,
+  fingerprintOf,
+  recordsOf,
   replayJourneys,
   startOfDate,
   summarise,
@@ -11,13 +13,17 @@ import {
   type Journey,
   type SummaryReply,
   type TimelineReply,
-  type WorkRecord,
 } from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import {allow, driverInReach, queryOf} from '../http/access';
 import type {Services} from '../services';
 import {readNames} from './names';
-import {allFlags, readDates, readHoursContext} from './records';
+import {
+  allFlags,
+  readDates,
+  readHoursContext,
+  readOpenJourney,
+} from './records';
 
 export function journalRoutes(app: FastifyInstance, services: Services): void {
   const {db} = services;
@@ -29,18 +35,21 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
     const driverId = await driverInReach(db, caller, query.driverId);
     const context = await readHoursContext(services, caller.companyId);
     const {timezone} = context;
-    const {date = dateIn(timezone, context.now), type} = query;
+    const today = dateIn(timezone, context.now);
+    const {date = today, type, held = []} = query;
 
     const stored = await readDates(db, driverId, timezone, date, date);
-    const journeys = replayJourneys(stored.map(record => record.item));
+    // A night shift runs into today even when it has no record after midnight.
+    const open = date === today ? await readOpenJourney(db, driverId) : [];
+    const journeys = replayJourneys([...stored.map(({item}) => item), ...open]);
+    const wanted = notAmong(held, journeys);
     const counts = (journey: Journey): boolean =>
       dateIn(timezone, journey.startedAt) === date;
-    const records = recordsOf(journeys.filter(counts));
     const names = await readNames(
       db,
       caller.companyId,
       startOfDate(timezone, date),
-      records,
+      journeys.filter(counts).flatMap(recordsOf),
     );
     const flags = Object.fromEntries(
       stored
@@ -50,11 +59,13 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
     return {
       date,
       entries: timelineOn(date, journeys, {...context, names, flags}).filter(
-        entry => !type || entry.type === type,
+        entry =>
+          (!type || entry.type === type) &&
+          wanted.some(({journeyId}) => journeyId === entry.journeyId),
       ),
       totals: totalsOn(date, journeys, context),
-      records,
-      neighbours: recordsOf(journeys.filter(journey => !counts(journey))),
+      records: wanted.filter(counts).flatMap(recordsOf),
+      neighbours: wanted.filter(each => !counts(each)).flatMap(recordsOf),
       flags,
       names,
     };
@@ -62,7 +73,7 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
 
   app.get('/summary', member, async (request): Promise<SummaryReply> => {
     const {caller} = request;
-    const {range, date, driverId} = summaryQuery.parse(queryOf(request));
+    const {range, date, driverId, held} = summaryQuery.parse(queryOf(request));
     const context = await readHoursContext(services, caller.companyId);
     const dates = datesOfPeriod(
       range,
@@ -76,10 +87,15 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
       dates[dates.length - 1],
     );
     const journeys = replayJourneys(stored.map(record => record.item));
-    return {days: summarise(dates, journeys, context)};
+    return {
+      days: summarise(dates, journeys, context),
+      records: held && notAmong(held, journeys).flatMap(recordsOf),
+    };
   });
 }
 
-function recordsOf(journeys: Journey[]): WorkRecord[] {
-  return journeys.flatMap(journey => journey.steps.map(step => step.record));
+function notAmong(fingerprints: string[], journeys: Journey[]): Journey[] {
+  return journeys.filter(
+    journey => !fingerprints.includes(fingerprintOf(recordsOf(journey))),
+  );
 }
