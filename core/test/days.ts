@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {
+  CLOCK_TOLERANCE_MS,
   findOpenJourney,
   itemSchema,
+  markedBy,
   planTap,
   replayJourneys,
   toInstant,
@@ -9,8 +11,31 @@ import {
 
 export const BIND = {method: 'manual', plate: 'B-AB 123', reason: 'damaged'};
 
+/** A clock that can be set and rebooted. It is read at a real time. */
+export function phoneClock() {
+  let aheadMs = 0;
+  let boot = {bootId: randomUUID(), at: 0};
+  let agreed = null;
+  const clock = {
+    read: time =>
+      markedBy(agreed, {
+        now: time + aheadMs,
+        uptime: {bootId: boot.bootId, ms: time - boot.at},
+      }),
+    setAhead: ms => (aheadMs = ms),
+    reboot: time => (boot = {bootId: randomUUID(), at: time}),
+    hearServer(time) {
+      agreed =
+        Math.abs(aheadMs) <= CLOCK_TOLERANCE_MS ? clock.read(time) : agreed;
+    },
+  };
+  return clock;
+}
+
+const WITHOUT_UPTIME = {read: now => ({now})};
+
 /** A driver's phone with no outbox: taps go through the real rules into a list of records. */
-export function logbook(records = []) {
+export function logbook(records = [], clock = WITHOUT_UPTIME) {
   const installId = randomUUID();
   let seq = 0;
   const book = {
@@ -18,13 +43,15 @@ export function logbook(records = []) {
     journeys: () => replayJourneys(records),
     day: () => findOpenJourney(book.journeys()),
     /** Skips the rules, as a faulty phone might. */
-    add(now, draft) {
+    add(time, draft) {
+      const {now, uptime} = clock.read(time);
       const item = itemSchema.parse({
         v: 1,
         id: randomUUID(),
         installId,
         seq: ++seq,
         createdAt: toInstant(now),
+        uptime,
         ...draft,
       });
       records.push(item);
@@ -33,7 +60,7 @@ export function logbook(records = []) {
     tap(time, tap, context = {}) {
       const now = new Date(time).getTime();
       return planTap(tap, {
-        now,
+        ...clock.read(now),
         journey: book.day(),
         lastFix: null,
         newId: randomUUID,

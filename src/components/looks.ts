@@ -24,6 +24,7 @@ export const LOOKS: Record<WorkState | EntryType | ItemKind, Look> = {
   trip_end: {icon: 'flag', tone: 'blue'},
   checklist: {icon: 'clipboard', tone: 'blue'},
   visit: {icon: 'location', tone: 'blue'},
+  clock_set: {icon: 'time', tone: 'neutral'},
   event: {icon: 'time', tone: 'neutral'},
   message: {icon: 'chatbubble', tone: 'blue'},
   logout: {icon: 'log-out', tone: 'neutral'},

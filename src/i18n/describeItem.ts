@@ -53,6 +53,7 @@ function describeEvent(
   switch (type) {
     case 'start_day':
     case 'end_day':
+    case 'clock_set':
       return {
         type,
         title: i18n.t(`common.entryType.${type}`),
@@ -60,6 +61,8 @@ function describeEvent(
       };
     case 'note_deleted':
       return {type: 'other', title: i18n.t('sync.item.note_deleted')};
+    case 'undo':
+      return {type: 'event', title: i18n.t('sync.item.undo')};
     case 'working':
     case 'other':
       return {type, title: i18n.t(`sync.item.${type}`), detail: note};

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idField, instantField} from './fields';
+import {idField, instantField, omissible, textField} from './fields';
 import {
   checklistPayload,
   eventPayload,
@@ -8,12 +8,22 @@ import {
   visitPayload,
 } from './payloads';
 
+/** The time since boot at `createdAt`, which setting the clock does not move. */
+export const uptimeSchema = z.object({
+  bootId: textField(64).min(1),
+  ms: z.int().min(0),
+  /** How far the clock has been set ahead since the phone saw it agree with the server, if it has in this boot. */
+  aheadMs: omissible(z.int()),
+});
+export type Uptime = z.infer<typeof uptimeSchema>;
+
 const header = {
   v: z.literal(1),
   id: idField,
   installId: idField,
   seq: z.int().min(0),
   createdAt: instantField,
+  uptime: omissible(uptimeSchema),
 };
 
 /** One thing that a user recorded, as the phone stores it and the server keeps it. */
@@ -48,11 +58,13 @@ export type Flag =
   | 'unverified_plate'
   | 'unknown_reference'
   | 'clock_skew'
+  | 'clock_changed'
   | 'clock_moved_back'
   | 'out_of_sequence'
   | 'overlap'
   | 'odometer'
   | 'late_end'
+  | 'long_day'
   | 'account_inactive';
 
 export interface ErrorBody {

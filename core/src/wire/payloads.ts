@@ -44,10 +44,20 @@ export const EVENT_TYPES = [
   ...ACTIVITIES,
   'end_day',
   'note_deleted',
+  'undo',
+  'clock_set',
 ] as const;
 
 /** Marks a time that the driver gave afterwards, for a day left open. */
 const lateEndField = omissible(z.boolean());
+
+/** A checklist that was still due when its day ended. */
+const skippedChecklist = z.object({
+  templateId: idField,
+  name: textField(LIMITS.nameChars),
+  tripId: omissible(idField),
+});
+export type SkippedChecklist = z.infer<typeof skippedChecklist>;
 
 export const eventPayload = z
   .object({
@@ -62,6 +72,8 @@ export const eventPayload = z
     bind: omissible(bindSchema),
     trip: omissible(z.object({id: idField, startOdometer: odometerField})),
     eventId: omissible(idField),
+    undoes: omissible(z.array(idField).min(1).max(2)),
+    skipped: omissible(z.array(skippedChecklist)),
     lateEnd: lateEndField,
   })
   .refine(event => event.type !== 'start_day' || event.bind, {
@@ -71,6 +83,10 @@ export const eventPayload = z
   .refine(event => event.type !== 'note_deleted' || event.eventId, {
     path: ['eventId'],
     error: 'Name the event whose note is deleted',
+  })
+  .refine(event => event.type !== 'undo' || event.undoes, {
+    path: ['undoes'],
+    error: 'Name the records that are undone',
   })
   .refine(
     event =>
@@ -91,6 +107,8 @@ export const tripEndPayload = z.object({
   endOdometer: odometerField,
   startOdometer: omissible(odometerField),
   note: textField(LIMITS.tripNoteChars).nullish(),
+  /** The checklists that fell due with it. */
+  templateIds: omissible(z.array(idField)),
   lateEnd: lateEndField,
 });
 
@@ -123,6 +141,8 @@ export type ChecklistAnswer = z.infer<typeof answerSchema>;
 export const checklistPayload = z.object({
   journeyId: idField,
   templateId: idField,
+  /** The trip that an end-of-trip checklist is about. Left out, it is the last to have ended. */
+  tripId: omissible(idField),
   at: instantField,
   answers: z.array(answerSchema).max(LIMITS.checklistItems),
 });
@@ -134,6 +154,7 @@ export const visitPayload = z.object({
   step: z.enum(['arrived', 'left']),
   at: instantField,
   source: z.enum(['geofence', 'manual']),
+  lateEnd: lateEndField,
 });
 export type VisitPayload = z.infer<typeof visitPayload>;
 

@@ -107,7 +107,10 @@ test('time on two phones at once counts once, as work if either says so', () => 
 test('an open day counts until now', () => {
   const book = logbook().at(monday('08:00'), 'start');
   expect(totals(book, MONDAY, {now: monday('09:15')}).workedMin).toBe(75);
-  expect(totals(book, MONDAY, {now: monday('07:00')})).toEqual(NO_HOURS);
+  expect(totals(book, MONDAY, {now: monday('07:00')})).toEqual({
+    ...NO_HOURS,
+    open: 'counting',
+  });
 });
 
 test("a day left open on a lost phone takes none of the next day's hours", () => {
@@ -116,7 +119,10 @@ test("a day left open on a lost phone takes none of the next day's hours", () =>
     .at(monday('06:00', 1), 'start')
     .at(monday('14:00', 1), 'end');
   const both = logbook([...lost.records, ...next.records]);
-  expect(totals(both).workedMin).toBe(600);
+  expect(totals(both, MONDAY, {now: monday('15:00', 1)})).toMatchObject({
+    workedMin: 600,
+    open: 'stopped',
+  });
   expect(totals(both, '2026-03-03').workedMin).toBe(480);
 });
 

@@ -1,9 +1,10 @@
 import {dateIn, MINUTE_MS} from '../calendar';
 import {groupBy} from '../groupBy';
 import {DEFAULT_WORK_RULE, type StandardChange} from '../wire/company';
-import {compareText} from './order';
+import {isLeftOpen} from './openDay';
+import {deductOverlaps, endedBefore} from './overlaps';
 import {byStart, type Journey} from './replay';
-import {isBreak} from './states';
+import {timeSpent} from './stints';
 
 export interface Totals {
   workedMin: number;
@@ -11,7 +12,12 @@ export interface Totals {
   overtimeMin: number;
 }
 
-export interface DateTotals extends Totals {
+export interface MarkedTotals extends Totals {
+  /** Set while a journey of the date is open. One left open has `stopped` at its last record. */
+  open?: 'counting' | 'stopped';
+}
+
+export interface DateTotals extends MarkedTotals {
   date: string;
 }
 
@@ -23,7 +29,7 @@ export interface JourneyShare {
 }
 
 export interface DateTally {
-  totals: Totals;
+  totals: MarkedTotals;
   workedMs: number;
   standardMin: number;
   shares: JourneyShare[];
@@ -37,16 +43,6 @@ export interface HoursContext {
 
 export const NO_HOURS: Totals = {workedMin: 0, breakMin: 0, overtimeMin: 0};
 
-interface Span {
-  from: number;
-  to: number;
-  resting: boolean;
-  /** The date that its journey counts on. */
-  date: string;
-  /** The journey's place, oldest first. */
-  rank: number;
-}
-
 /**
  * One driver's hours by date. A date comes out right when `journeys` holds its
  * own journeys and their neighbours: any that overlap them, and the next to
@@ -56,21 +52,13 @@ export function tallyDates(
   journeys: readonly Journey[],
   context: HoursContext,
 ): Map<string, DateTally> {
-  const ordered = [...journeys].sort(byStart);
-  const dates = ordered.map(({startedAt}) =>
-    dateIn(context.timezone, startedAt),
-  );
-  const counted = ordered.map((journey, rank) => ({
-    journey,
-    date: dates[rank],
-    workedMs: 0,
-    breakMs: 0,
-  }));
-  for (const {from, to, resting, rank} of countedOnce(
-    spansOf(ordered, dates, context.now),
-  )) {
-    counted[rank][resting ? 'breakMs' : 'workedMs'] += to - from;
-  }
+  const {timezone, now} = context;
+  const counted = [...journeys].sort(byStart).map(journey => {
+    const until = runsUntil(journey, journeys, now);
+    const date = dateIn(timezone, journey.startedAt);
+    return {journey, date, until, ...timeSpent(journey.stints, until)};
+  });
+  deductOverlaps(counted);
 
   const tallies = new Map<string, DateTally>();
   for (const [date, ofDate] of groupBy(counted, part => part.date)) {
@@ -96,6 +84,11 @@ export function tallyDates(
         overtimeMin: tally.totals.overtimeMin - before.overtimeMin,
       });
     }
+    const open = ofDate.filter(({journey}) => journey.state !== 'off');
+    if (open.length > 0) {
+      const counting = open.some(({until}) => until >= now);
+      tally.totals.open = counting ? 'counting' : 'stopped';
+    }
     tallies.set(date, tally);
   }
   return tallies;
@@ -105,7 +98,7 @@ export function totalsOn(
   date: string,
   journeys: readonly Journey[],
   context: HoursContext,
-): Totals {
+): MarkedTotals {
   return tallyDates(journeys, context).get(date)?.totals ?? NO_HOURS;
 }
 
@@ -122,65 +115,29 @@ export function summarise(
 }
 
 /**
- * How far an open journey's last stint counts: until now, or until the driver
- * started another day, so that one left open on a lost phone swallows no later hours.
+ * How far a journey counts. An open one counts until now, or until the driver started
+ * another day, so that one on a lost phone swallows no later hours. Once it is
+ * left open, it counts only up to its last record by hand.
  */
 export function runsUntil(
   journey: Journey,
   journeys: readonly Journey[],
   now: number,
 ): number {
+  if (journey.state === 'off') {
+    return journey.endedAt ?? journey.startedAt;
+  }
   const laterStarts = journeys
-    .map(other => other.startedAt)
-    .filter(startedAt => startedAt > journey.since);
-  return Math.max(journey.since, Math.min(now, ...laterStarts));
+    .filter(
+      other => other.startedAt > journey.since && !endedBefore(other, journey),
+    )
+    .map(other => other.startedAt);
+  const latest = isLeftOpen(journey, now) ? journey.lastByHandAt : now;
+  return Math.max(journey.since, Math.min(latest, ...laterStarts));
 }
 
 export function toMinutes(durationMs: number): number {
   return Math.round(durationMs / MINUTE_MS);
-}
-
-function spansOf(ordered: Journey[], dates: string[], now: number): Span[] {
-  return ordered.flatMap((journey, rank) =>
-    journey.stints.map(({from, to, state}) => ({
-      from,
-      to: to ?? runsUntil(journey, ordered, now),
-      resting: isBreak(state),
-      date: dates[rank],
-      rank,
-    })),
-  );
-}
-
-/**
- * Which span a moment counts for. The later date comes first, so that a day
- * stretched by a wrong clock or a missed end empties no other. Within a date it
- * is work if any phone says so.
- */
-function byClaim(a: Span, b: Span): number {
-  return (
-    compareText(b.date, a.date) ||
-    Number(a.resting) - Number(b.resting) ||
-    a.rank - b.rank
-  );
-}
-
-/** Cuts overlapping spans so that each moment counts once. */
-function countedOnce(spans: Span[]): Span[] {
-  const upcoming = spans.sort((a, b) => b.from - a.from);
-  const edges = [...new Set(spans.flatMap(({from, to}) => [from, to]))].sort(
-    (a, b) => a - b,
-  );
-  let running: Span[] = [];
-  return edges.flatMap((from, index) => {
-    while (upcoming.at(-1)?.from === from) {
-      running.push(...upcoming.splice(-1));
-    }
-    running = running.filter(span => span.to > from).sort(byClaim);
-    return running.length > 0
-      ? [{...running[0], from, to: edges[index + 1]}]
-      : [];
-  });
 }
 
 function standardAt(changes: readonly StandardChange[], time: number): number {

@@ -40,12 +40,12 @@ function interleave(left: WorkRecord[], right: WorkRecord[]): WorkRecord[] {
   return merged.concat(right.slice(taken));
 }
 
-function timeMade({kind, payload, createdAt}: WorkRecord): number {
+function timeMade({kind, payload, createdAt, uptime}: WorkRecord): number {
   if (kind === 'event' && payload.type === 'start_day') {
     // A second phone learns of the day from this record, whatever its clock says.
     return -Infinity;
   }
-  return Date.parse(
-    'lateEnd' in payload && payload.lateEnd ? createdAt : payload.at,
-  );
+  const stamp =
+    'lateEnd' in payload && payload.lateEnd ? createdAt : payload.at;
+  return Date.parse(stamp) - (uptime?.aheadMs ?? 0);
 }

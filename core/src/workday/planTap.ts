@@ -1,5 +1,6 @@
 import {MINUTE_MS, toInstant} from '../calendar';
-import type {EventPayload, VisitPayload} from '../wire/payloads';
+import type {Bind, EventPayload, VisitPayload} from '../wire/payloads';
+import {movesJourney, readingOf, timeIn} from './clock';
 import type {OpenVisit, Progress} from './progress';
 import {isAllowed} from './states';
 import {
@@ -10,9 +11,9 @@ import {
   type TapContext,
   type TapOf,
 } from './taps';
+import {canTakeBack} from './undo';
 
 const FRESH_FIX_MS = 5 * MINUTE_MS;
-const NOTE_DELETION_MS = 10 * MINUTE_MS;
 
 type JourneyContext = TapContext & {journey: Progress};
 
@@ -41,11 +42,12 @@ export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
       demand(journey === null, 'day_still_open');
       return [{kind: 'logout', payload: {}}];
     case 'checklist': {
-      const {journeyId, templateId, answers} = tap;
+      const {journeyId, templateId, tripId, answers} = tap;
+      const at = toInstant(context.now);
       return [
         {
           kind: 'checklist',
-          payload: {journeyId, templateId, answers, at: toInstant(context.now)},
+          payload: {journeyId, templateId, tripId, answers, at},
         },
       ];
     }
@@ -53,13 +55,7 @@ export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
       return deleteNote(context);
     case 'start_day':
       demand(journey === null, 'day_already_open');
-      return [
-        event(context, {
-          journeyId: context.newId(),
-          type: 'start_day',
-          bind: tap.bind,
-        }),
-      ];
+      return [startDay(tap.bind, context)];
   }
 
   demand(journey !== null, 'no_open_day');
@@ -74,20 +70,33 @@ export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
     case 'visit':
       return visit(tap, inJourney);
     case 'end_day':
-      demand(journey.openTrip === null, 'trip_still_open');
-      demand(isAllowed(journey.state, 'end_day'), 'activity_still_running');
-      return endDay(inJourney);
+      return endDay(tap, inJourney);
     case 'end_day_earlier':
       return endDayEarlier(tap, inJourney);
+    case 'change_vehicle':
+      return [
+        ...endDay({...tap, withActivity: true}, inJourney),
+        startDay(tap.bind, context),
+      ];
+    case 'undo':
+      return undo(tap, inJourney);
+    case 'clock_set':
+      return movesJourney(journey, context)
+        ? [event(context, {journeyId: journey.journeyId, type: 'clock_set'})]
+        : [];
   }
 }
 
 export function canDeleteNote(eventAt: string, now: number): boolean {
-  return Math.abs(now - Date.parse(eventAt)) <= NOTE_DELETION_MS;
+  return canTakeBack({now: Date.parse(eventAt)}, {now});
 }
 
 export function isFixFresh(fixAt: number, now: number): boolean {
   return Math.abs(now - fixAt) <= FRESH_FIX_MS;
+}
+
+function startDay(bind: Bind, context: TapContext): PlannedItem {
+  return event(context, {journeyId: context.newId(), type: 'start_day', bind});
 }
 
 function startActivity(
@@ -129,6 +138,7 @@ function endTrip(
   const {
     endOdometer,
     note,
+    templateIds,
     startOdometer = journey.openTrip.startOdometer,
   } = reading;
   demand(endOdometer >= startOdometer, 'odometer_below_start');
@@ -144,29 +154,52 @@ function endTrip(
           ? undefined
           : startOdometer,
       note: note || undefined,
+      templateIds,
       ...backdating,
     },
   };
 }
 
 function endDay(
+  tap: Omit<TapOf<'end_day'>, 'type'>,
+  context: JourneyContext,
+): PlannedItem[] {
+  const {openTrip, state} = context.journey;
+  demand(openTrip === null, 'trip_still_open');
+  demand(
+    tap.withActivity || isAllowed(state, 'end_day'),
+    'activity_still_running',
+  );
+  return [...endActivity(context), ...closeDay(tap, context)];
+}
+
+function closeDay(
+  {skipped}: Pick<EventPayload, 'skipped'>,
   context: JourneyContext,
   backdating?: Backdating,
 ): PlannedItem[] {
-  const {journeyId, openVisits} = context.journey;
-  const at = backdating ? Date.parse(backdating.at) : context.now;
+  const {journey, now} = context;
+  const at = backdating ? Date.parse(backdating.at) : now;
   return [
-    ...openVisits.map(open => leave(journeyId, open, at, 'manual')),
-    event(context, {journeyId, type: 'end_day', ...backdating}),
+    ...journey.openVisits.map(open =>
+      leave(context, open, {...backdating, at, source: 'manual'}),
+    ),
+    event(context, {
+      journeyId: journey.journeyId,
+      type: 'end_day',
+      skipped: skipped?.length ? skipped : undefined,
+      ...backdating,
+    }),
   ];
 }
 
 function endDayEarlier(
-  {at, endOdometer}: TapOf<'end_day_earlier'>,
+  tap: TapOf<'end_day_earlier'>,
   live: JourneyContext,
 ): PlannedItem[] {
+  const {at, endOdometer} = tap;
   demand(at >= live.journey.startedAt, 'end_before_start');
-  demand(at <= live.now, 'end_in_future');
+  demand(at <= timeIn(live.journey, live), 'end_in_future');
   // Where the phone is now says nothing about where it was then.
   const context = {...live, lastFix: null};
   const backdating: Backdating = {at: toInstant(at), lateEnd: true};
@@ -175,20 +208,18 @@ function endDayEarlier(
     demand(endOdometer !== undefined, 'odometer_needed');
     planned.push(endTrip({endOdometer}, context, backdating));
   }
-  return [...planned, ...endDay(context, backdating)];
+  return [...planned, ...closeDay(tap, context, backdating)];
 }
 
-function visit(
-  tap: TapOf<'visit'>,
-  {journey, now, newId}: JourneyContext,
-): PlannedItem[] {
+function visit(tap: TapOf<'visit'>, context: JourneyContext): PlannedItem[] {
+  const {journey, now, newId} = context;
   const {siteId, step, source, at = now} = tap;
   const {journeyId} = journey;
   const open = journey.openVisits.find(
     candidate => candidate.siteId === siteId,
   );
   if (step === 'left') {
-    return open ? [leave(journeyId, open, at, source)] : [];
+    return open ? [leave(context, open, {at, source})] : [];
   }
   return open
     ? []
@@ -208,20 +239,22 @@ function visit(
 }
 
 function leave(
-  journeyId: string,
+  context: JourneyContext,
   {visitId, siteId, arrivedAt}: OpenVisit,
-  at: number,
-  source: VisitPayload['source'],
+  {at, ...how}: {at: number} & Pick<VisitPayload, 'source' | 'lateEnd'>,
 ): PlannedItem {
+  const {journey, now} = context;
+  // A typed time is on the journey's scale, and any other on the clock's.
+  const shiftMs = how.lateEnd ? 0 : timeIn(journey, context) - now;
   return {
     kind: 'visit',
     payload: {
-      journeyId,
+      journeyId: journey.journeyId,
       visitId,
       siteId,
       step: 'left',
-      source,
-      at: toInstant(Math.max(at, arrivedAt)),
+      at: toInstant(Math.max(at, arrivedAt - shiftMs)),
+      ...how,
     },
   };
 }
@@ -231,11 +264,23 @@ function deleteNote(context: TapContext): PlannedItem[] {
   if (!notedEvent?.payload.note) {
     return [];
   }
-  const {journeyId, at} = notedEvent.payload;
-  demand(canDeleteNote(at, context.now), 'note_too_old');
+  const {journeyId} = notedEvent.payload;
+  demand(canTakeBack(readingOf(notedEvent), context), 'note_too_old');
   return [
     event(context, {journeyId, type: 'note_deleted', eventId: notedEvent.id}),
   ];
+}
+
+function undo(
+  {recordId}: TapOf<'undo'>,
+  context: JourneyContext,
+): PlannedItem[] {
+  const {journeyId, lastTap} = context.journey;
+  if (!lastTap?.recordIds.includes(recordId)) {
+    return [];
+  }
+  demand(canTakeBack(lastTap.made, context), 'too_late_to_undo');
+  return [event(context, {journeyId, type: 'undo', undoes: lastTap.recordIds})];
 }
 
 function event(
@@ -260,3 +305,8 @@ function demand(holds: boolean, rule: Rule): asserts holds {
     throw new RuleBroken(rule);
   }
 }
+
+export * from './clock';
+export * from './openDay';
+export * from './stints';
+export * from './undo';

@@ -1,10 +1,22 @@
 import {HOUR_MS} from '../calendar';
 import type {Flag, ItemOf, WorkRecord} from '../wire/items';
 import type {Bind} from '../wire/payloads';
+import {
+  CLOCK_TOLERANCE_MS,
+  followClock,
+  readingOf,
+  type ClockStep,
+  type JourneyClock,
+} from './clock';
 import {isAllowed, stateAfter, type WorkState} from './states';
+import {tapEndingIn, type LastTap} from './undo';
 
 /** A clock that comes back this far, to a time within the day, had been wrong. */
 const CLOCK_LEAP_MS = 12 * HOUR_MS;
+
+// No uptime may take a time out of the years that a stamp can have.
+const EARLIEST = Date.UTC(1900, 0);
+const LATEST = Date.UTC(3000, 0);
 
 export interface OpenTrip {
   id: string;
@@ -27,8 +39,10 @@ export interface Progress {
   state: WorkState;
   /** When the state began. It moves back only to undo a leap of the clock. */
   since: number;
-  /** The phone's own time on the last event or trip end; null before the first. */
+  /** The time of the last event or trip end; null before the first. */
   lastStampAt: number | null;
+  /** The time of the last record that the driver made, as GPS goes on when they have gone home. */
+  lastByHandAt: number;
   /** The time of `start_day`, or of the first record while that one is missing. */
   startedAt: number;
   endedAt: number | null;
@@ -36,14 +50,26 @@ export interface Progress {
   bind: Bind | null;
   openTrip: OpenTrip | null;
   openVisits: OpenVisit[];
+  lastTap: LastTap | null;
+  clock: JourneyClock;
+  /** Of the last record in the order made. */
+  lastInstallId: string;
+  lastSeq: number;
 }
 
 export interface ReplayStep {
   record: WorkRecord;
+  /** The record's time, which is not its stamp if the clock was changed that day. */
+  at: number;
+  /** How far the clock had been set since the record before. */
+  clockChangeMs: number;
+  undone: boolean;
   /** The journey after this record. */
   progress: Progress;
   flags: Flag[];
 }
+
+export type Timing = Pick<ClockStep, 'clock' | 'changeMs'>;
 
 /**
  * Applies the journey's next record. What the driver did has already happened,
@@ -52,12 +78,70 @@ export interface ReplayStep {
 export function advance(
   before: Progress | null,
   record: WorkRecord,
+  timing: Timing = followClock(before?.clock ?? null, readingOf(record)),
+  undone = false,
 ): ReplayStep {
-  const step: ReplayStep = {
+  const {clock, changeMs} = timing;
+  const at = timeOf(record, clock);
+  const progress: Progress = {
+    ...(before ?? blankProgress(record.payload.journeyId, at)),
+    clock,
+    lastInstallId: record.installId,
+    lastSeq: record.seq,
+  };
+  const step = {
     record,
-    progress: {...(before ?? blankProgress(record))},
+    at,
+    clockChangeMs: changeMs,
+    undone,
+    progress,
     flags: [],
   };
+  if (!undone) {
+    apply(step);
+  }
+  if (isByHand(record)) {
+    progress.lastByHandAt = Math.max(at, progress.since);
+  }
+  flagIf(step, 'clock_changed', Math.abs(changeMs) > CLOCK_TOLERANCE_MS);
+  flagIf(step, 'unknown_reference', progress.bind === null);
+  return step;
+}
+
+/** A time that the driver typed stands. */
+function timeOf({payload}: WorkRecord, {shiftMs}: JourneyClock): number {
+  const typed = 'lateEnd' in payload && payload.lateEnd;
+  const at = Date.parse(payload.at) + (typed ? 0 : shiftMs);
+  return Math.min(Math.max(at, EARLIEST), LATEST);
+}
+
+function isByHand({kind, payload}: WorkRecord): boolean {
+  return kind === 'visit'
+    ? payload.source === 'manual'
+    : kind !== 'event' || payload.type !== 'clock_set';
+}
+
+function blankProgress(
+  journeyId: string,
+  at: number,
+): Omit<Progress, 'clock' | 'lastInstallId' | 'lastSeq'> {
+  return {
+    journeyId,
+    state: 'off',
+    since: at,
+    lastStampAt: null,
+    lastByHandAt: at,
+    startedAt: at,
+    endedAt: null,
+    bind: null,
+    openTrip: null,
+    openVisits: [],
+    lastTap: null,
+  };
+}
+
+function apply(step: ReplayStep): void {
+  const {record} = step;
   if (record.kind === 'event') {
     applyEvent(step, record);
   } else if (record.kind === 'trip_end') {
@@ -65,29 +149,13 @@ export function advance(
   } else if (record.kind === 'visit') {
     applyVisit(step, record);
   }
-  flagIf(step, 'unknown_reference', step.progress.bind === null);
-  return step;
 }
 
-function blankProgress({payload}: WorkRecord): Progress {
-  const at = Date.parse(payload.at);
-  return {
-    journeyId: payload.journeyId,
-    state: 'off',
-    since: at,
-    lastStampAt: null,
-    startedAt: at,
-    endedAt: null,
-    bind: null,
-    openTrip: null,
-    openVisits: [],
-  };
-}
-
-function applyEvent(step: ReplayStep, {payload}: ItemOf<'event'>): void {
+function applyEvent(step: ReplayStep, record: ItemOf<'event'>): void {
   const {progress} = step;
+  const {payload} = record;
   const {type} = payload;
-  if (type === 'note_deleted') {
+  if (type === 'note_deleted' || type === 'undo' || type === 'clock_set') {
     return;
   }
   if (progress.endedAt !== null || (type === 'start_day' && progress.bind)) {
@@ -102,6 +170,10 @@ function applyEvent(step: ReplayStep, {payload}: ItemOf<'event'>): void {
   );
   progress.since = readStamp(step, payload);
   progress.state = stateAfter(type);
+  progress.lastTap =
+    type === 'start_day' || type === 'end_day'
+      ? null
+      : tapEndingIn(record, type, progress.lastTap);
 
   if (type === 'start_day') {
     progress.bind = payload.bind ?? null;
@@ -115,13 +187,14 @@ function applyEvent(step: ReplayStep, {payload}: ItemOf<'event'>): void {
   } else if (type === 'end_day') {
     flagIf(step, 'late_end', payload.lateEnd === true);
     progress.endedAt = payload.lateEnd
-      ? Math.max(progress.startedAt, Date.parse(payload.at))
+      ? Math.max(progress.startedAt, step.at)
       : progress.since;
   }
 }
 
-function applyTripEnd(step: ReplayStep, {payload}: ItemOf<'trip_end'>): void {
+function applyTripEnd(step: ReplayStep, record: ItemOf<'trip_end'>): void {
   const {progress} = step;
+  const {payload} = record;
   const trip =
     progress.openTrip?.id === payload.tripId ? progress.openTrip : null;
   const start = payload.startOdometer ?? trip?.startOdometer ?? 0;
@@ -134,6 +207,9 @@ function applyTripEnd(step: ReplayStep, {payload}: ItemOf<'trip_end'>): void {
   if (trip) {
     progress.openTrip = null;
   }
+  if (progress.endedAt === null) {
+    progress.lastTap = tapEndingIn(record, 'trip_end', null);
+  }
   if (progress.state === 'driving' && progress.openTrip === null) {
     progress.state = 'working';
     progress.since = at;
@@ -145,7 +221,7 @@ function applyVisit(step: ReplayStep, {payload}: ItemOf<'visit'>): void {
   const {visitId, siteId} = payload;
   const others = progress.openVisits.filter(visit => visit.visitId !== visitId);
   if (payload.step === 'arrived') {
-    others.push({visitId, siteId, arrivedAt: Date.parse(payload.at)});
+    others.push({visitId, siteId, arrivedAt: step.at});
   } else {
     flagIf(
       step,
@@ -157,12 +233,8 @@ function applyVisit(step: ReplayStep, {payload}: ItemOf<'visit'>): void {
 }
 
 /** Notes a record's time, and gives the time at which it takes effect. */
-function readStamp(
-  step: ReplayStep,
-  stamp: {at: string; lateEnd?: boolean},
-): number {
-  const {progress} = step;
-  const at = Date.parse(stamp.at);
+function readStamp(step: ReplayStep, stamp: {lateEnd?: boolean}): number {
+  const {progress, at} = step;
   if (progress.lastStampAt === null) {
     progress.startedAt = at;
     progress.since = at;

@@ -1,11 +1,13 @@
-import {dateIn, HOUR_MS, MINUTE_MS} from '../calendar';
+import {dateIn, DAY_MS, MINUTE_MS} from '../calendar';
 import type {WorkRule} from '../wire/company';
 import {tallyDates, type HoursContext} from './hours';
-import {byStart, findOpenJourney, type Journey, type Stint} from './replay';
+import {isLeftOpen} from './openDay';
+import {byStart, findOpenJourney, type Journey} from './replay';
 import {isBreak} from './states';
+import type {Stint} from './stints';
 
-const NIGHT_IN_CAB_MS = 7 * HOUR_MS;
-const FORGOTTEN_STATE_MS = 10 * HOUR_MS;
+/** "Working" for less than this between two breaks is a switch or a slip of the thumb. */
+const SLIP_MS = MINUTE_MS;
 
 export interface Reminder {
   kind: 'take_break' | 'overtime';
@@ -40,21 +42,22 @@ export function planReminders(
   rule: WorkRule,
   context: HoursContext,
 ): Reminder[] {
+  const {now, timezone} = context;
   const journey = findOpenJourney(journeys);
-  if (journey === null || isBreak(journey.state)) {
+  if (journey === null || isBreak(journey.state) || isLeftOpen(journey, now)) {
     return [];
   }
-  const {now, timezone} = context;
   const reminders: Reminder[] = [];
   if (journey.state === 'driving') {
+    const {firstRecordId, drivenMs} = drivingRun(journey, journeys, rule, now);
     reminders.push({
       kind: 'take_break',
-      key: `${drivingRun(journey, journeys, rule, now).firstRecordId}/${rule.maxContinuousDriveMin}`,
-      at: now + drivingLeftMs(journey, journeys, rule, now),
+      key: `${firstRecordId}/${rule.maxContinuousDriveMin}`,
+      at: now + rule.maxContinuousDriveMin * MINUTE_MS - drivenMs,
     });
   }
   const date = dateIn(timezone, journey.startedAt);
-  const tally = tallyDates(journeys, context).get(date);
+  const tally = tallyDates(around(journey, journeys), context).get(date);
   if (rule.overtimeAlert && tally) {
     reminders.push({
       kind: 'overtime',
@@ -65,65 +68,49 @@ export function planReminders(
   return reminders;
 }
 
-/**
- * Whether the day looks left open by mistake. After a long break it suggests
- * the time that the break began; otherwise only the driver can say.
- */
-export function forgottenEnd(
-  journey: Journey,
-  now: number,
-): {suggestedAt: number | null} | null {
-  if (!isBreak(journey.state)) {
-    return now - journey.since > FORGOTTEN_STATE_MS
-      ? {suggestedAt: null}
-      : null;
-  }
-  const lastWork = journey.stints
-    .filter(({state, from, to}) => !isBreak(state) && to !== from)
-    .at(-1);
-  const breakBegan = lastWork?.to ?? journey.startedAt;
-  return now - breakBegan > NIGHT_IN_CAB_MS ? {suggestedAt: breakBegan} : null;
+/** Older journeys bear neither on this one's date nor on its driving. */
+function around(journey: Journey, journeys: readonly Journey[]): Journey[] {
+  const from = journey.startedAt - 2 * DAY_MS;
+  return journeys.filter(({endedAt}) => endedAt === null || endedAt > from);
 }
 
-/** Changing trucks takes a new day, so earlier days count too, with the time between as rest. */
+/** Changing trucks takes a new journey, so earlier ones count too. */
 function stintsUpTo(journey: Journey, journeys: readonly Journey[]): Stint[] {
-  const stints = journeys
-    .filter(({endedAt}) => endedAt !== null && endedAt <= journey.startedAt)
+  return around(journey, journeys)
+    .filter(
+      ({endedAt}) =>
+        endedAt !== null && endedAt <= journey.startedAt + MINUTE_MS,
+    )
     .sort(byStart)
-    .concat(journey)
-    .flatMap(each => each.stints);
-  return stints.flatMap((stint, index): Stint[] => {
-    const from = stints[index - 1]?.to ?? stint.from;
-    return from < stint.from
-      ? [{...stint, state: 'rest', from, to: stint.from}, stint]
-      : [stint];
-  });
+    .flatMap(each => each.stints)
+    .concat(journey.stints);
 }
 
+/** Adds up the driving back to the last full break. Time between journeys is a break too. */
 function drivingRun(
   journey: Journey,
   journeys: readonly Journey[],
   rule: WorkRule,
   now: number,
 ): DrivingRun {
-  let run: DrivingRun = {drivenMs: 0, firstRecordId: null};
+  const run: DrivingRun = {drivenMs: 0, firstRecordId: null};
   let breakMs = 0;
-  for (const {state, from, to, recordId} of stintsUpTo(journey, journeys)) {
-    const lengthMs = Math.max(0, (to ?? now) - from);
-    if (isBreak(state)) {
-      breakMs += lengthMs;
-      if (breakMs >= rule.minBreakMin * MINUTE_MS) {
-        run = {drivenMs: 0, firstRecordId: null};
-      }
-    } else if (lengthMs > 0) {
-      // Switching from pause to meal passes through `working` for no time at all.
+  let nextFrom = now;
+  for (const stint of stintsUpTo(journey, journeys).reverse()) {
+    const {state, from, recordId} = stint;
+    const to = stint.to ?? now;
+    const lengthMs = Math.max(0, to - from);
+    breakMs += Math.max(0, nextFrom - to) + (isBreak(state) ? lengthMs : 0);
+    nextFrom = from;
+    if (breakMs >= rule.minBreakMin * MINUTE_MS) {
+      break;
+    }
+    if (!isBreak(state) && (state !== 'working' || lengthMs >= SLIP_MS)) {
       breakMs = 0;
     }
     if (state === 'driving') {
-      run = {
-        drivenMs: run.drivenMs + lengthMs,
-        firstRecordId: run.firstRecordId ?? recordId,
-      };
+      run.drivenMs += lengthMs;
+      run.firstRecordId = recordId;
     }
   }
   return run;

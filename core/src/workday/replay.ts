@@ -1,17 +1,10 @@
 import {groupBy} from '../groupBy';
 import type {WorkRecord} from '../wire/items';
+import {clockChange, followClock, readingOf} from './clock';
 import {compareText, inOrderMade} from './order';
-import {advance, type Progress, type ReplayStep} from './progress';
-import type {WorkState} from './states';
-
-/** Unbroken time in one state. `to` is null while it lasts. */
-export interface Stint {
-  state: WorkState;
-  /** The record that began it. */
-  recordId: string;
-  from: number;
-  to: number | null;
-}
+import {advance, type Progress, type ReplayStep, type Timing} from './progress';
+import {isLongDay, stintsAfter, type Stint} from './stints';
+import {isUndo, undoneBy} from './undo';
 
 export interface Journey extends Progress {
   steps: ReplayStep[];
@@ -20,16 +13,61 @@ export interface Journey extends Progress {
 
 /** Replays one journey from its records, given in any order. There must be at least one. */
 export function replayJourney(records: readonly WorkRecord[]): Journey {
+  const ordered = inOrderMade(records);
+  const timings = new Map(
+    [...groupBy(ordered, record => record.installId).values()].flatMap(
+      timingsOf,
+    ),
+  );
   const steps: ReplayStep[] = [];
-  for (const record of inOrderMade(records)) {
-    steps.push(advance(steps.at(-1)?.progress ?? null, record));
+  const next = (record: WorkRecord, undone: boolean): ReplayStep =>
+    advance(
+      steps.at(-1)?.progress ?? null,
+      record,
+      timings.get(record),
+      undone,
+    );
+
+  for (const record of ordered) {
+    const undoneIds = undoneBy(record, steps.at(-1)?.progress.lastTap);
+    if (undoneIds.length > 0) {
+      const first = steps.findIndex(step => step.record.id === undoneIds[0]);
+      for (const {record: again, undone} of steps.splice(first)) {
+        steps.push(next(again, undone || undoneIds.includes(again.id)));
+      }
+    }
+    const step = next(record, false);
+    if (isUndo(record) && undoneIds.length === 0) {
+      step.flags.push('out_of_sequence');
+    }
+    steps.push(step);
   }
-  const {progress} = steps[steps.length - 1];
-  return {
-    ...progress,
-    steps,
-    stints: stintsOf(steps, progress.endedAt ?? Infinity),
-  };
+  return withSteps(null, steps);
+}
+
+/** The journey with one more record: what `replayJourney` gives, mostly for the cost of one step. */
+export function extendJourney(
+  journey: Journey | null,
+  record: WorkRecord,
+): Journey {
+  const step = nextStep(journey?.steps.at(-1)?.progress ?? null, record);
+  return step
+    ? withSteps(journey, [step])
+    : replayJourney([
+        record,
+        ...(journey?.steps ?? []).map(each => each.record),
+      ]);
+}
+
+/**
+ * The same for one who keeps only a journey's progress. Null when the whole
+ * journey has to be replayed, as it also has for the hours at its end.
+ */
+export function extendProgress(
+  before: Progress | null,
+  record: WorkRecord,
+): ReplayStep | null {
+  return endsDay(record) ? null : nextStep(before, record);
 }
 
 /** Replays any mix of one driver's records, oldest journey first. */
@@ -57,23 +95,65 @@ export function findOpenJourney<Replayed extends Progress>(
   );
 }
 
-function stintsOf(steps: ReplayStep[], endedAt: number): Stint[] {
-  const changes = steps.filter(({progress}, index) => {
-    const before: Progress | undefined = steps[index - 1]?.progress;
-    return progress.state !== before?.state || progress.since !== before.since;
-  });
-  // A day ended afterwards can end before its last records, which then count for nothing.
-  const times = changes.map(({progress}) => Math.min(progress.since, endedAt));
-  // A time from a clock that leapt ahead gives way to the next, so no stint is negative.
-  for (let index = times.length - 2; index >= 0; index--) {
-    times[index] = Math.min(times[index], times[index + 1]);
+/** Null when the record belongs before the last one, or changes earlier ones. */
+function nextStep(
+  before: Progress | null,
+  record: WorkRecord,
+): ReplayStep | null {
+  const follows =
+    before === null ||
+    (record.installId === before.lastInstallId && record.seq > before.lastSeq);
+  if (!follows || isUndo(record)) {
+    return null;
   }
-  return changes
-    .map(({record, progress}, index) => ({
-      state: progress.state,
-      recordId: record.id,
-      from: times[index],
-      to: times[index + 1] ?? null,
-    }))
-    .filter(stint => stint.state !== 'off');
+  const timing = followClock(before?.clock ?? null, readingOf(record));
+  return timing.correctionMs === 0 ? advance(before, record, timing) : null;
+}
+
+/** Follows one phone's clock through its records, each of which may correct those before it. */
+function timingsOf(records: WorkRecord[]): [WorkRecord, Timing][] {
+  const timings: Timing[] = [];
+  let firstOfBoot = 0;
+  let firstMovable = 0;
+  records.forEach((record, index) => {
+    const before = timings.at(-1)?.clock ?? null;
+    const reading = readingOf(record);
+    const timing = followClock(before, reading);
+    if (before && clockChange(before.last, reading) === null) {
+      firstOfBoot = index;
+    }
+    if (timing.reach === 'boot') {
+      firstMovable = Math.max(firstMovable, firstOfBoot);
+    }
+    if (timing.correctionMs !== 0) {
+      for (const {clock} of timings.slice(firstMovable)) {
+        clock.shiftMs += timing.correctionMs;
+      }
+    }
+    timings.push(timing);
+    if (endsDay(record)) {
+      firstMovable = index + 1;
+    }
+  });
+  return records.map((record, index) => [record, timings[index]]);
+}
+
+function withSteps(journey: Journey | null, added: ReplayStep[]): Journey {
+  const steps = journey?.steps.slice() ?? [];
+  let stints = journey?.stints ?? [];
+  for (const step of added) {
+    const before = steps.at(-1)?.progress;
+    const {startedAt, endedAt} = step.progress;
+    stints = stintsAfter(stints, before, step);
+    const ends = endedAt !== null && before?.endedAt === null;
+    if (ends && isLongDay({startedAt, stints}, endedAt)) {
+      step.flags.push('long_day');
+    }
+    steps.push(step);
+  }
+  return {...steps[steps.length - 1].progress, steps, stints};
+}
+
+function endsDay({kind, payload}: WorkRecord): boolean {
+  return kind === 'event' && payload.type === 'end_day';
 }

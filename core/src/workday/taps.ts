@@ -1,6 +1,12 @@
 import type {Fix} from '../geofence';
 import type {ItemKind, ItemOf} from '../wire/items';
-import type {Bind, ChecklistAnswer, VisitPayload} from '../wire/payloads';
+import type {
+  Bind,
+  ChecklistAnswer,
+  SkippedChecklist,
+  VisitPayload,
+} from '../wire/payloads';
+import type {ClockReading} from './clock';
 import type {Progress} from './progress';
 import type {Activity} from './states';
 
@@ -23,15 +29,28 @@ export type Tap = {id?: string} & (
       endOdometer: number;
       startOdometer?: number;
       note?: string;
+      templateIds?: string[];
     }
-  | {type: 'end_day'}
+  /** `withActivity` ends the running activity too, which otherwise has to end first. */
+  | {type: 'end_day'; withActivity?: boolean; skipped?: SkippedChecklist[]}
   /** `endOdometer` is needed when a trip is open. */
-  | {type: 'end_day_earlier'; at: number; endOdometer?: number}
+  | {
+      type: 'end_day_earlier';
+      at: number;
+      endOdometer?: number;
+      skipped?: SkippedChecklist[];
+    }
+  | {type: 'change_vehicle'; bind: Bind; skipped?: SkippedChecklist[]}
+  /** `recordId` is a record of the tap that is meant, so a double tap undoes one. */
+  | {type: 'undo'; recordId: string}
+  /** Made by the app, when a new setting of the clock moves the open day's times. */
+  | {type: 'clock_set'}
   | {type: 'delete_note'; eventId: string}
   | {
       type: 'checklist';
       journeyId: string;
       templateId: string;
+      tripId?: string;
       answers: ChecklistAnswer[];
     }
   | ({type: 'visit'; at?: number} & Pick<
@@ -49,8 +68,7 @@ export type PlannedItem = {
   [Kind in ItemKind]: Pick<ItemOf<Kind>, 'kind' | 'payload'>;
 }[ItemKind];
 
-export interface TapContext {
-  now: number;
+export interface TapContext extends ClockReading {
   journey: Progress | null;
   lastFix: Fix | null;
   /** The event that a `delete_note` names. */
@@ -69,7 +87,8 @@ export type Rule =
   | 'odometer_below_start'
   | 'end_before_start'
   | 'end_in_future'
-  | 'note_too_old';
+  | 'note_too_old'
+  | 'too_late_to_undo';
 
 /** The workday's rules do not allow this tap now. */
 export class RuleBroken extends Error {

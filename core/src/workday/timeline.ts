@@ -1,13 +1,15 @@
-import {dateIn} from '../calendar';
+import {dateIn, toInstant} from '../calendar';
 import {siteAt, type Position} from '../geofence';
+import {groupBy} from '../groupBy';
 import {plateOf} from '../vehicles';
 import type {Names} from '../wire/company';
 import type {Flag, ItemOf} from '../wire/items';
 import type {ChecklistAnswer, VisitPayload} from '../wire/payloads';
 import {runsUntil, toMinutes, type HoursContext} from './hours';
-import type {OpenTrip} from './progress';
+import type {OpenTrip, ReplayStep} from './progress';
 import type {Journey} from './replay';
 import {ACTIVITIES} from './states';
+import {leadsInto} from './undo';
 
 export const ENTRY_TYPES = [
   'start_day',
@@ -16,6 +18,7 @@ export const ENTRY_TYPES = [
   'trip_end',
   'checklist',
   'visit',
+  'clock_set',
   'end_day',
 ] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
@@ -32,7 +35,8 @@ interface EntryDetails {
     startOdometer: number | null;
     endOdometer: number;
   };
-  checklist?: {name: string | null; answers: ChecklistAnswer[]};
+  /** One that was `skipped` was still due when the day ended, and has no answers. */
+  checklist?: {name: string | null; answers: ChecklistAnswer[]; skipped?: true};
   visit?: {
     siteId: string;
     leftAt: string | null;
@@ -49,6 +53,8 @@ export interface TimelineEntry extends EntryDetails {
   /** How long the state or visit that began here lasted, or has lasted so far. */
   durationMin: number | null;
   ongoing: boolean;
+  /** Taken back by the driver, so it counts for nothing. */
+  undone?: true;
   plate: string | null;
   flags: Flag[];
 }
@@ -85,17 +91,25 @@ function entriesOf(
   const entries = new Map<string, TimelineEntry>();
   const arrivals = new Map<string, TimelineEntry>();
 
-  journey.steps.forEach(({record, flags: replayFlags}, index) => {
+  journey.steps.forEach((step, index) => {
+    const {record, undone} = step;
+    const next = journey.steps.at(index + 1);
+    // An undone switch is two records, and shows as the one that was tapped.
+    if (undone && next?.undone && leadsInto(record, next.record)) {
+      return;
+    }
+    const at = toInstant(step.at);
     const stint = stints.get(record.id);
-    const allFlags = [...replayFlags, ...(flags[record.id] ?? [])];
+    const allFlags = [...step.flags, ...(flags[record.id] ?? [])];
     const add = (details: EntryDetails): TimelineEntry => {
       const entry = {
         id: record.id,
         recordIds: [record.id],
         journeyId: journey.journeyId,
-        at: record.payload.at,
+        at,
         durationMin: stint ? toMinutes((stint.to ?? until) - stint.from) : null,
         ongoing: stint?.to === null,
+        undone: undone || undefined,
         plate,
         flags: [...new Set(allFlags)],
         ...details,
@@ -115,20 +129,67 @@ function entriesOf(
     } else if (record.kind === 'visit') {
       const arrival = arrivals.get(record.payload.visitId);
       if (arrival && record.payload.step === 'left') {
-        addDeparture(arrival, record, allFlags);
+        addDeparture(arrival, step, allFlags);
       } else {
-        arrivals.set(record.payload.visitId, add(visitDetails(record, names)));
+        arrivals.set(
+          record.payload.visitId,
+          add(visitDetails(record, at, names)),
+        );
       }
     } else if (record.payload.type === 'note_deleted') {
       const noted = entries.get(record.payload.eventId ?? '');
       if (noted && !allFlags.includes('out_of_sequence')) {
         noted.note = null;
       }
+    } else if (record.payload.type === 'undo') {
+      const named = entries.get(record.payload.undoes?.at(-1) ?? '');
+      if (named) {
+        addRecord(named, record.id, allFlags);
+      }
     } else {
       add({type: record.payload.type, ...stampDetails(record, names)});
     }
   });
-  return [...entries.values()];
+  return withSkippedChecklists([...entries.values()], journey);
+}
+
+/** Puts each checklist that was not filled in after the start or trip end that it was due for. */
+function withSkippedChecklists(
+  entries: TimelineEntry[],
+  {steps}: Journey,
+): TimelineEntry[] {
+  const standing = steps.filter(step => !step.undone).map(step => step.record);
+  const skipped = standing.flatMap(({kind, payload}) =>
+    kind === 'event' && payload.type === 'end_day'
+      ? (payload.skipped ?? [])
+      : [],
+  );
+  const tripEnds = new Map<string | undefined, string>(
+    standing.flatMap(({id, kind, payload}) =>
+      kind === 'trip_end' ? [[payload.tripId, id]] : [],
+    ),
+  );
+  const byEntry = groupBy(
+    skipped,
+    ({tripId}) => tripEnds.get(tripId) ?? entries[0].id,
+  );
+  return entries.flatMap(entry => [
+    entry,
+    ...(byEntry.get(entry.id) ?? []).map(
+      ({templateId, name}): TimelineEntry => ({
+        id: `${entry.id}/${templateId}`,
+        type: 'checklist',
+        recordIds: [],
+        journeyId: entry.journeyId,
+        at: entry.at,
+        durationMin: null,
+        ongoing: false,
+        plate: entry.plate,
+        flags: [],
+        checklist: {name, answers: [], skipped: true},
+      }),
+    ),
+  ]);
 }
 
 function stampDetails(
@@ -161,8 +222,12 @@ function tripDetails(
   };
 }
 
-function visitDetails({payload}: ItemOf<'visit'>, names: Names): EntryDetails {
-  const {siteId, source, step, at} = payload;
+function visitDetails(
+  {payload}: ItemOf<'visit'>,
+  at: string,
+  names: Names,
+): EntryDetails {
+  const {siteId, source, step} = payload;
   return {
     type: 'visit',
     siteName: nameOf(names.sites, siteId),
@@ -172,17 +237,19 @@ function visitDetails({payload}: ItemOf<'visit'>, names: Names): EntryDetails {
 
 function addDeparture(
   arrival: TimelineEntry,
-  {id, payload}: ItemOf<'visit'>,
+  {record, at}: ReplayStep,
   flags: Flag[],
 ): void {
-  arrival.recordIds.push(id);
-  arrival.flags = [...new Set([...arrival.flags, ...flags])];
+  addRecord(arrival, record.id, flags);
   if (arrival.visit?.leftAt === null) {
-    arrival.visit.leftAt = payload.at;
-    arrival.durationMin = toMinutes(
-      Math.max(0, Date.parse(payload.at) - Date.parse(arrival.at)),
-    );
+    arrival.visit.leftAt = toInstant(at);
+    arrival.durationMin = toMinutes(Math.max(0, at - Date.parse(arrival.at)));
   }
+}
+
+function addRecord(entry: TimelineEntry, id: string, flags: Flag[]): void {
+  entry.recordIds.push(id);
+  entry.flags = [...new Set([...entry.flags, ...flags])];
 }
 
 function nameOf(

@@ -40,6 +40,7 @@ export const common = {
     trip_end: 'Trip ended',
     checklist: 'Checklist',
     visit: 'Visit',
+    clock_set: 'Phone clock set',
     end_day: 'Day ended',
   } satisfies Record<EntryType, string>,
   itemKind: {
@@ -54,11 +55,13 @@ export const common = {
     unverified_plate: 'Unverified plate',
     unknown_reference: 'Unknown reference',
     clock_skew: 'Phone clock was off',
+    clock_changed: 'Clock changed',
     clock_moved_back: 'Clock moved back',
     out_of_sequence: 'Out of sequence',
     overlap: 'Overlapping days',
     odometer: 'Odometer corrected',
     late_end: 'Ended afterwards',
+    long_day: 'Very long day',
     account_inactive: 'Deactivated account',
   } satisfies Record<Flag, string>,
 } as const;

@@ -20,5 +20,7 @@ export const errors = {
     end_in_future: 'That time has not come yet',
     note_too_old:
       'A note can be deleted for 10 minutes. Ask your supervisor in the chat.',
+    too_late_to_undo:
+      'A tap can be undone for 10 minutes. Ask your supervisor in the chat.',
   } satisfies Record<Rule, string>,
 } as const;

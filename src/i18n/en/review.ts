@@ -21,6 +21,8 @@ export const review = {
       'It names a vehicle, site or checklist that is deleted or unknown, or the start of its day, trip or visit has not come in.',
     clock_skew:
       'The phone’s clock was more than 5 minutes off, so this time may be wrong.',
+    clock_changed:
+      'The phone’s clock was changed. Hours count the time that really passed, but check them if the phone was also restarted.',
     clock_moved_back:
       'Its time is earlier than that of the record before it, so the phone’s clock was set back.',
     out_of_sequence:
@@ -30,6 +32,8 @@ export const review = {
     odometer:
       'The reading does not match the last one known for this vehicle. Check the odometer.',
     late_end: 'The driver left the day open and gave its end time afterwards.',
+    long_day:
+      'The day lasted over 24 hours, or has over 16 worked. It may have been left open.',
     account_inactive: 'It came in after the account was deactivated.',
   } satisfies Record<Flag, string>,
   bindReason: {

@@ -44,6 +44,7 @@ export const sync = {
     working: 'Back to work',
     other: 'Other work started',
     note_deleted: 'Note deleted',
+    undo: 'Undo',
     arrived: 'Arrived',
     left: 'Left',
     photo: 'Photo',

@@ -1,0 +1,298 @@
+import fc from 'fast-check';
+import {describe, expect, test} from 'vitest';
+import {BIND, hoursContext, logbook, monday, phoneClock} from '../../test/days';
+import {
+  ACTIVITIES,
+  CLOCK_TOLERANCE_MS,
+  DAY_MS,
+  DEFAULT_WORK_RULE,
+  extendJourney,
+  HOUR_MS,
+  isBreak,
+  MINUTE_MS,
+  planReminders,
+  replayJourney,
+  tallyDates,
+  timeIn,
+  totalsOn,
+} from '..';
+
+const MONDAY = '2026-03-02';
+const totals = (book, context = {}) =>
+  totalsOn(MONDAY, book.journeys(), hoursContext(context));
+const flagsOf = book =>
+  book.journeys().flatMap(({steps}) => steps.flatMap(step => step.flags));
+
+function phone({online}) {
+  const clock = phoneClock();
+  if (online) {
+    clock.hearServer(monday('07:00'));
+  }
+  return {clock, book: logbook([], clock)};
+}
+
+describe.each([
+  ['that has heard from the server', {online: true}],
+  ['that has had no signal since it was switched on', {online: false}],
+])('on a phone %s', (_, signal) => {
+  test('one tap made with the clock 3 h fast adds nothing to a 6 h day', () => {
+    const {clock, book} = phone(signal);
+    book.at(monday('08:00'), 'start');
+    clock.setAhead(3 * HOUR_MS);
+    book.at(monday('14:00'), 'loading');
+    clock.setAhead(0);
+    book.at(monday('14:00'), 'end');
+    expect(totals(book)).toEqual({workedMin: 360, breakMin: 0, overtimeMin: 0});
+    expect(book.journeys()[0].steps.map(step => step.clockChangeMs)).toEqual([
+      0,
+      3 * HOUR_MS,
+      -3 * HOUR_MS,
+      0,
+    ]);
+  });
+
+  test('nor does End day, and it is flagged', () => {
+    const {clock, book} = phone(signal);
+    book.at(monday('08:00'), 'start');
+    clock.setAhead(3 * HOUR_MS);
+    book.at(monday('14:00'), 'end');
+    expect(totals(book).workedMin).toBe(360);
+    expect(flagsOf(book)).toEqual(['clock_changed']);
+    expect(book.journeys()[0].endedAt).toBe(
+      monday(signal.online ? '14:00' : '17:00'),
+    );
+  });
+
+  test('a day started a day ahead runs on once the clock is put right, and counts on its real date', () => {
+    const {clock, book} = phone(signal);
+    clock.setAhead(DAY_MS);
+    book.at(monday('08:00'), 'start').at(monday('08:00'), 'driving');
+    clock.setAhead(0);
+    const now = timeIn(book.day(), clock.read(monday('09:00')));
+    expect(now - book.day().since).toBe(HOUR_MS);
+    expect(
+      planReminders(
+        book.journeys(),
+        DEFAULT_WORK_RULE,
+        hoursContext({now}),
+      ).map(({at}) => (at - now) / MINUTE_MS),
+    ).toEqual([270, 420]);
+    book.at(monday('16:00'), 'end');
+    expect(totals(book).workedMin).toBe(480);
+  });
+
+  test('the app records a new setting only where it moves the day, and once', () => {
+    const {clock, book} = phone(signal);
+    clock.setAhead(DAY_MS);
+    book.at(monday('08:00'), 'start');
+    clock.setAhead(0);
+    book.tap(monday('08:05'), {type: 'clock_set'});
+    book.tap(monday('08:06'), {type: 'clock_set'});
+    expect(book.records).toHaveLength(signal.online ? 1 : 2);
+    expect(totals(book, {now: monday('10:00')}).workedMin).toBe(120);
+  });
+
+  test('the ten minutes for an undo and a note are ten that passed', () => {
+    const {clock, book} = phone(signal);
+    book.at(monday('08:00'), 'start').at(monday('09:00'), 'other');
+    const notedEvent = book.records[1];
+    const undo = {type: 'undo', recordId: notedEvent.id};
+    const erase = {type: 'delete_note', eventId: notedEvent.id};
+    clock.setAhead(-HOUR_MS);
+    expect(() => book.tap(monday('10:01'), undo)).toThrow('too_late_to_undo');
+    expect(() => book.tap(monday('10:01'), erase, {notedEvent})).toThrow(
+      'note_too_old',
+    );
+    expect(book.tap(monday('09:09'), erase, {notedEvent})).toHaveLength(1);
+    book.tap(monday('09:09'), undo);
+    expect(book.day().state).toBe('working');
+  });
+
+  test('a change of vehicle loses no time to a clock set back afterwards', () => {
+    const {clock, book} = phone(signal);
+    book.at(monday('08:00'), 'start');
+    book.tap(monday('10:00'), {type: 'change_vehicle', bind: BIND});
+    clock.setAhead(-3 * HOUR_MS);
+    book.at(monday('14:00'), 'end');
+    expect(totals(book).workedMin).toBe(360);
+  });
+});
+
+test('a time that the driver typed stands, whatever the clock says', () => {
+  const {clock, book} = phone({online: true});
+  book.at(monday('08:00'), 'start');
+  book.tap(monday('15:00'), {
+    type: 'visit',
+    siteId: book.records[0].id,
+    step: 'arrived',
+    source: 'manual',
+  });
+  clock.setAhead(-DAY_MS);
+  book.tap(monday('22:00'), {type: 'end_day_earlier', at: monday('16:00')});
+  expect(
+    book
+      .journeys()[0]
+      .steps.slice(-2)
+      .map(step => step.at),
+  ).toEqual([monday('16:00'), monday('16:00')]);
+  expect(totals(book).workedMin).toBe(480);
+});
+
+test('a clock put right while the phone was off is found out at the next signal', () => {
+  const {clock, book} = phone({online: true});
+  book.at(monday('08:00'), 'start');
+  clock.setAhead(3 * HOUR_MS);
+  book.at(monday('09:00'), 'loading');
+  clock.reboot(monday('13:00'));
+  clock.setAhead(0);
+  book.at(monday('13:30'), 'pause');
+  clock.hearServer(monday('13:45'));
+  book.at(monday('14:00'), 'end');
+  expect(totals(book)).toMatchObject({workedMin: 330, breakMin: 30});
+});
+
+test('an ended day keeps its times when the clock is set afterwards', () => {
+  const {clock, book} = phone({online: false});
+  book
+    .at(monday('08:00'), 'start')
+    .at(monday('13:55'), 'other')
+    .at(monday('14:00'), 'end');
+  const notedEvent = book.records[1];
+  clock.setAhead(DAY_MS);
+  book.tap(
+    monday('14:01'),
+    {type: 'delete_note', eventId: notedEvent.id},
+    {notedEvent},
+  );
+  expect(totals(book).workedMin).toBe(360);
+});
+
+describe('for any real day', () => {
+  // Settings at least two minutes apart, since a change of a minute passes for drift.
+  const anySetting = fc.oneof(
+    fc.constant(0),
+    fc.integer({min: -10, max: 10}).map(n => n * 2 * MINUTE_MS),
+    fc.integer({min: -48, max: 48}).map(n => n * HOUR_MS),
+    fc.integer({min: -4000, max: 4000}).map(n => n * DAY_MS),
+  );
+  const anyDay = fc.array(
+    fc.record({
+      afterMs: fc.integer({min: 2, max: 45 * MINUTE_MS}),
+      move: fc.constantFrom('working', ...ACTIVITIES),
+      setting: fc.option(anySetting, {freq: 2}),
+      reboots: fc.nat(3).map(n => n === 0),
+      online: fc.nat(2).map(n => n === 0),
+    }),
+    {minLength: 2, maxLength: 20},
+  );
+
+  /** Lives through the day, with `mishap` before each tap, and keeps the real account. */
+  function live(day, mishap) {
+    const clock = phoneClock();
+    const book = logbook([], clock);
+    const realMs = {worked: 0, break: 0};
+    let time = monday('00:00');
+    let state = null;
+    day.forEach((turn, index) => {
+      mishap(clock, turn, time, index);
+      time += turn.afterMs;
+      if (state) {
+        realMs[isBreak(state) ? 'break' : 'worked'] += turn.afterMs;
+      }
+      if (turn.online) {
+        clock.hearServer(time);
+      }
+      state = {0: 'start', [day.length - 1]: 'end'}[index] ?? turn.move;
+      if (state === book.day()?.state) {
+        state = 'other';
+      }
+      book.at(time, state);
+    });
+    const [[date, {totals: counted}]] = tallyDates(
+      book.journeys(),
+      hoursContext(),
+    );
+    const real = {
+      workedMin: Math.round(realMs.worked / MINUTE_MS),
+      breakMin: Math.round(realMs.break / MINUTE_MS),
+    };
+    return {book, date, counted, real};
+  }
+
+  const check = (property, ...more) =>
+    fc.assert(fc.property(anyDay, ...more, property), {
+      seed: 20260302,
+      numRuns: 300,
+    });
+
+  test('the minutes are the real ones wherever the clock was changed within a boot, and a change of over 5 minutes is flagged', () => {
+    check(day => {
+      const settings = [day[0].reboots ? 0 : (day[0].setting ?? 0)];
+      const {book, counted, real} = live(
+        day,
+        (clock, {setting, reboots}, time) => {
+          if (reboots) {
+            clock.reboot(time + 1);
+          } else if (setting !== null) {
+            clock.setAhead(setting);
+            settings.push(setting);
+          }
+        },
+      );
+      expect(counted).toMatchObject(real);
+      const changes = settings
+        .slice(1)
+        .filter(
+          (ms, index) => Math.abs(ms - settings[index]) > CLOCK_TOLERANCE_MS,
+        );
+      expect(flagsOf(book)).toEqual(changes.map(() => 'clock_changed'));
+    });
+  });
+
+  test('reboots with a right clock change nothing', () => {
+    check(day => {
+      const {book, date, counted, real} = live(
+        day,
+        (clock, {reboots, afterMs}, time) =>
+          reboots && clock.reboot(time + Math.floor(afterMs / 2)),
+      );
+      expect({date, ...counted}).toMatchObject({date: MONDAY, ...real});
+      expect(flagsOf(book)).toEqual([]);
+    });
+  });
+
+  test('a change across a reboot is flagged if it leaves a trace: time runs backwards, or the clock is put right later', () => {
+    check(
+      (day, place, hours) => {
+        fc.pre(day.length > 2 && hours !== 0);
+        const rebootsAt = 1 + (place % (day.length - 2));
+        const {book, counted} = live(day, (clock, _turn, time, index) => {
+          if (index === rebootsAt) {
+            clock.reboot(time + 1);
+            clock.setAhead(hours * HOUR_MS);
+          } else if (hours > 0 && index === day.length - 1) {
+            clock.setAhead(0);
+          }
+        });
+        expect(flagsOf(book)).toContain('clock_changed');
+        expect(
+          Math.min(counted.workedMin, counted.breakMin),
+        ).toBeGreaterThanOrEqual(0);
+      },
+      fc.nat(),
+      fc.integer({min: -48, max: 48}),
+    );
+  });
+
+  test('extending it record by record gives what replaying it does', () => {
+    check(day => {
+      const {book} = live(day, (clock, {setting, reboots}, time) => {
+        clock.setAhead(setting ?? 0);
+        return reboots && clock.reboot(time + 1);
+      });
+      expect(book.records.reduce(extendJourney, null)).toEqual(
+        replayJourney(book.records),
+      );
+    });
+  });
+});
