@@ -4,6 +4,7 @@ import {BIND, logbook, monday} from '../test/days';
 import {
   boundVehicle,
   makeQrPayload,
+  platesLike,
   readQrPayload,
   startReading,
   toInstant,
@@ -21,6 +22,31 @@ test.each(['abc 1d23', 'ABC-1D23', ' abc1d23 ', 'a.b.c–1d23'])(
     expect(boundVehicle({method: 'manual', plate}, fleet)).toBe(fleet[0]);
   },
 );
+
+test.each([
+  ['kae1234', 'ΚΑΕ-1234'],
+  ['ιβχ 5678', 'IBX-5678'],
+  ['a123bc77', 'А 123 ВС 77'],
+  ['MUX 202', 'M-ÜX 202'],
+  ['ABC/1D23', 'ABC-1D23'],
+  ['ab_o1 cde', 'AB01 CDE'],
+  ['س ص ع 123', 'س ص ع ١٢٣'],
+])('%j is the vehicle %s and no other', (typed, plate) => {
+  const vehicle = {id: randomUUID(), plate};
+  expect(vehiclesMatching(typed, [...fleet.slice(1), vehicle])).toEqual([
+    vehicle,
+  ]);
+});
+
+test('a new plate names those that it looks like, and an unchanged one none', () => {
+  const id = randomUUID();
+  expect(platesLike({id, plate: 'BAB123'}, fleet)).toEqual([
+    'B-AB 123',
+    'BA-B 123',
+  ]);
+  expect(platesLike({id, plate: 'BAB124'}, fleet)).toEqual([]);
+  expect(platesLike(fleet[1], fleet)).toEqual([]);
+});
 
 test("a plate that fits two vehicles needs the driver's pick", () => {
   const bind = {method: 'manual', plate: 'bab123'};

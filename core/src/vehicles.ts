@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {foldText} from './input/foldText';
 import type {Vehicle} from './wire/company';
 import {idField, plateField} from './wire/fields';
 import type {Bind} from './wire/payloads';
@@ -13,11 +14,9 @@ const qrParts = z.tuple([idField, idField, plateField]);
 
 type Plated = Pick<Vehicle, 'id' | 'plate'>;
 
+/** On a plate, the letters O and I also look like digits. */
 export function plateKey(plate: string): string {
-  return plate
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[\s.·\u200b-\u2015\u2212-]/g, '');
+  return foldText(plate).replaceAll('O', '0').replaceAll('I', '1');
 }
 
 export function vehiclesMatching<Match extends Plated>(
@@ -26,6 +25,19 @@ export function vehiclesMatching<Match extends Plated>(
 ): Match[] {
   const wanted = plateKey(typed);
   return vehicles.filter(vehicle => plateKey(vehicle.plate) === wanted);
+}
+
+/** The plates that a new or changed one would be mistaken for. The very same plate is the server's to refuse. */
+export function platesLike(
+  {id, plate}: Plated,
+  vehicles: readonly Plated[],
+): string[] {
+  const matches = vehiclesMatching(plate, vehicles);
+  const nothingNew = matches.some(
+    match =>
+      match.id === id || match.plate.toUpperCase() === plate.toUpperCase(),
+  );
+  return nothingNew ? [] : matches.map(match => match.plate);
 }
 
 /** The company's vehicle that a bind means, when it means exactly one. */
