@@ -23,6 +23,8 @@ const server = await serverForFile({
 const {mailbox} = server;
 const boss = await createCompany(server);
 
+const CHOSEN = 'the chosen password';
+
 const meOf = ({token}) => createClient(server.url, token).ok('GET', '/me');
 const otherThan = (code, index = 0) =>
   String((Number(code) + index + 1) % 1e6).padStart(6, '0');
@@ -86,7 +88,12 @@ test('a code confirms only the sign-up that it was mailed for', async () => {
 describe.each([
   {
     path: '/auth/verify',
-    ask: email => server.call('POST', '/auth/signup', signUpForm({email})),
+    ask: email =>
+      server.call(
+        'POST',
+        '/auth/signup',
+        signUpForm({email, password: CHOSEN}),
+      ),
   },
   {
     path: '/auth/accept-invite',
@@ -120,6 +127,14 @@ describe.each([
       expect((await guess(code)).body.fields).toHaveProperty('code');
     });
 
+    test('can be sent again when its answer was lost, with the password that it set', async () => {
+      const {email, code} = await mailed();
+      const send = () =>
+        server.ok('POST', path, {email, code, password: CHOSEN});
+      const [lost, repeated] = [await send(), await send()];
+      expect(await meOf(repeated)).toEqual(await meOf(lost));
+    });
+
     test('expires', async () => {
       const {code, guess} = await mailed();
       server.passTime(lasts);
@@ -139,7 +154,10 @@ describe.each([
       const {email, code, guess} = await mailed();
       await Promise.all(times(40, index => guess(otherThan(code, index))));
       expect(
-        await server.rows('select tries from codes where email = $1', [email]),
+        await server.rows(
+          'select tries from codes where email = $1 and not used',
+          [email],
+        ),
       ).toEqual([{tries: 5}]);
       expect((await guess(code)).status).toBe(400);
     });
@@ -166,7 +184,9 @@ describe.each([
         body: {code: 'mail_failed'},
       });
       expect(
-        await server.rows('select from codes where email = $1', [email]),
+        await server.rows('select from codes where email = $1 and not used', [
+          email,
+        ]),
       ).toEqual([]);
       expect((await ask(email)).status).toBe(200);
     });

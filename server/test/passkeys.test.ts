@@ -98,6 +98,23 @@ test("a passkey with another's credential id neither blocks nor opens that accou
   expect((await signIn(real)).body.token).toContain(boss.id);
 });
 
+test('a deactivated driver hands in their records with a passkey, their old one or that of their next company', async () => {
+  const {boss, driver} = await createTeam(server);
+  const old = await addPasskey(driver);
+  await boss.ok('PATCH', `/users/${driver.id}`, {active: false});
+  const next = await addPasskey(
+    await createCompany(server, {email: driver.email}),
+  );
+  for (const passkey of [old, next]) {
+    const {body} = await signIn({
+      ...(await assertion(passkey)),
+      waitingUserIds: [driver.id],
+    });
+    expect(body.token).toContain(driver.id);
+  }
+  expect((await signIn(assertion(old))).body.code).toBe('account_inactive');
+});
+
 test('deactivation and a password reset both stop a passkey', async () => {
   const {boss, driver} = await createTeam(server);
   const [bosses, drivers] = [await addPasskey(boss), await addPasskey(driver)];

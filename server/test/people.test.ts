@@ -97,6 +97,26 @@ test('a deactivated driver can hand in records and log out for 30 days, but not 
   expect((await upload()).status).toBe(401);
 });
 
+test('a misspelt name of a person or of the company can be corrected', async () => {
+  const {boss, driver} = await createTeam(server);
+  const rename = fullName =>
+    boss.call('PATCH', `/users/${driver.id}`, {fullName});
+  await rename(' Łukasz Nowak ');
+  await boss.ok('PATCH', '/company', {name: 'Südlicht Freight'});
+  expect(await driver.ok('GET', '/me')).toMatchObject({
+    profile: {fullName: 'Łukasz Nowak'},
+    company: {name: 'Südlicht Freight', timezone: 'Europe/Berlin'},
+  });
+  expect((await rename(' ')).body.fields).toEqual({fullName: 'Enter a name'});
+  expect((await rename(undefined)).status).toBe(400);
+
+  await setActive(boss, driver, false);
+  expect((await rename('Ana')).body).toMatchObject({
+    fullName: 'Ana',
+    active: false,
+  });
+});
+
 test('a company keeps a supervisor, even when two deactivate each other at once', async () => {
   const first = await createCompany(server);
   expect((await setActive(first, first, false)).body.code).toBe(

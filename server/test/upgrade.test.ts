@@ -11,12 +11,17 @@ import {
 
 const NOW = '2026-03-03T08:00:00Z';
 
-async function serveDump(dump: string) {
+const dump = await readFile(
+  new URL('../../test/fixtures/database-1.0.0.sql', import.meta.url),
+  'utf8',
+);
+
+async function serveDump(changes = '') {
   const database = await createScratchDatabase();
   onTestFinished(() => database.drop());
   const client = new pg.Client(database.url);
   await client.connect();
-  await client.query(dump).finally(() => client.end());
+  await client.query(dump + changes).finally(() => client.end());
   const server = await startServer({
     databaseUrl: database.url,
     now: () => Date.parse(NOW),
@@ -26,11 +31,7 @@ async function serveDump(dump: string) {
 }
 
 test('a database of release 1.0.0 opens with its accounts and history, and its open day goes on', async () => {
-  const dump = await readFile(
-    new URL('../../test/fixtures/database-1.0.0.sql', import.meta.url),
-    'utf8',
-  );
-  const server = await serveDump(dump);
+  const server = await serveDump();
   const boss = await signInAgain(server, {
     email: 'sam@example.com',
     password: 'fixture password',
@@ -71,4 +72,30 @@ test('a database of release 1.0.0 opens with its accounts and history, and its o
   expect((await boss.ok('GET', '/board')).drivers).toMatchObject([
     {state: 'working', plate: 'XX-999', unread: 1},
   ]);
+});
+
+test('plates and addresses that release 1.0.0 stored are found as they are typed now', async () => {
+  const server = await serveDump(`
+    update public.users set email = 'ana@xn--mller-kva.example' where role = 'driver';
+    insert into public.vehicles
+    select id, gen_random_uuid(), plate, key, plate, 0, now() from public.companies, (values
+      ('ΚΑΕ-1234', 'ΚΑΕ1234'), ('M-ÜX 202', 'MÜX202'), ('M-UX 202', 'MUX202'),
+      ('i\u0307 1', 'I\u03071'), ('I\u0307 1', '\u01301')
+    ) as old (plate, key)`);
+  const driver = await signInAgain(server, {
+    email: 'ana@müller.example',
+    password: 'fixture password',
+  });
+  expect((await driver.ok('GET', '/me')).vehicles).toHaveLength(6);
+
+  const phone = createPhone(driver);
+  const flagsFor = async plate =>
+    (
+      await phone.deliver(
+        phone.day(NOW).start({method: 'manual', plate, reason: 'missing'}),
+      )
+    )[0];
+  expect(await flagsFor('kae1234')).not.toContain('unverified_plate');
+  expect(await flagsFor('M-ÜX 202')).not.toContain('unverified_plate');
+  expect(await flagsFor('mux202')).toContain('unverified_plate');
 });

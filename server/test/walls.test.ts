@@ -85,6 +85,7 @@ const ROUTES = {
   'GET /health': open(200),
   'GET /.well-known/apple-app-site-association': open(200),
   'GET /.well-known/assetlinks.json': open(200),
+  'GET /auth/timezones': open(400),
   'POST /auth/signup': open(400),
   'POST /auth/verify': open(400),
   'POST /auth/login': open(400),
@@ -118,8 +119,9 @@ const ROUTES = {
   'PATCH /users/:id': {
     ...supervisors(404),
     id: driverId,
-    body: {active: false},
+    body: {active: false, fullName: 'Theirs'},
   },
+  'PATCH /company': {...supervisors(200), body: {name: 'Theirs'}},
   'POST /invites': {...supervisors(200), body: invitee},
   'PUT /invites/:id': {...supervisors(404), id: invite.id, body: invitee},
   'DELETE /invites/:id': {...supervisors(404), id: invite.id},

@@ -1,16 +1,19 @@
 import type {
+  CityTimezone,
   forgotPasswordSchema,
   loginSchema,
   PasskeyChallenge,
   PasskeyCredential,
+  PhoneFacts,
   setPasswordSchema,
   signUpSchema,
+  TimezonesReply,
   TokenReply,
   verifySchema,
 } from '@dayhaul/core';
 import type {AxiosInstance} from 'axios';
 import type {z} from 'zod';
-import type {Identity, Passkeys} from '../device';
+import type {Passkeys} from '../device';
 
 export type SignUp = z.infer<typeof signUpSchema>;
 
@@ -33,15 +36,27 @@ export interface Proofs {
 
 export async function fetchToken<Route extends keyof Proofs>(
   http: AxiosInstance,
-  identity: Identity,
   route: Route,
   proof: Proofs[Route],
+  phone: PhoneFacts,
 ): Promise<string> {
   const {data} = await http.post<TokenReply>(`/auth/${route}`, {
     ...proof,
-    device: await identity.describe(),
+    ...phone,
   });
   return data.token;
+}
+
+export async function findCities(
+  http: AxiosInstance,
+  search: string,
+  signal: AbortSignal,
+): Promise<CityTimezone[]> {
+  const {data} = await http.get<TimezonesReply>('/auth/timezones', {
+    params: {search},
+    signal,
+  });
+  return data.cities;
 }
 
 export async function mailSignUpCode(

@@ -1,5 +1,7 @@
+import {subjectOf} from '@dayhaul/core';
 import type {AxiosInstance} from 'axios';
 import pLimit from 'p-limit';
+import {fetchToken, mailResetCode, type Proofs} from '../api/accounts';
 import type {Cancel, Device} from '../device';
 import type {SessionEnd} from '../outbox';
 import {StorageFailed} from '../storage/disk';
@@ -12,6 +14,7 @@ import {
   saveToken,
 } from './savedSession';
 import {openSession, type Session} from './session';
+import {findWaitingOwners} from './waitingOwners';
 
 export type SessionState =
   | {phase: 'opening'}
@@ -27,6 +30,8 @@ export class SessionManager {
   private readonly factories: SessionFactories;
   private readonly listeners = new Set<() => void>();
   private readonly turns = pLimit(1);
+  /** What these users left behind cannot be sent, and must not stand before a newer account of theirs. */
+  private readonly loggedOutUserIds = new Set<string>();
   private state: SessionState = {phase: 'opening'};
   private closeSession = async (): Promise<void> => {};
 
@@ -66,6 +71,23 @@ export class SessionManager {
     });
   }
 
+  /** Trades a proof for a token, and opens the app with it. */
+  async signInWith<Route extends keyof Proofs>(
+    route: Route,
+    proof: Proofs[Route],
+  ): Promise<void> {
+    const token = await fetchToken(this.http, route, proof, {
+      device: await this.device.identity.describe(),
+      waitingUserIds: await this.waitingUserIds(),
+    });
+    await this.signIn(token);
+  }
+
+  async mailResetCode(email: string): Promise<void> {
+    const waitingUserIds = await this.waitingUserIds();
+    await mailResetCode(this.http, {email, waitingUserIds});
+  }
+
   /** Rejects with `StorageFailed` when the phone cannot keep the session. */
   signIn(token: string): Promise<void> {
     return this.turns(async () => {
@@ -79,12 +101,30 @@ export class SessionManager {
     });
   }
 
+  /** Drops the token without a word to the server. Every record stays. */
+  async backToSignIn(): Promise<void> {
+    await this.turns(() => this.leave('signed_out'));
+  }
+
+  private async waitingUserIds(): Promise<string[]> {
+    const owners = await findWaitingOwners(this.device.storage);
+    return owners
+      .map(owner => owner.userId)
+      .filter(userId => !this.loggedOutUserIds.has(userId));
+  }
+
   private async open(token: string): Promise<Session> {
     await this.closeSession();
+    this.loggedOutUserIds.delete(subjectOf(token));
     const session = await openSession(
       this.device,
       token,
-      how => this.leave(how),
+      how => {
+        if (how === 'signed_out') {
+          this.loggedOutUserIds.add(subjectOf(token));
+        }
+        return this.leave(how);
+      },
       this.factories,
     );
     // Even if it is never entered, it must stop writing before the next one reads.

@@ -23,7 +23,7 @@ test('check 1: a new company adds a vehicle and invites a driver, who scans its 
     Timezone: 'São Paulo',
   });
   await office.inspect('sign-up');
-  await press(office.page, 'America/Sao_Paulo');
+  await press(office.page, /^America\/Sao_Paulo/);
 
   mail.refuseNextTo(founder.email);
   await press(office.page, 'Send code');

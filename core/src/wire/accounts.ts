@@ -1,25 +1,20 @@
 import {z} from 'zod';
 import {findTimezone} from '../calendar';
-import {idField, LIMITS, requiredText, textField} from './fields';
+import {emailField} from '../input/email';
+import {plainDigits} from '../input/numbers';
+import {idField, LIMITS, omissible, requiredText, textField} from './fields';
 
 export const ROLES = ['driver', 'supervisor'] as const;
 export type Role = (typeof ROLES)[number];
 
-const emailField = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254, 'Use at most 254 characters')
-  .regex(z.regexes.email, 'Enter an e-mail address, like ana@example.com');
-
 const codeField = z
   .string()
-  .overwrite(code => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite(code => plainDigits(code).replace(/[\s.,-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the six digits from the e-mail');
 
 const passwordField = z.string().max(200, 'Use at most 200 characters');
 const newPasswordField = passwordField.min(8, 'Use at least 8 characters');
-const fullNameField = requiredText(LIMITS.nameChars, 'Enter a name');
+const nameField = requiredText(LIMITS.nameChars, 'Enter a name');
 
 const timezoneField = z
   .string()
@@ -28,44 +23,69 @@ const timezoneField = z
 
 const deviceLabel = z.object({id: textField(200), model: textField(200)});
 export type DeviceLabel = z.infer<typeof deviceLabel>;
-// Nobody types it, so an odd one must not keep its user from signing in.
-const device = deviceLabel.optional().catch(undefined);
+
+const MOST_WAITING_USERS = 1000;
+
+/** What the phone adds to a sign-in. Nobody types it, so an odd value must not keep its user out. */
+const phoneFacts = z.object({
+  device: deviceLabel.optional().catch(undefined),
+  /** The users whose records wait on the phone. A deactivated one may sign in to hand them in. */
+  waitingUserIds: z
+    .array(idField)
+    .max(MOST_WAITING_USERS)
+    .optional()
+    .catch(undefined),
+});
+export type PhoneFacts = z.infer<typeof phoneFacts>;
+
+/** Made by a sign-up form for all its attempts, of which only the newest can be confirmed. */
+const formId = omissible(idField);
 
 export const signUpSchema = z.object({
   companyName: requiredText(LIMITS.nameChars, "Enter the company's name"),
   timezone: timezoneField,
-  fullName: fullNameField,
+  fullName: nameField,
   email: emailField,
   password: newPasswordField,
+  formId,
 });
 
-export const verifySchema = z.object({
-  email: emailField,
-  code: codeField,
-  device,
+const mailedCode = phoneFacts.extend({email: emailField, code: codeField});
+
+export const verifySchema = mailedCode.extend({
+  formId,
+  /** The sign-up's own, with which a call whose answer was lost can be repeated. */
+  password: omissible(passwordField),
 });
 
-export const loginSchema = z.object({
+export const loginSchema = phoneFacts.extend({
   email: emailField,
   password: passwordField.min(1, 'Enter your password'),
-  device,
 });
 
-export const forgotPasswordSchema = z.object({email: emailField});
+export const forgotPasswordSchema = phoneFacts.extend({email: emailField});
 
 /** Accepting an invite and resetting a password both trade a mailed code for a password. */
-export const setPasswordSchema = verifySchema.extend({
+export const setPasswordSchema = mailedCode.extend({
   password: newPasswordField,
 });
 
 export const inviteSchema = z.object({
   email: emailField,
-  fullName: fullNameField,
+  fullName: nameField,
   role: z.enum(ROLES, 'Choose a role'),
 });
 export type InviteInput = z.infer<typeof inviteSchema>;
 
-export const userStatusSchema = z.object({active: z.boolean()});
+export const personChangeSchema = z
+  .object({active: omissible(z.boolean()), fullName: omissible(nameField)})
+  .refine(
+    ({active, fullName}) => active !== undefined || fullName !== undefined,
+    'Give active or fullName',
+  );
+export type PersonChange = z.infer<typeof personChangeSchema>;
+
+export const renameSchema = z.object({name: nameField});
 
 /** WebAuthn's JSON forms, which pass through the app unread. */
 export type PasskeyOptions = {challenge: string};
@@ -76,10 +96,9 @@ export interface PasskeyChallenge {
   options: PasskeyOptions;
 }
 
-export const passkeyAnswerSchema = z.object({
+export const passkeyAnswerSchema = phoneFacts.extend({
   challengeId: idField,
   credential: z.looseObject({id: z.base64url().max(1400)}),
-  device,
 });
 
 export interface TokenReply {
@@ -103,9 +122,24 @@ export interface Profile {
 export interface Invite extends InviteInput {
   id: string;
   expiresAt: string;
+  /** Its code was got wrong too often, and no longer works. */
+  outOfTries: boolean;
+}
+
+export interface CityTimezone {
+  /** With its region and country. */
+  city: string;
+  timezone: string;
+}
+
+export interface TimezonesReply {
+  cities: CityTimezone[];
 }
 
 export interface PeopleReply {
   users: Profile[];
   invites: Invite[];
 }
+
+export * from '../input/email';
+export * from '../input/foldText';

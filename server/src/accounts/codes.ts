@@ -1,20 +1,30 @@
 import {randomInt, randomUUID} from 'node:crypto';
-import {DAY_MS, MINUTE_MS, toInstant} from '@dayhaul/core';
-import type {Insertable, Selectable} from 'kysely';
+import {DAY_MS, MINUTE_MS, toInstant, type TokenReply} from '@dayhaul/core';
+import {sql, type Insertable, type Selectable} from 'kysely';
 import type {Queries} from '../database/open';
 import type {CodePurpose, Tables} from '../database/tables';
 import {digest} from '../digest';
-import {fieldError, type ApiError} from '../http/errors';
+import {ApiError, fieldError} from '../http/errors';
 import type {Services} from '../services';
+import {signIn, signInWithPassword, type Claim} from './signIn';
 
 const MOST_TRIES = 5;
 export const CODE_MINUTES = 30;
 export const INVITE_DAYS = 7;
 
-interface Guess {
+/** Whether the code of a row of `invites` has had all its tries. */
+export const OUT_OF_TRIES = sql<boolean>`exists (
+  select from codes
+  where invite_id = invites.id and purpose = 'invite' and tries >= ${MOST_TRIES})`;
+
+type Code = Selectable<Tables['codes']>;
+
+interface Guess extends Claim {
   purpose: CodePurpose;
-  email: string;
   code: string;
+  ip: string;
+  password?: string;
+  formId?: string;
 }
 
 /** A code to mail, and the row to store once the mail has gone. */
@@ -39,40 +49,65 @@ export function makeCode(
   };
 }
 
-/** Uses a code up and acts on it in one transaction, so that it works exactly once. */
-export async function redeemCode<Result>(
+/**
+ * Uses a code up, acts on it and signs in, in one transaction, so that it works
+ * exactly once. `act` gives the id of the account that the code was for.
+ */
+export async function redeemCode(
   services: Services,
   guess: Guess,
-  act: (tx: Queries, code: Selectable<Tables['codes']>) => Promise<Result>,
-): Promise<Result> {
-  const id = await tryCode(services, guess);
-  return services.db.transaction().execute(async tx => {
-    const code = await tx
-      .deleteFrom('codes')
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow(wrongCode);
-    return act(tx, code);
+  act: (tx: Queries, code: Code) => Promise<string>,
+): Promise<TokenReply> {
+  const {db, announce, now} = services;
+  const code = await tryCode(services, guess);
+  const session = await db.transaction().execute(async tx => {
+    const unused = await tx
+      .updateTable('codes')
+      .set({used: true, inviteId: null, signUp: null})
+      .where(eb => eb.and({id: code.id, used: false}))
+      .returning('id')
+      .executeTakeFirst();
+    return unused && signIn(tx, await act(tx, code), guess, now());
   });
+  if (code.invitedBy) {
+    announce.invitesChanged(code.invitedBy);
+  }
+  return session ?? repeatSignIn(services, guess);
 }
 
+/** The answer to a code's first use may have been lost. The password that it set then signs in. */
+async function repeatSignIn(
+  services: Services,
+  {password = '', ...guess}: Guess,
+): Promise<TokenReply> {
+  try {
+    return await signInWithPassword(services, {...guess, password}, guess.ip);
+  } catch (error) {
+    throw error instanceof ApiError && error.status === 401
+      ? codeError(
+          'This code has been used. Sign in with the password that you chose, or reset it.',
+        )
+      : error;
+  }
+}
+
+const codeError = (message: string): ApiError =>
+  fieldError(400, 'wrong_code', 'code', message);
+
 export const wrongCode = (): ApiError =>
-  fieldError(
-    400,
-    'wrong_code',
-    'code',
-    'This code is wrong or no longer valid. Check it, or ask for a new one.',
+  codeError(
+    'This code is wrong or no longer valid. Check the newest e-mail, or ask for a new code.',
   );
 
 /**
- * The try is counted before the comparison, against every code that the address
- * has open, so guesses that arrive together get no more than their five.
+ * The try is counted before the comparison, against every code that it could
+ * match, so guesses that arrive together get no more than their five.
  */
 async function tryCode(
-  {db, limits, now}: Services,
-  {purpose, email, code}: Guess,
-): Promise<string> {
-  const open = await db
+  {db, limits, announce, now}: Services,
+  {purpose, email, code, formId}: Guess,
+): Promise<Code & {invitedBy: string | null}> {
+  const tried = await db
     .updateTable('codes')
     .set(eb => ({tries: eb('tries', '+', 1)}))
     .where('tries', '<', MOST_TRIES)
@@ -82,21 +117,40 @@ async function tryCode(
         .select('id')
         .where('email', '=', email)
         .where('purpose', '=', purpose)
+        .where('formId', 'is not distinct from', formId ?? null)
         .where('expiresAt', '>', toInstant(now()))
         .orderBy('id')
         .forUpdate(),
     )
-    .returning(['id', 'codeHash'])
+    .returningAll()
+    .returning(eb =>
+      eb
+        .selectFrom('invites')
+        .select('companyId')
+        .whereRef('invites.id', '=', 'inviteId')
+        .as('invitedBy'),
+    )
     .execute();
-  if (open.length > 0) {
+  if (tried.length > 0) {
     // Asking for code after code must not buy guesses without end.
     await limits.codeGuessesPerEmail.spend(digest(`${purpose} ${email}`));
   }
-  const match = open.find(row => row.codeHash === hashCode(row.id, code));
+  for (const {tries, invitedBy} of tried) {
+    if (invitedBy && tries === MOST_TRIES) {
+      announce.invitesChanged(invitedBy);
+    }
+  }
+  const match = tried.find(row => row.codeHash === hashCode(row.id, code));
   if (!match) {
     throw wrongCode();
   }
-  return match.id;
+  // A right try is given back, since what follows may fail and be repeated.
+  await db
+    .updateTable('codes')
+    .set(eb => ({tries: eb('tries', '-', 1)}))
+    .where('id', '=', match.id)
+    .execute();
+  return match;
 }
 
 function hashCode(id: string, code: string): string {

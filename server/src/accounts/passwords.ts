@@ -2,8 +2,7 @@ import {hash, verify} from '@node-rs/argon2';
 import {digest} from '../digest';
 import {ApiError} from '../http/errors';
 import type {Limits} from '../http/limits';
-import type {Services} from '../services';
-import {findUser, type User} from './users';
+import type {User} from './users';
 
 interface Attempt {
   email: string;
@@ -24,19 +23,21 @@ export const wrongPassword = (): ApiError =>
 
 /** Only failures count, and by address, so a depot behind one IP is never locked out. */
 export async function checkPassword(
-  {db, limits}: Services,
-  attempt: Attempt,
-  password: string,
+  limits: Limits,
+  candidates: User[],
+  {password, ...attempt}: Attempt & {password: string},
 ): Promise<User> {
   await failures(limits, 'check', attempt);
-  const user = await findUser(db, attempt.email);
-  if (!user) {
+  if (candidates.length === 0) {
     // An unknown address takes as long as a known one.
     await hashPassword(password);
-  } else if (await verify(user.passwordHash, password.normalize('NFKC'))) {
-    // Guesses sent together all passed the first check.
-    await failures(limits, 'check', attempt);
-    return user;
+  }
+  for (const user of candidates) {
+    if (await verify(user.passwordHash, password.normalize('NFKC'))) {
+      // Guesses sent together all passed the first check.
+      await failures(limits, 'check', attempt);
+      return user;
+    }
   }
   await failures(limits, 'spend', attempt);
   throw wrongPassword();

@@ -15,7 +15,7 @@ import type {Services} from '../services';
 
 export const SESSION_IDLE_MS = 60 * DAY_MS;
 /** A deactivated driver's unsent hours are still owed. */
-const HAND_IN_MS = 30 * DAY_MS;
+export const HAND_IN_MS = 30 * DAY_MS;
 /** Noting every use would make each read a write. */
 const NOTE_USE_EVERY_MS = HOUR_MS;
 

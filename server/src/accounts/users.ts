@@ -5,15 +5,14 @@ import {fieldError} from '../http/errors';
 
 export type User = Selectable<Tables['users']>;
 
-export function findUser(
-  db: Queries,
-  email: string,
-): Promise<User | undefined> {
+/** An address has at most one active account, which comes first, and then those that it left, newest first. */
+export function findUsers(db: Queries, email: string): Promise<User[]> {
   return db
     .selectFrom('users')
     .selectAll()
     .where('email', '=', email)
-    .executeTakeFirst();
+    .orderBy('deactivatedAt', order => order.desc().nullsFirst())
+    .execute();
 }
 
 /** Called only with a mailed code in hand, so the refusal tells a stranger nothing. */
@@ -24,7 +23,7 @@ export async function createUser(
   const {id} = await db
     .insertInto('users')
     .values(user)
-    .onConflict(conflict => conflict.column('email').doNothing())
+    .onConflict(conflict => conflict.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() =>
       fieldError(

@@ -4,6 +4,7 @@ import * as setup from './migrations/002-setup';
 import * as records from './migrations/003-records';
 import * as instances from './migrations/004-instances';
 import * as reviews from './migrations/006-reviews';
+import * as leaversAndPlates from './migrations/009-accounts';
 import type {Queries} from './open';
 
 /** A released migration is never edited: add the next one. */
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-records': records,
   '004-instances': instances,
   '006-reviews': reviews,
+  '009-accounts': leaversAndPlates,
 };
 
 /** Instances that start together take turns, under the migrator's lock. */

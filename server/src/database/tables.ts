@@ -63,7 +63,7 @@ export interface Tables {
     createdAt: string;
     lastUsedAt: string;
   };
-  invites: WithServerId<Invite> & {companyId: string};
+  invites: WithServerId<Omit<Invite, 'outOfTries'>> & {companyId: string};
   codes: {
     id: string;
     purpose: CodePurpose;
@@ -73,6 +73,8 @@ export interface Tables {
     expiresAt: string;
     inviteId: string | null;
     signUp: PendingSignUp | null;
+    formId: string | null;
+    used: Generated<boolean>;
   };
   passkeys: {userId: string; id: string; publicKey: Buffer; counter: number};
   passkeyChallenges: {

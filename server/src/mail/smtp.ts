@@ -5,8 +5,11 @@ import type {Mailer} from './mailer';
 const TIMEOUT_MS = 10_000;
 
 export function smtpMailer(url: string, from: string): Mailer {
+  const {username, searchParams} = new URL(url);
   const transport = createTransport({
     url,
+    // A password never goes unencrypted, unless the address says `requireTLS=false`.
+    requireTLS: username !== '' && !searchParams.has('requireTLS'),
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,

@@ -9,9 +9,9 @@ import {
 } from '@simplewebauthn/server';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
-import {startSession} from '../accounts/sessions';
+import {signIn} from '../accounts/signIn';
 import {allow} from '../http/access';
-import {accountInactive, ApiError} from '../http/errors';
+import {ApiError} from '../http/errors';
 import type {Services} from '../services';
 import {CHALLENGE_MS, issueChallenge, takeChallenge} from './challenges';
 import {
@@ -92,7 +92,11 @@ export function passkeyRoutes(
   });
 
   app.post('/auth/passkey', allow('anyone'), ({body}) =>
-    signIn(services, relyingParty(settings), passkeyAnswerSchema.parse(body)),
+    signInWithPasskey(
+      services,
+      relyingParty(settings),
+      passkeyAnswerSchema.parse(body),
+    ),
   );
 }
 
@@ -125,10 +129,10 @@ async function addPasskey(
   return {id};
 }
 
-async function signIn(
+async function signInWithPasskey(
   services: Services,
   party: RelyingParty,
-  {challengeId, credential, device}: Answer,
+  {challengeId, credential, ...phone}: Answer,
 ): Promise<TokenReply> {
   const expectedChallenge = await takeChallenge(
     services,
@@ -142,10 +146,10 @@ async function signIn(
   }
   const {id} = credential;
   return services.db.transaction().execute(async tx => {
-    const {publicKey, counter, active} = await tx
+    const {publicKey, counter, email} = await tx
       .selectFrom('passkeys')
       .innerJoin('users', 'users.id', 'userId')
-      .select(['publicKey', 'counter', 'active'])
+      .select(['publicKey', 'counter', 'email'])
       .where(eb => eb.and({userId, 'passkeys.id': id}))
       .forUpdate('passkeys')
       .executeTakeFirstOrThrow(notAccepted);
@@ -158,15 +162,12 @@ async function signIn(
     if (!result?.verified) {
       throw notAccepted();
     }
-    if (!active) {
-      throw accountInactive();
-    }
     await tx
       .updateTable('passkeys')
       .set({counter: result.authenticationInfo.newCounter})
       .where(eb => eb.and({userId, id}))
       .execute();
-    return startSession(tx, userId, device, services.now());
+    return signIn(tx, userId, {...phone, email}, services.now());
   });
 }
 

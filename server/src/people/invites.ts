@@ -6,11 +6,10 @@ import {
   type TokenReply,
 } from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
-import {makeCode, redeemCode, wrongCode} from '../accounts/codes';
+import {makeCode, OUT_OF_TRIES, redeemCode} from '../accounts/codes';
 import {inviteMail, sendCodeMail} from '../accounts/codeMails';
-import {hashPassword} from '../accounts/passwords';
-import {startSession} from '../accounts/sessions';
-import {createUser, findUser} from '../accounts/users';
+import {joinCompany} from '../accounts/invited';
+import {findUsers} from '../accounts/users';
 import {allow, idOf} from '../http/access';
 import {fieldError, notFound} from '../http/errors';
 import type {Services} from '../services';
@@ -22,10 +21,11 @@ export const INVITE_COLUMNS = [
   'fullName',
   'role',
   'expiresAt',
+  OUT_OF_TRIES.as('outOfTries'),
 ] as const;
 
 export function inviteRoutes(app: FastifyInstance, services: Services): void {
-  const {db, announce, now} = services;
+  const {db, announce} = services;
   const supervisor = allow('supervisor');
 
   app.post('/invites', supervisor, ({caller, body}) =>
@@ -56,28 +56,15 @@ export function inviteRoutes(app: FastifyInstance, services: Services): void {
   app.post(
     '/auth/accept-invite',
     allow('anyone'),
-    async ({body}): Promise<TokenReply> => {
-      const {email, code, password, device} = setPasswordSchema.parse(body);
-      const guess = {purpose: 'invite', email, code} as const;
-      const joined = await redeemCode(
-        services,
-        guess,
-        async (tx, {inviteId}) => {
-          const invited = await tx
-            .deleteFrom('invites')
-            .where('id', '=', inviteId)
-            .returning(['companyId', 'email', 'fullName', 'role'])
-            .executeTakeFirstOrThrow(wrongCode);
-          const passwordHash = await hashPassword(password);
-          const userId = await createUser(tx, {...invited, passwordHash});
-          return {
-            ...invited,
-            ...(await startSession(tx, userId, device, now())),
-          };
-        },
+    ({body, ip}): Promise<TokenReply> => {
+      const guess = {
+        ...setPasswordSchema.parse(body),
+        ip,
+        purpose: 'invite',
+      } as const;
+      return redeemCode(services, guess, (tx, {inviteId}) =>
+        joinCompany(tx, inviteId, guess.password),
       );
-      announce.invitesChanged(joined.companyId);
-      return {token: joined.token};
     },
   );
 }
@@ -94,18 +81,22 @@ async function invite(
 ): Promise<Invite> {
   const {db, announce, now} = services;
   const {email} = input;
-  const holder = await findUser(db, email);
-  if (holder?.companyId === companyId) {
+  const users = await findUsers(db, email);
+  const member = users.find(user => user.companyId === companyId);
+  if (member) {
     throw fieldError(
       409,
       'already_member',
       'email',
-      'Someone in your company already has this address.',
+      member.active
+        ? 'Someone in your company already has this address.'
+        : `${member.fullName} has this address and is deactivated. Reactivate them under People.`,
     );
   }
+  const taken = users.some(user => user.active);
   const {company} = await readCompany(db, companyId);
   const {code, row} = makeCode('invite', email, now());
-  const content = inviteMail(holder ? null : code, input, company.name);
+  const content = inviteMail(taken ? null : code, input, company.name);
   await sendCodeMail(services, companyId, email, content);
 
   const saved = await db.transaction().execute(async tx => {

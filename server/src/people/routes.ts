@@ -1,12 +1,15 @@
 import {
+  personChangeSchema,
+  renameSchema,
   toInstant,
-  userStatusSchema,
+  type Company,
   type PeopleReply,
   type Profile,
 } from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import {sql} from 'kysely';
 import type {Queries} from '../database/open';
+import {isUniqueViolation} from '../database/pool';
 import {allow, idOf} from '../http/access';
 import {ApiError, notFound} from '../http/errors';
 import type {Services} from '../services';
@@ -48,28 +51,51 @@ export function peopleRoutes(
 
   app.patch('/users/:id', supervisor, async (request): Promise<Profile> => {
     const id = idOf(request);
-    const {active} = userStatusSchema.parse(request.body);
+    const {active, fullName} = personChangeSchema.parse(request.body);
     const {companyId} = request.caller;
+    const deactivatedAt = active
+      ? null
+      : sql<string>`coalesce(deactivated_at, ${toInstant(now())})`;
     const profile = await keepingASupervisor(db, companyId, tx =>
       tx
         .updateTable('users')
-        .set({
-          deactivatedAt: active
-            ? null
-            : sql`coalesce(deactivated_at, ${toInstant(now())})`,
-        })
+        .set({fullName, ...(active !== undefined && {deactivatedAt})})
         .where('id', '=', id)
         .where('companyId', '=', companyId)
         .returning(PROFILE_COLUMNS)
         .executeTakeFirstOrThrow(() => notFound('person')),
-    );
+    ).catch((error: unknown) => {
+      throw isUniqueViolation(error) ? addressMovedOn() : error;
+    });
     announce.companyChanged(companyId);
-    if (!active) {
+    if (active === false) {
       announce.userDeactivated(id);
     }
     return profile;
   });
+
+  app.patch(
+    '/company',
+    supervisor,
+    async ({caller, body}): Promise<Company> => {
+      const company = await db
+        .updateTable('companies')
+        .set(renameSchema.parse(body))
+        .where('id', '=', caller.companyId)
+        .returning(['id', 'name', 'timezone'])
+        .executeTakeFirstOrThrow();
+      announce.companyChanged(company.id);
+      return company;
+    },
+  );
 }
+
+const addressMovedOn = (): ApiError =>
+  new ApiError(
+    409,
+    'email_taken',
+    'This account cannot be reactivated, since its address is in use again. Invite the person under another address.',
+  );
 
 /** Undoes a change that would leave nobody to run the company. */
 function keepingASupervisor(

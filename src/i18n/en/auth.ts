@@ -40,6 +40,8 @@ export const auth = {
     timezoneHint:
       'Days and hours are counted in it. It cannot be changed later.',
     timezoneExample: 'Type a large city near you',
+    noSuchCity:
+      'No such place is known. Try a larger city nearby, its English name, or your state or country.',
     fullName: 'Your name',
     submit: 'Create company',
   },

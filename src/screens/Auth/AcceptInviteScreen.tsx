@@ -2,22 +2,22 @@ import {setPasswordSchema} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, FormScreen} from '../../components';
+import {useSessionManager} from '../../context/SessionContext';
 import {useServerForm} from '../../hooks/useServerForm';
 import {CodeField} from './components/CodeField';
 import {EmailField, NewPasswordField} from './components/fields';
 import {Intro} from './components/Intro';
 import type {AuthScreenProps} from './routes';
-import {useSignIn} from './useSignIn';
 
 export function AcceptInviteScreen({
   route,
 }: AuthScreenProps<'AcceptInvite'>): ReactElement {
   const {t} = useTranslation();
-  const signIn = useSignIn();
+  const sessions = useSessionManager();
   const {control, ...form} = useServerForm(
     setPasswordSchema,
     {...route.params, code: '', password: ''},
-    proof => signIn('accept-invite', proof),
+    proof => sessions.signInWith('accept-invite', proof),
   );
 
   return (

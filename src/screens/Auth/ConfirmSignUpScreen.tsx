@@ -9,19 +9,17 @@ import {CodeField} from './components/CodeField';
 import {Intro} from './components/Intro';
 import {ResendButton} from './components/ResendButton';
 import type {AuthScreenProps} from './routes';
-import {useSignIn} from './useSignIn';
 
 export function ConfirmSignUpScreen({
   route,
 }: AuthScreenProps<'ConfirmSignUp'>): ReactElement {
   const {t} = useTranslation();
-  const {http} = useSessionManager();
-  const signIn = useSignIn();
-  const {email} = route.params;
+  const sessions = useSessionManager();
+  const {email, password, formId} = route.params;
   const {control, ...form} = useServerForm(
     verifySchema,
-    {email, code: ''},
-    proof => signIn('verify', proof),
+    {email, password, formId, code: ''},
+    proof => sessions.signInWith('verify', proof),
   );
 
   return (
@@ -31,7 +29,9 @@ export function ConfirmSignUpScreen({
       submitLabel={t('auth.signUp.submit')}>
       <Intro step={2}>{t('auth.codeSent', {email})}</Intro>
       <CodeField control={control} name="code" />
-      <ResendButton resend={() => mailSignUpCode(http, route.params)} />
+      <ResendButton
+        resend={() => mailSignUpCode(sessions.http, route.params)}
+      />
     </FormScreen>
   );
 }

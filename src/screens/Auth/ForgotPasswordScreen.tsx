@@ -1,7 +1,6 @@
 import {forgotPasswordSchema} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {mailResetCode} from '../../api/accounts';
 import {FormScreen} from '../../components';
 import {useSessionManager} from '../../context/SessionContext';
 import {useServerForm} from '../../hooks/useServerForm';
@@ -14,13 +13,13 @@ export function ForgotPasswordScreen({
   route,
 }: AuthScreenProps<'ForgotPassword'>): ReactElement {
   const {t} = useTranslation();
-  const {http} = useSessionManager();
+  const sessions = useSessionManager();
   const {control, ...form} = useServerForm(
     forgotPasswordSchema,
     route.params,
-    async request => {
-      await mailResetCode(http, request);
-      navigation.navigate('ResetPassword', request);
+    async ({email}) => {
+      await sessions.mailResetCode(email);
+      navigation.navigate('ResetPassword', {email});
     },
   );
 

@@ -1,7 +1,6 @@
 import {setPasswordSchema} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {mailResetCode} from '../../api/accounts';
 import {Banner, FormScreen} from '../../components';
 import {useSessionManager} from '../../context/SessionContext';
 import {useServerForm} from '../../hooks/useServerForm';
@@ -10,19 +9,17 @@ import {NewPasswordField} from './components/fields';
 import {Intro} from './components/Intro';
 import {ResendButton} from './components/ResendButton';
 import type {AuthScreenProps} from './routes';
-import {useSignIn} from './useSignIn';
 
 export function ResetPasswordScreen({
   route,
 }: AuthScreenProps<'ResetPassword'>): ReactElement {
   const {t} = useTranslation();
-  const {http} = useSessionManager();
-  const signIn = useSignIn();
+  const sessions = useSessionManager();
   const {email} = route.params;
   const {control, ...form} = useServerForm(
     setPasswordSchema,
     {email, code: '', password: ''},
-    proof => signIn('reset-password', proof),
+    proof => sessions.signInWith('reset-password', proof),
   );
 
   return (
@@ -38,7 +35,7 @@ export function ResetPasswordScreen({
         onSubmitEditing={form.submit}
       />
       <Banner tone="neutral" message={t('auth.reset.consequence')} />
-      <ResendButton resend={() => mailResetCode(http, {email})} />
+      <ResendButton resend={() => sessions.mailResetCode(email)} />
     </FormScreen>
   );
 }

@@ -25,27 +25,25 @@ import {CornerCircles} from './components/CornerCircles';
 import {EmailField} from './components/fields';
 import {SignInNotices} from './components/SignInNotices';
 import type {AuthScreenProps} from './routes';
-import {useSignIn} from './useSignIn';
 
 export function SignInScreen({
   navigation,
 }: AuthScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation();
-  const {http} = useSessionManager();
+  const sessions = useSessionManager();
   const {passkeys} = useDevice();
-  const signIn = useSignIn();
   const {control, setFocus, submit, busy, failure} = useServerForm(
     loginSchema,
     {email: '', password: ''},
-    login => signIn('login', login),
+    login => sessions.signInWith('login', login),
   );
   const email = useWatch({control, name: 'email'});
 
   const withPasskey = useTask(
     async () => {
-      const proof = await proveWithPasskey(http, passkeys);
+      const proof = await proveWithPasskey(sessions.http, passkeys);
       if (proof) {
-        await signIn('passkey', proof);
+        await sessions.signInWith('passkey', proof);
       }
     },
     error =>

@@ -1,7 +1,8 @@
 import {signUpSchema} from '@dayhaul/core';
 import moment from 'moment-timezone';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as newId} from 'uuid';
 import {mailSignUpCode} from '../../api/accounts';
 import {FormField, FormScreen} from '../../components';
 import {useSessionManager} from '../../context/SessionContext';
@@ -17,6 +18,7 @@ export function SignUpScreen({
 }: AuthScreenProps<'SignUp'>): ReactElement {
   const {t} = useTranslation();
   const {http} = useSessionManager();
+  const [formId] = useState(() => newId());
   const {control, ...form} = useServerForm(
     signUpSchema,
     {
@@ -25,6 +27,7 @@ export function SignUpScreen({
       fullName: '',
       email: '',
       password: '',
+      formId,
     },
     async signUp => {
       await mailSignUpCode(http, signUp);

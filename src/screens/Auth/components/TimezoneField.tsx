@@ -1,29 +1,20 @@
-import {findTimezone} from '@dayhaul/core';
-import moment from 'moment-timezone';
+import {findTimezone, type signUpSchema} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {z} from 'zod';
 import type {SignUp} from '../../../api/accounts';
-import {FormField, ListRow, RowGroup} from '../../../components';
-import {matchesSearch} from '../../../i18n/matchesSearch';
+import {FormField} from '../../../components';
+import {TimezoneSuggestions} from './TimezoneSuggestions';
 
-const MOST_SUGGESTED = 4;
-
-/** Typing a city offers the zones that are named after it. */
 export function TimezoneField({
   control,
 }: {
-  control: Control<SignUp>;
+  control: Control<z.input<typeof signUpSchema>, unknown, SignUp>;
 }): ReactElement {
   const {t} = useTranslation();
   const {field} = useController({control, name: 'timezone'});
-  const suggestions =
-    field.value.trim() === '' || findTimezone(field.value)
-      ? []
-      : moment.tz
-          .names()
-          .filter(zone => matchesSearch(zone, field.value))
-          .slice(0, MOST_SUGGESTED);
+  const search = field.value.trim();
 
   return (
     <>
@@ -37,16 +28,8 @@ export function TimezoneField({
         autoCorrect={false}
         selectTextOnFocus
       />
-      {suggestions.length > 0 && (
-        <RowGroup>
-          {suggestions.map(zone => (
-            <ListRow
-              key={zone}
-              title={zone}
-              onPress={() => field.onChange(zone)}
-            />
-          ))}
-        </RowGroup>
+      {search !== '' && !findTimezone(search) && (
+        <TimezoneSuggestions search={search} onPick={field.onChange} />
       )}
     </>
   );
