@@ -1,9 +1,13 @@
-import {LIMITS, type ClientEvents, type ServerEvents} from '@dayhaul/core';
+import {
+  LIMITS,
+  type ClientEvents,
+  type Profile,
+  type ServerEvents,
+} from '@dayhaul/core';
 import {createAdapter} from '@socket.io/postgres-adapter';
 import type {FastifyInstance} from 'fastify';
 import type pg from 'pg';
 import {Server, type Socket} from 'socket.io';
-import type {Caller} from '../accounts/sessions';
 import {createPool} from '../database/pool';
 
 /** What has changed on one company's board. */
@@ -20,13 +24,16 @@ interface InstanceEvents {
 /** What a client sends is unchecked, whatever the app's own types say. */
 type Received = Record<keyof ClientEvents, (...sent: unknown[]) => void>;
 
+/** Whose socket it is. */
+type Holder = Profile & {tokenHash: string};
+
 export type SocketServer = Server<
   Received,
   ServerEvents,
   InstanceEvents,
-  Caller
+  Holder
 >;
-export type Connection = Socket<Received, ServerEvents, InstanceEvents, Caller>;
+export type Connection = Socket<Received, ServerEvents, InstanceEvents, Holder>;
 
 declare module 'fastify' {
   interface FastifyInstance {
