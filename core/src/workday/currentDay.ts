@@ -4,32 +4,30 @@ import {byStart, findOpenJourney} from './replay';
 
 const NIGHT_SHIFT_SHOWN_MS = 12 * HOUR_MS;
 
-/** The last to start. A journey known only from a stray checklist or visit is no day. */
+/**
+ * The last day to start. A journey known only from a stray checklist or visit is
+ * no day, and an ended one that a wrong clock dated in the future is passed over.
+ */
 export function findNewestJourney<Replayed extends Progress>(
   journeys: readonly Replayed[],
+  now: number,
 ): Replayed | null {
   return (
     journeys
-      .filter(({state, endedAt}) => state !== 'off' || endedAt !== null)
+      .filter(({state, startedAt, endedAt}) =>
+        endedAt === null ? state !== 'off' : startedAt < now + HOUR_MS,
+      )
       .sort(byStart)
       .at(-1) ?? null
   );
 }
 
-/**
- * The driver's current day: the one that is open, or else the last one worked.
- * An ended day that a wrong clock dated in the future is passed over.
- */
+/** The driver's current day: the one that is open, or else the last one worked. */
 export function findCurrentJourney<Replayed extends Progress>(
   journeys: readonly Replayed[],
   now: number,
 ): Replayed | null {
-  return (
-    findOpenJourney(journeys) ??
-    findNewestJourney(
-      journeys.filter(({startedAt}) => startedAt < now + HOUR_MS),
-    )
-  );
+  return findOpenJourney(journeys) ?? findNewestJourney(journeys, now);
 }
 
 /** The date that screens open on: today, unless the current day is a night shift that is open or lately ended. */

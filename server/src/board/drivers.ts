@@ -1,4 +1,5 @@
 import {
+  findNewestJourney,
   toInstant,
   type BoardDriver,
   type DriverState,
@@ -11,9 +12,10 @@ const PREVIEW_CHARS = 200;
 
 interface StateRow extends Pick<
   DriverState,
-  'driverId' | 'plate' | 'updatedAt' | 'needsReview'
+  'driverId' | 'updatedAt' | 'needsReview'
 > {
-  progress: Progress | null;
+  readAt: string;
+  candidates: {progress: Progress; plate: string | null}[];
 }
 
 export async function readBoard(
@@ -49,45 +51,51 @@ export async function readDriverStates(
   return rows.map(toState);
 }
 
-/**
- * The newest journey is the last to start, so a late upload of an older day
- * rewinds nothing. One known only from a stray checklist or visit is no day.
- * One that a wrong clock dated in the future counts only until another is heard of.
- */
+/** The candidates leave out only history: the ended journeys before the last that has started. */
 function driversWhere(condition: RawBuilder<unknown>): RawBuilder<StateRow> {
   return sql`
-    select u.id as "driverId", u.full_name as "fullName", u.active, j.progress,
-      (select plate from vehicles
-        where company_id = u.company_id and id = j.vehicle_id) as plate,
+    select u.id as "driverId", u.full_name as "fullName", u.active, now() as "readAt",
+      (select coalesce(json_agg(json_build_object('progress', progress, 'plate', plate)), '[]')
+        from (
+          select progress, vehicle_id from journeys
+          where driver_id = u.id and ended_at is null
+          union all
+          select progress, vehicle_id from journeys
+          where driver_id = u.id and ended_at is not null and started_at > now()
+          union all
+          (select progress, vehicle_id from journeys
+          where driver_id = u.id and ended_at is not null and started_at <= now()
+          order by started_at desc, id desc limit 1)
+        ) j
+        left join vehicles v on v.company_id = u.company_id and v.id = j.vehicle_id
+      ) as candidates,
       (select received_at from ledger
         where user_id = u.id order by position desc limit 1) as "updatedAt",
       (select count(*) from reviews
         where user_id = u.id and seen_at is null) as "needsReview"
     from users u
-    left join lateral (
-      select progress, vehicle_id from journeys
-      where driver_id = u.id and (state <> 'off' or ended_at is not null)
-        and (started_at < now() + interval '1 hour' or id = (
-          select journey_id from ledger where user_id = u.id and kind = 'event'
-          order by position desc limit 1))
-      order by started_at desc limit 1
-    ) j on true
     where u.role = 'driver' and ${condition}`;
 }
 
 function toState({
   driverId,
-  progress,
-  plate,
+  readAt,
+  candidates,
   updatedAt,
   needsReview,
 }: StateRow): DriverState {
-  const state = progress?.state ?? 'off';
+  // The newest and not the open one, so that a late upload of an older day rewinds nothing.
+  const journey = findNewestJourney(
+    candidates.map(({progress, plate}) => ({...progress, plate})),
+    Date.parse(readAt),
+  );
+  const state = journey?.state ?? 'off';
   return {
     driverId,
     state,
-    since: progress && toInstant(progress.endedAt ?? progress.since),
-    plate: state === 'off' ? null : (plate ?? progress?.bind?.plate ?? null),
+    since: journey && toInstant(journey.endedAt ?? journey.since),
+    plate:
+      state === 'off' ? null : (journey?.plate ?? journey?.bind?.plate ?? null),
     updatedAt,
     needsReview,
   };

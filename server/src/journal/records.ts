@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  findOpenJourney,
   shiftDate,
   startOfDate,
   toInstant,
@@ -79,14 +80,12 @@ export async function readOpenJourney(
   db: Queries,
   driverId: string,
 ): Promise<WorkRecord[]> {
-  const open = await journeysOf(db, driverId)
+  const unended = await journeysOf(db, driverId)
+    .select('progress')
     .where('endedAt', 'is', null)
-    .where('state', '<>', 'off')
-    .orderBy('startedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(1)
     .execute();
-  const records = await readRecords(db, driverId, open);
+  const open = findOpenJourney(unended.map(({progress}) => progress));
+  const records = open ? await readJourney(db, driverId, open.journeyId) : [];
   return records.map(record => record.item);
 }
 
