@@ -16,6 +16,7 @@ export * from './wire/fields';
 export * from './wire/items';
 export * from './wire/me';
 export * from './wire/payloads';
+export * from './wire/photos';
 export * from './wire/phones';
 export * from './wire/reads';
 export * from './workday/currentDay';

@@ -4,6 +4,7 @@ import * as setup from './migrations/002-setup';
 import * as records from './migrations/003-records';
 import * as instances from './migrations/004-instances';
 import * as reviews from './migrations/006-reviews';
+import * as photoParts from './migrations/007-photo-parts';
 import * as leaversAndPlates from './migrations/009-accounts';
 import type {Queries} from './open';
 
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-records': records,
   '004-instances': instances,
   '006-reviews': reviews,
+  '007-photo-parts': photoParts,
   '009-accounts': leaversAndPlates,
 };
 

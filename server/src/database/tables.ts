@@ -168,6 +168,15 @@ export interface Tables {
     bytes: Buffer;
     receivedAt: string;
   };
+  photoParts: {
+    ownerId: string;
+    photoId: string;
+    uploadKey: string;
+    start: number;
+    contentType: string;
+    bytes: Buffer;
+    receivedAt: string;
+  };
   reviews: {
     id: GeneratedAlways<number>;
     companyId: string;

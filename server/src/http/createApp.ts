@@ -1,10 +1,12 @@
 import type {Socket} from 'node:net';
-import {LIMITS, SERVER_HEADER} from '@dayhaul/core';
+import {HOUR_MS, LIMITS, MINUTE_MS, SERVER_HEADER} from '@dayhaul/core';
 import Fastify, {type FastifyError, type FastifyInstance} from 'fastify';
 import {notFound, notJson, sendError} from './errors';
 
-/** Longer than the app allows a photo upload. */
-const REQUEST_TIMEOUT_MS = 150_000;
+/** A call is cut when it falls silent, and not for being slow. */
+const SILENCE_MS = MINUTE_MS;
+/** The largest photo takes 70 minutes at 10 kbit/s. */
+const REQUEST_TIMEOUT_MS = 2 * HOUR_MS;
 
 export interface HttpOptions {
   /** Without it, nothing is logged. */
@@ -19,6 +21,7 @@ export function createApp({log, trustedProxies}: HttpOptions): FastifyInstance {
     logger: log ? {...log, serializers: {err: describeError}} : false,
     trustProxy: trustedProxies,
     bodyLimit: LIMITS.itemBytes,
+    connectionTimeout: SILENCE_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => sendError(reply, error),
