@@ -9,6 +9,7 @@ export const ANA = numberedId(1);
 export const BEN = numberedId(2);
 export const SITE = numberedId(3);
 export const TEMPLATE = numberedId(4);
+export const COMPANY = numberedId(5);
 
 /** The same ids in every run. */
 export function idMaker(first = 100): () => string {

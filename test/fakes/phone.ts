@@ -1,74 +1,56 @@
-import {subjectOf, type Envelope} from '@dayhaul/core';
-import pLimit from 'p-limit';
-import type {Clock, Device} from '../../src/device';
-import {createRecentLog} from '../../src/device/recentLog';
+import type {Clock} from '../../src/device';
+import type {OutboxStatus, SessionEnd} from '../../src/outbox';
+import {selectOutboxStatus} from '../../src/redux/selectors';
+import type {RootState} from '../../src/redux/store';
 import {
-  Outbox,
-  type OutboxParts,
-  type OutboxView,
-  type SessionEnd,
-} from '../../src/outbox';
-import {
-  forgetToken,
-  readSavedToken,
-  saveToken,
-} from '../../src/session/savedSession';
-import {never, withTimeout} from './clock';
+  DEFAULT_FACTORIES,
+  type SessionFactories,
+} from '../../src/session/factories';
+import type {Session} from '../../src/session/session';
+import {SessionManager} from '../../src/session/sessionManager';
+import {FakeDevice} from './device';
+import {adapterOver} from './http';
 import {idMaker} from './ids';
 import {MemorySocket} from './socket';
-import {MemorySecrets, MemoryStorage} from './storage';
-import {jpegOf, type Answerer, type Call} from './wire';
+import {jpegOf, type Answerer} from './wire';
 
-/** One call to storage, the keychain or the photo folder. */
-export interface DiskCall {
-  action: 'read' | 'write' | 'remove';
-  keys: string[];
-  rows?: Record<string, string>;
-}
+export {soundDisk, type DiskBehaviour, type DiskCall} from './device';
 
-export type DiskBehaviour = <Result>(
-  call: DiskCall,
-  perform: () => Promise<Result>,
-) => Promise<Result>;
+export type PhoneSession = Session & {socket: MemorySocket};
 
-export const soundDisk: DiskBehaviour = (_, perform) => perform();
-
-export interface PhoneSession {
-  userId: string;
-  token: string;
-  outbox: Outbox;
-  socket: MemorySocket;
-  /** What the outbox last told the screens. */
-  shown: OutboxView;
-}
-
-/** One run of the app. Once killed, it does nothing more and hears nothing more. */
-class Process {
-  alive = true;
-  readonly diskTurns = pLimit(1);
-
-  async run<Result>(work: () => Promise<Result>): Promise<Result> {
-    return this.alive ? work().finally(() => this.alive || never()) : never();
-  }
-}
-
-/** The real outbox on a phone whose disk and network a test controls, and which it can kill. */
-export class FakePhone {
-  readonly storage = new MemoryStorage();
-  readonly secrets = new MemorySecrets();
-  readonly photoFiles = new Map<string, Buffer>();
+/** The app without its screens, on the fake device: its own session manager, store, services and axios. */
+export class FakePhone extends FakeDevice {
   newId = idMaker();
-  disk = soundDisk;
+  /** Null while the app is not running. */
+  sessions: SessionManager | null = null;
+  /** Called whenever the screens would draw again. */
   onShow: (session: PhoneSession) => void = () => {};
-  session: PhoneSession | null = null;
-  lastSessionEnd: SessionEnd | null = null;
-  private process = new Process();
-  private lastOpened: Outbox | null = null;
+  /** Asked when the app opens its socket. A test's own `connect` always works. */
+  socketCanConnect = (): boolean => true;
 
-  constructor(
-    private readonly clock: Clock,
-    public network: Answerer,
-  ) {}
+  get session(): PhoneSession | null {
+    const state = this.sessions?.getState();
+    return state?.phase === 'signed_in'
+      ? (state.session as PhoneSession)
+      : null;
+  }
+
+  /** What Sign-in says of the last session. Null on any other screen. */
+  get lastSessionEnd(): SessionEnd | null {
+    const state = this.sessions?.getState();
+    if (state?.phase !== 'signed_out') {
+      return null;
+    }
+    return state.expired ? 'expired' : 'signed_out';
+  }
+
+  get state(): RootState {
+    return this.session!.store.getState();
+  }
+
+  get status(): OutboxStatus {
+    return selectOutboxStatus(this.state);
+  }
 
   takePhoto(): string {
     const photoId = this.newId();
@@ -77,144 +59,58 @@ export class FakePhone {
   }
 
   kill(): void {
-    this.process.alive = false;
-    this.process = new Process();
-    this.session = null;
-    this.lastOpened = null;
+    super.kill();
+    this.sessions = null;
   }
 
   /** Opens the saved session, if there is one. */
-  async start(): Promise<void> {
-    const token = await readSavedToken(this.vaults(this.process));
-    if (token) {
-      this.enter(await this.open(token));
-    }
+  start(): Promise<void> {
+    return this.launch().resume();
   }
 
-  async signIn(token: string): Promise<void> {
-    const session = await this.open(token);
-    await session.outbox.staySignedIn();
-    await saveToken(this.vaults(this.process), token);
-    this.enter(session);
+  signIn(token: string): Promise<void> {
+    return this.launch().signIn(token);
   }
 
-  private async open(token: string): Promise<PhoneSession> {
+  /** Puts `network` below axios and the socket. */
+  protected factories(clock: Clock): SessionFactories {
     const {process} = this;
-    this.session = null;
-    await process.run(async () => this.lastOpened?.close());
-
-    const userId = subjectOf(token);
-    const vaults = this.vaults(process);
-    const {socket, ...links} = this.links(process, token);
-    const outbox = await Outbox.open({
-      ...links,
-      userId,
-      storage: vaults.storage,
-      log: createRecentLog(links.clock),
+    const send: Answerer = call => process.run(() => this.network(call));
+    return {
       newId: () => this.newId(),
-      endSession: how => {
-        this.session = null;
-        this.lastSessionEnd = how;
-        return forgetToken(vaults);
+      createHttp(...parts) {
+        const http = DEFAULT_FACTORIES.createHttp(...parts);
+        http.defaults.adapter = adapterOver(send, clock);
+        return http;
       },
-    });
-    this.lastOpened = outbox;
-    return {userId, token, outbox, socket, shown: outbox.view()};
-  }
-
-  private enter(session: PhoneSession): void {
-    this.session = session;
-    const show = (view: OutboxView): void => {
-      session.shown = view;
-      if (this.session === session) {
-        this.onShow(session);
-      }
-    };
-    session.outbox.onChange(show);
-    show(session.outbox.view());
-    session.socket.on('connect', () => session.outbox.sendNow()).connect();
-  }
-
-  private onDisk<Result>(
-    process: Process,
-    call: DiskCall,
-    perform: () => Promise<Result>,
-  ): Promise<Result> {
-    return process.diskTurns(() =>
-      process.run(() => this.disk(call, () => process.run(perform))),
-    );
-  }
-
-  private vaults(process: Process): Pick<Device, 'storage' | 'secrets'> {
-    const {storage, secrets} = this;
-    const via = <Result>(
-      action: DiskCall['action'],
-      perform: () => Promise<Result>,
-      keys: string[] = [],
-      rows?: DiskCall['rows'],
-    ) => this.onDisk(process, {action, keys, rows}, perform);
-    return {
-      storage: {
-        getAllKeys: () => via('read', () => storage.getAllKeys()),
-        getMany: keys => via('read', () => storage.getMany(keys), keys),
-        setMany: rows =>
-          via('write', () => storage.setMany(rows), Object.keys(rows), rows),
-        removeMany: keys => via('remove', () => storage.removeMany(keys), keys),
-      },
-      secrets: {
-        readToken: () => via('read', () => secrets.readToken()),
-        writeToken: token => via('write', () => secrets.writeToken(token)),
-        clearToken: () => via('remove', () => secrets.clearToken()),
-      },
+      createSocket: ({token}) =>
+        new MemorySocket(
+          clock,
+          envelope =>
+            send({route: 'socket', token, id: envelope.id, envelope}).then(
+              ({body}) => JSON.parse(body),
+            ),
+          () => this.socketCanConnect(),
+        ),
     };
   }
 
-  private links(
-    process: Process,
-    token: string,
-  ): Pick<OutboxParts, 'clock' | 'transport' | 'photos'> & {
-    socket: MemorySocket;
-  } {
-    const {photoFiles} = this;
-    const clock: Clock = {
-      now: () => this.clock.now(),
-      uptime: () => this.clock.uptime(),
-      schedule: (ms, task) =>
-        this.clock.schedule(ms, () => process.alive && task()),
-    };
-    const send = (call: Call) => process.run(() => this.network(call));
-    const sendItem = (route: 'post' | 'socket', envelope: Envelope) =>
-      send({route, token, id: envelope.id, envelope});
-    const socket = new MemorySocket(clock, async envelope =>
-      JSON.parse((await sendItem('socket', envelope)).body),
-    );
-    return {
-      clock,
-      socket,
-      transport: {
-        socket,
-        post: (envelope, timeoutMs) =>
-          withTimeout(clock, timeoutMs, sendItem('post', envelope)),
-        photoTarget: id => ({url: `/photos/${id}`, headers: {}}),
-      },
-      photos: {
-        locate: id =>
-          this.onDisk(process, {action: 'read', keys: [id]}, async () =>
-            photoFiles.has(id) ? `file:///${id}.jpg` : null,
-          ),
-        remove: id =>
-          this.onDisk(process, {action: 'remove', keys: [id]}, async () => {
-            photoFiles.delete(id);
-          }),
-        upload: async (id, {timeoutMs}) => {
-          const bytes = photoFiles.get(id);
-          if (!bytes) {
-            throw new Error('No such file');
-          }
-          const reply = send({route: 'photo', token, id, bytes});
-          return withTimeout(clock, timeoutMs, reply);
-        },
-      },
-    };
+  private launch(): SessionManager {
+    if (!this.sessions) {
+      const device = this.forApp();
+      const sessions = new SessionManager(device, this.factories(device.clock));
+      sessions.subscribe(() => this.sessions === sessions && this.watch());
+      this.sessions = sessions;
+    }
+    return this.sessions;
+  }
+
+  private watch(): void {
+    const {session} = this;
+    if (session) {
+      const show = () => this.session === session && this.onShow(session);
+      session.store.subscribe(show);
+      show();
+    }
   }
 }

@@ -1,21 +1,57 @@
-import type {Envelope} from '@dayhaul/core';
+import {SERVER_HEADER, type Envelope} from '@dayhaul/core';
 import type {HttpReply} from '../../src/device';
 
-/** One call of the outbox. `id` names the item or the photo. */
-export type Call = {token: string; id: string} & (
+/** Names are in lower case. */
+export type Headers = Record<string, string>;
+
+/** A call that carries an item or a photo, which `id` names. */
+export type Delivery = {token: string; id: string} & (
   | {route: 'post' | 'socket'; envelope: Envelope}
-  | {route: 'photo'; bytes: Buffer}
+  | {route: 'photo'; bytes: Buffer; headers: Headers}
 );
 
-/** Over the socket only the reply's body reaches the phone. */
-export type Answerer = (call: Call) => Promise<HttpReply>;
-
-export function json(status: number, body: object): HttpReply {
-  return {status, body: JSON.stringify(body)};
+/** Any other HTTP call. `id` is its method and path, like "GET /me". */
+export interface Request {
+  route: 'http';
+  token: string;
+  id: string;
+  query: Record<string, string>;
+  headers: Headers;
+  body?: unknown;
 }
 
-export function portalPage(status = 200): HttpReply {
-  return {status, body: '<html><h1>Welcome to Hotel Wi-Fi</h1></html>'};
+export type Call = Delivery | Request;
+
+export interface Reply extends HttpReply {
+  headers?: Headers;
+}
+
+/** Over the socket only the reply's body reaches the phone. */
+export type Answerer = (call: Call) => Promise<Reply>;
+
+export function envelopeOf(call: Call): Envelope | undefined {
+  return 'envelope' in call ? call.envelope : undefined;
+}
+
+/** An answer of our own server. */
+export function json(status: number, body: object): Reply {
+  return {
+    status,
+    headers: {'content-type': 'application/json', [SERVER_HEADER]: '1'},
+    body: JSON.stringify(body),
+  };
+}
+
+export function portalJson(status: number, body: object): Reply {
+  return {...json(status, body), headers: {'content-type': 'application/json'}};
+}
+
+export function portalPage(status = 200): Reply {
+  return {
+    status,
+    headers: {'content-type': 'text/html'},
+    body: '<html><h1>Welcome to Hotel Wi-Fi</h1></html>',
+  };
 }
 
 export const UNAVAILABLE = json(503, {
@@ -34,7 +70,15 @@ export function jpegOf(photoId: string): Buffer {
 
 /** The same call with content that the server has to refuse. */
 export function spoiled(call: Call): Call {
-  return call.route === 'photo'
-    ? {...call, bytes: Buffer.alloc(0)}
-    : {...call, envelope: {...call.envelope, payload: 'spoiled' as never}};
+  switch (call.route) {
+    case 'http':
+      return call;
+    case 'photo':
+      return {...call, bytes: Buffer.alloc(0)};
+    default:
+      return {
+        ...call,
+        envelope: {...call.envelope, payload: 'spoiled' as never},
+      };
+  }
 }

@@ -1,7 +1,7 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@dayhaul/core';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {START_TIME} from '../fakes/clock';
-import {ANA, idMaker} from '../fakes/ids';
+import {ANA} from '../fakes/ids';
 import {soundDisk} from '../fakes/phone';
 import {END_DAY, message, otherWork, PAUSE, START_DAY} from '../fakes/taps';
 import {offline} from '../fakes/wire';
@@ -86,9 +86,7 @@ describe('deleting a note', () => {
 describe("another phone's records", () => {
   let other: Rig;
   beforeEach(async () => {
-    other = await Rig.signedIn();
-    other.phone.newId = idMaker(5_000);
-    await other.restart();
+    other = await rig.anotherPhone();
   });
 
   test('merge by id, carry the open day over, and are not sent again', async () => {

@@ -21,7 +21,7 @@ test('logout is blocked while a day is open', async () => {
 });
 
 test('a logout outlives a restart and goes last, behind later records too', async () => {
-  const {token} = rig.phone.session;
+  const {token} = rig.phone.secrets;
   await rig.record(START_DAY, END_DAY, LOGOUT, message(ANA, 'Bye'));
   await rig.restart();
   expect(rig.status).toMatchObject({logoutQueued: true, waiting: 3});
@@ -45,6 +45,7 @@ test("it clears the session and that user's sent history, and nothing else", asy
   expect(rig.phone.lastSessionEnd).toBe('signed_out');
   expect([...rig.phone.photoFiles.keys()]).toEqual([bensPhoto]);
   expect([...rig.phone.storage.rows.keys()]).toEqual([
+    `u/${ANA}/m/state/settings`,
     `u/${BEN}/counter`,
     `u/${ANA}/m/draft/message`,
     `u/${ANA}/counter`,
@@ -53,7 +54,7 @@ test("it clears the session and that user's sent history, and nothing else", asy
 });
 
 test('it also clears a day that is open on another phone', async () => {
-  const other = await Rig.signedIn();
+  const other = await rig.anotherPhone();
   await other.startDay(2);
   await rig.record(LOGOUT);
   await rig.outbox.adopt(other.outbox.view().journeys[0]);

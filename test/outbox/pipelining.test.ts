@@ -17,6 +17,8 @@ async function freshBacklog(count, networkFor = _ids => rig.server.answer) {
   rig.setNetwork(never);
   const ids = await rig.startDay(count);
   rig.setNetwork(rig.slow(ROUND_TRIP_MS, networkFor(ids)));
+  // Its connecting would prompt a second try.
+  rig.phone.socketCanConnect = () => false;
   await rig.restart();
   return ids;
 }

@@ -1,7 +1,10 @@
 import type {Item, Tap} from '@dayhaul/core';
+import {onTestFinished} from 'vitest';
 import type {Outbox, OutboxStatus} from '../../src/outbox';
+import {selectJourneys} from '../../src/redux/selectors';
 import {FakeClock} from '../fakes/clock';
-import {ANA} from '../fakes/ids';
+import {driveGlobalTimers} from '../fakes/globalTimers';
+import {ANA, idMaker} from '../fakes/ids';
 import {
   FakePhone,
   soundDisk,
@@ -10,7 +13,13 @@ import {
 } from '../fakes/phone';
 import {FakeServer} from '../fakes/server';
 import {checklist, START_DAY} from '../fakes/taps';
-import {offline, spoiled, type Answerer, type Call} from '../fakes/wire';
+import {
+  offline,
+  spoiled,
+  type Answerer,
+  type Delivery,
+  type Request,
+} from '../fakes/wire';
 
 export function failing(...actions: DiskCall['action'][]): DiskBehaviour {
   return (call, perform) =>
@@ -19,29 +28,48 @@ export function failing(...actions: DiskCall['action'][]): DiskBehaviour {
       : perform();
 }
 
-/** Ana's phone and a server in memory. The phone begins with no signal. */
+/** Ana's phone and a server in memory. Once she has signed in, the phone has no signal. */
 export class Rig {
-  readonly clock = new FakeClock();
-  readonly server = new FakeServer(this.clock);
-  /** Every call since the network last changed. */
-  calls: (Call & {at: number})[] = [];
+  readonly phone: FakePhone;
+  /** Every item and photo sent since the network last changed. */
+  calls: (Delivery & {at: number})[] = [];
+  /** Every other call since then. */
+  requests: (Request & {at: number})[] = [];
   diskCalls: DiskCall[] = [];
   disk = soundDisk;
   journeyId = '';
   private network = offline;
-  readonly phone = new FakePhone(this.clock, call => {
-    this.calls.push({...call, at: this.clock.elapsed});
-    return this.network(call);
-  });
 
-  static async signedIn(): Promise<Rig> {
-    const rig = new Rig();
-    rig.phone.disk = (call, perform) => {
-      rig.diskCalls.push(call);
-      return rig.disk(call, perform);
+  private constructor(
+    readonly clock: FakeClock,
+    readonly server: FakeServer,
+  ) {
+    this.phone = new FakePhone(clock, call => {
+      const at = clock.elapsed;
+      if (call.route === 'http') {
+        this.requests.push({...call, at});
+      } else {
+        this.calls.push({...call, at});
+      }
+      return this.network(call);
+    });
+    this.phone.disk = (call, perform) => {
+      this.diskCalls.push(call);
+      return this.disk(call, perform);
     };
-    await rig.signIn();
-    return rig;
+  }
+
+  static signedIn(): Promise<Rig> {
+    const clock = new FakeClock();
+    onTestFinished(driveGlobalTimers(clock));
+    return new Rig(clock, new FakeServer(clock)).signInAndLoseSignal();
+  }
+
+  /** Ana's second phone, with the same clock and server. */
+  anotherPhone(): Promise<Rig> {
+    const other = new Rig(this.clock, this.server);
+    other.phone.newId = idMaker(500_000);
+    return other.signInAndLoseSignal();
   }
 
   get outbox(): Outbox {
@@ -50,11 +78,13 @@ export class Rig {
 
   /** As the screens last heard it. */
   get status(): OutboxStatus {
-    return this.phone.session!.shown.status;
+    return this.phone.status;
   }
 
   get shownIds(): string[] {
-    return this.phone.session!.shown.journeys.flat().map(({id}) => id);
+    return selectJourneys(this.phone.state).flatMap(({steps}) =>
+      steps.map(step => step.record.id),
+    );
   }
 
   get storedIds(): string[] {
@@ -131,6 +161,13 @@ export class Rig {
     const [key] = this.phone.storage.keysWith(...keyParts);
     this.phone.storage.rows.set(key, GARBAGE);
     return key;
+  }
+
+  private async signInAndLoseSignal(): Promise<Rig> {
+    this.setNetwork();
+    await this.signIn();
+    this.setNetwork(offline);
+    return this;
   }
 }
 

@@ -1,130 +1,91 @@
-import {randomUUID as newId} from 'node:crypto';
-import {DEFAULT_WORK_RULE} from '@dayhaul/core';
-import {createRecentLog} from '../../src/device/recentLog';
-import {Outbox} from '../../src/outbox';
-import {profileLoaded} from '../../src/redux/profileSlice';
-import {openStore} from '../../src/redux/store';
-import {driverServices} from '../../src/services/driverServices';
+import {onTestFinished} from 'vitest';
 import {FakeClock} from '../fakes/clock';
-import {MemoryStorage} from '../fakes/storage';
+import {driveGlobalTimers} from '../fakes/globalTimers';
+import {ANA} from '../fakes/ids';
+import {FakePhone} from '../fakes/phone';
+import {FakeServer} from '../fakes/server';
+import {offline} from '../fakes/wire';
 
-/** A driver's real services, outbox and store, on a phone with no signal until `online` is set. */
-export async function openCab(company = {}) {
+/** A signed-in driver with location granted, and no signal until `online` is set. */
+export async function openCab(setup = {}) {
   const clock = new FakeClock();
-  const storage = new MemoryStorage();
-  const write = storage.setMany.bind(storage);
-  storage.setMany = rows =>
-    cab.diskFull ? Promise.reject(new Error('Disk full')) : write(rows);
+  onTestFinished(driveGlobalTimers(clock));
+  const server = new FakeServer(clock);
+  let refreshing = false;
+  const phone = new FakePhone(clock, call =>
+    cab.online || (refreshing && call.route === 'http')
+      ? server.answer(call)
+      : offline(call),
+  );
+  phone.granted.add('location');
+  phone.disk = (call, perform) =>
+    cab.diskFull && call.action === 'write'
+      ? Promise.reject(new Error('Disk full'))
+      : perform();
 
-  const watchers = new Set();
-  const onForeground = new Set();
-  const join = listeners => listener => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  };
-  const alarms = new Map();
-  const device = {
-    clock,
-    log: createRecentLog(clock),
-    location: {watch: join(watchers)},
-    lifecycle: {subscribe: join(onForeground)},
-    permissions: {isGranted: async () => cab.locationGranted},
-    backgroundService: {
-      start: async ({title}) => (cab.service = title),
-      stop: async () => (cab.service = null),
-    },
-    notifications: {
-      cancel: async id => killed || alarms.get(id)?.(),
-      async schedule({id, title}, at) {
-        alarms.get(id)?.();
-        alarms.set(
-          id,
-          clock.schedule(Math.max(0, at - clock.now()), () =>
-            cab.tray.push(title),
-          ),
-        );
-      },
-    },
-  };
-
-  const userId = newId();
-  let me = {
-    profile: {id: userId, role: 'driver'},
-    company: {timezone: 'UTC'},
-    workRule: DEFAULT_WORK_RULE,
-    standardChanges: [],
-    sites: [],
-    ...company,
-  };
-  let killed = false;
-
-  async function start() {
-    const outbox = await Outbox.open({
-      userId,
-      storage,
-      clock,
-      log: device.log,
-      newId,
-      transport: {
-        post: async ({id}) =>
-          cab.online
-            ? {status: 200, body: JSON.stringify({id, status: 'stored'})}
-            : Promise.reject(new Error('No signal')),
-      },
-    });
-    const store = await openStore(outbox);
-    store.dispatch(profileLoaded(me));
-    const record = tap => outbox.record(tap);
-    Object.assign(cab, {
-      outbox,
-      store,
-      stop: driverServices({device, outbox, store, record}),
-    });
+  /** Lets the phone fetch its profile, and send nothing. */
+  async function fetchSetup(change, prompt) {
+    server.setup = {...server.setup, ...change};
+    refreshing = true;
+    await prompt();
     await clock.advance();
+    refreshing = false;
   }
 
   const cab = {
     clock,
-    watchers,
-    tray: [],
-    service: null,
+    phone,
+    server,
     online: false,
     diskFull: false,
-    locationGranted: true,
+    get outbox() {
+      return phone.session.outbox;
+    },
+    get store() {
+      return phone.session.store;
+    },
+    get locationWatches() {
+      return phone.system.listenerCount('fix');
+    },
+    get tray() {
+      return phone.tray.map(({title}) => title);
+    },
+    get service() {
+      return phone.service?.title ?? null;
+    },
     async tap(...taps) {
       for (const tap of taps) {
-        await cab.outbox.record(tap);
+        await phone.session.record(tap);
       }
       await clock.advance();
     },
+    takeFix({lat, lng}) {
+      phone.system.emit('fix', {lat, lng, accuracyM: 10, at: clock.now()});
+    },
     /** One fix every 30 s. */
     async passBy(...places) {
-      for (const {lat, lng} of places) {
-        watchers.forEach(onFix =>
-          onFix({lat, lng, accuracyM: 10, at: clock.now()}),
-        );
+      for (const place of places) {
+        cab.takeFix(place);
         await clock.advance(30_000);
       }
     },
-    changeCompany(change) {
-      me = {...me, ...change};
-      cab.store.dispatch(profileLoaded(me));
-      return clock.advance();
-    },
+    changeCompany: change => fetchSetup(change, () => phone.session.refresh()),
     toForeground() {
-      onForeground.forEach(listener => listener(true));
+      phone.setForeground(true);
       return clock.advance();
     },
     /** The phone keeps its alarms when the app is killed. */
     async restart(deadMs = 0) {
-      killed = true;
-      cab.stop();
-      await cab.outbox.close();
+      phone.kill();
       await clock.advance(deadMs);
-      killed = false;
-      await start();
+      await phone.start();
+      await clock.advance();
+    },
+    expireSession() {
+      server.revokeTokens();
+      return cab.changeCompany({});
     },
   };
-  await start();
+  await fetchSetup(setup, () => phone.signIn(server.issueToken(ANA)));
   return cab;
 }

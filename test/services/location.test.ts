@@ -36,24 +36,22 @@ function visitsOf({outbox}) {
 
 test('one watch runs while the day is open and location is granted', async () => {
   const cab = await openCab();
-  const watches = [cab.watchers.size];
+  const watches = [cab.locationWatches];
   await cab.tap(START_DAY);
   for (const granted of [true, false, true]) {
-    cab.locationGranted = granted;
+    cab.phone.granted[granted ? 'add' : 'delete']('location');
     await cab.toForeground();
-    watches.push(cab.watchers.size);
+    watches.push(cab.locationWatches);
   }
   await cab.tap(END_DAY);
-  expect([...watches, cab.watchers.size]).toEqual([0, 1, 0, 1, 0]);
+  expect([...watches, cab.locationWatches]).toEqual([0, 1, 0, 1, 0]);
 });
 
 test('a fix runs a try whose timer has stalled', async () => {
   const cab = await onDuty();
   cab.online = true;
   cab.clock.jump(MINUTE_MS);
-  cab.watchers.forEach(onFix =>
-    onFix({...ROAD, accuracyM: 10, at: cab.clock.now()}),
-  );
+  cab.takeFix(ROAD);
   await cab.clock.advance();
   expect(cab.outbox.entries()).toEqual([]);
 });
@@ -62,7 +60,7 @@ test('nothing runs for a supervisor', async () => {
   const cab = await openCab({profile: {role: 'supervisor'}});
   await cab.tap(START_DAY);
   await cab.clock.advance(9 * HOUR_MS);
-  expect([cab.watchers.size, cab.service, cab.tray]).toEqual([0, null, []]);
+  expect([cab.locationWatches, cab.service, cab.tray]).toEqual([0, null, []]);
 });
 
 describe('a visit', () => {

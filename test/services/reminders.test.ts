@@ -64,7 +64,7 @@ test('the switch in Settings holds reminders back until it is on again', async (
 
 test('the end of the session cancels reminders, fixes and the service', async () => {
   const cab = await driving();
-  cab.stop();
+  await cab.expireSession();
   await cab.clock.advance(9 * HOUR_MS);
-  expect([cab.tray, cab.watchers.size, cab.service]).toEqual([[], 0, null]);
+  expect([cab.tray, cab.locationWatches, cab.service]).toEqual([[], 0, null]);
 });

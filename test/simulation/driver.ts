@@ -1,12 +1,11 @@
 import {
   DAY_MS,
-  findOpenJourney,
   HOUR_MS,
-  replayJourney,
   RuleBroken,
   type Journey,
   type Tap,
 } from '@dayhaul/core';
+import {selectJourneys, selectOpenJourney} from '../../src/redux/selectors';
 import {ignoreStorageFailure} from '../../src/storage/disk';
 import type {PhoneSession} from '../fakes/phone';
 import * as taps from '../fakes/taps';
@@ -18,12 +17,14 @@ const CLOCK_JUMPS_MS = [HOUR_MS, 3 * DAY_MS, 100 * DAY_MS].flatMap(ms => [
   -ms,
 ]);
 
+const ON_THE_ROAD = {lat: 52, lng: 13, accuracyM: 10};
+
 function pick<Value>(values: Value[], choice: number): Value {
   return values[choice % values.length];
 }
 
-function openDay({shown}: PhoneSession): Journey | null {
-  return findOpenJourney(shown.journeys.map(replayJourney));
+function openDay({store}: PhoneSession): Journey | null {
+  return selectOpenJourney(store.getState());
 }
 
 /** What Home offers in the state that it shows. */
@@ -51,7 +52,7 @@ export class Driver {
 
   act(session: PhoneSession, {action, choice}: ScenarioStep): void {
     const {backend, clock, luck, network, phone, referee} = this.world;
-    const {userId, outbox, socket, shown} = session;
+    const {userId, outbox, socket, store} = session;
     const failedIds = outbox
       .entries()
       .filter(entry => entry.state === 'failed')
@@ -83,8 +84,8 @@ export class Driver {
         return form && this.tap(session, form);
       }
       case 'delete_note': {
-        const noted = shown.journeys
-          .flat()
+        const noted = selectJourneys(store.getState())
+          .flatMap(({steps}) => steps.map(step => step.record))
           .findLast(record => record.kind === 'event' && record.payload.note);
         return (
           noted && this.tap(session, {type: 'delete_note', eventId: noted.id})
@@ -106,11 +107,17 @@ export class Driver {
       case 'send_now':
         return outbox.sendNow();
       case 'location_fix':
-        return outbox.sendIfDue();
+        phone.system.emit('fix', {...ON_THE_ROAD, at: clock.now()});
+        return;
+      case 'toggle_foreground':
+        return phone.setForeground(!phone.inForeground);
       case 'toggle_signal':
         network.hasSignal = !network.hasSignal;
         // The phone does not always notice.
-        return choice % 4 === 3 ? undefined : outbox.sendNow();
+        if (choice % 4 < 3) {
+          phone.system.emit('network', network.hasSignal);
+        }
+        return;
       case 'toggle_socket':
         if (socket.connectionId() === null) {
           return socket.connect();
@@ -124,8 +131,8 @@ export class Driver {
         const ms = pick(CLOCK_JUMPS_MS, choice);
         luck.count(ms > 0 ? 'clock_forward' : 'clock_back');
         clock.jump(ms);
-        void outbox.prune();
-        return;
+        // The driver comes back from the phone's settings.
+        return phone.setForeground(true);
       }
       case 'lose_photo': {
         const waiting = referee.owedBy(userId).flatMap(made => made.photoIds);
@@ -162,9 +169,9 @@ export class Driver {
     this.tap(session, form);
   }
 
-  private tap({outbox, userId}: PhoneSession, tap: Tap): void {
+  private tap({record, userId}: PhoneSession, tap: Tap): void {
     const {luck, phone, referee} = this.world;
-    outbox.record(tap).then(
+    record(tap).then(
       items => {
         items.forEach(({kind, id}) => luck.log(`saved ${kind} ${id}`));
         if (tap.type === 'logout') {

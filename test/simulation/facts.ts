@@ -45,6 +45,9 @@ export class Facts {
   }
 
   noteAnswer(call: Call, reply: HttpReply): void {
+    if (call.route === 'http') {
+      return;
+    }
     const {status, kept} = JSON.parse(reply.body);
     const kind = call.route === 'photo' ? null : call.envelope.kind;
     if (status === 'stored' && kind === 'logout') {

@@ -1,14 +1,16 @@
 import {SESSION_ENDED} from '@dayhaul/core';
-import type {HttpReply} from '../../src/device';
 import {never} from '../fakes/clock';
 import type {DiskBehaviour} from '../fakes/phone';
 import {
+  envelopeOf,
   json,
   offline,
+  portalJson,
   portalPage,
   spoiled,
   UNAVAILABLE,
   type Call,
+  type Reply,
 } from '../fakes/wire';
 import type {World} from './world';
 
@@ -41,9 +43,9 @@ const FOREIGN_ANSWERS = [
   portalPage(200),
   portalPage(403),
   portalPage(404),
-  json(200, {status: 'stored'}),
-  json(401, {code: 'unauthorized', message: 'Log in to the proxy'}),
-  json(429, {code: 'slow_down', message: 'Too many requests'}),
+  portalJson(200, {status: 'stored'}),
+  portalJson(401, {code: 'unauthorized', message: 'Log in to the proxy'}),
+  portalJson(429, {code: 'slow_down', message: 'Too many requests'}),
 ];
 
 /** Everything between the phone and the server. */
@@ -51,11 +53,11 @@ export class FaultyNetwork {
   hasSignal = true;
   private callsMade = 0;
   private readonly newest = {reordered_requests: 0, reordered_answers: 0};
-  private lastAnswer: HttpReply | null = null;
+  private lastAnswer: Reply | null = null;
 
   constructor(private readonly world: World) {}
 
-  carry = async (call: Call): Promise<HttpReply> => {
+  carry = async (call: Call): Promise<Reply> => {
     const {luck, phone, referee} = this.world;
     const socket = phone.session?.socket;
     referee.sawCall(call);
@@ -78,7 +80,7 @@ export class FaultyNetwork {
     return reply;
   };
 
-  private async roundTrip(call: Call, number: number): Promise<HttpReply> {
+  private async roundTrip(call: Call, number: number): Promise<Reply> {
     const {clock, luck, phone} = this.world;
     if (luck.strikes('repeated_request', call.id)) {
       clock.schedule(this.longDelay(), () => this.reachServer(call));
@@ -108,12 +110,16 @@ export class FaultyNetwork {
   }
 
   /** An answer from something on the way, so that the server never sees the call. */
-  private intercept({route, id}: Call): HttpReply | null {
+  private intercept({route, id}: Call): Reply | null {
     const {luck, referee} = this.world;
     if (luck.strikes('server_error', id)) {
       return json(luck.oneOf([500, 502, 503]), {code: 'error', message: ''});
     }
-    if (this.lastAnswer && luck.strikes('repeated_answer', id)) {
+    if (
+      route !== 'http' &&
+      this.lastAnswer &&
+      luck.strikes('repeated_answer', id)
+    ) {
       return this.lastAnswer;
     }
     if (route !== 'socket' && luck.strikes('portal_page', id)) {
@@ -126,9 +132,9 @@ export class FaultyNetwork {
     return null;
   }
 
-  private async reachServer(call: Call): Promise<HttpReply> {
+  private async reachServer(call: Call): Promise<Reply> {
     const {backend, luck, referee} = this.world;
-    const after = call.route !== 'photo' && call.envelope.after;
+    const after = envelopeOf(call)?.after;
     if (after && !referee.facts.stored.has(after)) {
       luck.count('held_call', call.id);
     }
@@ -138,7 +144,9 @@ export class FaultyNetwork {
       luck.count('session_ended');
     }
     referee.facts.noteAnswer(call, reply);
-    this.lastAnswer = reply;
+    if (call.route !== 'http') {
+      this.lastAnswer = reply;
+    }
     return reply;
   }
 

@@ -1,6 +1,7 @@
 import {beforeAll, expect, test} from 'vitest';
 import {createCompany, startServer} from '../../server/test/support';
 import {START_TIME} from '../fakes/clock';
+import {inRealTime} from '../fakes/globalTimers';
 import {onPostgres} from './realBackend';
 import {replaySeed, runSeeds} from './runSeeds';
 import {FAULTS_AND_KINDS} from './scenario';
@@ -8,11 +9,13 @@ import {FAULTS_AND_KINDS} from './scenario';
 const {SEED} = process.env;
 let backend;
 
-beforeAll(async () => {
-  const server = await startServer({now: () => START_TIME});
-  backend = onPostgres(server, await createCompany(server));
-  return server.stop;
-});
+beforeAll(() =>
+  inRealTime(async () => {
+    const server = await startServer({now: () => START_TIME});
+    backend = onPostgres(server, await createCompany(server));
+    return server.stop;
+  }),
+);
 
 if (SEED) {
   test(`seed ${SEED}`, () => replaySeed(Number(SEED), backend));

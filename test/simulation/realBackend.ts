@@ -1,4 +1,5 @@
 import {SESSION_ENDED, type Envelope} from '@dayhaul/core';
+import type {InjectOptions} from 'fastify';
 import {io} from 'socket.io-client';
 import {startSession} from '../../server/src/accounts/sessions';
 import {
@@ -6,10 +7,17 @@ import {
   type Account,
   type TestServer,
 } from '../../server/test/support';
-import type {HttpReply} from '../../src/device';
 import {START_TIME} from '../fakes/clock';
+import {inRealTime} from '../fakes/globalTimers';
 import {Arrivals} from '../fakes/server';
-import {json, UNAVAILABLE, type Call} from '../fakes/wire';
+import {
+  envelopeOf,
+  json,
+  UNAVAILABLE,
+  type Call,
+  type Headers,
+  type Reply,
+} from '../fakes/wire';
 import type {OpenBackend} from './backend';
 
 /** Each record once for each row that it has in its kind's own table. */
@@ -35,19 +43,20 @@ export function onPostgres(
   server: TestServer,
   supervisor: Account,
 ): OpenBackend {
+  const rows: TestServer['rows'] = (...query) =>
+    inRealTime(() => server.rows(...query));
+  const addDriver = () => inRealTime(() => addUser(server, supervisor));
+
   return async clock => {
-    const userIds = [
-      (await addUser(server, supervisor)).id,
-      (await addUser(server, supervisor)).id,
-    ];
+    const userIds = [(await addDriver()).id, (await addDriver()).id];
     const arrivals = new Arrivals(clock);
 
     return {
       userIds,
       async answer(call) {
-        const sent = send(server, call);
+        const sent = inRealTime(() => send(server, call));
         // Time has to go on while the server holds a call, or its predecessor could never arrive.
-        const after = call.route !== 'photo' && call.envelope.after;
+        const after = envelopeOf(call)?.after;
         if (after && !(await arrivals.awaitStored(after))) {
           return UNAVAILABLE;
         }
@@ -58,43 +67,56 @@ export function onPostgres(
         return reply;
       },
       issueToken: async userId =>
-        (await startSession(server.db, userId, undefined, START_TIME)).token,
+        (
+          await inRealTime(() =>
+            startSession(server.db, userId, undefined, START_TIME),
+          )
+        ).token,
       async revokeTokens() {
         const sql = 'delete from sessions where user_id = any($1)';
-        await server.rows(sql, [userIds]);
+        await rows(sql, [userIds]);
       },
       recordsOf: async userId =>
-        (await server.rows(RECORDS_BY_COMMIT, [userId])).map(row => row.id),
+        (await rows(RECORDS_BY_COMMIT, [userId])).map(row => row.id),
       async readPhoto(photoId) {
         const sql =
           'select bytes from photos where owner_id = any($1) and id = $2';
-        return (await server.rows(sql, [userIds, photoId]))[0]?.bytes;
+        return (await rows(sql, [userIds, photoId]))[0]?.bytes;
       },
     };
   };
 }
 
-async function send({app, url}: TestServer, call: Call): Promise<HttpReply> {
+async function send({app, url}: TestServer, call: Call): Promise<Reply> {
   if (call.route === 'socket') {
     return emit(url, call.token, call.envelope);
   }
-  const authorization = `Bearer ${call.token}`;
-  const {statusCode, body} = await app.inject(
-    call.route === 'photo'
-      ? {
-          method: 'PUT',
-          url: `/photos/${call.id}`,
-          headers: {authorization, 'content-type': 'image/jpeg'},
-          payload: call.bytes,
-        }
-      : {
-          method: 'POST',
-          url: '/outbox',
-          headers: {authorization},
-          payload: call.envelope,
-        },
-  );
-  return {status: statusCode, body};
+  const {statusCode, headers, body} = await app.inject(toRequest(call));
+  return {status: statusCode, headers: headers as Headers, body};
+}
+
+function toRequest(call: Call): InjectOptions {
+  switch (call.route) {
+    case 'http': {
+      const {id, query, headers, body} = call;
+      const [method, url] = id.split(' ');
+      return {method, url, query, headers, body} as InjectOptions;
+    }
+    case 'photo':
+      return {
+        method: 'PUT',
+        url: `/photos/${call.id}`,
+        headers: {...call.headers, 'content-type': 'image/jpeg'},
+        body: call.bytes,
+      };
+    default:
+      return {
+        method: 'POST',
+        url: '/outbox',
+        headers: {authorization: `Bearer ${call.token}`},
+        body: call.envelope,
+      };
+  }
 }
 
 const STATUSES: Record<string, number> = {
@@ -107,7 +129,7 @@ async function emit(
   url: string,
   token: string,
   envelope: Envelope,
-): Promise<HttpReply> {
+): Promise<Reply> {
   const socket = io(url, {
     transports: ['websocket'],
     auth: {token},

@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {subjectOf, type Item} from '@dayhaul/core';
+import {selectJourneys} from '../../src/redux/selectors';
 import type {DiskCall, FakePhone, PhoneSession} from '../fakes/phone';
 import type {Call} from '../fakes/wire';
 import {Facts, type Made} from './facts';
@@ -69,8 +70,9 @@ export class Referee {
     }
   }
 
-  sawScreen({userId, outbox, shown}: PhoneSession): void {
-    const visible = [...shown.journeys.flat(), ...outbox.entries()];
+  sawScreen({userId, outbox, store}: PhoneSession): void {
+    const steps = selectJourneys(store.getState()).flatMap(it => it.steps);
+    const visible = [...steps.map(step => step.record), ...outbox.entries()];
     this.sawSaved(visible);
     visible.forEach(({id}) => this.demandOwner(id, userId));
     for (const made of this.owedBy(userId)) {
@@ -86,7 +88,7 @@ export class Referee {
   }
 
   sawCall(call: Call): void {
-    if (call.route === 'photo') {
+    if (call.route === 'photo' || call.route === 'http') {
       return;
     }
     const userId = subjectOf(call.token);
@@ -102,19 +104,23 @@ export class Referee {
   }
 
   checkAtRest(): void {
-    const {session} = this.phone;
+    const {session, secrets} = this.phone;
     // A session that has ended only finishes its writes, and then sign-in shows.
-    if (!session || this.facts.endedTokens.has(session.token)) {
+    if (
+      !session ||
+      !secrets.token ||
+      this.facts.endedTokens.has(secrets.token)
+    ) {
       return;
     }
-    const {outbox, shown} = session;
-    const {waiting, sendable, failed, sending, holdUp, nextTryAt} =
-      shown.status;
+    const {outbox} = session;
+    const {status} = this.phone;
+    const {waiting, sendable, failed, sending, holdUp, nextTryAt} = status;
     const entries = outbox.entries();
     const failures = entries.filter(entry => entry.state === 'failed');
-    const hasWork = sendable > 0 || (shown.status.logoutQueued && !waiting);
+    const hasWork = sendable > 0 || (status.logoutQueued && !waiting);
     this.demand(
-      isDeepStrictEqual(shown.status, outbox.view().status) &&
+      isDeepStrictEqual(status, outbox.view().status) &&
         waiting === entries.length &&
         failed === failures.length &&
         sendable === waiting - failed,

@@ -57,6 +57,7 @@ const ACTION_WEIGHTS = {
   hand_over: 2,
   send_now: 4,
   location_fix: 2,
+  toggle_foreground: 2,
   toggle_signal: 5,
   toggle_socket: 3,
   toggle_acknowledgements: 2,

@@ -1,6 +1,8 @@
 import {inspect} from 'node:util';
 import {HOUR_MS, MINUTE_MS, type ItemKind} from '@dayhaul/core';
+import {selectOutboxStatus} from '../../src/redux/selectors';
 import {FakeClock} from '../fakes/clock';
+import {driveGlobalTimers} from '../fakes/globalTimers';
 import type {PhoneSession} from '../fakes/phone';
 import {audit, type Counts} from './audit';
 import type {OpenBackend} from './backend';
@@ -11,6 +13,7 @@ import {World} from './world';
 
 /** Longer than any call can be under way. */
 const LAST_ECHO_MS = 10 * MINUTE_MS;
+const MOST_OPEN_DAYS = 10;
 
 export interface Run {
   counts: Counts;
@@ -30,9 +33,11 @@ export async function simulate(
   const noteBug = (bug: unknown): void =>
     referee.demand(false, 'nothing throws', inspect(bug));
   process.on('unhandledRejection', noteBug);
-  await play(scenario, world).finally(() =>
-    process.off('unhandledRejection', noteBug),
-  );
+  const releaseTimers = driveGlobalTimers(clock);
+  await play(scenario, world).finally(() => {
+    releaseTimers();
+    process.off('unhandledRejection', noteBug);
+  });
   return {
     counts: await audit(world),
     breaches: referee.breaches,
@@ -60,6 +65,7 @@ async function play(scenario: Scenario, world: World): Promise<void> {
   luck.log('the faults stop');
   luck.faultsStopped = true;
   network.hasSignal = true;
+  phone.setForeground(false);
   // Nothing prompts the session that is open: its own timers must do the job.
   await world.pass(LAST_ECHO_MS + HOUR_MS);
   if (phone.session) {
@@ -99,7 +105,9 @@ async function attempt(world: World, work: Promise<void>): Promise<boolean> {
 }
 
 function demandDrained({referee}: World, session: PhoneSession): void {
-  const {sendable, failed, waiting, logoutQueued} = session.shown.status;
+  const {sendable, failed, waiting, logoutQueued} = selectOutboxStatus(
+    session.store.getState(),
+  );
   const check = failed > 0 ? 'one bad item stops nothing' : 'the queue drains';
   referee.demand(sendable === 0, check, `${sendable} still wait`);
   referee.demand(waiting || !logoutQueued, 'logout completes', 'it is stuck');
@@ -133,11 +141,14 @@ async function finishUp(
     }
   }
   await world.pass(MINUTE_MS);
-  const {waiting} = session.shown.status;
+  const {waiting} = selectOutboxStatus(session.store.getState());
   referee.demand(!waiting, 'the queue drains', `${waiting} left after Resend`);
 
-  driver.logOut(session);
-  await world.pass(MINUTE_MS);
+  // A day whose end was refused comes back open, so there can be several.
+  for (let days = 0; days < MOST_OPEN_DAYS && phone.session; days++) {
+    driver.logOut(session);
+    await world.pass(MINUTE_MS);
+  }
   referee.demand(
     !phone.session &&
       !phone.secrets.token &&

@@ -22,6 +22,8 @@ export class World {
     this.phone = new FakePhone(clock, this.network.carry);
     this.referee = new Referee(this.phone, this.luck);
     this.network.hasSignal = !scenario.startsOffline;
+    this.phone.granted.add('location');
+    this.phone.socketCanConnect = () => this.network.hasSignal;
     this.phone.disk = faultyDisk(this);
     this.phone.onShow = session => this.referee.sawScreen(session);
   }

@@ -21,7 +21,7 @@ test('after an update that moves its folder, the app opens what 1.0.0 stored and
     text.replaceAll(JSON.parse(text).userId, driver.id),
   );
   await app.storage.setMany(rows);
-  photoIds.forEach(id => app.photoFiles.add(id));
+  photoIds.forEach(id => app.photoFiles.set(id, jpegOf(id)));
   app.secrets.token = driver.token;
   app.clock.jump(Date.parse('2026-03-03T12:00:00Z') - app.clock.now());
   app.signal.set('none');

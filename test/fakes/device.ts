@@ -1,0 +1,198 @@
+import {EventEmitter} from 'node:events';
+import pLimit from 'p-limit';
+import type {
+  Cancel,
+  Clock,
+  Device,
+  Notice,
+  PermissionName,
+  ServiceNotice,
+} from '../../src/device';
+import {createRecentLog} from '../../src/device/recentLog';
+import {never, withTimeout} from './clock';
+import {inLowerCase, tokenIn} from './http';
+import {MemorySecrets, MemoryStorage} from './storage';
+import type {Answerer} from './wire';
+
+/** One call to storage, the keychain or the photo folder. */
+export interface DiskCall {
+  action: 'read' | 'write' | 'remove';
+  keys: string[];
+  rows?: Record<string, string>;
+}
+
+export type DiskBehaviour = <Result>(
+  call: DiskCall,
+  perform: () => Promise<Result>,
+) => Promise<Result>;
+
+export const soundDisk: DiskBehaviour = (_, perform) => perform();
+
+/** One run of the app. Once killed, it does nothing more and hears nothing more. */
+export class Process {
+  alive = true;
+  readonly diskTurns = pLimit(1);
+
+  async run<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.alive ? work().finally(() => this.alive || never()) : never();
+  }
+}
+
+type OnlyForScreens =
+  'camera' | 'haptics' | 'passkeys' | 'sharing' | 'DatePicker' | 'SiteMap';
+
+/** The one stand-in for a phone in Node tests. Its fields outlast the app, and tests steer them. */
+export class FakeDevice {
+  readonly storage = new MemoryStorage();
+  readonly secrets = new MemorySecrets();
+  readonly photoFiles = new Map<string, Buffer>();
+  /** Tells the app of `network` and `foreground`, each with a boolean, and of a `fix`. */
+  readonly system = new EventEmitter().setMaxListeners(0);
+  readonly granted = new Set<PermissionName>();
+  /** Every notification that has shown. */
+  readonly tray: Notice[] = [];
+  /** What the background service shows while it runs. */
+  service: ServiceNotice | null = null;
+  inForeground = true;
+  serverUrl = 'https://dayhaul.test';
+  disk = soundDisk;
+  protected process = new Process();
+  private readonly alarms = new Map<string, Cancel>();
+
+  constructor(
+    readonly clock: Clock,
+    public network: Answerer,
+  ) {}
+
+  kill(): void {
+    this.process.alive = false;
+    this.process = new Process();
+    this.system.removeAllListeners();
+    this.service = null;
+  }
+
+  setForeground(inForeground: boolean): void {
+    this.inForeground = inForeground;
+    this.system.emit('foreground', inForeground);
+  }
+
+  /** What the running app is handed. It goes dead at the next kill. */
+  protected forApp(): Device {
+    const {process, storage, secrets, alarms} = this;
+    const clock: Clock = {
+      now: () => this.clock.now(),
+      uptime: () => this.clock.uptime(),
+      schedule: (ms, task) =>
+        this.clock.schedule(ms, () => process.alive && task()),
+    };
+    const act = (change: () => unknown): Promise<void> =>
+      process.run(async () => {
+        change();
+      });
+    const hear =
+      (name: string) =>
+      (listener: (news: any) => void): Cancel => {
+        if (process.alive) {
+          this.system.on(name, listener);
+        }
+        return () => this.system.off(name, listener);
+      };
+    const onDisk = this.diskOf(process);
+
+    const device: Omit<Device, OnlyForScreens> = {
+      serverUrl: this.serverUrl,
+      backgroundService: {
+        start: notice => act(() => (this.service = notice)),
+        stop: () => act(() => (this.service = null)),
+      },
+      clock,
+      identity: {describe: async () => ({id: 'phone', model: 'Test phone'})},
+      lifecycle: {
+        isInForeground: () => this.inForeground,
+        subscribe: hear('foreground'),
+      },
+      location: {watch: hear('fix')},
+      log: createRecentLog(clock),
+      network: {subscribe: hear('network')},
+      notifications: {
+        show: notice => act(() => this.tray.push(notice)),
+        schedule: (notice, at) => act(() => this.setAlarm(notice, at)),
+        cancel: id => act(() => alarms.get(id)?.()),
+      },
+      permissions: {
+        isGranted: async name => this.granted.has(name),
+        request: async name => (this.granted.has(name) ? 'granted' : 'denied'),
+        openSettings: async () => {},
+      },
+      photos: this.photosOf(process, clock),
+      secrets: {
+        readToken: () => onDisk('read', [], () => secrets.readToken()),
+        writeToken: token =>
+          onDisk('write', [], () => secrets.writeToken(token)),
+        clearToken: () => onDisk('remove', [], () => secrets.clearToken()),
+      },
+      storage: {
+        getAllKeys: () => onDisk('read', [], () => storage.getAllKeys()),
+        getMany: keys => onDisk('read', keys, () => storage.getMany(keys)),
+        setMany: rows =>
+          onDisk('write', Object.keys(rows), () => storage.setMany(rows), rows),
+        removeMany: keys =>
+          onDisk('remove', keys, () => storage.removeMany(keys)),
+      },
+    };
+    return device as Device;
+  }
+
+  private photosOf(process: Process, clock: Clock): Device['photos'] {
+    const {photoFiles} = this;
+    const onDisk = this.diskOf(process);
+    return {
+      pickFromGallery: never,
+      keep: never,
+      locate: id =>
+        onDisk('read', [id], async () =>
+          photoFiles.has(id) ? `file:///${id}.jpg` : null,
+        ),
+      remove: id =>
+        onDisk('remove', [id], async () => {
+          photoFiles.delete(id);
+        }),
+      upload: async (id, request) => {
+        const bytes = photoFiles.get(id);
+        if (!bytes) {
+          throw new Error('No such file');
+        }
+        const headers = inLowerCase(request.headers);
+        const token = tokenIn(headers);
+        const reply = process.run(() =>
+          this.network({route: 'photo', token, id, bytes, headers}),
+        );
+        return withTimeout(clock, request.timeoutMs, reply);
+      },
+    };
+  }
+
+  /** One call at a time, each through `disk`. */
+  private diskOf(process: Process) {
+    return <Result>(
+      action: DiskCall['action'],
+      keys: string[],
+      perform: () => Promise<Result>,
+      rows?: DiskCall['rows'],
+    ): Promise<Result> =>
+      process.diskTurns(() =>
+        process.run(() =>
+          this.disk({action, keys, rows}, () => process.run(perform)),
+        ),
+      );
+  }
+
+  private setAlarm(notice: Notice, at: number): void {
+    const {alarms, clock, tray} = this;
+    alarms.get(notice.id)?.();
+    alarms.set(
+      notice.id,
+      clock.schedule(Math.max(0, at - clock.now()), () => tray.push(notice)),
+    );
+  }
+}

@@ -1,0 +1,129 @@
+import {
+  dateIn,
+  datesOfPeriod,
+  DEFAULT_WORK_RULE,
+  findOpenJourney,
+  isWorkRecord,
+  messagesQuery,
+  replayJourneys,
+  summarise,
+  summaryQuery,
+  timelineOn,
+  totalsOn,
+  type BoardReply,
+  type HoursContext,
+  type Item,
+  type Journey,
+  type MeReply,
+  type MessagesReply,
+  type SummaryReply,
+  type TimelineReply,
+  type WorkRecord,
+} from '@dayhaul/core';
+import {COMPANY} from './ids';
+import type {Request} from './wire';
+
+/** What `GET /me` says besides who is asking. */
+export interface Setup extends Omit<MeReply, 'profile' | 'openDay'> {
+  profile?: Partial<MeReply['profile']>;
+}
+
+export const DEFAULT_SETUP: Setup = {
+  company: {id: COMPANY, name: 'Nordlicht Freight', timezone: 'UTC'},
+  workRule: DEFAULT_WORK_RULE,
+  standardChanges: [],
+  vehicles: [],
+  templates: [],
+  sites: [],
+};
+
+/** A request, with all that the server holds for its caller. */
+export interface Asked extends Request {
+  userId: string;
+  items: Item[];
+  setup: Setup;
+  now: number;
+}
+
+/** The fake server's answer to each call that changes nothing, by method and path. */
+export const READS: Record<string, (asked: Asked) => object> = {
+  'GET /me': readMe,
+  'GET /timeline': readTimeline,
+  'GET /summary': readSummary,
+  'GET /messages': readMessages,
+  'GET /board': (): BoardReply => ({drivers: []}),
+};
+
+function readMe(asked: Asked): MeReply {
+  const {userId, setup} = asked;
+  const open = findOpenJourney(journeysOf(asked));
+  return {
+    ...setup,
+    profile: {
+      id: userId,
+      companyId: COMPANY,
+      role: 'driver',
+      fullName: 'Ana Silva',
+      email: 'ana@example.com',
+      active: true,
+      ...setup.profile,
+    },
+    openDay: recordsOf(open ? [open] : []),
+  };
+}
+
+function readTimeline(asked: Asked): TimelineReply {
+  const {vehicles, sites, templates} = asked.setup;
+  const {date} = asked.query;
+  const context = contextOf(asked);
+  const journeys = journeysOf(asked);
+  const counts = (journey: Journey): boolean =>
+    dateIn(context.timezone, journey.startedAt) === date;
+  const labels = {names: {vehicles, sites, templates}, flags: {}};
+  return {
+    ...labels,
+    date,
+    entries: timelineOn(date, journeys, {...context, ...labels}),
+    totals: totalsOn(date, journeys, context),
+    records: recordsOf(journeys.filter(counts)),
+    neighbours: recordsOf(journeys.filter(journey => !counts(journey))),
+  };
+}
+
+function readSummary(asked: Asked): SummaryReply {
+  const {range, date} = summaryQuery.required({date: true}).parse(asked.query);
+  const dates = datesOfPeriod(range, date);
+  return {days: summarise(dates, journeysOf(asked), contextOf(asked))};
+}
+
+function readMessages({query, items, userId}: Asked): MessagesReply {
+  const {before = Infinity, limit} = messagesQuery.parse(query);
+  const messages = items
+    .filter(item => item.kind === 'message')
+    .map(({id, createdAt, payload}, index) => ({
+      ...payload,
+      id,
+      position: index + 1,
+      senderId: userId,
+      senderName: 'Ana Silva',
+      photoId: payload.photoId ?? null,
+      sentAt: createdAt,
+      receivedAt: createdAt,
+      readAt: null,
+    }))
+    .filter(({position}) => position < Number(before));
+  return {messages: messages.slice(-limit), unread: 0};
+}
+
+function contextOf({setup, now}: Asked): HoursContext {
+  const {company, standardChanges} = setup;
+  return {timezone: company.timezone, standardChanges, now};
+}
+
+function journeysOf({items}: Asked): Journey[] {
+  return replayJourneys(items.filter(isWorkRecord));
+}
+
+function recordsOf(journeys: Journey[]): WorkRecord[] {
+  return journeys.flatMap(({steps}) => steps.map(step => step.record));
+}
