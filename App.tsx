@@ -10,6 +10,7 @@ import {DeviceProvider} from './src/context/DeviceContext';
 import {
   SessionManagerContext,
   SessionProvider,
+  useSessionManager,
 } from './src/context/SessionContext';
 import type {Device} from './src/device';
 import './src/i18n';
@@ -36,7 +37,9 @@ export default function App({device}: {device: Device}): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <DeviceProvider device={device}>
-            <Screens sessions={sessionManagerOf(device)} />
+            <SessionManagerContext value={sessionManagerOf(device)}>
+              <Screens />
+            </SessionManagerContext>
           </DeviceProvider>
         </ThemeProvider>
       </SafeAreaProvider>
@@ -44,7 +47,8 @@ export default function App({device}: {device: Device}): ReactElement {
   );
 }
 
-function Screens({sessions}: {sessions: SessionManager}): ReactElement {
+function Screens(): ReactElement {
+  const sessions = useSessionManager();
   const state = useSyncExternalStore(sessions.subscribe, sessions.getState);
   switch (state.phase) {
     case 'opening':
@@ -53,11 +57,9 @@ function Screens({sessions}: {sessions: SessionManager}): ReactElement {
       return <StorageUnreadableScreen onRetry={() => sessions.resume()} />;
     case 'signed_out':
       return (
-        <SessionManagerContext value={sessions}>
-          <OverlayProvider>
-            <AuthNavigator />
-          </OverlayProvider>
-        </SessionManagerContext>
+        <OverlayProvider>
+          <AuthNavigator />
+        </OverlayProvider>
       );
     case 'signed_in':
       return (

@@ -18,7 +18,6 @@ export function SessionProvider({
   );
 }
 
-/** For the screens before sign-in. */
 export function useSessionManager(): SessionManager {
   return useProvided(SessionManagerContext, 'SessionManagerContext');
 }

@@ -5,4 +5,5 @@ export const opening = {
   noProfileTitle: 'Your company has not loaded yet',
   noProfile:
     'Dayhaul needs a connection once after you sign in. From then on it works offline.',
+  backToSignIn: 'Back to sign-in',
 } as const;

@@ -78,7 +78,10 @@ export const sync = {
   deactivated: {
     title: 'Account deactivated',
     message:
-      'Your company has deactivated this account. The records on this phone are still handed in.',
+      '{{company}} has deactivated this account. The records on this phone are still handed in.',
+    unknownCompany: 'Your company',
+    joinedAnother:
+      'Joined another company? Log out here, then sign in again to open it.',
     logOut: 'Log out',
     dayOpen:
       'Your company has deactivated this account. End your day, and your hours are still handed in.',

@@ -1,8 +1,8 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {ErrorState, Logo, Screen} from '../../components';
-import {useSession} from '../../context/SessionContext';
+import {Button, ErrorState, Logo, Screen} from '../../components';
+import {useSession, useSessionManager} from '../../context/SessionContext';
 import {space, useTheme} from '../../theme';
 
 const PATIENCE_MS = 8000;
@@ -44,6 +44,7 @@ export function StorageUnreadableScreen({
 export function FirstProfileScreen(): ReactElement {
   const {t} = useTranslation();
   const {device, refresh} = useSession();
+  const sessions = useSessionManager();
   const [overdue, setOverdue] = useState(false);
   useEffect(
     () =>
@@ -58,7 +59,15 @@ export function FirstProfileScreen(): ReactElement {
     refresh();
   };
   return overdue ? (
-    <Screen scroll>
+    <Screen
+      scroll
+      footer={
+        <Button
+          variant="secondary"
+          label={t('opening.backToSignIn')}
+          onPress={() => sessions.backToSignIn()}
+        />
+      }>
       <ErrorState
         offline
         title={t('opening.noProfileTitle')}
