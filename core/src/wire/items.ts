@@ -47,10 +47,12 @@ export type ItemOf<Kind extends ItemKind> = Extract<Item, {kind: Kind}>;
 /** The items that make up a journey. */
 export type WorkRecord = ItemOf<'event' | 'trip_end' | 'checklist' | 'visit'>;
 
-/** What each try adds to its item. `after` names a predecessor still unanswered. */
+/** What each try adds to its item. `after` names an item that must be stored first. */
 export const deliverySchema = z.object({
   sentAt: instantField,
   after: idField.nullish(),
+  /** The server once acknowledged this item, and has lost it. */
+  refill: z.boolean().nullish(),
 });
 export type Envelope = Item & z.infer<typeof deliverySchema>;
 
@@ -65,6 +67,7 @@ export type Flag =
   | 'odometer'
   | 'late_end'
   | 'long_day'
+  | 'photo_lost'
   | 'account_inactive';
 
 export interface ErrorBody {
@@ -79,6 +82,9 @@ export const SERVER_HEADER = 'x-dayhaul';
 
 /** The `code` of a 401 that means the token is no good. */
 export const SESSION_ENDED = 'session_ended';
+
+/** The `code` of a 503 that means the item named in `after` is not there. */
+export const PREDECESSOR_MISSING = 'predecessor_missing';
 
 export interface StoredReply {
   id: string;

@@ -63,6 +63,17 @@ export interface Tables {
     createdAt: string;
     lastUsedAt: string;
   };
+  phones: {
+    id: Generated<string>;
+    userId: string;
+    tokenHash: string;
+    deviceId: string | null;
+    model: string | null;
+    installId: string | null;
+    heardAt: string;
+    completeUpTo: string | null;
+    waiting: Generated<number>;
+  };
   invites: WithServerId<Omit<Invite, 'outOfTries'>> & {companyId: string};
   codes: {
     id: string;
@@ -176,6 +187,15 @@ export interface Tables {
     contentType: string;
     bytes: Buffer;
     receivedAt: string;
+  };
+  recordPhotos: {
+    ownerId: string;
+    photoId: string;
+    recordId: string;
+    journeyId: string | null;
+    installId: string;
+    namedAt: string;
+    lost: Generated<boolean>;
   };
   reviews: {
     id: GeneratedAlways<number>;

@@ -62,6 +62,7 @@ export const common = {
     odometer: 'Odometer corrected',
     late_end: 'Ended afterwards',
     long_day: 'Very long day',
+    photo_lost: 'Photo lost',
     account_inactive: 'Deactivated account',
   } satisfies Record<Flag, string>,
 } as const;

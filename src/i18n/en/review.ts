@@ -34,6 +34,7 @@ export const review = {
     late_end: 'The driver left the day open and gave its end time afterwards.',
     long_day:
       'The day lasted over 24 hours, or has over 16 worked. It may have been left open.',
+    photo_lost: 'One of its photos could not be sent, and will not come.',
     account_inactive: 'It came in after the account was deactivated.',
   } satisfies Record<Flag, string>,
   bindReason: {
