@@ -7,8 +7,11 @@ export interface Look {
   tone: Tone;
 }
 
-/** How each work state, timeline entry and outbox item is drawn, on every screen. */
-export const LOOKS: Record<WorkState | EntryType | ItemKind, Look> = {
+/** How each work state, timeline entry and outbox item is drawn, and overtime, on every screen. */
+export const LOOKS: Record<
+  WorkState | EntryType | ItemKind | 'overtime',
+  Look
+> = {
   off: {icon: 'power', tone: 'neutral'},
   start_day: {icon: 'sunny', tone: 'green'},
   working: {icon: 'briefcase', tone: 'green'},
@@ -27,5 +30,6 @@ export const LOOKS: Record<WorkState | EntryType | ItemKind, Look> = {
   clock_set: {icon: 'time', tone: 'neutral'},
   event: {icon: 'time', tone: 'neutral'},
   message: {icon: 'chatbubble', tone: 'blue'},
+  overtime: {icon: 'trending-up', tone: 'green'},
   logout: {icon: 'log-out', tone: 'neutral'},
 };

@@ -3,6 +3,7 @@ export const history = {
   breaks: 'Breaks',
   overtime: 'Overtime',
   phoneOnly: 'Offline: showing what is on this phone.',
+  serverFailed: 'The server could not answer. Showing what is on this phone.',
   unreadable: "The phone's storage could not be read. Nothing was changed.",
   timeline: {
     title: 'Timeline',
@@ -34,6 +35,7 @@ export const history = {
     hideAnswers: 'Hide answers',
     yes: 'Yes',
     no: 'No',
+    answeredNo: '{{label}}: No',
     skipped: 'Not answered',
   },
   hours: {

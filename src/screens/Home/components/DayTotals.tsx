@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, Icon, Text} from '../../../components';
+import {Card, Icon, LOOKS, Text} from '../../../components';
 import {useAppSelector, useMe} from '../../../hooks/useStore';
 import {formatDate, formatMinutes} from '../../../i18n/format';
 import {selectJourneys} from '../../../redux/selectors';
@@ -43,7 +43,7 @@ export function DayTotals({
     {
       label: t('home.overtime'),
       value: formatMinutes(overtimeMin),
-      color: overtimeMin > 0 ? 'amber' : 'text',
+      color: overtimeMin > 0 ? LOOKS.overtime.tone : 'text',
     },
   ] as const;
 

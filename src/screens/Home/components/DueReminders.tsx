@@ -26,8 +26,7 @@ export function DueReminders({now}: {now: number}): ReactNode {
       ) : (
         <Banner
           key={kind}
-          tone="amber"
-          icon="alarm"
+          {...LOOKS.overtime}
           title={title}
           message={body}
           action={{label: t('home.dismiss'), onPress: () => setDismissed(key)}}

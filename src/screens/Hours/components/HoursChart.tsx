@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
-import {Text} from '../../../components';
+import {LOOKS, Text} from '../../../components';
 import {formatDate} from '../../../i18n/format';
 import {
   radius,
@@ -12,10 +12,10 @@ import {
   typography,
   useTheme,
 } from '../../../theme';
+import {axisUpTo} from '../chartAxis';
 
 const HEIGHT = 150;
 const AXIS_WIDTH = 34;
-const SECTIONS = 3;
 const BAR_SHARE = 0.6;
 
 /** From the bottom of a bar to its top. */
@@ -27,7 +27,7 @@ const PARTS = [
   },
   {
     name: 'overtime',
-    color: 'green',
+    color: LOOKS.overtime.tone,
     minutes: (day: DateTotals): number => day.overtimeMin,
   },
   {
@@ -78,8 +78,7 @@ export function HoursChart({
             // The chart applies this twice, and half a gap is wanted.
             initialSpacing={(slot * (1 - BAR_SHARE)) / 4}
             endSpacing={0}
-            maxValue={Math.ceil(tallestHours / SECTIONS) * SECTIONS}
-            noOfSections={SECTIONS}
+            {...axisUpTo(tallestHours)}
             stackBorderTopLeftRadius={space.xs}
             stackBorderTopRightRadius={space.xs}
             formatYLabel={hours =>

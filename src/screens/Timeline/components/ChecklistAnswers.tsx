@@ -23,6 +23,13 @@ export function ChecklistAnswers({
   const [open, setOpen] = useRecyclingState(false, [entryId]);
   return (
     <>
+      {answers
+        .filter(({value}) => value === false)
+        .map(({label}, index) => (
+          <Text key={index} weight="semiBold" color="amber">
+            {t('history.timeline.answeredNo', {label})}
+          </Text>
+        ))}
       <Button
         variant="quiet"
         icon={open ? 'chevron-up' : 'chevron-down'}
