@@ -5,6 +5,7 @@ import * as records from './migrations/003-records';
 import * as instances from './migrations/004-instances';
 import * as reviews from './migrations/006-reviews';
 import * as photoParts from './migrations/007-photo-parts';
+import * as setupVersions from './migrations/008-setup-versions';
 import * as leaversAndPlates from './migrations/009-accounts';
 import type {Queries} from './open';
 
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-instances': instances,
   '006-reviews': reviews,
   '007-photo-parts': photoParts,
+  '008-setup-versions': setupVersions,
   '009-accounts': leaversAndPlates,
 };
 

@@ -94,6 +94,13 @@ export interface Tables {
     challenge: string;
     expiresAt: string;
   };
+  setupChanges: {
+    version: GeneratedAlways<string>;
+    companyId: string;
+    position: GeneratedAlways<number>;
+    thingId: string | null;
+    driverIds: string[] | null;
+  };
   workRules: WorkRule & {
     companyId: string;
     standardChanges: JSONColumnType<StandardChange[], undefined>;
