@@ -3,11 +3,12 @@ const reactNative = require('@react-native/eslint-config/flat');
 const TESTS = ['**/*.test.*', 'test/**', '{core,server}/test/**'];
 
 const PHONE_MODULES = [
+  '@dayhaul/system-calls',
   '@dr.pogodin/react-native-fs',
   '@notifee/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-community/*',
-  'react-native-background-actions',
+  'react-native-background-*',
   'react-native-config',
   'react-native-device-info',
   'react-native-haptic-feedback',

@@ -1,5 +1,5 @@
 // Jest runs only what needs React Native's own preset. Vitest runs the rest.
-const BUILD_TEST = '<rootDir>/test/native/build.test.js';
+const BUILD_TESTS = 'build\\.test\\.js$';
 
 const onPhone = platform => ({
   displayName: platform,
@@ -11,7 +11,7 @@ const onPhone = platform => ({
   moduleNameMapper: {
     '^react-native-nitro-image$': 'react-native-nitro-image/src',
   },
-  testPathIgnorePatterns: [BUILD_TEST],
+  testPathIgnorePatterns: [BUILD_TESTS],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/native/setup.js',
@@ -32,7 +32,7 @@ module.exports = {
     {
       displayName: 'build',
       roots: ['<rootDir>/test/native'],
-      testMatch: [BUILD_TEST],
+      testRegex: BUILD_TESTS,
     },
   ],
 };
