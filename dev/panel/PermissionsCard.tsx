@@ -6,6 +6,7 @@ const PERMISSIONS: Record<string, PermissionName> = {
   Camera: 'camera',
   Location: 'location',
   Alerts: 'notifications',
+  Alarms: 'alarms',
 };
 
 export function PermissionsCard({phone, state}: PhoneProps): ReactElement {

@@ -1,10 +1,10 @@
 import type {KeyValueStorage} from '../../src/device';
 import type {PhoneStore} from './state';
 
-/** Runs `work` unless the disk's state forbids it. Removing needs no room. */
+/** Runs `work` unless the disk's state forbids it. Only writing needs room. */
 export async function onDisk<Result>(
   store: PhoneStore,
-  access: 'read' | 'write' | 'remove',
+  access: 'read' | 'write' | 'remove' | 'flush',
   work: () => Promise<Result>,
 ): Promise<Result> {
   const {disk} = store.get();
@@ -26,5 +26,6 @@ export function withDiskFaults(
     getMany: keys => onDisk(store, 'read', () => storage.getMany(keys)),
     setMany: rows => onDisk(store, 'write', () => storage.setMany(rows)),
     removeMany: keys => onDisk(store, 'remove', () => storage.removeMany(keys)),
+    flush: () => onDisk(store, 'flush', () => storage.flush()),
   };
 }

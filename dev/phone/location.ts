@@ -45,5 +45,6 @@ export function createBackgroundService(store: PhoneStore): BackgroundService {
       }
     },
     stop: async () => store.set({service: null}),
+    requestTime: () => () => {},
   };
 }

@@ -47,5 +47,6 @@ export function createNotifications(
       fireDue();
       store.set({scheduled: without(store.get().scheduled, id)});
     },
+    dismiss: async id => store.set({tray: without(store.get().tray, id)}),
   };
 }

@@ -1,9 +1,10 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import {AppRegistry} from 'react-native';
 import App from '../../App';
 import type {Device} from '../../src/device';
 import {createNetwork} from '../../src/device/native/network';
-import {createStorage} from '../../src/device/native/storage';
+import {inOrder} from '../../src/device/orderedStorage';
 import {createRecentLog} from '../../src/device/recentLog';
 import {saveToken} from '../../src/session/savedSession';
 import {createCamera, readQrImage} from './camera';
@@ -73,7 +74,15 @@ export function startPhone(name: string): PhoneControls {
       sharePng: async (base64, fileName) =>
         store.set({shared: [...store.get().shared, {base64, fileName}]}),
     },
-    storage: withDiskFaults(store, createStorage(id)),
+    // A page has no say in when the browser flushes its database.
+    storage: withDiskFaults(
+      store,
+      inOrder(createAsyncStorage(id), async () => {}),
+    ),
+    storageLosses: {
+      unreported: async () => store.get().storageLoss,
+      markReported: async () => store.set({storageLoss: null}),
+    },
     DatePicker: DateInput,
     SiteMap: DrawnMap,
   };

@@ -6,6 +6,7 @@ import type {
   PermissionAnswer,
   PermissionName,
   ServiceNotice,
+  StorageLoss,
 } from '../../src/device';
 
 /** `ask` has not been granted yet, and will be when the app asks. */
@@ -33,6 +34,7 @@ export interface LastingState {
   scheduled: TimedNotice[];
   /** Saved as a session before the app starts, to skip the sign-in screen. */
   signInWith: string | null;
+  storageLoss: StorageLoss | null;
   token: string | null;
   tray: TimedNotice[];
 }
@@ -61,10 +63,16 @@ const NEW_PHONE: LastingState = {
   boot: {count: 0, at: 0},
   clockOffsetMs: 0,
   disk: 'working',
-  permissions: {camera: 'ask', location: 'ask', notifications: 'ask'},
+  permissions: {
+    alarms: 'granted',
+    camera: 'ask',
+    location: 'ask',
+    notifications: 'ask',
+  },
   place: null,
   scheduled: [],
   signInWith: null,
+  storageLoss: null,
   token: null,
   tray: [],
 };

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, useTheme, type Tone} from '../theme';
+import {AnnouncedText} from './AnnouncedText';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -31,15 +32,14 @@ export function Banner({
   return (
     <View
       role={urgent ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.banner, {backgroundColor: tints[tone]}]}>
       <Icon
         name={icon ?? (urgent ? 'alert-circle' : 'information-circle')}
         color={tone}
       />
       <View style={styles.words}>
-        {title ? <Text weight="bold">{title}</Text> : null}
-        <Text>{message}</Text>
+        {title ? <AnnouncedText weight="bold">{title}</AnnouncedText> : null}
+        <AnnouncedText>{message}</AnnouncedText>
         {action && (
           <Touchable style={styles.action} onPress={action.onPress}>
             <Text weight="bold" color={tone} style={styles.actionLabel}>

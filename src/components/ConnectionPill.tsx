@@ -12,9 +12,9 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {radius, space, themedStyles} from '../theme';
+import {AnnouncedText} from './AnnouncedText';
 import {Appear} from './Appear';
 import {Pulse} from './Pulse';
-import {Text} from './Text';
 
 const STRIP_HEIGHT = 32;
 
@@ -43,19 +43,15 @@ export function ConnectionPill({
     <View style={styles.page}>
       {visible && (
         <View style={[styles.strip, {height}]}>
-          <Appear
-            fromY={-STRIP_HEIGHT}
-            role="status"
-            aria-live="polite"
-            style={styles.pill}>
+          <Appear fromY={-STRIP_HEIGHT} role="status" style={styles.pill}>
             <Pulse style={styles.dot} />
-            <Text
+            <AnnouncedText
               variant="caption"
               weight="bold"
               color="white"
               maxFontSizeMultiplier={1.3}>
               {t('common.noConnection')}
-            </Text>
+            </AnnouncedText>
           </Appear>
         </View>
       )}

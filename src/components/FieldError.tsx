@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Text} from './Text';
+import {AnnouncedText} from './AnnouncedText';
 
 export function FieldError({
   message,
@@ -7,13 +7,8 @@ export function FieldError({
   message: string | undefined;
 }): ReactElement | null {
   return message ? (
-    <Text
-      role="alert"
-      aria-live="polite"
-      variant="caption"
-      weight="semiBold"
-      color="red">
+    <AnnouncedText role="alert" variant="caption" weight="semiBold" color="red">
       {message}
-    </Text>
+    </AnnouncedText>
   ) : null;
 }

@@ -1,3 +1,4 @@
+export {AnnouncedText} from './AnnouncedText';
 export {Avatar} from './Avatar';
 export {Banner} from './Banner';
 export {Button} from './Button';

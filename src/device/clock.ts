@@ -4,7 +4,7 @@ export interface Clock {
   /** Milliseconds since 1970 by the phone's clock, which can jump either way. */
   now(): number;
   /**
-   * Milliseconds since the phone was switched on, sleep included, which setting the
+   * Milliseconds since a fixed moment of this boot, sleep included, which setting the
    * clock does not move. No two boots share a `bootId`. Null when the phone cannot tell.
    */
   uptime(): {bootId: string; ms: number} | null;

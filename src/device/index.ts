@@ -6,7 +6,7 @@ import type {Logger} from './logger';
 import type {Notifications} from './notifications';
 import type {Permissions} from './permissions';
 import type {Photos} from './photos';
-import type {KeyValueStorage} from './storage';
+import type {KeyValueStorage, StorageLosses} from './storage';
 import type {Haptics, Lifecycle, Network, Sharing} from './system';
 import type {DatePicker, SiteMap} from './views';
 
@@ -42,6 +42,7 @@ export interface Device {
   secrets: Secrets;
   sharing: Sharing;
   storage: KeyValueStorage;
+  storageLosses: StorageLosses;
   DatePicker: DatePicker;
   /** Null in a build without a Maps key. */
   SiteMap: SiteMap | null;

@@ -14,9 +14,11 @@ export interface ServiceNotice {
 /** Keeps JavaScript running on Android. On iOS the location watch does that. */
 export interface BackgroundService {
   /**
-   * Starts only in the foreground and with location permission. While it
-   * runs, another call just changes the notice.
+   * Starts only with location permission, and from Android 11 only in the
+   * foreground. While it runs, another call just changes the notice.
    */
   start(notice: ServiceNotice): Promise<void>;
   stop(): Promise<void>;
+  /** Until cancelled, iOS lets the app run on for about 30 s after it is left. */
+  requestTime(): Cancel;
 }

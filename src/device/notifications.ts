@@ -12,4 +12,6 @@ export interface Notifications {
   schedule(notice: Notice, at: number): Promise<void>;
   /** Cancels a scheduled notice. One that has already fired stays in the tray. */
   cancel(id: string): Promise<void>;
+  /** Takes a notice that has fired out of the tray. */
+  dismiss(id: string): Promise<void>;
 }

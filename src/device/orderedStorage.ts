@@ -11,7 +11,10 @@ function inBatches(keys: string[]): string[][] {
 }
 
 /** Makes a database take one call at a time, and any number of keys. */
-export function inOrder(database: KeyValueStorage): KeyValueStorage {
+export function inOrder(
+  database: Omit<KeyValueStorage, 'flush'>,
+  flush: KeyValueStorage['flush'],
+): KeyValueStorage {
   // Each native call runs on a thread of its own, so overlapping ones can swap.
   const inTurn = pLimit(1);
 
@@ -35,5 +38,6 @@ export function inOrder(database: KeyValueStorage): KeyValueStorage {
           await database.removeMany(batch);
         }
       }),
+    flush: () => inTurn(flush),
   };
 }

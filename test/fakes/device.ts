@@ -7,6 +7,7 @@ import type {
   Notice,
   PermissionName,
   ServiceNotice,
+  StorageLoss,
 } from '../../src/device';
 import {createRecentLog} from '../../src/device/recentLog';
 import {never, withTimeout} from './clock';
@@ -16,7 +17,7 @@ import type {Answerer} from './wire';
 
 /** One call to storage, the keychain or the photo folder. */
 export interface DiskCall {
-  action: 'read' | 'write' | 'remove';
+  action: 'read' | 'write' | 'remove' | 'flush';
   keys: string[];
   rows?: Record<string, string>;
 }
@@ -49,10 +50,13 @@ export class FakeDevice {
   /** Tells the app of `network` and `foreground`, each with a boolean, and of a `fix`. */
   readonly system = new EventEmitter().setMaxListeners(0);
   readonly granted = new Set<PermissionName>();
-  /** Every notification that has shown. */
-  readonly tray: Notice[] = [];
+  /** Every notification that has shown and was not dismissed. */
+  tray: Notice[] = [];
   /** What the background service shows while it runs. */
   service: ServiceNotice | null = null;
+  storageLoss: StorageLoss | null = null;
+  /** How many requests for background time are open. */
+  timeRequests = 0;
   inForeground = true;
   serverUrl = 'https://dayhaul.test';
   disk = soundDisk;
@@ -69,6 +73,7 @@ export class FakeDevice {
     this.process = new Process();
     this.system.removeAllListeners();
     this.service = null;
+    this.timeRequests = 0;
   }
 
   setForeground(inForeground: boolean): void {
@@ -104,6 +109,10 @@ export class FakeDevice {
       backgroundService: {
         start: notice => act(() => (this.service = notice)),
         stop: () => act(() => (this.service = null)),
+        requestTime: () => {
+          void act(() => this.timeRequests++);
+          return () => act(() => this.timeRequests--);
+        },
       },
       clock,
       identity: {describe: async () => ({id: 'phone', model: 'Test phone'})},
@@ -118,6 +127,8 @@ export class FakeDevice {
         show: notice => act(() => this.tray.push(notice)),
         schedule: (notice, at) => act(() => this.setAlarm(notice, at)),
         cancel: id => act(() => alarms.get(id)?.()),
+        dismiss: id =>
+          act(() => (this.tray = this.tray.filter(shown => shown.id !== id))),
       },
       permissions: {
         isGranted: async name => this.granted.has(name),
@@ -138,6 +149,11 @@ export class FakeDevice {
           onDisk('write', Object.keys(rows), () => storage.setMany(rows), rows),
         removeMany: keys =>
           onDisk('remove', keys, () => storage.removeMany(keys)),
+        flush: () => onDisk('flush', [], () => storage.flush()),
+      },
+      storageLosses: {
+        unreported: async () => this.storageLoss,
+        markReported: () => act(() => (this.storageLoss = null)),
       },
     };
     return device as Device;
@@ -188,11 +204,13 @@ export class FakeDevice {
   }
 
   private setAlarm(notice: Notice, at: number): void {
-    const {alarms, clock, tray} = this;
+    const {alarms, clock} = this;
     alarms.get(notice.id)?.();
     alarms.set(
       notice.id,
-      clock.schedule(Math.max(0, at - clock.now()), () => tray.push(notice)),
+      clock.schedule(Math.max(0, at - clock.now()), () =>
+        this.tray.push(notice),
+      ),
     );
   }
 }

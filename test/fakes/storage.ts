@@ -22,6 +22,8 @@ export class MemoryStorage implements KeyValueStorage {
     keys.forEach(key => this.rows.delete(key));
   }
 
+  async flush(): Promise<void> {}
+
   keysWith(...parts: string[]): string[] {
     return [...this.rows.keys()].filter(key =>
       parts.every(part => key.includes(part)),

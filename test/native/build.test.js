@@ -6,6 +6,7 @@ import {dependencies} from '../../package.json';
 import {STATUS_BAR_ICON} from '../../src/device/native/statusBarIcon';
 
 const PLATFORMS = ['android', 'ios'];
+const OUR_MODULE = 'modules/system-calls';
 const read = file => readFileSync(file, 'utf8');
 const readJson = file => JSON.parse(read(file));
 const node = command =>
@@ -31,6 +32,7 @@ describe('release bundles', () => {
         'app.json',
         'core',
         'index.js',
+        'modules',
         'node_modules',
         'src',
       ]),
@@ -46,6 +48,14 @@ test('every native library autolinks on both platforms', async () => {
     .filter(({platforms}) => platforms.android && platforms.ios)
     .map(({name}) => name);
   expect(linked.sort()).toEqual(nativeLibraries.sort());
+
+  const {android} = config.dependencies['@dayhaul/system-calls'].platforms;
+  expect(read(android.cxxModuleCMakeListsPath)).toContain(
+    `add_library(${android.cxxModuleCMakeListsModuleName} `,
+  );
+  expect(read(`${OUR_MODULE}/cpp/${android.cxxModuleHeaderName}.h`)).toContain(
+    `class ${android.cxxModuleHeaderName} `,
+  );
 });
 
 test.each(PLATFORMS)('codegen covers every library on %s', async platform => {
@@ -54,13 +64,31 @@ test.each(PLATFORMS)('codegen covers every library on %s', async platform => {
   await node(
     `node_modules/react-native/scripts/generate-codegen-artifacts.js -p . -t ${platform} -o ${folder}`,
   );
-  const generated = readdirSync(folder, {recursive: true}).join('\n');
+  const files = readdirSync(folder, {recursive: true});
+  const generated = files.join('\n');
+  const readGenerated = name =>
+    read(
+      path.join(
+        folder,
+        files.find(file => file.endsWith(name)),
+      ),
+    );
   const specs = nativeLibraries
     .map(name => readJson(`node_modules/${name}/package.json`).codegenConfig)
     .filter(config => config && !config.includesGeneratedCode)
     .map(config => config.name);
   expect(specs).toContain('RNCGeolocationSpec');
   expect(specs.filter(spec => !generated.includes(spec))).toEqual([]);
+
+  const header = read(`${OUR_MODULE}/cpp/SystemCallsModule.h`);
+  expect(new Set(header.match(/\w+(?=\(jsi::Runtime)/g))).toEqual(
+    new Set(readGenerated('SystemCallsSpecJSI.h').match(/(?<=&T::)\w+/g)),
+  );
+  if (platform === 'ios') {
+    expect(readGenerated('RCTModuleProviders.mm')).toContain(
+      '@"SystemCalls": @"SystemCallsProvider"',
+    );
+  }
 });
 
 test('both projects hold the fonts and the icon that JavaScript names', () => {
@@ -83,10 +111,15 @@ test('both projects hold the fonts and the icon that JavaScript names', () => {
   );
 });
 
-test('installing applied the geolocation patch', () => {
-  expect(
-    read(
-      'node_modules/@react-native-community/geolocation/ios/RNCGeolocation.mm',
-    ),
-  ).toContain('pausesLocationUpdatesAutomatically = NO');
+test.each([
+  [
+    '@react-native-community/geolocation/ios/RNCGeolocation.mm',
+    'pausesLocationUpdatesAutomatically = NO',
+  ],
+  [
+    'react-native-background-actions/android/src/main/java/com/asterinet/react/bgactions/RNBackgroundActionsTask.java',
+    'catch (SecurityException',
+  ],
+])('installing patched %s', (file, mend) => {
+  expect(read(`node_modules/${file}`)).toContain(mend);
 });

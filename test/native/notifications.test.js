@@ -9,12 +9,21 @@ const alarms = new Map();
 let exactAlarms;
 let notifications;
 
+// On Android, Notifee deletes a trigger some time after it has resolved.
+const toDelete = [];
+const finishDeleting = () =>
+  toDelete.splice(0).forEach(id => alarms.delete(id));
+
 Object.assign(NativeModules.NotifeeApiModule, {
   displayNotification: async shown => tray.push(shown),
   createTriggerNotification: async ({id}, trigger) => alarms.set(id, trigger),
-  getTriggerNotificationIds: async () => [...alarms.keys()],
+  async getTriggerNotificationIds() {
+    const ids = [...alarms.keys()];
+    finishDeleting();
+    return ids;
+  },
   cancelTriggerNotification: async id => alarms.delete(id),
-  cancelAllNotificationsWithIds: async ([id]) => alarms.delete(id),
+  cancelAllNotificationsWithIds: async ids => toDelete.push(...ids),
   getNotificationSettings: async () => ({android: {alarm: +exactAlarms}}),
 });
 
@@ -63,6 +72,15 @@ test('a cancel right after a schedule wins', async () => {
     notifications.cancel('break'),
   ]);
   expect(alarms.size).toBe(0);
+});
+
+test('a reminder survives being planned again, also just after a cancel', async () => {
+  await notifications.schedule(notice, inAMinute());
+  await notifications.schedule(notice, inAMinute());
+  await notifications.cancel('break');
+  await notifications.schedule(notice, inAMinute());
+  finishDeleting();
+  expect([...alarms.keys()]).toEqual(['break']);
 });
 
 if (onAndroid) {

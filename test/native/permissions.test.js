@@ -1,8 +1,9 @@
 import {NativeModules} from 'react-native';
-import {permissions} from '../../src/device/native/permissions';
-import {onAndroid} from './phone';
+import {createPermissions} from '../../src/device/native/permissions';
+import {log, onAndroid} from './phone';
 
 const {RNPermissions} = NativeModules;
+const permissions = createPermissions(log);
 
 test.each([
   ['granted', 'granted'],
@@ -36,6 +37,29 @@ test.each([true, false])(
     expect(await permissions.isGranted('location')).toBe(precise);
   },
 );
+
+test.each(['camera', 'location', 'notifications'])(
+  'a call about %s that fails counts as denied',
+  async name => {
+    for (const call of Object.values(RNPermissions)) {
+      call.mockRejectedValue(new Error('no activity'));
+    }
+    expect(await permissions.isGranted(name)).toBe(false);
+    expect(await permissions.request(name)).toBe('denied');
+    await permissions.openSettings();
+    expect(log.warn).toHaveBeenCalledTimes(3);
+  },
+);
+
+test("exact alarms are asked for in Android's settings, and need nothing on iOS", async () => {
+  RNPermissions.canScheduleExactAlarms.mockResolvedValue(false);
+  RNPermissions.openSettings.mockImplementation(async page =>
+    RNPermissions.canScheduleExactAlarms.mockResolvedValue(page === 'alarms'),
+  );
+  expect(await permissions.isGranted('alarms')).toBe(!onAndroid);
+  await permissions.request('alarms');
+  expect(await permissions.isGranted('alarms')).toBe(true);
+});
 
 test('a second prompt waits for the first', async () => {
   let prompting = false;

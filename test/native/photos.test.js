@@ -3,7 +3,7 @@ import {photos} from '../../src/device/native/photos';
 import {hybridObjects} from './nitro';
 import {onAndroid} from './phone';
 
-const {ReactNativeFs, RNCImageCropPicker} = NativeModules;
+const {ReactNativeFs, RNCImageCropPicker, SystemCalls} = NativeModules;
 const KEPT = '/documents/photos/p1.jpg';
 const UPRIGHT = ['ab', 'cd'];
 const disk = new Map();
@@ -87,6 +87,27 @@ describe('keeping', () => {
     diskFull = true;
     await expect(keep({width: 40, height: 30})).rejects.toThrow('ENOSPC');
     expect(await photos.locate('p1')).toBeNull();
+  });
+
+  test('its bytes are flushed before it has its name, and then its name', async () => {
+    const flushes = [];
+    SystemCalls.flush.mockImplementation(async path =>
+      flushes.push([path, disk.has(KEPT)]),
+    );
+    await keep({width: 40, height: 30});
+    expect(flushes).toEqual([
+      ['/documents/photos/unfinished', false],
+      ['/documents/photos', true],
+      ['/documents', true],
+    ]);
+  });
+
+  test('a photo that could not be flushed is not kept, and can be tried again', async () => {
+    SystemCalls.flush.mockRejectedValueOnce(new Error('ENOSPC'));
+    await expect(keep({width: 40, height: 30})).rejects.toThrow('ENOSPC');
+    expect(await photos.locate('p1')).toBeNull();
+    await photos.keep('file:///cache/shot', 'p1');
+    expect(disk.get(KEPT).width).toBe(40);
   });
 
   test('a second photo under one id replaces the first', async () => {

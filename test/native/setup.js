@@ -2,6 +2,7 @@
 // Stands in for native code only, so that each library's JavaScript really runs.
 import {randomBytes} from 'node:crypto';
 import {NativeModules, Platform, UIManager} from 'react-native';
+import {enforceProjects} from './projects';
 
 const native = (methods, rest) => ({
   ...Object.fromEntries(
@@ -21,9 +22,13 @@ Object.assign(NativeModules, {
   NotifeeApiModule: native(['createChannel'], {ANDROID_API_LEVEL: 36}),
   Passkey: native(['create', 'get']),
   ReactNativeFs: native(['mkdir', 'stopUpload', 'uploadFiles'], {
-    getConstants: () => ({DocumentDirectoryPath: '/documents'}),
+    getConstants: () => ({
+      DocumentDirectoryPath: '/documents',
+      LibraryDirectoryPath: '/library',
+    }),
   }),
   RNBackgroundActions: native(['start', 'stop', 'updateNotification']),
+  RNBackgroundFetch: native(['configure', 'finish']),
   RNCConfigModule: {
     getConfig: () => ({config: {SERVER_URL: 'https://dayhaul.test'}}),
   },
@@ -41,6 +46,7 @@ Object.assign(NativeModules, {
   }),
   RNCTimePicker: {},
   RNDeviceInfo: native([], {
+    bundleId: 'com.dayhaul.app',
     model: 'Pixel 8',
     getUniqueId: async () => 'phone-1',
   }),
@@ -55,15 +61,22 @@ Object.assign(NativeModules, {
   ]),
   RNMapsAirModule: {},
   RNPermissions: native([
+    'canScheduleExactAlarms',
     'check',
     'checkLocationAccuracy',
     'checkNotifications',
+    'openSettings',
     'request',
     'requestMultiple',
     'requestNotifications',
   ]),
   RNShare: native(['open', 'isBase64File'], {getConstants: () => ({})}),
+  SystemCalls: native(['flush'], {
+    bootId: jest.fn(() => 'boot'),
+    msSinceBoot: jest.fn(() => 60_000),
+  }),
 });
+enforceProjects(NativeModules);
 
 // The preset's AppState never changes; the real one follows `moveApp`.
 jest.unmock('react-native/Libraries/AppState/AppState');

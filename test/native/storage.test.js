@@ -1,7 +1,18 @@
+import 'react-native-get-random-values';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {NativeModules} from 'react-native';
 import {createSecrets} from '../../src/device/native/secrets';
-import {createStorage} from '../../src/device/native/storage';
+import {
+  createStorage,
+  excludeStorageFromBackup,
+} from '../../src/device/native/storage';
+import {watchForStorageLoss} from '../../src/device/native/storageLoss';
+import {log, onAndroid} from './phone';
+
+const {ReactNativeFs, SystemCalls} = NativeModules;
+const DATABASES = onAndroid
+  ? '/documents/../databases/async-storage/databases'
+  : '/library/Application Support/com.dayhaul.app/async-storage/databases';
 
 describe('storage', () => {
   test('a slow write is not overtaken by a later one', async () => {
@@ -46,6 +57,54 @@ describe('storage', () => {
     await storage.removeMany(keys);
     expect(await storage.getAllKeys()).toEqual([]);
   });
+
+  test("a flush takes the log, its folder once, and never the database's own file", async () => {
+    const storage = createStorage('a');
+    await storage.flush();
+    await storage.flush();
+    expect(SystemCalls.flush.mock.calls.flat()).toEqual([
+      `${DATABASES}/a/a.sqlite-wal`,
+      `${DATABASES}/a`,
+      `${DATABASES}/a/a.sqlite-wal`,
+    ]);
+  });
+
+  test('iOS backs up none of it', async () => {
+    await excludeStorageFromBackup();
+    expect(ReactNativeFs.mkdir.mock.calls).toEqual(
+      onAndroid ? [] : [[DATABASES, {NSURLIsExcludedFromBackupKey: true}]],
+    );
+  });
+});
+
+describe('a database that the system emptied', () => {
+  let name;
+  const launch = () =>
+    watchForStorageLoss(createStorage(name), createStorage(`${name}2`), log);
+
+  beforeEach(() => {
+    name = expect.getState().currentTestName;
+  });
+
+  test('is one loss at every launch, until it is reported', async () => {
+    expect(await launch().unreported()).toBeNull();
+    expect(await launch().unreported()).toBeNull();
+    await createAsyncStorage(name).clear();
+    const loss = await launch().unreported();
+    expect(loss).toMatchObject({foundAt: expect.any(Number)});
+    const losses = launch();
+    expect(await losses.unreported()).toEqual(loss);
+    await losses.markReported();
+    expect(await launch().unreported()).toBeNull();
+  });
+
+  test('is not suspected after a first launch with a full disk', async () => {
+    jest
+      .spyOn(createAsyncStorage(name), 'setMany')
+      .mockRejectedValueOnce(new Error('disk full'));
+    await launch().unreported();
+    expect(await launch().unreported()).toBeNull();
+  });
 });
 
 describe('secrets', () => {
@@ -68,6 +127,7 @@ describe('secrets', () => {
   test('a token stays on this phone through a restart, until cleared', async () => {
     await install('kept').writeToken('token');
     expect(entry.accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly');
+    expect(SystemCalls.flush).toHaveBeenCalled();
     const restarted = install('kept');
     expect(await restarted.readToken()).toBe('token');
     await restarted.clearToken();

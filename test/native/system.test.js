@@ -1,3 +1,4 @@
+import 'react-native-get-random-values';
 import {DeviceEventEmitter, NativeModules} from 'react-native';
 import Config from 'react-native-config';
 import {createNativeDevice} from '../../src/device/native';

@@ -1,8 +1,7 @@
 import type {Clock} from '../clock';
 
-export const clock: Clock = {
+export const clock: Omit<Clock, 'uptime'> = {
   now: () => Date.now(),
-  uptime: () => null,
   schedule(delayMs, task) {
     const timer = setTimeout(task, delayMs);
     return () => clearTimeout(timer);

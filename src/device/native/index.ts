@@ -1,6 +1,6 @@
 import type {Device} from '..';
 import {createRecentLog} from '../recentLog';
-import {backgroundService} from './backgroundService';
+import {createBackgroundService} from './backgroundService';
 import {clock} from './clock';
 import {readConfig} from './config';
 import {DatePicker} from './DatePicker';
@@ -11,35 +11,46 @@ import {createLocation} from './location';
 import {createNetwork} from './network';
 import {createNotifications} from './notifications';
 import {passkeys} from './passkeys';
-import {permissions} from './permissions';
+import {createPermissions} from './permissions';
 import {photos} from './photos';
 import {Scanner} from './Scanner';
 import {createSecrets} from './secrets';
 import {sharing} from './sharing';
 import {SiteMap} from './SiteMap';
-import {createStorage} from './storage';
+import {createStorage, excludeStorageFromBackup} from './storage';
+import {watchForStorageLoss} from './storageLoss';
+import {createUptime} from './uptime';
 import {Viewfinder} from './Viewfinder';
 
 export function createNativeDevice(): Device {
   const {serverUrl, hasMapsKey} = readConfig();
+  const log = createRecentLog(clock);
+  const permissions = createPermissions(log);
+  const storage = createStorage('dayhaul');
+  const installation = createStorage('installation');
+  excludeStorageFromBackup().catch(error =>
+    log.warn('storage not excluded from backup', error),
+  );
+
   return {
     serverUrl,
-    backgroundService,
+    backgroundService: createBackgroundService(permissions, log),
     camera: {Scanner, Viewfinder},
-    clock,
+    clock: {...clock, uptime: createUptime(installation, log)},
     haptics,
     identity,
     lifecycle,
     location: createLocation(),
-    log: createRecentLog(clock),
+    log,
     network: createNetwork(serverUrl),
     notifications: createNotifications(),
     passkeys,
     permissions,
     photos,
-    secrets: createSecrets(createStorage('installation')),
+    secrets: createSecrets(installation),
     sharing,
-    storage: createStorage('dayhaul'),
+    storage,
+    storageLosses: watchForStorageLoss(storage, installation, log),
     DatePicker,
     SiteMap: hasMapsKey ? SiteMap : null,
   };

@@ -15,6 +15,7 @@ import {STATUS_BAR_ICON} from './statusBarIcon';
 
 // Notifee throws on a time that has passed, and iOS counts in whole seconds.
 const SHORTEST_DELAY_MS = 2000;
+const MOST_LOOKS = 50;
 
 /** Notifee reads a title and a body as HTML on Android. */
 function asPlainText(text: string): string {
@@ -49,6 +50,23 @@ async function compose({id, title, body}: Notice): Promise<Notification> {
   };
 }
 
+async function isScheduled(id: string): Promise<boolean> {
+  return (await notifee.getTriggerNotificationIds()).includes(id);
+}
+
+/**
+ * On Android, Notifee resolves before it has changed its table of triggers, so
+ * the next call could overtake the change, and an alarm with no row shows
+ * nothing. It looks without pausing, because timers stall in the background.
+ */
+async function untilScheduledIs(wanted: boolean, id: string): Promise<void> {
+  for (let looks = 0; looks < MOST_LOOKS; looks++) {
+    if ((await isScheduled(id)) === wanted) {
+      return;
+    }
+  }
+}
+
 export function createNotifications(): Notifications {
   // A tap only opens the app, but Notifee wants a handler from the very start.
   notifee.onBackgroundEvent(async () => {});
@@ -59,8 +77,10 @@ export function createNotifications(): Notifications {
 
   async function cancel(id: string): Promise<void> {
     timers.get(id)?.();
-    timers.delete(id);
-    await notifee.cancelTriggerNotification(id);
+    if (await isScheduled(id)) {
+      await notifee.cancelTriggerNotification(id);
+      await untilScheduledIs(false, id);
+    }
   }
 
   async function show(notice: Notice): Promise<void> {
@@ -69,21 +89,21 @@ export function createNotifications(): Notifications {
   }
 
   async function showUnlessFired(notice: Notice): Promise<void> {
-    if ((await notifee.getTriggerNotificationIds()).includes(notice.id)) {
+    if (await isScheduled(notice.id)) {
       await show(notice);
     }
   }
 
   async function schedule(notice: Notice, at: number): Promise<void> {
-    await cancel(notice.id);
     const notification = await compose(notice);
     const {android} = await notifee.getNotificationSettings();
     const exact = android.alarm !== AndroidNotificationSetting.DISABLED;
     const delayMs = at - clock.now();
     if (delayMs < SHORTEST_DELAY_MS) {
-      await notifee.displayNotification(notification);
-      return;
+      return show(notice);
     }
+    timers.get(notice.id)?.();
+    // It replaces the trigger of that id, so at no moment is there none.
     await notifee.createTriggerNotification(notification, {
       type: TriggerType.TIMESTAMP,
       timestamp: at,
@@ -93,6 +113,7 @@ export function createNotifications(): Notifications {
           : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
       },
     });
+    await untilScheduledIs(true, notice.id);
     if (!exact) {
       // An inexact alarm can be an hour late, so a running app does not wait for it.
       timers.set(
@@ -106,5 +127,6 @@ export function createNotifications(): Notifications {
     show: notice => inTurn(show, notice),
     schedule: (notice, at) => inTurn(schedule, notice, at),
     cancel: id => inTurn(cancel, id),
+    dismiss: id => inTurn(() => notifee.cancelDisplayedNotification(id)),
   };
 }

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import {Platform} from 'react-native';
 import {
+  canScheduleExactAlarms,
   check,
   checkLocationAccuracy,
   checkNotifications,
@@ -11,6 +12,7 @@ import {
   requestMultiple,
   requestNotifications,
 } from 'react-native-permissions';
+import type {Logger} from '../logger';
 import type {
   PermissionAnswer,
   PermissionName,
@@ -50,7 +52,23 @@ const iosLocation: PermissionCalls = {
   request: () => request(IOS.LOCATION_WHEN_IN_USE).then(ifPrecise),
 };
 
+const alarms: PermissionCalls = {
+  check: async () =>
+    Platform.OS !== 'android' || (await canScheduleExactAlarms())
+      ? 'granted'
+      : 'denied',
+  // Android has no prompt for it, only a page in its settings.
+  async request() {
+    const status = await alarms.check();
+    if (status !== 'granted') {
+      await openSettings('alarms');
+    }
+    return status;
+  },
+};
+
 const CALLS: Record<PermissionName, PermissionCalls> = {
+  alarms,
   camera: {check: () => check(CAMERA), request: () => request(CAMERA)},
   location: Platform.OS === 'android' ? androidLocation : iosLocation,
   notifications: {
@@ -71,8 +89,26 @@ const ANSWERS: Record<PermissionStatus, PermissionAnswer> = {
 // Android answers a second request as refused while the first is on screen.
 const onePromptAtATime = pLimit(1);
 
-export const permissions: Permissions = {
-  isGranted: async name => ANSWERS[await CALLS[name].check()] === 'granted',
-  request: async name => ANSWERS[await onePromptAtATime(CALLS[name].request)],
-  openSettings: () => openSettings('application'),
-};
+export function createPermissions(log: Logger): Permissions {
+  async function answer(
+    name: PermissionName,
+    call: () => Promise<PermissionStatus>,
+  ): Promise<PermissionAnswer> {
+    try {
+      return ANSWERS[await call()];
+    } catch (error) {
+      log.warn('permission call failed', error, {name});
+      return 'denied';
+    }
+  }
+
+  return {
+    isGranted: async name =>
+      (await answer(name, CALLS[name].check)) === 'granted',
+    request: name => answer(name, () => onePromptAtATime(CALLS[name].request)),
+    openSettings: () =>
+      openSettings('application').catch(error =>
+        log.warn('settings not opened', error),
+      ),
+  };
+}

@@ -1,3 +1,4 @@
+import SystemCalls from '@dayhaul/system-calls';
 import {
   DocumentDirectoryPath,
   exists,
@@ -12,7 +13,7 @@ import {shrinkInto} from './jpeg';
 import {uploadJpeg} from './upload';
 
 const FOLDER = `${DocumentDirectoryPath}/photos`;
-// A photo gets its name by a rename, so a kill leaves it whole or not there.
+// A photo gets its name by a rename, so a kill or a power cut leaves it whole or not there.
 const UNFINISHED = `${FOLDER}/unfinished`;
 
 const pathOf = (photoId: string): string => `${FOLDER}/${photoId}.jpg`;
@@ -27,10 +28,15 @@ async function remove(photoId: string): Promise<void> {
 async function keep(temporaryImage: string, photoId: string): Promise<void> {
   await mkdir(FOLDER, {NSURLIsExcludedFromBackupKey: true});
   await shrinkInto(temporaryImage, UNFINISHED);
-  await unlink(temporaryImage);
+  await SystemCalls.flush(UNFINISHED);
   // iOS does not move a file over another.
   await remove(photoId);
   await moveFile(UNFINISHED, pathOf(photoId));
+  // A name lasts once the folder that lists it is flushed.
+  await SystemCalls.flush(FOLDER);
+  await SystemCalls.flush(DocumentDirectoryPath);
+  // Last, so that a failed attempt can be repeated.
+  await unlink(temporaryImage);
 }
 
 export const photos: Photos = {

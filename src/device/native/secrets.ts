@@ -41,6 +41,7 @@ export function createSecrets(marks: KeyValueStorage): Secrets {
         throw new Error('The keychain did not store the session');
       }
       await marks.setMany({[WRITTEN_HERE]: 'yes'});
+      await marks.flush();
     },
     clearToken,
   };

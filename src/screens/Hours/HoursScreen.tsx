@@ -9,6 +9,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
+  AnnouncedText,
   Banner,
   Card,
   EmptyState,
@@ -79,14 +80,14 @@ export function HoursScreen({
         nextLabel={t(`history.hours.next.${period}`)}
         atLast={lastDate >= today}
         onStep={step}>
-        <Text variant="row" weight="bold" align="center" aria-live="polite">
+        <AnnouncedText variant="row" weight="bold" align="center">
           {period === 'month'
             ? formatDate(date, 'month')
             : t('history.hours.span', {
                 first: formatDate(days[0].date, 'dayAndMonth'),
                 last: formatDate(lastDate, 'dayAndMonth'),
               })}
-        </Text>
+        </AnnouncedText>
       </Stepper>
       {recorded.length === 0 ? (
         <NothingToShow

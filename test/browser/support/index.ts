@@ -91,6 +91,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
           signInWith: as && (await signInAgain(server, as)).token,
           clockOffsetMs: time && time - Date.now(),
           permissions: {
+            alarms: 'granted',
             camera: 'granted',
             location: 'granted',
             notifications: 'granted',

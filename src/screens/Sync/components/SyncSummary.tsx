@@ -3,7 +3,14 @@ import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Card, IconCircle, ProgressBar, Text} from '../../../components';
+import {
+  AnnouncedText,
+  Button,
+  Card,
+  IconCircle,
+  ProgressBar,
+  Text,
+} from '../../../components';
 import {useSession} from '../../../context/SessionContext';
 import {useNow} from '../../../hooks/useNow';
 import {useAppSelector} from '../../../hooks/useStore';
@@ -27,9 +34,9 @@ export function SyncSummary(): ReactElement {
     <Card>
       <View style={styles.row}>
         <IconCircle size={48} {...syncLook(status)} />
-        <Text variant="title" aria-live="polite" style={styles.fill}>
+        <AnnouncedText variant="title" style={styles.fill}>
           {headline(status, t)}
-        </Text>
+        </AnnouncedText>
       </View>
       <Text color="muted">{explanation(status, t)}</Text>
       {sent > 0 && sendable > 0 && (
