@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 export const LIMITS = {
   itemBytes: 256 * 1024,
+  itemDepth: 20,
   photoBytes: 5 * 1024 * 1024,
   messageChars: 2000,
   messagesPerPage: 200,

@@ -7,9 +7,10 @@ import {
   tripEndPayload,
   visitPayload,
 } from './payloads';
+import {isShallow, openObject, storableJson} from './unknownFields';
 
 /** The time since boot at `createdAt`, which setting the clock does not move. */
-export const uptimeSchema = z.object({
+export const uptimeSchema = openObject({
   bootId: textField(64).min(1),
   ms: z.int().min(0),
   /** How far the clock has been set ahead since the phone saw it agree with the server, if it has in this boot. */
@@ -26,19 +27,28 @@ const header = {
   uptime: omissible(uptimeSchema),
 };
 
-/** One thing that a user recorded, as the phone stores it and the server keeps it. */
-export const itemSchema = z.discriminatedUnion('kind', [
-  z.object({...header, kind: z.literal('event'), payload: eventPayload}),
-  z.object({...header, kind: z.literal('trip_end'), payload: tripEndPayload}),
-  z.object({
+const ofAnyKind = z.discriminatedUnion('kind', [
+  openObject({...header, kind: z.literal('event'), payload: eventPayload}),
+  openObject({...header, kind: z.literal('trip_end'), payload: tripEndPayload}),
+  openObject({
     ...header,
     kind: z.literal('checklist'),
     payload: checklistPayload,
   }),
-  z.object({...header, kind: z.literal('visit'), payload: visitPayload}),
-  z.object({...header, kind: z.literal('message'), payload: messagePayload}),
-  z.object({...header, kind: z.literal('logout'), payload: z.object({})}),
+  openObject({...header, kind: z.literal('visit'), payload: visitPayload}),
+  openObject({...header, kind: z.literal('message'), payload: messagePayload}),
+  openObject({...header, kind: z.literal('logout'), payload: openObject({})}),
 ]);
+
+/** One thing that a user recorded, as the phone stores it and the server keeps it. */
+export const itemSchema = ofAnyKind
+  .refine(item => isShallow(item), {error: 'Nested too deeply', abort: true})
+  .overwrite(item => {
+    const own = Object.entries(item).filter(
+      ([name]) => !DELIVERY_FIELDS.includes(name),
+    );
+    return storableJson(Object.fromEntries(own)) as typeof item;
+  });
 
 export type Item = z.infer<typeof itemSchema>;
 export type ItemKind = Item['kind'];
@@ -54,6 +64,7 @@ export const deliverySchema = z.object({
   /** The server once acknowledged this item, and has lost it. */
   refill: z.boolean().nullish(),
 });
+const DELIVERY_FIELDS = Object.keys(deliverySchema.shape);
 export type Envelope = Item & z.infer<typeof deliverySchema>;
 
 export type Flag =
@@ -68,6 +79,7 @@ export type Flag =
   | 'late_end'
   | 'long_day'
   | 'photo_lost'
+  | 'hours_changed'
   | 'account_inactive';
 
 export interface ErrorBody {

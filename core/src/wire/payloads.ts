@@ -12,6 +12,7 @@ import {
   plateField,
   textField,
 } from './fields';
+import {openObject} from './unknownFields';
 
 export const BIND_REASONS = [
   'damaged',
@@ -23,13 +24,13 @@ export type BindReason = (typeof BIND_REASONS)[number];
 
 const bindSchema = z.discriminatedUnion('method', [
   // The code's own plate names a truck that the phone's cache does not know yet.
-  z.object({
+  openObject({
     method: z.literal('qr'),
     vehicleId: idField,
     plate: omissible(plateField),
   }),
   // `vehicleId` is the driver's pick when the typed plate fits several vehicles.
-  z.object({
+  openObject({
     method: z.literal('manual'),
     plate: plateField,
     reason: z.enum(BIND_REASONS),
@@ -52,30 +53,29 @@ export const EVENT_TYPES = [
 const lateEndField = omissible(z.boolean());
 
 /** A checklist that was still due when its day ended. */
-const skippedChecklist = z.object({
+const skippedChecklist = openObject({
   templateId: idField,
   name: textField(LIMITS.nameChars),
   tripId: omissible(idField),
 });
 export type SkippedChecklist = z.infer<typeof skippedChecklist>;
 
-export const eventPayload = z
-  .object({
-    journeyId: idField,
-    type: z.enum(EVENT_TYPES),
-    at: instantField,
-    note: textField(LIMITS.noteChars).nullish(),
-    noteDeleted: omissible(z.boolean()),
-    lat: latitudeField.nullable(),
-    lng: longitudeField.nullable(),
-    gpsWeak: z.boolean(),
-    bind: omissible(bindSchema),
-    trip: omissible(z.object({id: idField, startOdometer: odometerField})),
-    eventId: omissible(idField),
-    undoes: omissible(z.array(idField).min(1).max(2)),
-    skipped: omissible(z.array(skippedChecklist)),
-    lateEnd: lateEndField,
-  })
+export const eventPayload = openObject({
+  journeyId: idField,
+  type: z.enum(EVENT_TYPES),
+  at: instantField,
+  note: textField(LIMITS.noteChars).nullish(),
+  noteDeleted: omissible(z.boolean()),
+  lat: latitudeField.nullable(),
+  lng: longitudeField.nullable(),
+  gpsWeak: z.boolean(),
+  bind: omissible(bindSchema),
+  trip: omissible(openObject({id: idField, startOdometer: odometerField})),
+  eventId: omissible(idField),
+  undoes: omissible(z.array(idField).min(1).max(2)),
+  skipped: omissible(z.array(skippedChecklist)),
+  lateEnd: lateEndField,
+})
   .refine(event => event.type !== 'start_day' || event.bind, {
     path: ['bind'],
     error: 'A day starts with a vehicle',
@@ -100,7 +100,7 @@ export const eventPayload = z
   );
 export type EventPayload = z.infer<typeof eventPayload>;
 
-export const tripEndPayload = z.object({
+export const tripEndPayload = openObject({
   journeyId: idField,
   tripId: idField,
   at: instantField,
@@ -119,26 +119,30 @@ const question = {
 
 /** A null value is an optional item left untouched. A photo's value is its id. */
 const answerSchema = z.discriminatedUnion('kind', [
-  z.object({
+  openObject({
     ...question,
     kind: z.literal('yes_no'),
     value: z.boolean().nullable(),
   }),
-  z.object({
+  openObject({
     ...question,
     kind: z.literal('number'),
     value: z.number().nullable(),
   }),
-  z.object({
+  openObject({
     ...question,
     kind: z.literal('text'),
     value: textField(LIMITS.answerChars).nullable(),
   }),
-  z.object({...question, kind: z.literal('photo'), value: idField.nullable()}),
+  openObject({
+    ...question,
+    kind: z.literal('photo'),
+    value: idField.nullable(),
+  }),
 ]);
 export type ChecklistAnswer = z.infer<typeof answerSchema>;
 
-export const checklistPayload = z.object({
+export const checklistPayload = openObject({
   journeyId: idField,
   templateId: idField,
   /** The trip that an end-of-trip checklist is about. Left out, it is the last to have ended. */
@@ -147,7 +151,7 @@ export const checklistPayload = z.object({
   answers: z.array(answerSchema).max(LIMITS.checklistItems),
 });
 
-export const visitPayload = z.object({
+export const visitPayload = openObject({
   journeyId: idField,
   visitId: idField,
   siteId: idField,
@@ -158,13 +162,11 @@ export const visitPayload = z.object({
 });
 export type VisitPayload = z.infer<typeof visitPayload>;
 
-export const messagePayload = z
-  .object({
-    driverId: idField,
-    body: textField(LIMITS.messageChars),
-    photoId: idField.nullish(),
-  })
-  .refine(message => message.body.trim() !== '' || message.photoId, {
-    path: ['body'],
-    error: 'Write a message or add a photo',
-  });
+export const messagePayload = openObject({
+  driverId: idField,
+  body: textField(LIMITS.messageChars),
+  photoId: idField.nullish(),
+}).refine(message => message.body.trim() !== '' || message.photoId, {
+  path: ['body'],
+  error: 'Write a message or add a photo',
+});

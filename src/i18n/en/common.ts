@@ -63,6 +63,7 @@ export const common = {
     late_end: 'Ended afterwards',
     long_day: 'Very long day',
     photo_lost: 'Photo lost',
+    hours_changed: 'Hours changed afterwards',
     account_inactive: 'Deactivated account',
   } satisfies Record<Flag, string>,
 } as const;

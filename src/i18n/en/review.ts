@@ -35,6 +35,8 @@ export const review = {
     long_day:
       'The day lasted over 24 hours, or has over 16 worked. It may have been left open.',
     photo_lost: 'One of its photos could not be sent, and will not come.',
+    hours_changed:
+      'This came in after the day had ended, and changed its hours. Check what you have already paid.',
     account_inactive: 'It came in after the account was deactivated.',
   } satisfies Record<Flag, string>,
   bindReason: {
