@@ -1,8 +1,10 @@
 import type {
   ChecklistTemplate,
+  Company,
   Invite,
   InviteInput,
   PeopleReply,
+  PersonChange,
   Profile,
   Site,
   SiteInput,
@@ -27,14 +29,15 @@ function putInto(
 }
 
 export const {
+  useChangePersonMutation,
   useDeleteFromListMutation,
   usePeopleQuery,
+  useRenameCompanyMutation,
   useSaveSiteMutation,
   useSaveTemplateMutation,
   useSaveVehicleMutation,
   useSaveWorkRuleMutation,
   useSendInviteMutation,
-  useSetActiveMutation,
   useWithdrawInviteMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -68,7 +71,10 @@ export const {
       query: id => ({method: 'DELETE', url: `/invites/${id}`}),
       invalidatesTags: ['People'],
     }),
-    setActive: build.mutation<Profile, WithId<{active: boolean}>>({
+    renameCompany: build.mutation<Company, {name: string}>({
+      query: data => ({method: 'PATCH', url: '/company', data}),
+    }),
+    changePerson: build.mutation<Profile, WithId<PersonChange>>({
       query: ({id, ...data}) => ({method: 'PATCH', url: `/users/${id}`, data}),
       invalidatesTags: ['People', 'Board'],
     }),

@@ -14,6 +14,7 @@ import {FirstProfileScreen} from '../screens/Opening/OpeningScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {InviteFormScreen} from '../screens/Setup/InviteFormScreen';
 import {PeopleScreen} from '../screens/Setup/PeopleScreen';
+import {RenameScreen} from '../screens/Setup/RenameScreen';
 import {SiteFormScreen} from '../screens/Setup/SiteFormScreen';
 import {SitesScreen} from '../screens/Setup/SitesScreen';
 import {TemplateFormScreen} from '../screens/Setup/TemplateFormScreen';
@@ -94,6 +95,7 @@ function SessionScreens(): ReactElement {
             <Stack.Screen name="SiteForm" component={SiteFormScreen} />
             <Stack.Screen name="People" component={PeopleScreen} />
             <Stack.Screen name="InviteForm" component={InviteFormScreen} />
+            <Stack.Screen name="Rename" component={RenameScreen} />
             <Stack.Screen name="WorkRules" component={WorkRulesScreen} />
           </Stack.Group>
         )}

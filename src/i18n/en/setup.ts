@@ -29,6 +29,10 @@ export const setup = {
     km: 'km',
     deleteMessage:
       'Drivers no longer have it in their list. Past days keep its plate.',
+    alikeTitle: 'You already have {{others}}',
+    alike:
+      'Is {{plate}} another vehicle? Drivers who type such a plate will have to pick theirs.',
+    saveAlike: 'Save anyway',
     code: 'QR code for {{plate}}',
     codeHint:
       'Print this code and fix it next to the plate. It stays valid when you edit the vehicle.',
@@ -105,14 +109,28 @@ export const setup = {
     empty: 'Invite drivers and other supervisors. Each gets a code by e-mail.',
     invited: 'Invited',
     inviteExpired: 'Invite has run out',
+    inviteOutOfTries: 'Too many wrong codes',
     inactive: 'Deactivated',
     deactivate: 'Deactivate',
     deactivateTitle: 'Deactivate {{name}}?',
     deactivateMessage:
-      'They can no longer sign in. Their history stays, and for 30 days their phone can still hand in what it recorded.',
+      'They can no longer use the app. Their history stays, and for 30 days their phone can still hand in what it recorded.',
     deactivated: '{{name}} deactivated',
     reactivate: 'Reactivate',
     reactivated: '{{name}} can sign in again',
+  },
+  rename: {
+    own: 'Edit your name',
+    person: {
+      title: 'Edit name',
+      label: 'Full name',
+      hint: 'Past days and messages show the new name too.',
+    },
+    company: {
+      title: 'Edit company name',
+      label: 'Company name',
+      hint: 'It shows in the app and in invites.',
+    },
   },
   invite: {
     edit: 'Edit invite',

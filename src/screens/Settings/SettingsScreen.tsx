@@ -18,13 +18,15 @@ import {syncLook} from '../Sync/SyncBadge';
 import {LogOutRow} from './components/LogOutRow';
 import {PasskeyRow} from './components/PasskeyRow';
 import {ProfileCard} from './components/ProfileCard';
+import {RenameRow} from './components/RenameRow';
 
 export function SettingsScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {passkeys} = useDevice();
-  const {role} = useMe().profile;
+  const {profile, company} = useMe();
+  const {role} = profile;
   const isDriver = role === 'driver';
   const notifications = usePermission('notifications');
   const status = useAppSelector(selectOutboxStatus);
@@ -73,6 +75,10 @@ export function SettingsScreen(): ReactElement {
 
       <SectionTitle>{t('settings.account')}</SectionTitle>
       <RowGroup>
+        {!isDriver && (
+          <RenameRow personId={profile.id} name={profile.fullName} />
+        )}
+        {!isDriver && <RenameRow name={company.name} />}
         {passkeys.isSupported() && <PasskeyRow />}
         <LogOutRow />
       </RowGroup>

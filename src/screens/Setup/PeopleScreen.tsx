@@ -2,7 +2,7 @@ import type {Invite, Profile} from '@dayhaul/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePeopleQuery} from '../../api/setup';
-import {RowGroup, Sheet} from '../../components';
+import {Button, RowGroup, Sheet} from '../../components';
 import {useMe} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/routes';
 import {ActivationButton} from './components/ActivationButton';
@@ -39,6 +39,11 @@ export function PeopleScreen({
     }
   }
 
+  function rename({id, fullName}: Profile): void {
+    closeSheet();
+    navigation.navigate('Rename', {personId: id, name: fullName});
+  }
+
   return (
     <>
       <ListScreen
@@ -61,6 +66,11 @@ export function PeopleScreen({
           <RowGroup>
             <PersonRow person={opened} />
           </RowGroup>
+          <Button
+            variant="secondary"
+            label={t('setup.rename.person.title')}
+            onPress={() => rename(opened)}
+          />
           <ActivationButton person={opened} onChanged={closeSheet} />
         </Sheet>
       )}

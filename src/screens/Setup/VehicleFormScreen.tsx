@@ -5,6 +5,7 @@ import {useSaveVehicleMutation} from '../../api/setup';
 import {FormField} from '../../components';
 import type {RootScreenProps} from '../../navigation/routes';
 import {EntryFormScreen} from './components/EntryFormScreen';
+import {useConfirmPlate} from './useConfirmPlate';
 import {useListEntry} from './useListEntry';
 import {useSetupForm} from './useSetupForm';
 
@@ -15,6 +16,7 @@ export function VehicleFormScreen({
   const {t} = useTranslation();
   const [saveVehicle] = useSaveVehicleMutation();
   const {id, showSaved, remove} = useListEntry('vehicles', existing?.id);
+  const confirmPlate = useConfirmPlate(id);
 
   const {control, finish, ...form} = useSetupForm(
     vehicleForm,
@@ -23,6 +25,9 @@ export function VehicleFormScreen({
       startOdometer: String(existing?.startOdometer ?? ''),
     },
     async ({plate, startOdometer: typed}) => {
+      if (!(await confirmPlate(plate))) {
+        return null;
+      }
       // A reading left as it was must not undo a newer one.
       const startOdometer =
         typed === existing?.startOdometer ? undefined : typed;

@@ -11,5 +11,7 @@ export type SetupRoutes = {
   SiteForm: Site | undefined;
   People: undefined;
   InviteForm: Invite | undefined;
+  /** Without a person, it is the company's name. */
+  Rename: {name: string; personId?: string};
   WorkRules: undefined;
 };

@@ -18,17 +18,20 @@ interface SetupForm<Typed extends FieldValues, Clean> extends ServerForm<
   finish(confirmation: SaveConfirmation): void;
 }
 
-/** A form that closes once it is saved, and asks before closing otherwise. */
+/** A form that closes once it is saved, and asks before closing otherwise. `save` gives null if the user called it off. */
 export function useSetupForm<Typed extends FieldValues, Clean>(
   schema: z.ZodType<Clean, Typed>,
   defaultValues: NoInfer<DefaultValues<Typed>>,
-  save: (values: Clean) => Promise<SaveConfirmation>,
+  save: (values: Clean) => Promise<SaveConfirmation | null>,
 ): SetupForm<Typed, Clean> {
   const navigation = useNavigation();
   const toast = useToast();
-  const form = useServerForm(schema, defaultValues, values =>
-    save(values).then(finish),
-  );
+  const form = useServerForm(schema, defaultValues, async values => {
+    const confirmation = await save(values);
+    if (confirmation) {
+      finish(confirmation);
+    }
+  });
   const liftGuard = useLeaveGuard(form.dirty);
 
   function finish({

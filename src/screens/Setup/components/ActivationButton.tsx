@@ -1,7 +1,7 @@
 import type {Profile} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSetActiveMutation} from '../../../api/setup';
+import {useChangePersonMutation} from '../../../api/setup';
 import {Button} from '../../../components';
 import {useConfirm} from '../../../context/DialogContext';
 import {useToast} from '../../../context/ToastContext';
@@ -19,7 +19,7 @@ export function ActivationButton({
   const {t} = useTranslation();
   const confirm = useConfirm();
   const toast = useToast();
-  const [setActive] = useSetActiveMutation();
+  const [changePerson] = useChangePersonMutation();
 
   const {run, busy} = useTask(async () => {
     const sure =
@@ -32,7 +32,7 @@ export function ActivationButton({
         destructive: true,
       }));
     if (sure) {
-      await setActive({id, active: !active}).unwrap();
+      await changePerson({id, active: !active}).unwrap();
       toast.success(
         t(active ? 'setup.people.deactivated' : 'setup.people.reactivated', {
           name,

@@ -48,6 +48,9 @@ function Standing({person}: PersonRowProps): ReactElement | null {
       <Tag tone="red" label={t('setup.people.inactive')} />
     );
   }
+  if (person.outOfTries) {
+    return <Tag tone="red" label={t('setup.people.inviteOutOfTries')} />;
+  }
   return Date.parse(person.expiresAt) > clock.now() ? (
     <Tag tone="amber" label={t('setup.people.invited')} />
   ) : (
