@@ -1,6 +1,6 @@
 import getPort, {portNumbers} from 'get-port';
 import {z} from 'zod';
-import {ensureDatabase, startServer} from '../server/test/support';
+import {ensureDatabase, startServer} from './server';
 import {DRIVERS, PASSWORD, SUPERVISOR} from './demo/company';
 import {seedDemoCompany} from './demo/seed';
 import {forBrowserAt} from './host/forBrowser';

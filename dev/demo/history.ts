@@ -7,7 +7,7 @@ import {
   type Bind,
   type MeReply,
 } from '@dayhaul/core';
-import type {Client} from '../../server/test/support';
+import type {Client} from '../server';
 import {COMPANY, SITES, VEHICLES} from './company';
 import {postTaps, type PastTap} from './postTaps';
 import {planShift} from './shift';

@@ -10,7 +10,7 @@ import {
   type Tap,
   type TapOf,
 } from '@dayhaul/core';
-import type {Client} from '../../server/test/support';
+import type {Client} from '../server';
 
 /** A tap at some time and place. A checklist belongs to the day that is open then. */
 export type PastTap = (

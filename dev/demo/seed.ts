@@ -1,9 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {
-  addUser,
-  createCompany,
-  type TestServer,
-} from '../../server/test/support';
+import {addUser, createCompany, type TestServer} from '../server';
 import {
   COMPANY,
   DRIVERS,

@@ -1,6 +1,6 @@
 import {SERVER_HEADER} from '@dayhaul/core';
 import cors from '@fastify/cors';
-import type {TestServerOptions} from '../../server/test/support';
+import type {TestServerOptions} from '../server';
 
 /** What the server needs when the app is a page at `origin`. A phone needs no CORS. */
 export function forBrowserAt(origin: string): TestServerOptions {

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {MINUTE_MS, toInstant} from '@dayhaul/core';
-import type {Account} from './accounts';
+import type {Account} from '../../../dev/server';
 
 export const UNKNOWN_TRUCK = {
   method: 'manual',

@@ -1,5 +1,5 @@
 // Runs before the tests, so that a missing tool is named at once and not minutes in.
-import {createScratchDatabase} from '../../../server/test/support/database';
+import {createScratchDatabase} from '../../../dev/server/database';
 import {findChromium} from './chromium';
 
 function complain(problem: string) {

@@ -22,7 +22,13 @@ export function newLogin(): Login {
   return {email: `${randomUUID()}@example.com`, password: randomUUID()};
 }
 
-export function signUpForm(details = {}) {
+interface SignUpForm extends Login {
+  companyName: string;
+  timezone: string;
+  fullName: string;
+}
+
+export function signUpForm(details = {}): SignUpForm {
   return {
     companyName: 'Nordlicht Freight',
     timezone: 'Europe/Berlin',
@@ -35,7 +41,7 @@ export function signUpForm(details = {}) {
 /** Signs a company up through the API, and gives its supervisor. */
 export async function createCompany(
   {url, mailbox}: Reachable,
-  details: Partial<ReturnType<typeof signUpForm>> = {},
+  details: Partial<SignUpForm> = {},
 ): Promise<Account> {
   const form = signUpForm(details);
   await createClient(url).ok('POST', '/auth/signup', form);

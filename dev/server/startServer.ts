@@ -1,10 +1,11 @@
 import type {FastifyInstance} from 'fastify';
+import type {QueryResult} from 'pg';
 import {
   buildServer,
   openDatabase,
   type Database,
   type ServerOptions,
-} from '../../src';
+} from '../../server/src';
 import {createClient, type Client} from './client';
 import {createScratchDatabase} from './database';
 import {createMailbox, type Mailbox} from './mailbox';
@@ -24,7 +25,7 @@ export interface TestServer extends Client {
   db: Database;
   databaseUrl: string;
   mailbox: Mailbox;
-  rows(sql: string, params?: unknown[]): Promise<any[]>;
+  rows(sql: string, params?: unknown[]): Promise<QueryResult['rows']>;
   stop(): Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import type {Mail, Mailer} from '../../src';
+import type {Mail, Mailer} from '../../server/src';
 
 export interface Mailbox extends Mailer {
   mails: Mail[];

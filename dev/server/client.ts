@@ -1,15 +1,18 @@
+// eslint-disable-next-line @typescript-eslint/no-explicit-any -- each caller knows its route's reply
+type Body = any;
+
 export interface Answer {
   status: number;
   headers: Headers;
   /** Parsed JSON, or else the bytes. */
-  body: any;
+  body: Body;
 }
 
 export interface Client {
   /** Sends a Buffer as a JPEG, a string as it is, and anything else as JSON. */
   call(method: string, path: string, body?: unknown): Promise<Answer>;
   /** Gives the body of a 200, and throws on any other answer. */
-  ok(method: string, path: string, body?: unknown): Promise<any>;
+  ok(method: string, path: string, body?: unknown): Promise<Body>;
 }
 
 export function createClient(url: string, token?: string): Client {

@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './client';
+export * from './database';
+export * from './mailbox';
+export * from './startServer';
