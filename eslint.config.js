@@ -29,8 +29,8 @@ const folders = (names, message) => ({
 });
 
 const noTooling = folders(
-  ['dev', 'test', 'bench'],
-  'Shipped code works with dev/, test/ and bench/ deleted.',
+  ['dev', '(core/|server/)?test', 'bench'],
+  'Imports run from bench/ to the tests, to dev/, to shipped code, and never back.',
 );
 const noPhone = [
   {
@@ -105,6 +105,7 @@ module.exports = [
       ],
     },
   },
+  restrict(['dev/**'], []),
   restrict(['App.tsx', 'src/**'], noPhone),
   restrict(
     ['src/{components,hooks,context}/**'],
