@@ -17,17 +17,11 @@ const overAxios: BaseQueryFn<AxiosRequestConfig, unknown, ErrorBody> = (
     (error: unknown) => ({error: toErrorBody(error)}),
   );
 
-/** Each subject's file adds its endpoints. The session marks every tag stale on reconnecting. */
-export const STALE_ON_RECONNECT = [
-  'People',
-  'Board',
-  'Reviews',
-  'History',
-  'MissingPhotos',
-] as const;
-
+/** Each subject's file adds its endpoints. */
 export const api = createApi({
   baseQuery: overAxios,
-  tagTypes: STALE_ON_RECONNECT,
+  tagTypes: ['People', 'Board', 'Reviews', 'History'],
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
   endpoints: () => ({}),
 });

@@ -33,7 +33,6 @@ export const {usePhotoQuery} = api.injectEndpoints({
             : {error: toErrorBody(error)};
         }
       },
-      providesTags: photo => (photo ? [] : ['MissingPhotos']),
     }),
   }),
 });

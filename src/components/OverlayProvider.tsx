@@ -1,7 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {DialogProvider} from '../context/DialogContext';
-import {ToastProvider} from '../context/ToastContext';
+import {DialogProvider} from './DialogProvider';
 import {SheetHost} from './SheetHost';
+import {ToastProvider} from './ToastProvider';
 
 /** Stacks sheets over the app, dialogs over sheets, and toasts over everything. */
 export function OverlayProvider({children}: PropsWithChildren): ReactElement {

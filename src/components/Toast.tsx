@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {ToastKind} from '../context/ToastContext';
 import {darkTheme, radius, space, themedStyles, type Tone} from '../theme';
 import {Appear} from './Appear';
 import {Icon, type IconName} from './Icon';
@@ -9,9 +10,7 @@ import {Text} from './Text';
 const LOOKS = {
   success: {icon: 'checkmark-circle', tone: 'green'},
   error: {icon: 'alert-circle', tone: 'red'},
-} satisfies Record<string, {icon: IconName; tone: Tone}>;
-
-export type ToastKind = keyof typeof LOOKS;
+} satisfies Record<ToastKind, {icon: IconName; tone: Tone}>;
 
 export interface ToastProps {
   kind: ToastKind;

@@ -6,7 +6,6 @@ import {
   type CaseReducer,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type {RootState} from './store';
 import {
   EMPTY_THREAD,
   unseenBy,
@@ -90,12 +89,13 @@ export const chatSlice = createSlice({
 export const threadActions = chatSlice.actions;
 
 export const selectThread = (
-  state: RootState,
+  state: {chat: ChatState},
   driverId: string,
 ): FollowedThread => state.chat[driverId] ?? OPENING;
 
 /** The company's messages that a driver has yet to see. */
 export const selectUnseenByDriver = createSelector(
-  (state: RootState, driverId: string) => selectThread(state, driverId).thread,
+  (state: {chat: ChatState}, driverId: string) =>
+    selectThread(state, driverId).thread,
   (thread): Message[] => unseenBy('driver', thread),
 );

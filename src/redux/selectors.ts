@@ -25,8 +25,9 @@ export const selectOpenJourney = createSelector(
 export const selectOutboxStatus = (state: RootState): OutboxStatus =>
   state.outbox.status;
 
+/** The newest hint from the phone or the socket. It only informs the user and forbids no call. */
 export const selectOnline = (state: RootState): boolean =>
-  state.connection.online;
+  state.api.config.online;
 
 /** For the few screens that can show before there is a profile. */
 export const selectTimezone = (state: RootState): string =>

@@ -1,6 +1,8 @@
 import {
   combineReducers,
   configureStore,
+  createListenerMiddleware,
+  type Action,
   type EnhancedStore,
   type StateFromReducersMapObject,
   type ThunkDispatch,
@@ -9,9 +11,9 @@ import {
 import type {AxiosInstance} from 'axios';
 import {persistStore} from 'redux-persist';
 import {api, type ApiExtra} from '../api/api';
+import type {Cancel, Logger} from '../device';
 import type {Outbox} from '../outbox';
 import {chatSlice} from './chatSlice';
-import {connectionSlice} from './connectionSlice';
 import {locationSlice} from './locationSlice';
 import {outboxChanged, outboxReducer} from './outboxSlice';
 import {
@@ -27,7 +29,6 @@ import {settingsSlice} from './settingsSlice';
 const reducers = {
   api: api.reducer,
   chat: chatSlice.reducer,
-  connection: connectionSlice.reducer,
   location: locationSlice.reducer,
   outbox: outboxReducer,
   profile: profileSlice.reducer,
@@ -35,14 +36,20 @@ const reducers = {
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
-export type AppDispatch = ThunkDispatch<RootState, ApiExtra, UnknownAction>;
+export type AppDispatch = ((add: Action<'listenerMiddleware/add'>) => Cancel) &
+  ThunkDispatch<RootState, ApiExtra, UnknownAction>;
 export type AppStore = {dispatch: AppDispatch} & EnhancedStore<RootState>;
 
 /** Each session has a store of its own, so nothing of one user reaches the next. */
 export async function openStore(
   outbox: Outbox,
   http: AxiosInstance,
+  log: Logger,
 ): Promise<AppStore> {
+  // A service that throws must not fail the save that prompted it.
+  const listeners = createListenerMiddleware({
+    onError: error => log.warn('a service failed', error),
+  });
   const profile = await storedValueEngine(outbox.storedValues, PROFILE_KEY);
   const settings = await storedValueEngine(outbox.storedValues, SETTINGS_KEY);
   const store = configureStore({
@@ -58,7 +65,7 @@ export async function openStore(
         // Both checks walk the whole state on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(listeners.middleware, api.middleware),
   });
   await new Promise<void>(rehydrated => persistStore(store, null, rehydrated));
   outbox.onChange(view => store.dispatch(outboxChanged(view)));

@@ -99,6 +99,8 @@ function listen(session: Session): Cancel[] {
   }
 
   return [
+    // Unlike `onOnline`, this also repeats a call that is on its way, which may have missed events.
+    socket.on('connect', refetch),
     socket.on('driver:state', state => update(state.driverId, () => state)),
     socket.on('message:new', message => {
       if (readerOf(message) === 'company') {

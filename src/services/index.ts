@@ -1,20 +1,38 @@
 import type {Cancel} from '../device';
 import type {Session} from '../session/session';
-import {driverServices} from './driverServices';
+import {cancelAll} from '../utils/cancelAll';
 import {followOwnThread} from './chat/followOwnThread';
 import {followBoard} from './followBoard';
-import {forRole} from './forRole';
+import {runBackgroundService} from './runBackgroundService';
+import {scheduleReminders} from './scheduleReminders';
 import {syncOnReconnect} from './syncOnReconnect';
+import {trackLocation} from './trackLocation';
+import {watch} from './watch';
+
+type Service = (session: Session) => Cancel;
 
 /** What runs for as long as a session does, whichever screen shows, or none. */
-const SERVICES: ((session: Session) => Cancel)[] = [
-  driverServices,
-  syncOnReconnect,
-  forRole('driver', followOwnThread),
-  forRole('supervisor', followBoard),
-];
+const SERVICES = {
+  everyone: [syncOnReconnect],
+  driver: [
+    trackLocation,
+    runBackgroundService,
+    scheduleReminders,
+    followOwnThread,
+  ],
+  supervisor: [followBoard],
+};
 
+/** A role's services wait until the profile has come. */
 export function startServices(session: Session): Cancel {
-  const stops = SERVICES.map(start => start(session));
-  return () => stops.forEach(stop => stop());
+  const start = (services: Service[]): Cancel =>
+    cancelAll(...services.map(service => service(session)));
+  return cancelAll(
+    watch(
+      session.store,
+      state => state.profile.me?.profile.role,
+      role => role && start(SERVICES[role]),
+    ),
+    start(SERVICES.everyone),
+  );
 }

@@ -9,7 +9,7 @@ import {
 } from '../redux/selectors';
 import type {RootState} from '../redux/store';
 import type {Session} from '../session/session';
-import {cancelAll} from './runWhile';
+import {cancelAll} from '../utils/cancelAll';
 import {watch} from './watch';
 
 const SENDING_AFTER_DAY_MS = 2 * HOUR_MS;

@@ -1,8 +1,9 @@
-import {api, STALE_ON_RECONNECT} from '../api/api';
+import {setupListeners} from '@reduxjs/toolkit/query';
+import {api} from '../api/api';
 import type {Cancel} from '../device';
-import {connectionChanged} from '../redux/connectionSlice';
 import {selectOnline} from '../redux/selectors';
 import type {Session} from '../session/session';
+import {cancelAll} from '../utils/cancelAll';
 
 /** Sends and refreshes at every sign that the server may be within reach. */
 export function syncOnReconnect({
@@ -15,7 +16,6 @@ export function syncOnReconnect({
   function catchUp(): void {
     outbox.sendNow();
     refresh();
-    store.dispatch(api.util.invalidateTags([...STALE_ON_RECONNECT]));
   }
 
   function reachOut(): void {
@@ -23,34 +23,40 @@ export function syncOnReconnect({
     catchUp();
   }
 
-  const stops = [
-    device.network.subscribe(online => {
-      const wasOnline = selectOnline(store.getState());
-      store.dispatch(connectionChanged(online));
-      if (online && !wasOnline) {
-        reachOut();
-      } else if (online) {
-        outbox.sendNow();
-      }
-    }),
-    device.lifecycle.subscribe(inForeground => {
-      if (inForeground) {
-        reachOut();
-        void outbox.prune();
-      }
-    }),
-    socket.on('connect', () => {
-      store.dispatch(connectionChanged(true));
-      catchUp();
-    }),
-    // The server hangs up on a deactivated account, and the profile says so.
-    socket.on('disconnect', refresh),
-    socket.on('company:changed', () => {
-      refresh();
-      store.dispatch(api.util.invalidateTags(['People', 'Board']));
-    }),
-  ];
   reachOut();
   void outbox.prune();
-  return () => stops.forEach(stop => stop());
+  // `onOnline` and `onFocus` make RTK Query fetch what is in use again.
+  return setupListeners(
+    store.dispatch,
+    (dispatch, {onOnline, onOffline, onFocus}) =>
+      cancelAll(
+        device.network.subscribe(online => {
+          if (!online) {
+            dispatch(onOffline());
+          } else if (selectOnline(store.getState())) {
+            outbox.sendNow();
+          } else {
+            reachOut();
+            dispatch(onOnline());
+          }
+        }),
+        device.lifecycle.subscribe(inForeground => {
+          if (inForeground) {
+            reachOut();
+            dispatch(onFocus());
+            void outbox.prune();
+          }
+        }),
+        socket.on('connect', () => {
+          catchUp();
+          dispatch(onOnline());
+        }),
+        // The server hangs up on a deactivated account, and the profile says so.
+        socket.on('disconnect', refresh),
+        socket.on('company:changed', () => {
+          refresh();
+          store.dispatch(api.util.invalidateTags(['People', 'Board']));
+        }),
+      ),
+  );
 }

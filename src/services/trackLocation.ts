@@ -1,10 +1,12 @@
+import type {Fix} from '@dayhaul/core';
 import type {Cancel} from '../device';
 import {fixTaken, locationGrantRead} from '../redux/locationSlice';
 import {selectOpenJourney} from '../redux/selectors';
 import type {RootState} from '../redux/store';
 import type {Session} from '../session/session';
+import {cancelAll} from '../utils/cancelAll';
 import {Geofence} from './geofence';
-import {cancelAll, runWhile} from './runWhile';
+import {watch} from './watch';
 
 const takesFixes = (state: RootState): boolean =>
   state.location.granted === true &&
@@ -20,6 +22,13 @@ export function trackLocation(session: Session): Cancel {
     store.dispatch(locationGrantRead(granted));
   }
 
+  function takeFix(fix: Fix): void {
+    store.dispatch(fixTaken(fix));
+    void geofence.follow(fix);
+    // Timers stall in the background, while fixes keep coming.
+    outbox.sendIfDue();
+  }
+
   void readGrant();
   return cancelAll(
     // While away, the driver may have changed the permission or freed up storage.
@@ -29,13 +38,10 @@ export function trackLocation(session: Session): Cancel {
         void geofence.follow(null);
       }
     }),
-    runWhile(store, takesFixes, () =>
-      device.location.watch(fix => {
-        store.dispatch(fixTaken(fix));
-        void geofence.follow(fix);
-        // Timers stall in the background, while fixes keep coming.
-        outbox.sendIfDue();
-      }),
+    watch(
+      store,
+      takesFixes,
+      wanted => wanted && device.location.watch(takeFix),
     ),
   );
 }

@@ -1,21 +1,28 @@
+import {addListener} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import type {Cancel} from '../device';
 import type {AppStore, RootState} from '../redux/store';
+import {cancelAll} from '../utils/cancelAll';
 
-/** Calls `onChange` now, and again whenever a field of the selection changes. */
+/**
+ * Runs `effect` now, and again whenever a field of the selection changes. As in
+ * `useEffect`, it may return what stops it.
+ */
 export function watch<Selection>(
   store: AppStore,
   select: (state: RootState) => Selection,
-  onChange: (selection: Selection) => void,
+  effect: (selection: Selection) => Cancel | false | void,
 ): Cancel {
-  let seen = select(store.getState());
-  const stop = store.subscribe(() => {
-    const selection = select(store.getState());
-    if (!shallowEqual(selection, seen)) {
-      seen = selection;
-      onChange(selection);
-    }
+  let selection = select(store.getState());
+  let stopEffect = effect(selection);
+  const stop = (): unknown => stopEffect && stopEffect();
+  const listener = addListener({
+    predicate: () => !shallowEqual(select(store.getState()), selection),
+    effect() {
+      selection = select(store.getState());
+      stop();
+      stopEffect = effect(selection);
+    },
   });
-  onChange(seen);
-  return stop;
+  return cancelAll(store.dispatch(listener), stop);
 }

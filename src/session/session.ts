@@ -52,7 +52,7 @@ export async function openSession(
     newId,
     endSession,
   });
-  const store = await openStore(outbox, http);
+  const store = await openStore(outbox, http, log);
   const refresher = new RetryLoop(clock, () => refreshProfile(session));
 
   const session: Session = {

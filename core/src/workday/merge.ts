@@ -1,6 +1,12 @@
 import {digestOfIds} from '../wire/check';
 import type {WorkRecord} from '../wire/items';
-import {byStart, replayJourney, splitByJourney, type Journey} from './replay';
+import {
+  byStart,
+  extendJourney,
+  replayJourney,
+  splitByJourney,
+  type Journey,
+} from './replay';
 
 /**
  * A driver's journeys with records from anywhere merged in by id, oldest first.
@@ -16,6 +22,16 @@ export function mergeRecords(
       ...(journey ? recordsOf(journey) : []),
       ...added,
     ]),
+  );
+}
+
+/** The same for records just made, without replaying their journey. */
+export function appendRecords(
+  journeys: readonly Journey[],
+  records: readonly WorkRecord[],
+): readonly Journey[] {
+  return update(journeys, records, (journey, [first, ...rest]) =>
+    rest.reduce(extendJourney, extendJourney(journey, first)),
   );
 }
 

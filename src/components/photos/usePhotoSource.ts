@@ -15,6 +15,9 @@ export function usePhotoSource(address: PhotoAddress): PhotoSource {
   const [file, setFile] = useState<string | null>();
   const {currentData, error, isFetching, refetch} = usePhotoQuery(address, {
     skip: file !== null,
+    // A photo never changes.
+    refetchOnFocus: false,
+    refetchOnReconnect: false,
   });
   const waitMs = useRef(FIRST_WAIT_MS);
   const missing = !isFetching && (currentData === null || error !== undefined);

@@ -1,7 +1,7 @@
 import type {Cancel} from '../../device';
 import {selectUnseenByDriver} from '../../redux/chatSlice';
 import type {Session} from '../../session/session';
-import {cancelAll} from '../runWhile';
+import {cancelAll} from '../../utils/cancelAll';
 import {watch} from '../watch';
 import {announce} from './announce';
 import {followThread} from './followThread';

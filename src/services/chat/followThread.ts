@@ -1,4 +1,6 @@
 import type {Message} from '@dayhaul/core';
+import {addListener, isAnyOf} from '@reduxjs/toolkit';
+import {api} from '../../api/api';
 import {sendReadMark} from '../../api/chat';
 import type {Cancel} from '../../device';
 import {ignoreStorageFailure} from '../../storage/disk';
@@ -107,12 +109,12 @@ function reportReading(session: Session, driverId: string): Cancel[] {
 }
 
 function tryWhenInReach(session: Session, loop: RetryLoop): Cancel[] {
-  const {device, socket} = session;
+  const {onOnline, onFocus} = api.internalActions;
   const tryNow = (): void => loop.tryNow();
   return [
-    socket.on('connect', tryNow),
-    device.network.subscribe(online => online && tryNow()),
-    device.lifecycle.subscribe(inForeground => inForeground && tryNow()),
+    session.store.dispatch(
+      addListener({matcher: isAnyOf(onOnline, onFocus), effect: tryNow}),
+    ),
     pollWithoutSocket(session, tryNow),
     () => loop.stop(),
   ];

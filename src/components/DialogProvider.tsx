@@ -1,5 +1,4 @@
 import {
-  createContext,
   useCallback,
   useRef,
   useState,
@@ -7,13 +6,13 @@ import {
   type ReactElement,
 } from 'react';
 import {Keyboard} from 'react-native';
-import {Coverable} from '../components/Coverable';
-import {Dialog, type Question} from '../components/Dialog';
-import {useProvided} from './useProvided';
-
-export type Confirm = (question: Question) => Promise<boolean>;
-
-const DialogContext = createContext<Confirm | null>(null);
+import {
+  DialogContext,
+  type Confirm,
+  type Question,
+} from '../context/DialogContext';
+import {Coverable} from './Coverable';
+import {Dialog} from './Dialog';
 
 export function DialogProvider({children}: PropsWithChildren): ReactElement {
   const [question, setQuestion] = useState<Question | null>(null);
@@ -39,9 +38,4 @@ export function DialogProvider({children}: PropsWithChildren): ReactElement {
       {question && <Dialog {...question} onAnswer={answer} />}
     </DialogContext>
   );
-}
-
-/** Resolves false when the dialog is cancelled, dismissed or replaced by another. */
-export function useConfirm(): Confirm {
-  return useProvided(DialogContext, 'DialogProvider');
 }

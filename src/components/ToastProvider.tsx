@@ -1,5 +1,4 @@
 import {
-  createContext,
   useEffect,
   useMemo,
   useState,
@@ -7,15 +6,11 @@ import {
   type ReactElement,
 } from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {Toast, type ToastKind, type ToastProps} from '../components/Toast';
-import {useProvided} from './useProvided';
-
-export type Toaster = Record<ToastKind, (message: string) => void>;
+import {ToastContext, type Toaster} from '../context/ToastContext';
+import {Toast, type ToastProps} from './Toast';
 
 const BASE_MS = 2000;
 const READING_MS_PER_CHARACTER = 50;
-
-const ToastContext = createContext<Toaster | null>(null);
 
 export function ToastProvider({children}: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<ToastProps | null>(null);
@@ -46,9 +41,4 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
       {toast && <Toast key={toast.message} {...toast} />}
     </ToastContext>
   );
-}
-
-/** A new toast replaces the one that is showing. */
-export function useToast(): Toaster {
-  return useProvided(ToastContext, 'ToastProvider');
 }

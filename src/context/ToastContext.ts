@@ -1,0 +1,12 @@
+import {createContext} from 'react';
+import {useProvided} from './useProvided';
+
+export type ToastKind = 'success' | 'error';
+export type Toaster = Record<ToastKind, (message: string) => void>;
+
+export const ToastContext = createContext<Toaster | null>(null);
+
+/** A new toast replaces the one that is showing. */
+export function useToast(): Toaster {
+  return useProvided(ToastContext, 'ToastProvider');
+}
