@@ -1,4 +1,3 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useSyncExternalStore, type ReactElement} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -20,24 +19,22 @@ import {
   OpeningScreen,
   StorageUnreadableScreen,
 } from './src/screens/Opening/OpeningScreen';
-import {SessionManager} from './src/session/sessionManager';
+import type {SessionManager} from './src/session/sessionManager';
 import {ThemeProvider} from './src/theme';
 
-// Android unmounts the screens when the app is swiped away, while the location
-// service and the outbox run on. So the session lives outside React, once a device.
-const sessionManagerOf = weakMapMemoize((device: Device): SessionManager => {
-  const sessions = new SessionManager(device);
-  void sessions.resume();
-  return sessions;
-});
+interface AppProps {
+  device: Device;
+  /** It lives outside React, since the outbox and the background job run with no screen mounted. */
+  sessions: SessionManager;
+}
 
-export default function App({device}: {device: Device}): ReactElement {
+export default function App({device, sessions}: AppProps): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <DeviceProvider device={device}>
-            <SessionManagerContext value={sessionManagerOf(device)}>
+            <SessionManagerContext value={sessions}>
               <Screens />
             </SessionManagerContext>
           </DeviceProvider>

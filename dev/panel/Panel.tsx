@@ -1,5 +1,6 @@
 import {useEffect, useSyncExternalStore, type ReactElement} from 'react';
 import type {Signal} from '../panelData';
+import {AppCard} from './AppCard';
 import {CameraCard} from './CameraCard';
 import {ClockCard} from './ClockCard';
 import {GpsCard} from './GpsCard';
@@ -57,18 +58,13 @@ export function Panel({name, phone, onRestart}: Props): ReactElement {
               onChange={setSignal}
             />
             <Choice
-              label="App"
-              value={state.inForeground}
-              options={{Foreground: true, Background: false}}
-              onChange={inForeground => phone.store.set({inForeground})}
-            />
-            <Choice
               label="Disk"
               value={state.disk}
               options={{Healthy: 'working', Full: 'full', Failing: 'failing'}}
               onChange={disk => phone.store.set({disk})}
             />
           </Card>
+          <AppCard phone={phone} state={state} onRestart={onRestart} />
           <PermissionsCard phone={phone} state={state} />
           <CameraCard phone={phone} state={state} vehicles={data.vehicles} />
           <GpsCard phone={phone} state={state} sites={data.sites} />

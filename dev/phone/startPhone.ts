@@ -1,17 +1,16 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import {AppRegistry} from 'react-native';
-import App from '../../App';
 import type {Device} from '../../src/device';
 import {createNetwork} from '../../src/device/native/network';
 import {inOrder} from '../../src/device/orderedStorage';
 import {createRecentLog} from '../../src/device/recentLog';
-import {saveToken} from '../../src/session/savedSession';
+import {runBackgroundJob} from '../../src/session/backgroundJob';
 import {createCamera, readQrImage} from './camera';
 import {createClock, type MovableClock} from './clock';
 import {DateInput} from './DateInput';
 import {withDiskFaults} from './disk';
 import {DrawnMap} from './DrawnMap';
+import {installApp} from './installApp';
 import {createLifecycle} from './lifecycle';
 import {createBackgroundService, createGps, type Gps} from './location';
 import {createNotifications} from './notifications';
@@ -31,6 +30,8 @@ export interface PhoneControls {
   scanImage(address: string): Promise<void>;
   /** Has NetInfo look again, as a phone does when its signal changes. */
   noticeSignal(): Promise<unknown>;
+  /** Does what the system does now and then. A closed app stays without its screens. */
+  runBackgroundJob(): Promise<void>;
 }
 
 declare global {
@@ -87,7 +88,7 @@ export function startPhone(name: string): PhoneControls {
     SiteMap: DrawnMap,
   };
 
-  void runApp(device, store);
+  const startApp = installApp(device, store);
 
   window.phone = {
     store,
@@ -98,18 +99,7 @@ export function startPhone(name: string): PhoneControls {
     scanImage: async address =>
       store.set({codeInView: await readQrImage(address)}),
     noticeSignal: NetInfo.refresh,
+    runBackgroundJob: () => startApp().then(runBackgroundJob),
   };
   return window.phone;
-}
-
-async function runApp(device: Device, store: PhoneStore): Promise<void> {
-  const {signInWith} = store.get();
-  if (signInWith) {
-    await saveToken(device, signInWith);
-    store.set({signInWith: null});
-  }
-  const rootTag = Object.assign(document.createElement('div'), {id: 'screen'});
-  document.body.append(rootTag);
-  AppRegistry.registerComponent('Dayhaul', () => App);
-  AppRegistry.runApplication('Dayhaul', {rootTag, initialProps: {device}});
 }

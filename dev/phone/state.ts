@@ -25,6 +25,8 @@ export interface SharedImage {
 
 /** What the phone remembers when the app is closed. */
 export interface LastingState {
+  /** Set before a reload, it keeps the app from starting until it is cleared. */
+  appClosed: boolean;
   /** `at` is when the phone was switched on, by its clock as it is set now. */
   boot: {count: number; at: number};
   clockOffsetMs: number;
@@ -60,6 +62,7 @@ export interface PhoneStore {
 }
 
 const NEW_PHONE: LastingState = {
+  appClosed: false,
   boot: {count: 0, at: 0},
   clockOffsetMs: 0,
   disk: 'working',

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {v4 as newId} from 'uuid';
 import {useSession} from '../context/SessionContext';
+import type {Device} from '../device';
 import type {Outbox} from '../outbox';
 import {ignoreStorageFailure} from '../storage/disk';
 import type {StoredValueKey} from '../storage/storedValues';
@@ -13,14 +14,17 @@ interface StoredDraft<Values> {
 }
 
 export interface FormDraft<Values> extends StoredDraft<Values> {
-  keep(values: Values): void;
+  /** Resolves with false when closing the form would lose the values. */
+  keep(values: Values): Promise<boolean>;
+  /** The file goes after the next `keep` that succeeds, since until then the stored draft names it. */
+  dropPhoto(photoId: string): void;
   /** Call once the form is recorded. A blank draft with a new id takes its place. */
   discard(): void;
 }
 
 /** A form's id and typed values, which outlive a restart. Null while they load. */
 export function useDraft<Values>(name: string): FormDraft<Values> | null {
-  const {outbox} = useSession();
+  const {device, outbox} = useSession();
   const [draft, setDraft] = useState<
     (FormDraft<Values> & {name: string}) | null
   >(null);
@@ -30,21 +34,38 @@ export function useDraft<Values>(name: string): FormDraft<Values> | null {
     let current = true;
 
     function open({id, values}: StoredDraft<Values>, writable: boolean): void {
-      let keeping = writable;
-      const keep = (typed: Values): void => {
-        if (keeping) {
-          outbox.storedValues
-            .write(storageKey, {id, values: typed})
-            .catch(ignoreStorageFailure);
+      const replacedPhotos: string[] = [];
+      let discarded = false;
+
+      async function keep(typed: Values): Promise<boolean> {
+        if (discarded || !writable) {
+          return discarded;
         }
-      };
-      const discard = (): void => {
-        keeping = false;
+        const unused = replacedPhotos.splice(0);
+        try {
+          await outbox.storedValues.write(storageKey, {id, values: typed});
+        } catch (error) {
+          ignoreStorageFailure(error);
+          replacedPhotos.push(...unused);
+          return false;
+        }
+        removePhotos(device, unused);
+        return true;
+      }
+
+      function discard(): void {
+        discarded = true;
         outbox.storedValues.remove(storageKey).catch(ignoreStorageFailure);
+        removePhotos(device, replacedPhotos);
         open({id: newId()}, true);
-      };
+      }
+
+      function dropPhoto(photoId: string): void {
+        replacedPhotos.push(photoId);
+      }
+
       if (current) {
-        setDraft({name, id, values, keep, discard});
+        setDraft({name, id, values, keep, discard, dropPhoto});
       }
     }
 
@@ -56,7 +77,7 @@ export function useDraft<Values>(name: string): FormDraft<Values> | null {
     return () => {
       current = false;
     };
-  }, [outbox, name]);
+  }, [device, outbox, name]);
 
   return draft?.name === name ? draft : null;
 }
@@ -70,4 +91,17 @@ async function readDraft<Values>(
   // After a kill between recording and discarding, its spent id would swallow the next record.
   const spent = stored && (await outbox.readRecords([stored.id])).length > 0;
   return stored && !spent ? stored : {id: newId()};
+}
+
+/** It flushes first, or a power cut could bring back a draft that names them. */
+function removePhotos(
+  {storage, photos, log}: Device,
+  photoIds: string[],
+): void {
+  for (const photoId of photoIds) {
+    storage
+      .flush()
+      .then(() => photos.remove(photoId))
+      .catch(error => log.warn('replaced photo not removed', error));
+  }
 }

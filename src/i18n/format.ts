@@ -6,16 +6,22 @@ export function formatTime(time: number | string, timezone: string): string {
   return moment(time).tz(timezone).format(i18n.t('formats.time'));
 }
 
+export function formatDateAndTime(
+  time: number | string,
+  timezone: string,
+): string {
+  return moment(time).tz(timezone).format(i18n.t('formats.dateAndTime'));
+}
+
 /** The time alone when it is today, and with its date otherwise. */
 export function formatMoment(
   time: number | string,
   timezone: string,
   now: number,
 ): string {
-  const local = moment(time).tz(timezone);
-  return local.format(
-    i18n.t(local.isSame(now, 'day') ? 'formats.time' : 'formats.dateAndTime'),
-  );
+  return moment(time).tz(timezone).isSame(now, 'day')
+    ? formatTime(time, timezone)
+    : formatDateAndTime(time, timezone);
 }
 
 export function formatDate(

@@ -48,6 +48,13 @@ export class SessionManager {
     return () => this.listeners.delete(listener);
   };
 
+  /** Waits while a session is being opened. Null when nobody is signed in. */
+  whenOpened(): Promise<Session | null> {
+    return this.turns(() =>
+      this.state.phase === 'signed_in' ? this.state.session : null,
+    );
+  }
+
   /** Opens the saved session, with no network. Call it again after `unreadable`. */
   resume(): Promise<void> {
     return this.turns(async () => {

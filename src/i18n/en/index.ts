@@ -15,6 +15,7 @@ export {photos} from './photos';
 export {review} from './review';
 export {settings} from './settings';
 export {setup} from './setup';
+export {storage} from './storage';
 export {sync} from './sync';
 export {tabs} from './tabs';
 export {tripEnd} from './tripEnd';

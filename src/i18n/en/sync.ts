@@ -4,7 +4,10 @@ export const sync = {
   title: 'Sync',
   allSent: 'Everything is sent',
   allSentDetail: 'Your company has every record from this phone.',
-  emptyTitle: 'Nothing is waiting',
+  allOwnSent: 'Your records are sent',
+  allOwnSentDetail:
+    'Your company has all of yours. Someone else’s wait on this phone until they sign in again.',
+  emptyTitle: 'Nothing of yours is waiting',
   empty:
     'Records made without signal wait here, and go by themselves when it returns.',
   waiting_one: '{{count}} record waiting',

@@ -24,6 +24,21 @@ export class Phone {
     await this.page.goto(`${APP_ORIGIN}/?bare`);
   }
 
+  /** Kills the app and leaves it closed. */
+  async closeApp() {
+    await this.change({appClosed: true});
+    await this.restart();
+  }
+
+  openApp() {
+    return this.change({appClosed: false, inForeground: true});
+  }
+
+  /** Resolves when the job tells the system that it is done. */
+  runBackgroundJob() {
+    return this.page.evaluate(() => window.phone.runBackgroundJob());
+  }
+
   /** Nothing on screen says when a draft has been written, so wait for it before a restart. */
   async untilDrafted(text: string | RegExp) {
     const readDrafts = async () => {

@@ -3,22 +3,22 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components';
 import {useDevice} from '../../../context/DeviceContext';
 import {useSessionManager} from '../../../context/SessionContext';
-import {
-  findWaitingOwners,
-  type WaitingOwner,
-} from '../../../session/waitingOwners';
+import type {StorageLoss} from '../../../device';
+import {useWaitingOwners} from '../../../hooks/useWaitingOwners';
 
 /** Why the last session ended, and whose records have not left this phone. */
 export function SignInNotices(): ReactElement {
   const {t} = useTranslation();
-  const {storage} = useDevice();
+  const {storageLosses, log} = useDevice();
   const sessionState = useSessionManager().getState();
-  const [owners, setOwners] = useState<WaitingOwner[]>([]);
+  const owners = useWaitingOwners();
+  const [loss, setLoss] = useState<StorageLoss | null>(null);
 
   useEffect(() => {
-    // Signing in reads the same storage, and is where its failure is reported.
-    findWaitingOwners(storage).then(setOwners, () => setOwners([]));
-  }, [storage]);
+    storageLosses
+      .unreported()
+      .then(setLoss, error => log.warn('storage loss not read', error));
+  }, [storageLosses, log]);
 
   const waiting = owners.map(({count, fullName}) =>
     t('auth.signIn.waiting', {
@@ -29,6 +29,13 @@ export function SignInNotices(): ReactElement {
 
   return (
     <>
+      {loss && (
+        <Banner
+          tone="red"
+          title={t('storage.lostTitle')}
+          message={t('storage.lost')}
+        />
+      )}
       {sessionState.phase === 'signed_out' && sessionState.expired && (
         <Banner
           icon="time"

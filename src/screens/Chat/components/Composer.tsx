@@ -41,7 +41,9 @@ export function Composer({
   const limit = LIMITS.messageChars;
   const blank = body === '' && !photoId;
 
-  useEffect(() => draft.keep(writing), [draft, writing]);
+  useEffect(() => {
+    void draft.keep(writing);
+  }, [draft, writing]);
 
   function type(typed: string): void {
     setWriting(now => ({...now, text: typed}));
@@ -49,8 +51,7 @@ export function Composer({
 
   function attach(next: string | undefined): void {
     if (photoId) {
-      // A file that will not go only takes up room.
-      device.photos.remove(photoId).catch(() => {});
+      draft.dropPhoto(photoId);
     }
     setWriting(now => ({...now, photoId: next}));
   }

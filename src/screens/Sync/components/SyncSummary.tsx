@@ -14,15 +14,21 @@ import {
 import {useSession} from '../../../context/SessionContext';
 import {useNow} from '../../../hooks/useNow';
 import {useAppSelector} from '../../../hooks/useStore';
+import {useWaitingOwners} from '../../../hooks/useWaitingOwners';
 import {formatMoment} from '../../../i18n/format';
 import type {OutboxStatus} from '../../../outbox';
 import {selectOutboxStatus, selectTimezone} from '../../../redux/selectors';
 import {space} from '../../../theme';
 import {syncLook} from '../SyncBadge';
 
+/** On a shared phone, an empty outbox says nothing of another user's. */
+type AllSent = 'allSent' | 'allOwnSent';
+
 export function SyncSummary(): ReactElement {
   const {t} = useTranslation();
-  const {outbox} = useSession();
+  const {outbox, userId} = useSession();
+  const othersWait = useWaitingOwners().some(owner => owner.userId !== userId);
+  const allSent = othersWait ? 'allOwnSent' : 'allSent';
   const status = useAppSelector(selectOutboxStatus);
   const timezone = useAppSelector(selectTimezone);
   const now = useNow(1000);
@@ -35,10 +41,10 @@ export function SyncSummary(): ReactElement {
       <View style={styles.row}>
         <IconCircle size={48} {...syncLook(status)} />
         <AnnouncedText variant="title" style={styles.fill}>
-          {headline(status, t)}
+          {headline(status, allSent, t)}
         </AnnouncedText>
       </View>
-      <Text color="muted">{explanation(status, t)}</Text>
+      <Text color="muted">{explanation(status, allSent, t)}</Text>
       {sent > 0 && sendable > 0 && (
         <View style={styles.progress}>
           <ProgressBar value={sent / (sent + sendable)} label={progress} />
@@ -86,21 +92,26 @@ function Fact({label, value}: {label: string; value: string}): ReactElement {
   );
 }
 
-function headline({waiting, logoutQueued}: OutboxStatus, t: TFunction): string {
+function headline(
+  {waiting, logoutQueued}: OutboxStatus,
+  allSent: AllSent,
+  t: TFunction,
+): string {
   if (waiting > 0) {
     return t('sync.waiting', {count: waiting});
   }
-  return logoutQueued ? t('sync.signingOut.onlyLogout') : t('sync.allSent');
+  return logoutQueued ? t('sync.signingOut.onlyLogout') : t(`sync.${allSent}`);
 }
 
 function explanation(
   {waiting, sendable, holdUp}: OutboxStatus,
+  allSent: AllSent,
   t: TFunction,
 ): string {
   const outlook =
     sendable > 0
       ? t('sync.safe')
-      : t(waiting > 0 ? 'sync.needHelp' : 'sync.allSentDetail');
+      : t(waiting > 0 ? 'sync.needHelp' : `sync.${allSent}Detail`);
   return holdUp ? `${t(`sync.problem.${holdUp.code}`)} ${outlook}` : outlook;
 }
 

@@ -1,0 +1,17 @@
+import {useEffect, useState} from 'react';
+import {useDevice} from '../context/DeviceContext';
+import {findWaitingOwners, type WaitingOwner} from '../session/waitingOwners';
+
+/** The users whose records were waiting on this phone when the screen opened. */
+export function useWaitingOwners(): WaitingOwner[] {
+  const {storage, log} = useDevice();
+  const [owners, setOwners] = useState<WaitingOwner[]>([]);
+
+  useEffect(() => {
+    findWaitingOwners(storage).then(setOwners, error =>
+      log.warn('waiting owners not read', error),
+    );
+  }, [storage, log]);
+
+  return owners;
+}
