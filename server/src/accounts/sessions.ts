@@ -43,6 +43,16 @@ export async function startSession(
       lastUsedAt: toInstant(now),
     })
     .execute();
+  await db
+    .insertInto('phones')
+    .values({
+      tokenHash: digest(token),
+      userId,
+      deviceId: device?.id,
+      model: device?.model,
+      heardAt: toInstant(now),
+    })
+    .execute();
   return {token};
 }
 

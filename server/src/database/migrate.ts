@@ -3,6 +3,7 @@ import * as accounts from './migrations/001-accounts';
 import * as setup from './migrations/002-setup';
 import * as records from './migrations/003-records';
 import * as instances from './migrations/004-instances';
+import * as checks from './migrations/005-checks';
 import * as reviews from './migrations/006-reviews';
 import * as photoParts from './migrations/007-photo-parts';
 import * as setupVersions from './migrations/008-setup-versions';
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002-setup': setup,
   '003-records': records,
   '004-instances': instances,
+  '005-checks': checks,
   '006-reviews': reviews,
   '007-photo-parts': photoParts,
   '008-setup-versions': setupVersions,

@@ -3,6 +3,7 @@ import type {Caller} from '../accounts/sessions';
 import type {Queries} from '../database/open';
 import type {ApiError} from '../http/errors';
 import type {Announcer} from '../live/announcer';
+import type {Services} from '../services';
 
 /** A transaction that alone may change one user's records. */
 export interface Turn {
@@ -10,6 +11,8 @@ export interface Turn {
   userId: string;
   companyId: string;
   now: number;
+  /** The item was acknowledged once, and the database has lost it. */
+  refill?: boolean;
   afterCommit(tell: (announce: Announcer) => void): void;
 }
 
@@ -32,6 +35,29 @@ export interface Verdict<Judged extends Item = Item> {
   item?: Judged;
   /** The vehicle that a `start_day` means. */
   vehicleId?: string;
+}
+
+/** One transaction in the caller's turn. Nobody hears of it before it is committed. */
+export async function inTurn<Result>(
+  {db, announce, now}: Services,
+  caller: Caller,
+  work: (arrival: Arrival) => Promise<Result>,
+): Promise<Result> {
+  const announcements: ((announce: Announcer) => void)[] = [];
+  const result = await db.transaction().execute(async tx => {
+    const arrival: Arrival = {
+      tx,
+      caller,
+      userId: caller.id,
+      companyId: caller.companyId,
+      now: now(),
+      afterCommit: tell => announcements.push(tell),
+    };
+    await takeTurn(arrival);
+    return work(arrival);
+  });
+  announcements.forEach(tell => tell(announce));
+  return result;
 }
 
 /** Waits for the user's other transactions, on any instance, and holds off further ones. */

@@ -15,17 +15,21 @@ interface Sent {
   id: string | null;
   /** What came, to keep if it is refused. Null when it cannot be kept whole. */
   text: string | null;
+  /** The same, parsed but unchecked. */
+  content: unknown;
 }
 
 export interface SoundDelivery extends Sent {
   item: Item;
   sentAt: string;
   after: string | null;
+  refill: boolean;
 }
 
 interface FaultyDelivery extends Sent {
   item?: undefined;
   after?: undefined;
+  refill?: undefined;
   problem: ApiError;
 }
 
@@ -56,30 +60,29 @@ export function unreadable(problem: ApiError, sent?: unknown): Delivery {
 }
 
 function judge(sent: unknown, text: string): Delivery {
-  const {sentId, id} = idsOf(sent);
+  const came = {...idsOf(sent), text};
   const item = itemSchema.safeParse(sent);
   if (!item.success) {
-    return {sentId, id, text, problem: invalid(item.error)};
+    return {...came, problem: invalid(item.error)};
   }
   const attempt = deliverySchema.safeParse(sent);
   if (!attempt.success) {
-    return {sentId, id, text, problem: invalid(attempt.error)};
+    return {...came, problem: invalid(attempt.error)};
   }
-  const {sentAt, after = null} = attempt.data;
+  const {sentAt, after = null, refill} = attempt.data;
   // An item that waited for itself would wait for ever.
   return {
-    sentId,
-    id,
-    text,
+    ...came,
     item: item.data,
     sentAt,
-    after: after === id ? null : after,
+    after: after === came.id ? null : after,
+    refill: refill === true,
   };
 }
 
 function idsOf(sent: unknown): Omit<Sent, 'text'> {
   const sentId = withId.safeParse(sent).data?.id ?? null;
-  return {sentId, id: idField.safeParse(sentId).data ?? null};
+  return {content: sent, sentId, id: idField.safeParse(sentId).data ?? null};
 }
 
 /** Null for what is nested too deeply to write out. */

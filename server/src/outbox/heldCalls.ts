@@ -1,4 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {PREDECESSOR_MISSING} from '@dayhaul/core';
 import {sql} from 'kysely';
 import type {Database} from '../database/open';
 import {ApiError} from '../http/errors';
@@ -9,7 +10,7 @@ const LOOK_EVERY_MS = 5;
 export function predecessorMissing(): ApiError {
   return new ApiError(
     503,
-    'predecessor_missing',
+    PREDECESSOR_MISSING,
     'An earlier record has not arrived yet.',
   );
 }

@@ -4,9 +4,10 @@ import {identify, type Caller} from '../accounts/sessions';
 import {allow, tokenOf} from '../http/access';
 import {ApiError, unavailable} from '../http/errors';
 import {allFlags} from '../journal/records';
+import {awaitPhotos} from '../photos/recordPhotos';
 import {updateReviews} from '../reviews/flagged';
 import type {Services} from '../services';
-import {takeTurn, type Arrival, type Verdict} from './arrival';
+import {inTurn, type Arrival, type Verdict} from './arrival';
 import {fromHttp, unreadable, type Delivery} from './delivery';
 import {HeldCalls, predecessorMissing} from './heldCalls';
 import {saveHours} from './hours';
@@ -87,42 +88,32 @@ async function commit(
   caller: Caller,
   delivery: Delivery,
 ): Promise<LedgerEntry> {
-  const announcements: (() => void)[] = [];
-  const result = await services.db.transaction().execute(tx =>
-    store(services, delivery, {
-      tx,
-      caller,
-      userId: caller.id,
-      companyId: caller.companyId,
-      now: services.now(),
-      afterCommit: tell => announcements.push(() => tell(services.announce)),
-    }),
+  const result = await inTurn(services, caller, arrival =>
+    store(services, delivery, {...arrival, refill: delivery.refill}),
   );
-  announcements.forEach(announce => announce());
   if (result instanceof ApiError) {
     throw result;
   }
   return result;
 }
 
-/** Takes the user's turn, looks in the ledger, judges the item and writes it. */
+/** In the user's turn: looks in the ledger, judges the item and writes it. */
 async function store(
   services: Services,
   delivery: Delivery,
   arrival: Arrival,
 ): Promise<LedgerEntry | ApiError> {
-  await takeTurn(arrival);
-
   const {id, after = null} = delivery;
   const [stored, predecessor] = await findInLedger(arrival, [id, after]);
   if (stored) {
     return stored;
   }
-  if (!delivery.item) {
-    return refuse(services, arrival, delivery, delivery.problem);
-  }
   if (after && !predecessor) {
     return predecessorMissing();
+  }
+  await awaitPhotos(arrival, delivery.content);
+  if (!delivery.item) {
+    return refuse(services, arrival, delivery, delivery.problem);
   }
 
   const kind = kindOf(delivery.item);

@@ -9,6 +9,13 @@ export interface LedgerEntry extends Flags {
 
 const ENTRY = ['item', 'receivedAt', 'arrivalFlags', 'replayFlags'] as const;
 
+/** A refill brings back the flags that its content had. Any other would only tell of the restore. */
+const FLAGS_OF_CONTENT: Flag[] = [
+  'unverified_plate',
+  'overlap',
+  'out_of_sequence',
+];
+
 /** The entry for each id, where the user's ledger has one. */
 export async function findInLedger(
   {tx, userId}: Turn,
@@ -25,7 +32,7 @@ export async function findInLedger(
 
 /** Gives the item the user's next position. */
 export async function addToLedger(
-  {tx, userId, now}: Turn,
+  {tx, userId, now, refill}: Turn,
   item: Item,
   {findings = [], vehicleId}: Verdict,
   replayFlags: Flag[],
@@ -33,7 +40,7 @@ export async function addToLedger(
   const entry = {
     item,
     receivedAt: toInstant(now),
-    arrivalFlags: findings.map(({flag}) => flag),
+    arrivalFlags: flagsOf(findings, refill),
     replayFlags,
   };
   await tx
@@ -64,11 +71,11 @@ export async function addToLedger(
 
 /** Adds what could be found only once the item was written, and gives the entry as it then stands. */
 export function addFindings(
-  {tx, userId}: Turn,
+  {tx, userId, refill}: Turn,
   id: string,
   findings: Finding[],
 ): Promise<LedgerEntry> {
-  const flags = findings.map(({flag}) => flag);
+  const flags = flagsOf(findings, refill);
   return tx
     .updateTable('ledger')
     .set(({fn, val}) => ({
@@ -78,6 +85,12 @@ export function addFindings(
     .where(eb => eb.and({userId, id}))
     .returning(ENTRY)
     .executeTakeFirstOrThrow();
+}
+
+function flagsOf(findings: Finding[], refill = false): Flag[] {
+  return findings
+    .map(({flag}) => flag)
+    .filter(flag => !refill || FLAGS_OF_CONTENT.includes(flag));
 }
 
 function amountsOf(findings: Finding[]): string {

@@ -1,12 +1,10 @@
 import type {ItemOf} from '@dayhaul/core';
+import {signPhoneOut} from '../../check/phones';
 import type {Kind} from './kind';
 
 export const logout: Kind<ItemOf<'logout'>> = {
   async apply({tx, caller: {tokenHash}, afterCommit}) {
-    await tx
-      .deleteFrom('sessions')
-      .where('tokenHash', '=', tokenHash)
-      .execute();
+    await signPhoneOut(tx, tokenHash);
     afterCommit(announce => announce.sessionsEnded([tokenHash]));
   },
 };

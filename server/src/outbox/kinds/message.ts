@@ -4,8 +4,11 @@ import type {Arrival} from '../arrival';
 import type {Kind} from './kind';
 
 export const message: Kind<ItemOf<'message'>> = {
-  async judge(arrival, {payload}) {
-    if (!arrival.caller.active) {
+  async judge(arrival, {createdAt, payload}) {
+    const {caller, refill} = arrival;
+    const writtenWhileActive =
+      Date.parse(createdAt) < Date.parse(caller.deactivatedAt ?? '');
+    if (!caller.active && !(refill && writtenWhileActive)) {
       return {refusal: accountInactive()};
     }
     if (!(await mayWriteTo(arrival, payload.driverId))) {

@@ -1,0 +1,109 @@
+import {
+  addDigests,
+  checkIdsSchema,
+  checkSchema,
+  type CheckIdsReply,
+  type CheckReply,
+  type Item,
+} from '@dayhaul/core';
+import type {FastifyInstance} from 'fastify';
+import type {Queries} from '../database/open';
+import {allow} from '../http/access';
+import {findLackingPhotos} from '../photos/recordPhotos';
+import type {Services} from '../services';
+import {readHoldings, readKeptRefusals} from './holdings';
+import {noteCheck} from './phones';
+
+/** An acknowledgement says what was true once. With these routes a phone asks whether it still is. */
+export function checkRoutes(
+  app: FastifyInstance,
+  {db, limits, announce, log, now}: Services,
+): void {
+  const options = {...allow('sender'), logLevel: 'warn'} as const;
+
+  app.post('/check', options, async ({caller, body}): Promise<CheckReply> => {
+    await limits.callsPerUser.spend(caller.id);
+    const report = checkSchema.parse(body);
+    const install = {userId: caller.id, installId: report.installId};
+    const holdings = await readHoldings(db, caller.id, report, now());
+    const lackingPhotos = await findLackingPhotos(db, install, now());
+    const agrees = addDigests(Object.values(holdings.groups)) === report.digest;
+
+    // While items wait, the photos that are lacking may be theirs.
+    const foundNothing =
+      agrees && (lackingPhotos.length === 0 || report.waiting > 0);
+    await noteCheck(db, caller, report, foundNothing, now());
+    if (caller.role === 'driver') {
+      announce.driverUpdated(caller.companyId, caller.id);
+    }
+    const {lastSeq} = await db
+      .selectFrom('ledger')
+      .select(({fn}) => fn.max<number | null>('seq').as('lastSeq'))
+      .where(eb => eb.and(install))
+      .executeTakeFirstOrThrow();
+    return {lastSeq, lackingPhotos, difference: agrees ? null : holdings};
+  });
+
+  app.post(
+    '/check/ids',
+    options,
+    async ({caller, body}): Promise<CheckIdsReply> => {
+      await limits.callsPerUser.spend(caller.id);
+      const {held, wanted} = checkIdsSchema.parse(body);
+      const missing = await findMissing(db, caller.id, held);
+      if (missing.length > 0) {
+        log.warn(
+          {userId: caller.id, records: missing.length},
+          'a phone refills records that the database has lost',
+        );
+      }
+      // A deactivated account only sends.
+      const records = caller.active
+        ? await readWanted(db, caller.id, wanted)
+        : [];
+      const heldIds = new Set(held);
+      return {
+        missing,
+        records: records.filter(
+          item =>
+            !heldIds.has(item.id) ||
+            (item.kind === 'event' && item.payload.noteDeleted),
+        ),
+      };
+    },
+  );
+}
+
+async function findMissing(
+  db: Queries,
+  userId: string,
+  ids: string[],
+): Promise<string[]> {
+  // Refusals first: an item moves from them to the ledger, and never back.
+  const refused = await readKeptRefusals(db, userId);
+  const stored = await db
+    .selectFrom('ledger')
+    .select('id')
+    .where('userId', '=', userId)
+    .where(eb => eb('id', '=', eb.fn.any(eb.val(ids))))
+    .execute();
+  const found = new Set([...refused, ...stored.map(({id}) => id)]);
+  return ids.filter(id => !found.has(id));
+}
+
+async function readWanted(
+  db: Queries,
+  userId: string,
+  ids: string[],
+): Promise<Item[]> {
+  const rows = await db
+    .selectFrom('ledger')
+    .select('item')
+    .where('userId', '=', userId)
+    .where(eb => {
+      const wanted = eb.fn.any(eb.val(ids));
+      return eb('journeyId', '=', wanted).or('id', '=', wanted);
+    })
+    .execute();
+  return rows.map(({item}) => item);
+}

@@ -1,0 +1,50 @@
+import {lostPhotoSchema} from '@dayhaul/core';
+import type {FastifyInstance} from 'fastify';
+import {allow, idOf} from '../http/access';
+import {allFlags} from '../journal/records';
+import {inTurn, type Turn} from '../outbox/arrival';
+import {addFindings, findInLedger} from '../outbox/ledger';
+import {updateReviews} from '../reviews/flagged';
+import type {Services} from '../services';
+
+/** A phone says that a photo will never come. If it is here after all, that changes nothing. */
+export function lostPhotoRoute(app: FastifyInstance, services: Services): void {
+  app.post('/photos/:id/lost', allow('sender'), async request => {
+    const {caller, body} = request;
+    const id = idOf(request);
+    const {recordId} = lostPhotoSchema.parse(body);
+    await services.limits.callsPerUser.spend(caller.id);
+    const lost = await inTurn(services, caller, turn =>
+      markLost(turn, id, recordId),
+    );
+    return {id, lost};
+  });
+}
+
+async function markLost(
+  turn: Turn,
+  photoId: string,
+  recordId: string,
+): Promise<boolean> {
+  const {tx, userId: ownerId} = turn;
+  const held = await tx
+    .selectFrom('photos')
+    .select('id')
+    .where(eb => eb.and({id: photoId, ownerId}))
+    .executeTakeFirst();
+  if (held) {
+    return false;
+  }
+  await tx
+    .updateTable('recordPhotos')
+    .set({lost: true})
+    .where(eb => eb.and({photoId, ownerId, recordId}))
+    .execute();
+  // A refused record is in Review already.
+  const [before] = await findInLedger(turn, [recordId]);
+  if (before && !before.arrivalFlags.includes('photo_lost')) {
+    const after = await addFindings(turn, recordId, [{flag: 'photo_lost'}]);
+    await updateReviews(turn, recordId, allFlags(before), allFlags(after));
+  }
+  return true;
+}
