@@ -10,9 +10,9 @@ export function createTransport(
 ): Transport {
   return {
     socket,
-    async post(envelope, timeout) {
+    async post(path, body, timeout) {
       try {
-        const {status, data} = await http.post<string>('/outbox', envelope, {
+        const {status, data} = await http.post<string>(path, body, {
           timeout,
           responseType: 'text',
           validateStatus: null,

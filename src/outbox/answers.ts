@@ -1,4 +1,4 @@
-import {SESSION_ENDED} from '@dayhaul/core';
+import {PREDECESSOR_MISSING, SESSION_ENDED} from '@dayhaul/core';
 import {z} from 'zod';
 import type {HttpReply} from '../device';
 import {decode} from '../storage/rows';
@@ -21,10 +21,13 @@ export const problemSchema = z.object({
 });
 export type Problem = z.infer<typeof problemSchema>;
 
-export type Answer =
-  | {verdict: 'acknowledged'}
+/** An answer that says nothing about what was sent. */
+export type Setback =
   | {verdict: 'session_ended'}
-  | {verdict: 'refused' | 'undelivered'; problem: Problem};
+  | {verdict: 'undelivered'; problem: Problem; predecessorMissing?: true};
+
+export type Answer =
+  {verdict: 'acknowledged'} | {verdict: 'refused'; problem: Problem} | Setback;
 
 const bodySchema = z
   .object({
@@ -36,7 +39,7 @@ const bodySchema = z
   })
   .partial();
 
-export function undelivered(code: Problem['code']): Answer {
+export function undelivered(code: Problem['code']): Setback {
   return {verdict: 'undelivered', problem: {code}};
 }
 
@@ -61,6 +64,14 @@ export function readHttpAnswer(id: string, {status, body}: HttpReply): Answer {
   );
 }
 
+/** What an unexpected reply means to a call that carried no item. */
+export function readSetback(reply: HttpReply): Setback {
+  const answer = readHttpAnswer('', reply);
+  return answer.verdict === 'session_ended' || answer.verdict === 'undelivered'
+    ? answer
+    : undelivered('foreign_answer');
+}
+
 /** Reads a reply's body, which is the same over HTTP and the socket. */
 export function readAnswer(id: string, reply: unknown): Answer {
   const body = bodySchema.safeParse(reply).data;
@@ -76,5 +87,8 @@ export function readAnswer(id: string, reply: unknown): Answer {
       problem: {code: 'refused', message: body.message, kept: body.kept},
     };
   }
-  return undelivered('server_trouble');
+  return {
+    ...undelivered('server_trouble'),
+    ...(body?.code === PREDECESSOR_MISSING && {predecessorMissing: true}),
+  };
 }

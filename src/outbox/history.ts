@@ -8,6 +8,7 @@ import {
   type WorkRecord,
 } from '@dayhaul/core';
 import type {Photos} from '../device';
+import type {JournalItem} from '../storage/keys';
 import {idsOf, type Group, type Journal} from './journal';
 import type {Namespace} from './namespace';
 
@@ -70,7 +71,7 @@ export async function readOwnMessages(
  */
 export async function adoptRecords(
   namespace: Namespace,
-  fromServer: readonly WorkRecord[],
+  fromServer: readonly JournalItem[],
   now: number,
 ): Promise<void> {
   const {journal, recentJourneys} = namespace;
@@ -86,11 +87,13 @@ export async function adoptRecords(
   const news = fromServer
     .filter(({id}) => !journal.has(id) || outdated.has(id))
     .flatMap(record => itemSchema.safeParse(record).data ?? [])
-    .filter(isWorkRecord);
+    .filter(item => item.kind !== 'logout');
   if (news.length > 0) {
     await journal.write(news);
     recentJourneys.merge(
-      news.filter(record => recentJourneys.holds(record.payload.journeyId)),
+      news
+        .filter(isWorkRecord)
+        .filter(record => recentJourneys.holds(record.payload.journeyId)),
     );
   }
   await loadRecentJourneys(namespace, now);

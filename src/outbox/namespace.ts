@@ -1,17 +1,10 @@
-import {idField} from '@dayhaul/core';
-import {z} from 'zod';
 import type {KeyValueStorage} from '../device';
 import {Disk} from '../storage/disk';
 import {Journal} from './journal';
+import {Numbering} from './numbering';
 import {Queue} from './queue';
 import {QueuedLogout} from './queuedLogout';
 import {RecentJourneys} from './recentJourneys';
-import {decode, versionedRow} from '../storage/rows';
-
-const counterRow = versionedRow.extend({
-  installId: idField,
-  nextSeq: z.int().min(1),
-});
 
 /** Everything that one user has on this phone. */
 export interface Namespace {
@@ -20,7 +13,7 @@ export interface Namespace {
   queue: Queue;
   logout: QueuedLogout;
   recentJourneys: RecentJourneys;
-  counter: {installId: string; nextSeq: number};
+  numbering: Numbering;
 }
 
 /** Reads the keys and the outbox entries. It writes nothing, and rejects when storage fails. */
@@ -35,18 +28,15 @@ export async function loadNamespace(
   const rows = await disk.read([keys.counter, keys.logout]);
   const journal = new Journal(disk, allKeys);
   const queue = await Queue.load(disk, journal, allKeys);
-  // Without a readable counter this is a new install, numbered after whatever waits.
-  const counter = decode(rows[keys.counter], counterRow) ?? {
-    installId: newId(),
-    nextSeq: ([...queue.all()].at(-1)?.seq ?? 0) + 1,
-  };
+  const numbering = new Numbering(disk, rows[keys.counter], newId);
+  numbering.stayAbove([...queue.all()].at(-1)?.seq ?? 0);
   const logout = new QueuedLogout(disk, rows[keys.logout]);
   return {
     disk,
     journal,
     queue,
     logout,
-    counter,
+    numbering,
     recentJourneys: new RecentJourneys(),
   };
 }

@@ -10,6 +10,7 @@ import {
   readOwnMessages,
   removeHistory,
 } from './history';
+import {leaveWithSupervisor} from './handOver';
 import type {JournalItem} from '../storage/keys';
 import {StoredValues, removeCaches} from '../storage/storedValues';
 import {loadNamespace, type Namespace} from './namespace';
@@ -54,7 +55,8 @@ export class Outbox {
       ...namespace,
       clock: parts.clock,
       client: new OutboxClient(parts),
-      dueLogout: () => namespace.logout.due(namespace.queue),
+      log: parts.log,
+      take: records => this.adopt(records),
       onAcknowledged: () => this.noteSuccess(),
       onSessionEnded: () => this.tokenRejected(),
       onChange: () => this.publish(),
@@ -99,52 +101,34 @@ export class Outbox {
     const items = await this.change(() =>
       saveTap(this.namespace, tap, circumstances),
     );
-    this.sendNow();
+    this.sender.tryNow();
     return items;
   }
 
+  /** Sends what waits, and checks that the server holds the rest. */
   sendNow(): void {
     this.sender.tryNow();
+    this.sender.check.request();
   }
 
   sendIfDue(): void {
-    this.sender.recordLane.tryIfDue();
-    this.sender.photoLane.tryIfDue();
+    this.sender.lanes.forEach(lane => lane.loop.tryIfDue());
   }
 
   resend(ids: string[]): void {
-    const {queue} = this.namespace;
-    ids
-      .filter(id => queue.get(id)?.state === 'failed')
-      .forEach(id => queue.update(id, {state: 'pending', lastError: null}));
+    ids.forEach(id => this.namespace.queue.resend(id));
     this.publish();
-    this.sendNow();
+    this.sender.tryNow();
   }
 
   /** Takes a failed item out of the outbox, if the server holds a copy of it. */
   async leaveWithSupervisor(id: string): Promise<void> {
-    const {queue, journal} = this.namespace;
-    await this.change(async () => {
-      const entry = queue.get(id);
-      if (entry?.state === 'failed' && entry.lastError?.kept) {
-        // A message that never reached the thread must not pass for a sent one.
-        if (entry.kind === 'message' && entry.lastError.code === 'refused') {
-          await journal.withdraw(id);
-        }
-        queue.release(id);
-      }
-    });
+    await this.change(() => leaveWithSupervisor(this.namespace, id));
     this.sendNow();
   }
 
   staySignedIn(): Promise<void> {
-    const {logout, queue} = this.namespace;
-    return this.change(async () => {
-      await logout.cancel();
-      if (queue.counts.pending === 0) {
-        this.sender.recordLane.resetBackoff();
-      }
-    });
+    return this.change(() => this.namespace.logout.cancel());
   }
 
   /** Lets the queued logout pass failed and unreadable items, which stay on the phone. */
@@ -178,7 +162,7 @@ export class Outbox {
   }
 
   /** Merges in whole journeys of this user that the server holds. */
-  adopt(records: readonly WorkRecord[]): Promise<void> {
+  adopt(records: readonly JournalItem[]): Promise<void> {
     return this.change(() =>
       adoptRecords(this.namespace, records, this.parts.clock.now()),
     );
@@ -193,13 +177,14 @@ export class Outbox {
 
   /**
    * The server no longer takes the token, whichever call found out. Only when
-   * a logout was due does that complete it and clear the acknowledged history.
+   * a logout was due, and checked, does that complete it and clear the acknowledged history.
    */
   tokenRejected(): void {
     const {disk, logout, queue} = this.namespace;
     disk
       .inTurn(async () => {
-        const how = logout.due(queue) ? 'signed_out' : 'expired';
+        const how =
+          logout.due(queue) && logout.checked ? 'signed_out' : 'expired';
         if ((await this.parts.endSession(how)) && how === 'signed_out') {
           await removeHistory(this.namespace, this.parts.photos, Infinity);
           // Items left behind keep the profile, which says whose they are.
@@ -215,7 +200,7 @@ export class Outbox {
 
   /** Stops sending, and resolves when the last write has finished. */
   close(): Promise<void> {
-    this.sender.stop();
+    this.sender.lanes.forEach(lane => lane.stop());
     return this.namespace.disk.close();
   }
 
@@ -234,6 +219,11 @@ export class Outbox {
         .catch(ignoreStorageFailure);
     }
     successes.sentOfBacklog++;
+    if (namespace.logout.checked) {
+      namespace.disk
+        .inTurn(() => namespace.logout.noteCheck(false))
+        .catch(ignoreStorageFailure);
+    }
   }
 
   private publish(): void {

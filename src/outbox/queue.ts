@@ -2,27 +2,33 @@ import {z} from 'zod';
 import {problemSchema} from './answers';
 import {ignoreStorageFailure, type Disk} from '../storage/disk';
 import type {Journal} from './journal';
-import {kindAt, KINDS, type RecordAddress} from '../storage/keys';
+import {kindAt, type JournalItem, type RecordAddress} from '../storage/keys';
 import {decode, encodeRow, versionedRow} from '../storage/rows';
 
 const ENTRIES_PER_READ = 32;
 
+/** What has happened to an item. The row of one that was never tried has none of it. */
 const entryRow = versionedRow.extend({
-  seq: z.int(),
-  kind: z.enum(KINDS),
   // "Sending" is not among them, so a kill cannot leave an item stuck.
-  state: z.enum(['pending', 'photos', 'failed']),
-  attempts: z.int(),
-  lastError: problemSchema.nullable(),
+  state: z.enum(['pending', 'photos', 'failed']).default('pending'),
+  attempts: z.int().default(0),
+  lastError: problemSchema.nullable().default(null),
+  /** The server's refusal of the record, while its photos go. */
+  refusal: problemSchema.optional(),
+  /** It has been left with the supervisor, and only its photos remain. */
+  left: z.literal(true).optional(),
+  /** The server has lost it since it was acknowledged. */
+  refill: z.literal(true).optional(),
 });
 
 type StoredEntry = Omit<z.infer<typeof entryRow>, 'v'>;
 
 /** A record's place in the outbox. `unreadable` is found afresh at each start. */
-export interface Entry extends Omit<StoredEntry, 'state' | 'kind'> {
+export interface Entry extends Omit<StoredEntry, 'state'> {
   id: string;
+  seq: number;
   /** Null when the record's row is gone. */
-  kind: StoredEntry['kind'] | null;
+  kind: JournalItem['kind'] | null;
   state: StoredEntry['state'] | 'unreadable';
 }
 
@@ -42,12 +48,14 @@ export function entryFor({
 export class Queue {
   readonly counts = {pending: 0, photos: 0, failed: 0, unreadable: 0};
   private readonly disk: Disk;
-  private readonly entries = new Map<string, Entry>();
+  private readonly journal: Journal;
+  private entries = new Map<string, Entry>();
   /** Ids of entries that have left the outbox but are still on disk. */
   private readonly leftovers = new Set<string>();
 
-  private constructor(disk: Disk) {
+  private constructor(disk: Disk, journal: Journal) {
     this.disk = disk;
+    this.journal = journal;
   }
 
   static async load(
@@ -55,7 +63,7 @@ export class Queue {
     journal: Journal,
     allKeys: string[],
   ): Promise<Queue> {
-    const queue = new Queue(disk);
+    const queue = new Queue(disk, journal);
     const entries = disk.keys
       .entryIdsIn(allKeys)
       .map(id => entryAt(id, journal.addressOf(id)))
@@ -78,15 +86,32 @@ export class Queue {
     return this.entries.get(id);
   }
 
+  /** Whether the server took the record, or kept a copy when it refused it. */
+  hasReachedServer(id: string): boolean {
+    const entry = this.entries.get(id);
+    return entry?.state === 'failed'
+      ? entry.lastError?.kept === true
+      : !entry || entry.state === 'photos';
+  }
+
+  /** Whether the record was refused or cannot be read, so that later ones go without it. */
+  hasSteppedAside(id: string): boolean {
+    const {state, refusal, lastError} = this.entries.get(id) ?? {};
+    const {code} = refusal ?? lastError ?? {};
+    return state === 'unreadable' || code === 'refused' || code === 'too_large';
+  }
+
   /** Live: it also meets entries that are added while it runs. */
   all(): IterableIterator<Entry> {
     return this.entries.values();
   }
 
+  /** Live too, but it ends early when entries are put back, since those go first. */
   *inState(state: Entry['state']): Generator<Entry, undefined> {
-    for (const entry of this.all()) {
-      // Or each photo would cost a walk through the whole backlog behind it.
-      if (this.counts[state] === 0) {
+    const {entries} = this;
+    for (const entry of entries.values()) {
+      // Without the count, each photo would cost a walk through the whole backlog behind it.
+      if (this.counts[state] === 0 || entries !== this.entries) {
         return;
       }
       if (entry.state === state) {
@@ -97,9 +122,9 @@ export class Queue {
 
   rowsOf(entries: Entry[]): Record<string, string> {
     return Object.fromEntries(
-      entries.map(({id, ...fields}) => [
-        this.disk.keys.entry(id),
-        encodeRow(fields),
+      entries.map(entry => [
+        this.disk.keys.entry(entry.id),
+        encodeEntry(entry),
       ]),
     );
   }
@@ -122,6 +147,31 @@ export class Queue {
     }
   }
 
+  /** Makes a failed item pending again. */
+  resend(id: string): void {
+    if (this.entries.get(id)?.state === 'failed') {
+      this.update(id, {state: 'pending', lastError: null, refusal: undefined});
+    }
+  }
+
+  /** Queues records, or only their photos, that the server has lost, each in its place. */
+  putBack(ids: string[], state: 'pending' | 'photos'): Promise<void> {
+    const putBackInTurn = async (): Promise<void> => {
+      const entries = ids
+        .filter(id => this.journal.has(id) && this.hasReachedServer(id))
+        .map(id => entryAt(id, this.journal.addressOf(id)))
+        .map((entry): Entry => ({...entry, state, refill: true}));
+      if (entries.length > 0) {
+        this.add(entries);
+        this.entries = new Map(
+          [...this.entries].sort(([, a], [, b]) => a.seq - b.seq),
+        );
+        await this.disk.write(this.rowsOf(entries));
+      }
+    };
+    return this.disk.inTurn(putBackInTurn).catch(ignoreStorageFailure);
+  }
+
   /** Takes out an entry whose record the server holds. */
   release(id: string): void {
     this.uncount(id);
@@ -142,16 +192,14 @@ export class Queue {
    * and a long backlog's other rows are never read.
    */
   private async recallTries(entries: Entry[]): Promise<void> {
-    const ids = entries.filter(({kind}) => kind).map(({id}) => id);
+    const known = entries.filter(({kind}) => kind);
     for (let read = 0, found = true; found; read += ENTRIES_PER_READ) {
-      const batch = ids.slice(read, read + ENTRIES_PER_READ);
-      const keys = batch.map(id => this.disk.keys.entry(id));
+      const batch = known.slice(read, read + ENTRIES_PER_READ);
+      const keys = batch.map(({id}) => this.disk.keys.entry(id));
       const rows = await this.disk.read(keys);
-      const tried = batch.flatMap((id, index) => {
+      const tried = batch.flatMap((entry, index) => {
         const row = decode(rows[keys[index]], entryRow);
-        return row && (row.attempts > 0 || row.state !== 'pending')
-          ? [{...row, id}]
-          : [];
+        return row && hasHistory(row) ? [{...entry, ...row}] : [];
       });
       this.add(tried);
       found = tried.length > 0;
@@ -172,6 +220,19 @@ export class Queue {
       this.counts[entry.state]--;
     }
   }
+}
+
+function hasHistory({state, attempts, refill}: StoredEntry | Entry): boolean {
+  return state !== 'pending' || attempts > 0 || refill === true;
+}
+
+function encodeEntry(entry: Entry): string {
+  const {state, attempts, lastError, refusal, left, refill} = entry;
+  return encodeRow(
+    hasHistory(entry)
+      ? {state, attempts, lastError, refusal, left, refill}
+      : {},
+  );
 }
 
 /** A record's key tells all that its untried entry does, so a damaged entry costs no record. */

@@ -10,8 +10,8 @@ import {
   type TapContext,
 } from '@dayhaul/core';
 import type {Namespace} from './namespace';
+import type {Numbering} from './numbering';
 import {entryFor} from './queue';
-import {encodeRow} from '../storage/rows';
 
 type Circumstances = Pick<TapContext, 'now' | 'lastFix' | 'newId'>;
 
@@ -24,7 +24,7 @@ export async function saveTap(
   tap: Tap,
   circumstances: Circumstances,
 ): Promise<Item[]> {
-  const {disk, journal, queue, logout, recentJourneys, counter} = namespace;
+  const {journal, queue, logout, recentJourneys, numbering} = namespace;
   const saved =
     tap.id && journal.has(tap.id) ? await journal.read([tap.id]) : [];
   if (saved.length > 0) {
@@ -41,13 +41,12 @@ export async function saveTap(
     journey: recentJourneys.openJourney,
     notedEvent,
   });
-  const items = toItems(planned, formId, counter, circumstances);
+  const items = toItems(planned, formId, numbering, circumstances);
   if (items.length === 0) {
     return items;
   }
 
-  counter.nextSeq += items.length;
-  const counterRow = {[disk.keys.counter]: encodeRow(counter)};
+  const counterRow = numbering.row();
   if (tap.type === 'logout') {
     await logout.save(items[0], false, counterRow);
     return items;
@@ -75,15 +74,16 @@ export async function saveTap(
 function toItems(
   planned: PlannedItem[],
   formId: string | undefined,
-  counter: Namespace['counter'],
+  numbering: Numbering,
   {now, newId}: Circumstances,
 ): Item[] {
+  const firstSeq = numbering.take(planned.length, now);
   return planned.map((content, index) =>
     itemSchema.parse({
       v: 1,
       id: (index === planned.length - 1 && formId) || newId(),
-      installId: counter.installId,
-      seq: counter.nextSeq + index,
+      installId: numbering.installId,
+      seq: firstSeq + index,
       createdAt: toInstant(now),
       ...content,
     }),

@@ -18,6 +18,8 @@ export interface OutboxStatus extends Successes {
   /** Stored rows that do not parse, whether they were sent or not. */
   unreadable: number;
   sending: boolean;
+  /** The phone and the server are comparing what they hold. */
+  checking: boolean;
   /** Why what is sendable has not gone. */
   holdUp: Problem | null;
   nextTryAt: number | null;
@@ -36,9 +38,12 @@ export function describeStatus(
   sender: Sender,
   {lastSuccessAt, sentOfBacklog}: Successes,
 ): OutboxStatus {
-  const {recordLane, photoLane} = sender;
+  // The check holds nothing up but a logout.
+  const lanes = sender.lanes.filter(
+    lane => lane !== sender.check || logout.due(queue),
+  );
   const {failed, unreadable} = queue.counts;
-  const stalled = [recordLane, photoLane].find(lane => lane.stalled);
+  const stalled = lanes.find(({loop}) => loop.stalled);
   const uncounted = [...journal.unreadable].filter(
     id => queue.get(id)?.state !== 'unreadable',
   );
@@ -49,9 +54,10 @@ export function describeStatus(
     sendable: queue.sendable,
     failed,
     unreadable: unreadable + uncounted.length,
-    sending: recordLane.running || photoLane.running,
-    holdUp: (stalled && sender.holdUps.get(stalled)) ?? null,
-    nextTryAt: stalled?.nextTryAt ?? null,
+    sending: lanes.some(({loop}) => loop.running),
+    checking: sender.check.loop.running,
+    holdUp: stalled?.holdUp ?? null,
+    nextTryAt: stalled?.loop.nextTryAt ?? null,
     logoutQueued: logout.item !== null,
   };
 }

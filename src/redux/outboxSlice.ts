@@ -11,6 +11,7 @@ const EMPTY: OutboxView = {
     failed: 0,
     unreadable: 0,
     sending: false,
+    checking: false,
     holdUp: null,
     nextTryAt: null,
     lastSuccessAt: null,

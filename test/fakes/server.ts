@@ -2,6 +2,8 @@ import {EventEmitter, once} from 'node:events';
 import {
   describeProblems,
   itemSchema,
+  lostPhotoSchema,
+  PREDECESSOR_MISSING,
   SESSION_ENDED,
   subjectOf,
   type Envelope,
@@ -9,10 +11,13 @@ import {
 } from '@dayhaul/core';
 import type {Clock} from '../../src/device';
 import {START_TIME, withTimeout, type FakeClock} from './clock';
+import {answerCheck, answerCheckIds} from './serverCheck';
 import {DEFAULT_SETUP, READS} from './serverReads';
 import {json, UNAVAILABLE, type Call, type Reply, type Request} from './wire';
 
 const HOLD_MS = 2_000;
+
+export const TOO_EARLY = json(503, {code: PREDECESSOR_MISSING, message: ''});
 
 /** Lets a call wait for the item that it names in `after`. */
 export class Arrivals {
@@ -42,6 +47,10 @@ export class Arrivals {
 export class FakeServer {
   setup = DEFAULT_SETUP;
   readonly photos = new Map<string, Buffer>();
+  /** The id of each one's record. */
+  readonly lostPhotos = new Map<string, string>();
+  /** The user of each kept refusal. */
+  private readonly refusals = new Map<string, string>();
   private readonly commits: {userId: string; item: Item}[] = [];
   private readonly ledger = new Map<string, Item>();
   private readonly arrivals: Arrivals;
@@ -78,7 +87,7 @@ export class FakeServer {
       return json(401, {code: SESSION_ENDED, message: 'Sign in again'});
     }
     if (call.route === 'http') {
-      return this.read(call);
+      return this.check(call) ?? this.read(call);
     }
     if (call.route !== 'photo') {
       return this.ingest(call.token, call.envelope);
@@ -89,6 +98,31 @@ export class FakeServer {
     this.photos.set(call.id, call.bytes);
     return json(200, {id: call.id, status: 'stored'});
   };
+
+  private check({id, token, body}: Request): Reply | undefined {
+    const userId = subjectOf(token);
+    const [, photoId] = /^POST \/photos\/(.+)\/lost$/.exec(id) ?? [];
+    if (photoId) {
+      const lost = !this.photos.has(photoId);
+      if (lost) {
+        this.lostPhotos.set(photoId, lostPhotoSchema.parse(body).recordId);
+      }
+      return json(200, {id: photoId, lost});
+    }
+    const answer = {
+      'POST /check': answerCheck,
+      'POST /check/ids': answerCheckIds,
+    }[id];
+    const reply = answer?.(body, {
+      items: this.itemsOf(userId),
+      refusedIds: [...this.refusals.keys()].filter(
+        it => this.refusals.get(it) === userId,
+      ),
+      isSettled: it => this.photos.has(it) || this.lostPhotos.has(it),
+      now: START_TIME + this.clock.elapsed,
+    });
+    return reply && json(200, reply);
+  }
 
   private read(request: Request): Reply {
     const {setup, clock} = this;
@@ -111,14 +145,18 @@ export class FakeServer {
     const userId = subjectOf(token);
     const {data: item, error} = itemSchema.safeParse(envelope);
     if (error) {
+      if (!this.ledger.has(userId + envelope.id)) {
+        this.refusals.set(envelope.id, userId);
+      }
       return refusal(envelope.id, describeProblems(error), true);
     }
     if (envelope.after && !(await this.arrivals.awaitStored(envelope.after))) {
-      return UNAVAILABLE;
+      return TOO_EARLY;
     }
     const key = userId + item.id;
     if (!this.ledger.has(key)) {
       this.ledger.set(key, item);
+      this.refusals.delete(item.id);
       this.commits.push({userId, item});
       this.arrivals.noteStored(item.id);
     }

@@ -76,7 +76,8 @@ test('an item that the server lacks cannot be left with the supervisor', async (
 
 test('a refused message that is handed over never passes for sent, even after a kill halfway', async () => {
   const id = await refusedMessage();
-  rig.disk = (_, perform) => perform().finally(() => rig.phone.kill());
+  rig.disk = ({action}, perform) =>
+    perform().finally(() => action !== 'read' && rig.phone.kill());
   void rig.outbox.leaveWithSupervisor(id);
   await rig.clock.advance();
 

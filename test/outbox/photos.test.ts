@@ -87,13 +87,15 @@ test('a refused photo fails its item once the others have gone, and can be resen
   expect(rig.status.waiting).toBe(0);
 });
 
-test('a photo whose file is gone fails its item, which can be handed over', async () => {
-  const {id} = await rig.recordPhotos();
+test('a photo whose file is gone fails its item, and handing it over tells the office', async () => {
+  const {id, photoIds} = await rig.recordPhotos();
   rig.phone.photoFiles.clear();
   await rig.reconnect();
   expect(rig.outbox.entry(id).lastError.code).toBe('photo_missing');
 
   await rig.outbox.leaveWithSupervisor(id);
+  await rig.clock.advance();
+  expect([...rig.server.lostPhotos]).toEqual([[photoIds[0], id]]);
   expect(rig.status.waiting).toBe(0);
   expect(rig.storedIds).toContain(id);
 });

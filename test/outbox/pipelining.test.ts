@@ -37,13 +37,13 @@ function waves(ids) {
   );
 }
 
-test('the window opens from one call to four, each naming its unanswered predecessor', async () => {
+test('the window opens from one call to four, each naming its predecessor', async () => {
   const ids = await freshBacklog(12);
   await rig.clock.advance(5 * ROUND_TRIP_MS);
 
   expect(waves(ids)).toEqual([
     '1',
-    '2 3>2',
+    '2>1 3>2',
     '4>3 5>4 6>5 7>6',
     '8>7 9>8 10>9 11>10',
     '12>11',
@@ -65,7 +65,7 @@ test('after a refusal the next item goes at once, alone', async () => {
   const ids = await freshBacklog(7, all => rig.refusing(all[3]));
   await rig.clock.advance(5 * ROUND_TRIP_MS);
 
-  expect(waves(ids).slice(3)).toEqual(['5', '6 7>6']);
+  expect(waves(ids).slice(3)).toEqual(['5>3', '6>5 7>6']);
   expect(rig.states).toEqual(['failed']);
 });
 
@@ -81,7 +81,7 @@ test('calls that fail together climb one step, and the lowest goes again alone',
 
   rig.setNetwork(offline);
   await rig.clock.advance(5_000);
-  expect(waves(ids)).toEqual(['4']);
+  expect(waves(ids)).toEqual(['4>3']);
   expect(rig.status.nextTryAt).toBe(rig.clock.now() + 30_000);
 });
 

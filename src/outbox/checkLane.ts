@@ -1,0 +1,138 @@
+import {addDigests, toInstant} from '@dayhaul/core';
+import {z} from 'zod';
+import {ignoreStorageFailure} from '../storage/disk';
+import {decode, encodeRow, versionedRow} from '../storage/rows';
+import type {TryResult} from '../utils/retryLoop';
+import {undelivered, type Setback} from './answers';
+import {listHoldings} from './holdings';
+import {asSetback, Lane, type LaneParts} from './lane';
+import {mendDifference} from './mendDifference';
+
+/** Taking records, learning the surplus and confirming it need three. */
+const MOST_ROUNDS = 5;
+
+const surplusRow = versionedRow.extend({value: z.uint32()});
+
+/** It is postponed while records are on their way, and runs again when they have gone. */
+type Finding = {verdict: 'passed' | 'postponed' | 'again'} | Setback;
+
+/** Asks whether the server still holds what this phone does, and sends a queued logout once it does. */
+export class CheckLane extends Lane {
+  private readonly onRefill: () => void;
+  private due = false;
+  private lossFound = false;
+  /** The digest of what the server rightly holds beyond this phone, such as another phone's messages. */
+  private surplus: number | undefined;
+
+  constructor(parts: LaneParts, onRefill: () => void) {
+    super(parts);
+    this.onRefill = onRefill;
+  }
+
+  /** Requests that come before the call leaves share it. */
+  request({lossFound = false} = {}): void {
+    this.due = true;
+    this.lossFound ||= lossFound;
+    this.loop.tryNow();
+  }
+
+  protected async run(): Promise<TryResult> {
+    this.surplus = undefined;
+    let finding: Finding = {verdict: this.due ? 'again' : 'postponed'};
+    for (let round = 0; finding.verdict === 'again'; round++) {
+      finding =
+        round < MOST_ROUNDS && !this.stopped
+          ? await this.compare().catch(asSetback)
+          : undelivered('server_trouble');
+    }
+    if (finding.verdict === 'passed') {
+      finding = await this.sendDueLogout();
+    }
+    if (!('problem' in finding) && finding.verdict !== 'session_ended') {
+      return 'done';
+    }
+    this.due = true;
+    return this.stall(finding);
+  }
+
+  private async compare(): Promise<Finding> {
+    const {client, clock, numbering, queue, onChange} = this.parts;
+    await numbering.saveInstallId().catch(ignoreStorageFailure);
+    this.surplus ??= await this.readSurplus();
+    this.due = false;
+    const holdings = listHoldings(this.parts);
+    const underWay = new Set(Array.from(queue.all(), ({id}) => id));
+    const recordsWait = queue.counts.pending > 0;
+    const reply = await client.check({
+      ...holdings.summary,
+      digest: addDigests([holdings.summary.digest, this.surplus]),
+      installId: numbering.installId,
+      sentAt: toInstant(clock.now()),
+    });
+    if ('verdict' in reply) {
+      return reply;
+    }
+    numbering.stayAbove(reply.lastSeq ?? 0);
+    const lackingPhotos = reply.lackingPhotos.filter(
+      ({recordId}) => !underWay.has(recordId),
+    );
+    const outdated = recordsWait || queue.counts.pending > 0 || this.due;
+    if (!reply.difference && lackingPhotos.length === 0) {
+      return {verdict: outdated ? 'postponed' : 'passed'};
+    }
+    if (outdated && !this.lossFound) {
+      return {verdict: 'postponed'};
+    }
+
+    const found = {...reply, lackingPhotos};
+    const mending = await mendDifference(this.parts, holdings.groups, found);
+    this.onRefill();
+    onChange();
+    if ('verdict' in mending) {
+      return mending;
+    }
+    this.lossFound = false;
+    // When comparing ids has changed nothing, the rest of the difference is the server's own.
+    const {digest} = holdings.summary;
+    const unchanged = listHoldings(this.parts).summary.digest === digest;
+    if (reply.difference && unchanged && !outdated && !this.due) {
+      const onServer = Object.values(reply.difference.groups);
+      this.surplus = addDigests([...onServer, -digest]);
+      if (mending.whole) {
+        await this.saveSurplus().catch(ignoreStorageFailure);
+      }
+    }
+    return {verdict: reply.difference || mending.whole ? 'again' : 'passed'};
+  }
+
+  private saveSurplus(): Promise<void> {
+    const {disk} = this.parts;
+    const rows = {[this.surplusKey]: encodeRow({value: this.surplus})};
+    return disk.inTurn(() => disk.write(rows));
+  }
+
+  private get surplusKey(): string {
+    return this.parts.disk.keys.storedValue('cache/serverSurplus');
+  }
+
+  private async readSurplus(): Promise<number> {
+    const rows = await this.parts.disk.read([this.surplusKey]);
+    return decode(rows[this.surplusKey], surplusRow)?.value ?? 0;
+  }
+
+  /** An acknowledged logout ends the session, just as a 401 does. */
+  private async sendDueLogout(): Promise<Finding> {
+    const {client, disk, logout, queue} = this.parts;
+    await disk
+      .inTurn(() => logout.noteCheck(!this.due && logout.due(queue) !== null))
+      .catch(ignoreStorageFailure);
+    const item = logout.due(queue);
+    if (!item || !logout.checked || this.stopped) {
+      return {verdict: 'passed'};
+    }
+    const answer = await client.deliver(item);
+    return 'problem' in answer
+      ? {verdict: 'undelivered', problem: answer.problem}
+      : {verdict: 'session_ended'};
+  }
+}

@@ -1,0 +1,41 @@
+import {photoIdsOf} from '@dayhaul/core';
+import type {Namespace} from './namespace';
+
+/**
+ * Lets go of a failed item that the server has a copy of. Its photos get a last
+ * try first, in which the office learns of any that will never come.
+ */
+export async function leaveWithSupervisor(
+  namespace: Namespace,
+  id: string,
+): Promise<void> {
+  const {journal, queue} = namespace;
+  const [item] = await journal.read([id]);
+  const {state, lastError} = queue.get(id) ?? {};
+  if (state !== 'failed' || !lastError?.kept) {
+    return;
+  }
+  const refusal = lastError.code === 'refused' ? lastError : undefined;
+  if (item && photoIdsOf(item).length > 0) {
+    queue.update(id, {refusal, state: 'photos', left: true, lastError: null});
+  } else {
+    queue.update(id, {refusal});
+    await handOver(namespace, id);
+  }
+}
+
+/** It must run in the disk's turn. */
+export async function handOver(
+  {journal, queue}: Namespace,
+  id: string,
+): Promise<void> {
+  const entry = queue.get(id);
+  // Pending again, if the server has just been found to have lost its copy.
+  if (entry && entry.state !== 'pending') {
+    // A message that never reached the thread must not pass for a sent one.
+    if (entry.kind === 'message' && entry.refusal) {
+      await journal.withdraw(id);
+    }
+    queue.release(id);
+  }
+}

@@ -1,0 +1,61 @@
+import {
+  addDigests,
+  digestOfIds,
+  groupBy,
+  messageGroupOf,
+  toInstant,
+  type CheckRequest,
+} from '@dayhaul/core';
+import {MARKS, type RecordAddress} from '../storage/keys';
+import type {Namespace} from './namespace';
+
+/** A journey, or one day's messages. */
+export interface HeldGroup {
+  name: string;
+  isJourney: boolean;
+  ids: string[];
+  digest: number;
+}
+
+/** The records on this phone that the server should hold too, and what still waits. */
+export interface Holdings {
+  groups: HeldGroup[];
+  summary: Omit<CheckRequest, 'installId' | 'sentAt'>;
+}
+
+/** Reads no row: the keys tell it all. */
+export function listHoldings({journal, queue}: Namespace): Holdings {
+  const all = journal.groups().flatMap(group => [...group.addresses]);
+  const delivered = all.filter(
+    ({id}) => journal.has(id) && queue.hasReachedServer(id),
+  );
+  const groups = Array.from(
+    groupBy(delivered, address =>
+      isMessage(address) ? messageGroupOf(address.at) : address.groupId,
+    ),
+    ([name, addresses]) => {
+      const ids = addresses.map(({id}) => id);
+      const isJourney = !isMessage(addresses[0]);
+      return {name, isJourney, ids, digest: digestOfIds(ids)};
+    },
+  );
+  return {
+    groups,
+    summary: {
+      waiting: queue.size,
+      waitingSince: oldestOf(all.filter(({id}) => queue.get(id))),
+      journeysFrom: oldestOf(all.filter(address => !isMessage(address))),
+      messagesFrom: oldestOf(all.filter(isMessage)),
+      digest: addDigests(groups.map(({digest}) => digest)),
+    },
+  };
+}
+
+function isMessage({mark}: RecordAddress): boolean {
+  return mark === MARKS.message;
+}
+
+function oldestOf(addresses: RecordAddress[]): string | null {
+  const oldest = addresses.reduce((min, {at}) => Math.min(min, at), Infinity);
+  return Number.isFinite(oldest) ? toInstant(oldest) : null;
+}

@@ -1,0 +1,110 @@
+import {photoIdsOf} from '@dayhaul/core';
+import type {TryResult} from '../utils/retryLoop';
+import type {Answer} from './answers';
+import {handOver} from './handOver';
+import {asSetback, Lane, type LaneParts} from './lane';
+import type {Entry} from './queue';
+
+type Result = Answer | {verdict: 'unreadable'};
+
+/** Sends the photos of records that the server holds, so that they delay no later record. */
+export class PhotoLane extends Lane {
+  private readonly onEmptied: () => void;
+  private readonly uploaded = new Set<string>();
+
+  constructor(parts: LaneParts, onEmptied: () => void) {
+    super(parts);
+    this.onEmptied = onEmptied;
+  }
+
+  protected async run(): Promise<TryResult> {
+    const {queue} = this.parts;
+    while (queue.counts.photos > 0) {
+      for (const entry of queue.inState('photos')) {
+        const outcome = await this.uploadAll(entry)
+          .then(result => this.settle(entry, result))
+          .catch(error => this.stall(asSetback(error)));
+        if (outcome === 'stalled') {
+          return 'stalled';
+        }
+      }
+    }
+    this.onEmptied();
+    return 'done';
+  }
+
+  /** One bad photo fails its item, but only after the others have gone. */
+  private async uploadAll(entry: Entry): Promise<Result> {
+    const [item] = await this.parts.journal.read([entry.id]);
+    if (!item || this.stopped) {
+      return {verdict: 'unreadable'};
+    }
+    const photoIds = photoIdsOf(item);
+    let overall: Answer = {verdict: 'acknowledged'};
+    for (const photoId of photoIds.filter(id => !this.uploaded.has(id))) {
+      const answer = await this.upload(entry, photoId);
+      if (answer.verdict === 'acknowledged') {
+        this.uploaded.add(photoId);
+        this.loop.resetBackoff();
+      } else if (answer.verdict === 'refused') {
+        overall = {...answer, problem: {...answer.problem, kept: true}};
+      } else {
+        return answer;
+      }
+    }
+    photoIds.forEach(id => this.uploaded.delete(id));
+    return overall;
+  }
+
+  /** Where the driver has nothing more to decide, the office is told of a photo that cannot go. */
+  private async upload(entry: Entry, photoId: string): Promise<Answer> {
+    const {client} = this.parts;
+    const answer = await client.upload(photoId);
+    return answer.verdict === 'refused' && (entry.left || entry.refill)
+      ? client.reportLostPhoto(photoId, entry.id)
+      : answer;
+  }
+
+  private async settle(entry: Entry, result: Result): Promise<TryResult> {
+    const {disk, queue, log, onAcknowledged, onChange} = this.parts;
+    const {id, refusal} = entry;
+    const attempts = entry.attempts + 1;
+    if (this.stopped) {
+      return 'stalled';
+    }
+    if (queue.get(id)?.state !== 'photos') {
+      // The server has lost the record meanwhile, so that goes again first.
+      return 'done';
+    }
+    log.info(`photos ${result.verdict}`, {
+      id,
+      ...('problem' in result && {problem: result.problem.code}),
+    });
+    switch (result.verdict) {
+      case 'session_ended':
+        return this.stall(result);
+      case 'undelivered':
+        queue.update(id, {attempts, lastError: result.problem});
+        return this.stall(result);
+      case 'unreadable':
+        queue.update(id, {state: 'unreadable'});
+        break;
+      case 'refused': {
+        const lastError = refusal ?? result.problem;
+        queue.update(id, {state: 'failed', attempts, lastError});
+        break;
+      }
+      case 'acknowledged':
+        if (entry.left) {
+          await disk.inTurn(() => handOver(this.parts, id));
+        } else if (refusal) {
+          queue.update(id, {state: 'failed', lastError: refusal});
+        } else {
+          queue.release(id);
+          onAcknowledged();
+        }
+    }
+    onChange();
+    return 'done';
+  }
+}

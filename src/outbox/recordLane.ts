@@ -1,0 +1,180 @@
+import {photoIdsOf, type Item} from '@dayhaul/core';
+import type {TryResult} from '../utils/retryLoop';
+import type {Answer} from './answers';
+import {asSetback, Lane, type LaneParts} from './lane';
+import {findPredecessor} from './predecessor';
+import type {Entry} from './queue';
+
+const MAX_IN_FLIGHT = 4;
+
+type Result = (Answer | {verdict: 'unreadable'}) & {hasPhotos?: boolean};
+
+interface Flight {
+  entry: Entry;
+  result: Promise<Result>;
+}
+
+export interface RecordLaneEvents {
+  onPhotosDue(): void;
+  onEmptied(): void;
+  /** The server lacks a record that it once acknowledged. */
+  onLossFound(): void;
+}
+
+/** Sends records in `seq` order. Each call names the record before it, so none can overtake another. */
+export class RecordLane extends Lane {
+  private readonly events: RecordLaneEvents;
+  /** Of the item at the front, so that a try without signal does not search again. */
+  private predecessor: {of: string; id?: string} | null = null;
+  /** Records that have left the outbox without reaching the ledger. */
+  private readonly keptRefusals = new Set<string>();
+
+  constructor(parts: LaneParts, events: RecordLaneEvents) {
+    super(parts);
+    this.events = events;
+  }
+
+  protected async run(): Promise<TryResult> {
+    while (this.parts.queue.counts.pending > 0) {
+      if ((await this.sendRun()) === 'stalled') {
+        return 'stalled';
+      }
+    }
+    this.events.onEmptied();
+    return 'done';
+  }
+
+  /** Sends from the lowest pending `seq` for as long as every answer is an acknowledgement. */
+  private async sendRun(): Promise<TryResult> {
+    const pending = this.parts.queue.inState('pending');
+    const flights: Flight[] = [];
+    let next = pending.next().value;
+    let previous: Entry | undefined;
+    for (let window = 1; ; window = Math.min(window + 1, MAX_IN_FLIGHT)) {
+      while (next && flights.length < window && mayFollow(previous, next)) {
+        flights.push({
+          entry: next,
+          result: this.deliver(next, previous).catch(asSetback),
+        });
+        previous = next;
+        next = pending.next().value;
+      }
+      const oldest = flights.shift();
+      if (!oldest) {
+        return 'done';
+      }
+      const result = await oldest.result;
+      const outcome = await this.settle(oldest.entry, result);
+      if (outcome === 'stalled' || result.verdict !== 'acknowledged') {
+        // The calls behind it wait on the server for this item, so their answers are of no use.
+        return outcome;
+      }
+    }
+  }
+
+  /** Reads the record afresh for each try, so a note deleted meanwhile is not sent. */
+  private async deliver(entry: Entry, previous?: Entry): Promise<Result> {
+    const [item] = await this.parts.journal.read([entry.id]);
+    const after = item && (previous?.id ?? (await this.predecessorOf(item)));
+    if (!item || this.stopped) {
+      return {verdict: 'unreadable'};
+    }
+    return {
+      ...(await this.parts.client.deliver(item, {after, refill: entry.refill})),
+      hasPhotos: photoIdsOf(item).length > 0,
+    };
+  }
+
+  private async predecessorOf(item: Item): Promise<string | undefined> {
+    const {journal, queue} = this.parts;
+    if (this.predecessor?.of !== item.id) {
+      const id = await findPredecessor(
+        journal,
+        item,
+        earlier =>
+          queue.hasSteppedAside(earlier) || this.keptRefusals.has(earlier),
+      );
+      this.predecessor = {of: item.id, id};
+    }
+    return this.predecessor.id;
+  }
+
+  private async settle(entry: Entry, result: Result): Promise<TryResult> {
+    const {queue, log, onAcknowledged, onChange} = this.parts;
+    const {id} = entry;
+    const attempts = entry.attempts + 1;
+    if (this.stopped) {
+      return 'stalled';
+    }
+    log.info(`record ${result.verdict}`, {
+      id,
+      ...('problem' in result && {problem: result.problem.code}),
+    });
+    switch (result.verdict) {
+      case 'session_ended':
+        return this.stall(result);
+      case 'undelivered':
+        if (
+          result.predecessorMissing &&
+          this.predecessor?.of === id &&
+          this.predecessor.id
+        ) {
+          return this.lookFor(this.predecessor.id);
+        }
+        queue.update(id, {attempts, lastError: result.problem});
+        return this.stall(result);
+      case 'unreadable':
+        queue.update(id, {state: 'unreadable'});
+        break;
+      case 'refused':
+        // The supervisor's copy needs the photos too, so the item fails only once they have gone.
+        queue.update(
+          id,
+          result.hasPhotos && result.problem.kept
+            ? {state: 'photos', attempts, refusal: result.problem}
+            : {state: 'failed', attempts, lastError: result.problem},
+        );
+        break;
+      case 'acknowledged':
+        this.loop.resetBackoff();
+        if (result.hasPhotos) {
+          queue.update(id, {state: 'photos', lastError: null});
+        } else {
+          queue.release(id);
+          onAcknowledged();
+        }
+    }
+    this.predecessor = null;
+    if (queue.get(id)?.state === 'photos') {
+      this.events.onPhotosDue();
+    }
+    onChange();
+    return 'done';
+  }
+
+  /** A missing predecessor was either left with the supervisor, or is lost and goes again. */
+  private async lookFor(id: string): Promise<TryResult> {
+    const {client, queue, onChange} = this.parts;
+    this.predecessor = null;
+    const reply = await client.checkIds({held: [id], wanted: []});
+    if ('verdict' in reply) {
+      return this.stall(reply);
+    }
+    if (reply.missing.includes(id)) {
+      await queue.putBack([id], 'pending');
+      this.events.onLossFound();
+      onChange();
+    } else {
+      this.keptRefusals.add(id);
+    }
+    return 'done';
+  }
+}
+
+/**
+ * An item tried before travels alone. It may have been stored already, or be a
+ * resend from behind later items, and either way it is no link in a chain.
+ */
+function mayFollow(previous: Entry | undefined, next: Entry): boolean {
+  return !previous || (previous.attempts === 0 && next.attempts === 0);
+}
