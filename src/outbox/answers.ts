@@ -50,7 +50,7 @@ export function readHttpAnswer(id: string, {status, body}: HttpReply): Answer {
     acknowledged: status === 200,
     session_ended: status === 401,
     refused: status >= 400 && status < 500,
-    undelivered: false,
+    undelivered: status === 503,
   };
   if (believable[answer.verdict]) {
     return answer;
