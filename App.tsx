@@ -15,6 +15,7 @@ import type {Device} from './src/device';
 import './src/i18n';
 import {AuthNavigator} from './src/navigation/AuthNavigator';
 import {RootNavigator} from './src/navigation/RootNavigator';
+import {ErrorBoundary} from './src/screens/Opening/ErrorBoundary';
 import {
   OpeningScreen,
   StorageUnreadableScreen,
@@ -35,7 +36,9 @@ export default function App({device, sessions}: AppProps): ReactElement {
         <ThemeProvider>
           <DeviceProvider device={device}>
             <SessionManagerContext value={sessions}>
-              <Screens />
+              <ErrorBoundary log={device.log}>
+                <Screens />
+              </ErrorBoundary>
             </SessionManagerContext>
           </DeviceProvider>
         </ThemeProvider>

@@ -71,7 +71,7 @@ export function Panel({name, phone, onRestart}: Props): ReactElement {
           <ClockCard phone={phone} state={state} onRestart={onRestart} />
           <TrayCard phone={phone} state={state} />
           <MailCard mail={data.mail} />
-          <SharedCard shared={state.shared} />
+          <SharedCard shared={state.shared} sharedText={state.sharedText} />
         </div>
       ) : (
         <p className="hint">Waiting for the server that npm run dev starts.</p>

@@ -62,11 +62,24 @@ export function MailCard({mail}: Pick<PanelData, 'mail'>): ReactElement {
   );
 }
 
-export function SharedCard({shared}: Pick<PhoneState, 'shared'>): ReactElement {
+export function SharedCard({
+  shared,
+  sharedText,
+}: Pick<PhoneState, 'shared' | 'sharedText'>): ReactElement {
   return (
     <Card
-      title="Shared images"
-      hint={shared.length === 0 && 'What the app shares shows here.'}>
+      title="Shared"
+      hint={
+        shared.length === 0 && !sharedText && 'What the app shares shows here.'
+      }>
+      {sharedText && (
+        <textarea
+          aria-label="Shared text"
+          readOnly
+          rows={8}
+          value={sharedText}
+        />
+      )}
       {shared.map(({fileName, base64}, index) => {
         const png = `data:image/png;base64,${base64}`;
         return (

@@ -72,6 +72,7 @@ export function startPhone(name: string): PhoneControls {
       clearToken: async () => store.set({token: null}),
     },
     sharing: {
+      shareText: async sharedText => store.set({sharedText}),
       sharePng: async (base64, fileName) =>
         store.set({shared: [...store.get().shared, {base64, fileName}]}),
     },

@@ -49,6 +49,7 @@ interface PassingState {
   service: ServiceNotice | null;
   settingsOpened: boolean;
   shared: SharedImage[];
+  sharedText: string | null;
   watchingLocation: boolean;
 }
 
@@ -88,6 +89,7 @@ const AT_LAUNCH: PassingState = {
   service: null,
   settingsOpened: false,
   shared: [],
+  sharedText: null,
   watchingLocation: false,
 };
 

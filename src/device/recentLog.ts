@@ -1,14 +1,35 @@
 import {toInstant} from '@dayhaul/core';
 import type {Clock} from './clock';
 import type {LogFacts, Logger} from './logger';
+import type {KeyValueStorage} from './storage';
 
 const LINES_KEPT = 500;
+const STORE_AFTER_MS = 2000;
 /** The engine words these itself. Any other error's message may quote what a user typed. */
 const BUGS = [TypeError, RangeError, ReferenceError];
 
-/** A logger that keeps its newest lines. */
-export function createRecentLog(clock: Pick<Clock, 'now'>): Logger {
+/** A logger that keeps its newest lines. Given a storage, they outlast the app. */
+export function createRecentLog(
+  clock: Pick<Clock, 'now' | 'schedule'>,
+  storage?: KeyValueStorage,
+): Logger {
   const lines: string[] = [];
+  const ofEarlierRuns = storage?.getMany(['log']).then(
+    rows => rows.log?.split('\n'),
+    () => undefined,
+  );
+  let storeIsDue = false;
+
+  async function recent(): Promise<string> {
+    const earlier = (await ofEarlierRuns) ?? [];
+    return [...earlier, ...lines].slice(-LINES_KEPT).join('\n');
+  }
+
+  async function store(): Promise<void> {
+    storeIsDue = false;
+    // The log's own failure has nowhere to go, and the next line tries again.
+    await storage?.setMany({log: await recent()}).catch(() => {});
+  }
 
   function add(level: string, event: string, facts: LogFacts = {}): void {
     const time = toInstant(clock.now());
@@ -16,13 +37,17 @@ export function createRecentLog(clock: Pick<Clock, 'now'>): Logger {
     if (lines.length > LINES_KEPT) {
       lines.shift();
     }
+    if (storage && !storeIsDue) {
+      storeIsDue = true;
+      clock.schedule(STORE_AFTER_MS, store);
+    }
   }
 
   return {
     info: (event, facts) => add('info', event, facts),
     warn: (event, error, facts) =>
       add('warn', event, {...facts, error: nameError(error)}),
-    recent: async () => lines.join('\n'),
+    recent,
   };
 }
 

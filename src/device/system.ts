@@ -14,7 +14,9 @@ export interface Haptics {
   play(feel: 'tap' | 'success' | 'error'): void;
 }
 
+/** Each opens the share sheet, and resolves on cancel too. */
 export interface Sharing {
-  /** Opens the share sheet. Resolves on cancel too. `fileName` has no extension. */
+  shareText(text: string): Promise<void>;
+  /** `fileName` has no extension. */
   sharePng(base64: string, fileName: string): Promise<void>;
 }

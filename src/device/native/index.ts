@@ -24,7 +24,7 @@ import {Viewfinder} from './Viewfinder';
 
 export function createNativeDevice(): Device {
   const {serverUrl, hasMapsKey} = readConfig();
-  const log = createRecentLog(clock);
+  const log = createRecentLog(clock, createStorage('log'));
   const permissions = createPermissions(log);
   const storage = createStorage('dayhaul');
   const installation = createStorage('installation');

@@ -3,6 +3,9 @@ import Share from 'react-native-share';
 import type {Sharing} from '../system';
 
 export const sharing: Sharing = {
+  async shareText(message) {
+    await Share.open({message, failOnCancel: false});
+  },
   async sharePng(base64, fileName) {
     // The name becomes part of a path, and a plate can hold a slash.
     const name = fileName.replace(/[/\\:*?"<>|]/g, '-');

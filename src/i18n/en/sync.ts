@@ -7,6 +7,8 @@ export const sync = {
   allOwnSent: 'Your records are sent',
   allOwnSentDetail:
     'Your company has all of yours. Someone else’s wait on this phone until they sign in again.',
+  shareLog: 'Share log',
+  logTitle: 'Dayhaul log',
   emptyTitle: 'Nothing of yours is waiting',
   empty:
     'Records made without signal wait here, and go by themselves when it returns.',

@@ -3,13 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState, Screen} from '../../components';
 import type {RootScreenProps} from '../../navigation/routes';
 import {OutboxList} from './components/OutboxList';
+import {ShareLogButton} from './components/ShareLogButton';
 
 export function SyncScreen({
   navigation,
 }: RootScreenProps<'Sync'>): ReactElement {
   const {t} = useTranslation();
   return (
-    <Screen title={t('sync.title')} onBack={navigation.goBack}>
+    <Screen
+      title={t('sync.title')}
+      onBack={navigation.goBack}
+      right={<ShareLogButton />}>
       <OutboxList
         whenEmpty={
           <EmptyState
