@@ -1,5 +1,6 @@
-import type {Fix} from '@dayhaul/core';
+import type {Crossing, Fix} from '@dayhaul/core';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 
 interface LocationState {
   lastFix: Fix | null;
@@ -7,18 +8,36 @@ interface LocationState {
   granted: boolean | null;
   /** The driver is binding a vehicle, so the day's first record will soon want a fix. */
   startingDay: boolean;
+  /** Confirmed geofence crossings that storage has not taken yet, oldest first. */
+  unsavedCrossings: Crossing[];
+  /** Storage has refused the oldest of them. */
+  crossingRefused: boolean;
 }
 
 const initialState: LocationState = {
   lastFix: null,
   granted: null,
   startingDay: false,
+  unsavedCrossings: [],
+  crossingRefused: false,
 };
 
 export const locationSlice = createSlice({
   name: 'location',
   initialState,
   reducers: {
+    crossingFound(state, {payload}: PayloadAction<Crossing>) {
+      state.unsavedCrossings.push(payload);
+    },
+    crossingFailed(state) {
+      state.crossingRefused = true;
+    },
+    crossingSettled(state, {payload}: PayloadAction<Crossing>) {
+      state.unsavedCrossings = state.unsavedCrossings.filter(
+        crossing => !shallowEqual(crossing, payload),
+      );
+      state.crossingRefused = false;
+    },
     fixTaken(state, {payload}: PayloadAction<Fix>) {
       state.lastFix = payload;
     },
@@ -34,5 +53,11 @@ export const locationSlice = createSlice({
   },
 });
 
-export const {fixTaken, locationGrantRead, startingDayChanged} =
-  locationSlice.actions;
+export const {
+  crossingFailed,
+  crossingFound,
+  crossingSettled,
+  fixTaken,
+  locationGrantRead,
+  startingDayChanged,
+} = locationSlice.actions;

@@ -1,6 +1,5 @@
 import {
   OUTSIDE_ALL,
-  RuleBroken,
   sitesToVisit,
   trackFix,
   type Crossing,
@@ -12,8 +11,10 @@ import {
 import pLimit from 'p-limit';
 import {ignoreStorageFailure} from '../storage/disk';
 import type {StoredValueKey} from '../storage/storedValues';
+import {crossingFound} from '../redux/locationSlice';
 import type {Me} from '../redux/profileSlice';
 import {selectOpenJourney} from '../redux/selectors';
+import {saveCrossings} from '../session/recordTap';
 import type {Session} from '../session/session';
 
 const CACHE_KEY: StoredValueKey = 'cache/geofence';
@@ -22,10 +23,12 @@ const CACHE_KEY: StoredValueKey = 'cache/geofence';
 interface Tracking {
   journeyId: string;
   state: FenceState;
-  /** Confirmed crossings that storage has not taken yet, oldest first. */
-  unsaved: Crossing[];
   /** The circles of open visits, which close even if the site is taken off the list. */
   visited: Fence[];
+}
+
+interface WithCrossings extends Tracking {
+  unsaved: Crossing[];
 }
 
 /** Turns fixes into visits of the open day. */
@@ -45,49 +48,46 @@ export class Geofence {
       const state = this.session.store.getState();
       const journey = selectOpenJourney(state);
       if (journey && state.profile.me) {
-        const before = await this.trackingOf(journey.journeyId);
-        this.tracking = fix
-          ? track(before, fix, journey, state.profile.me)
-          : before;
-        await this.saveCrossings(this.tracking.unsaved);
-        await this.remember().catch(ignoreStorageFailure);
+        this.tracking = await this.trackingOf(journey.journeyId);
+        if (fix) {
+          this.take(track(this.tracking, fix, journey, state.profile.me));
+        }
       }
+      await saveCrossings(this.session).catch(ignoreStorageFailure);
+      await this.remember().catch(ignoreStorageFailure);
     });
   }
 
   private async trackingOf(journeyId: string): Promise<Tracking> {
-    const known =
-      this.tracking ??
-      (await this.session.outbox.storedValues
-        .read<Tracking>(CACHE_KEY)
-        .catch(ignoreStorageFailure));
-    return known?.journeyId === journeyId
-      ? known
-      : {journeyId, state: OUTSIDE_ALL, unsaved: [], visited: []};
-  }
-
-  private async saveCrossings(unsaved: Crossing[]): Promise<void> {
-    try {
-      while (unsaved.length > 0) {
-        await this.session.record({
-          type: 'visit',
-          source: 'geofence',
-          ...unsaved[0],
-        });
-        unsaved.shift();
-      }
-    } catch (error) {
-      // A broken rule means that the day ended in the same instant.
-      if (!(error instanceof RuleBroken)) {
-        ignoreStorageFailure(error);
+    if (!this.tracking) {
+      const stored = await this.session.outbox.storedValues
+        .read<WithCrossings>(CACHE_KEY)
+        .catch(ignoreStorageFailure);
+      if (stored?.journeyId === journeyId) {
+        this.take(stored);
       }
     }
+    return this.tracking?.journeyId === journeyId
+      ? this.tracking
+      : {journeyId, state: OUTSIDE_ALL, visited: []};
+  }
+
+  private take({unsaved, ...tracking}: WithCrossings): void {
+    this.tracking = tracking;
+    unsaved.forEach(crossing =>
+      this.session.store.dispatch(crossingFound(crossing)),
+    );
   }
 
   private async remember(): Promise<void> {
-    const text = JSON.stringify(this.tracking);
-    if (text !== this.written) {
-      await this.session.outbox.storedValues.write(CACHE_KEY, this.tracking);
+    const {outbox, store} = this.session;
+    const value = {
+      ...this.tracking,
+      unsaved: store.getState().location.unsavedCrossings,
+    };
+    const text = JSON.stringify(value);
+    if (this.tracking && text !== this.written) {
+      await outbox.storedValues.write(CACHE_KEY, value);
       this.written = text;
     }
   }
@@ -98,7 +98,7 @@ function track(
   fix: Fix,
   journey: Progress,
   me: Me,
-): Tracking {
+): WithCrossings {
   const visiting = journey.openVisits.map(({siteId}) => siteId);
   // Later entries replace earlier ones, so an edited site has its new circle.
   const byId = new Map(
@@ -113,7 +113,7 @@ function track(
   return {
     journeyId: journey.journeyId,
     state,
-    unsaved: [...before.unsaved, ...crossings],
+    unsaved: crossings,
     visited: fences.filter(
       ({id}) =>
         state.inside.includes(id) ||

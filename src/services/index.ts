@@ -3,24 +3,29 @@ import type {Session} from '../session/session';
 import {cancelAll} from '../utils/cancelAll';
 import {followOwnThread} from './chat/followOwnThread';
 import {followBoard} from './followBoard';
+import {keepRunningWhileSending} from './keepRunningWhileSending';
+import {reportStorageLoss} from './reportStorageLoss';
 import {runBackgroundService} from './runBackgroundService';
 import {scheduleReminders} from './scheduleReminders';
 import {syncOnReconnect} from './syncOnReconnect';
 import {trackLocation} from './trackLocation';
+import {warnIfTrackingStops} from './warnIfTrackingStops';
 import {watch} from './watch';
 
 type Service = (session: Session) => Cancel;
 
 /** What runs for as long as a session does, whichever screen shows, or none. */
 const SERVICES = {
-  everyone: [syncOnReconnect],
+  everyone: [keepRunningWhileSending, syncOnReconnect],
   driver: [
     trackLocation,
+    warnIfTrackingStops,
     runBackgroundService,
     scheduleReminders,
     followOwnThread,
+    reportStorageLoss,
   ],
-  supervisor: [followBoard],
+  supervisor: [followBoard, reportStorageLoss],
 };
 
 /** A role's services wait until the profile has come. */

@@ -14,7 +14,6 @@ import {watch} from './watch';
 
 const SENDING_AFTER_DAY_MS = 2 * HOUR_MS;
 const UNSENT_NOTICE_AFTER_MS = 30 * MINUTE_MS;
-const UNSENT = 'unsent';
 
 /** When End day was last tapped, which for a forgotten day is later than the day's end. */
 const selectClosedAt = createSelector(selectJourneys, journeys =>
@@ -43,8 +42,10 @@ const selectNeeds = (
  * Keeps the app running through the day, and afterwards for as long as the
  * day's records wait. If they stay unsent, a notification says so.
  */
-export function runBackgroundService({device, store}: Session): Cancel {
+export function runBackgroundService({device, store, userId}: Session): Cancel {
   const {backgroundService, clock, lifecycle, notifications} = device;
+  // On a shared phone, one driver's session must not cancel another's.
+  const unsent = {...describeNotice('unsent'), id: `unsent/${userId}`};
   let shown: 'onDuty' | 'sending' | null = null;
   let handedIn = false;
   let cancelDeadline: Cancel | undefined;
@@ -78,9 +79,10 @@ export function runBackgroundService({device, store}: Session): Cancel {
 
     const noticeAt = closedAt + UNSENT_NOTICE_AFTER_MS;
     if (journeyOpen || handedIn) {
-      void notifications.cancel(UNSENT);
+      void notifications.cancel(unsent.id);
+      void notifications.dismiss(unsent.id);
     } else if (noticeAt > clock.now()) {
-      void notifications.schedule(describeNotice(UNSENT), noticeAt);
+      void notifications.schedule(unsent, noticeAt);
     }
   }
 
@@ -93,7 +95,7 @@ export function runBackgroundService({device, store}: Session): Cancel {
       runService(null);
       // When the session has expired instead, the notice is what brings the driver back.
       if (selectOutboxStatus(store.getState()).logoutQueued) {
-        void notifications.cancel(UNSENT);
+        void notifications.cancel(unsent.id);
       }
     },
   );

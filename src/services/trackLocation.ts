@@ -1,5 +1,6 @@
 import type {Fix} from '@dayhaul/core';
 import type {Cancel} from '../device';
+import {describeNotice} from '../i18n/describeNotice';
 import {fixTaken, locationGrantRead} from '../redux/locationSlice';
 import {selectOpenJourney} from '../redux/selectors';
 import type {RootState} from '../redux/store';
@@ -29,8 +30,20 @@ export function trackLocation(session: Session): Cancel {
     outbox.sendIfDue();
   }
 
+  function showUnsaved(): Cancel {
+    const notice = describeNotice('crossingUnsaved');
+    void device.notifications.show(notice);
+    return () => device.notifications.dismiss(notice.id);
+  }
+
   void readGrant();
+  void geofence.follow(null);
   return cancelAll(
+    watch(
+      store,
+      state => state.location.crossingRefused,
+      refused => refused && showUnsaved(),
+    ),
     // While away, the driver may have changed the permission or freed up storage.
     device.lifecycle.subscribe(inForeground => {
       if (inForeground) {

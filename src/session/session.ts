@@ -7,6 +7,7 @@ import {RetryLoop} from '../utils/retryLoop';
 import {openStore, type AppStore} from '../redux/store';
 import type {ChatSocket} from '../socket/chatSocket';
 import {DEFAULT_FACTORIES} from './factories';
+import {recordTap} from './recordTap';
 import {refreshProfile} from './refreshProfile';
 
 /** Everything that belongs to one user under one token. */
@@ -62,7 +63,7 @@ export async function openSession(
     socket,
     outbox,
     store,
-    record: tap => outbox.record(tap, store.getState().location.lastFix),
+    record: tap => recordTap(session, tap),
     refresh: () => refresher.tryNow(),
     close() {
       refresher.stop();

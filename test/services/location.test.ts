@@ -82,6 +82,18 @@ describe('a visit', () => {
     expect(visitsOf(cab)).toEqual([['arrived 0', 'left 60']]);
   });
 
+  test('that is not saved yet is shown as such, and is saved before the day ends', async () => {
+    const cab = await onDuty();
+    cab.diskFull = true;
+    await cab.passBy(YARD, YARD, ROAD, ROAD, ROAD);
+    await expect(cab.tap(END_DAY)).rejects.toThrow('Storage failed');
+    expect(cab.tray).toEqual(['A visit is not saved yet']);
+    cab.diskFull = false;
+    cab.takeFix(ROAD);
+    await cab.tap(END_DAY);
+    expect([visitsOf(cab), cab.tray]).toEqual([[['arrived 0', 'left 60']], []]);
+  });
+
   test.each([
     ['given to someone else', [{...YARD, forEveryone: false}]],
     ['deleted', []],

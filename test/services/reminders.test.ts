@@ -62,9 +62,13 @@ test('the switch in Settings holds reminders back until it is on again', async (
   expect(cab.tray).toEqual([BREAK]);
 });
 
-test('the end of the session cancels reminders, fixes and the service', async () => {
+test('the end of the session cancels reminders, fixes and the service, and the driver is told', async () => {
   const cab = await driving();
   await cab.expireSession();
   await cab.clock.advance(9 * HOUR_MS);
-  expect([cab.tray, cab.locationWatches, cab.service]).toEqual([[], 0, null]);
+  expect([cab.tray, cab.locationWatches, cab.service]).toEqual([
+    ['Dayhaul has stopped'],
+    0,
+    null,
+  ]);
 });

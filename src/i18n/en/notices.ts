@@ -11,6 +11,14 @@ export const notices = {
     title: 'Records are waiting to be sent',
     body: 'They are safe on this phone. Open Dayhaul when you have a connection.',
   },
+  trackingStopped: {
+    title: 'Dayhaul has stopped',
+    body: 'Your hours still count, but visits are not being recorded. Open Dayhaul to go on.',
+  },
+  crossingUnsaved: {
+    title: 'A visit is not saved yet',
+    body: 'This phone could not store your arrival or departure. Free up some space, and it is saved with its time.',
+  },
   onDuty: {
     title: 'Your day is running',
     body: 'Dayhaul uses your location until you end the day.',

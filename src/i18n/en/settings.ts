@@ -11,6 +11,8 @@ export const settings = {
       'Notifications are off, so new messages show only while Dayhaul is open.',
   },
   allowNotifications: 'Allow notifications',
+  alarmsOff: 'With Dayhaul closed, a reminder can come up to an hour late.',
+  allowAlarms: 'Allow alarms and reminders',
   timezone: 'Times are shown in {{timezone}}',
   addPasskey: 'Add a passkey',
   passkeyDetail: 'Use your fingerprint or face instead of a password',

@@ -10,10 +10,12 @@ import {
   SwitchRow,
 } from '../../components';
 import {useDevice} from '../../context/DeviceContext';
+import {useSession} from '../../context/SessionContext';
 import {usePermission} from '../../hooks/usePermission';
-import {useAppDispatch, useAppSelector, useMe} from '../../hooks/useStore';
+import {useAppSelector, useMe} from '../../hooks/useStore';
+import {useTask} from '../../hooks/useTask';
 import {selectOutboxStatus} from '../../redux/selectors';
-import {remindersSwitched} from '../../redux/settingsSlice';
+import {switchReminders} from '../../session/switchReminders';
 import {syncLook} from '../Sync/SyncBadge';
 import {LogOutRow} from './components/LogOutRow';
 import {PasskeyRow} from './components/PasskeyRow';
@@ -23,14 +25,16 @@ import {RenameRow} from './components/RenameRow';
 export function SettingsScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const session = useSession();
   const {passkeys} = useDevice();
   const {profile, company} = useMe();
   const {role} = profile;
   const isDriver = role === 'driver';
   const notifications = usePermission('notifications');
+  const alarms = usePermission('alarms');
   const status = useAppSelector(selectOutboxStatus);
   const remindersOn = useAppSelector(state => state.settings.remindersOn);
+  const switching = useTask(() => switchReminders(session, !remindersOn));
 
   return (
     <Screen
@@ -47,7 +51,7 @@ export function SettingsScreen(): ReactElement {
             title={t('settings.reminders')}
             subtitle={t('settings.remindersDetail')}
             value={remindersOn}
-            onChange={on => dispatch(remindersSwitched(on))}
+            onChange={switching.run}
           />
         )}
         <ListRow
@@ -72,6 +76,17 @@ export function SettingsScreen(): ReactElement {
           }}
         />
       )}
+      {isDriver &&
+        remindersOn &&
+        notifications.granted &&
+        alarms.granted === false && (
+          <Banner
+            tone="amber"
+            icon="alarm"
+            message={t('settings.alarmsOff')}
+            action={{label: t('settings.allowAlarms'), onPress: alarms.allow}}
+          />
+        )}
 
       <SectionTitle>{t('settings.account')}</SectionTitle>
       <RowGroup>
