@@ -2,23 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import type {Question} from '../context/DialogContext';
 import {radius, space, themedStyles} from '../theme';
 import {Appear} from './Appear';
 import {Button} from './Button';
-import type {IconName} from './Icon';
 import {IconCircle} from './IconCircle';
 import {Text} from './Text';
 import {useBackButton} from './useBackButton';
-
-export interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  /** "Cancel" unless given. Null leaves only the confirming button. */
-  cancelLabel?: string | null;
-  icon?: IconName;
-  destructive?: boolean;
-}
 
 interface DialogProps extends Question {
   onAnswer(confirmed: boolean): void;
@@ -31,6 +21,7 @@ export function Dialog({
   cancelLabel,
   icon = 'help',
   destructive = false,
+  alternatives = [],
   onAnswer,
 }: DialogProps): ReactElement {
   const {t} = useTranslation();
@@ -67,10 +58,21 @@ export function Dialog({
             variant={destructive ? 'danger' : 'primary'}
             onPress={() => onAnswer(true)}
           />
+          {alternatives.map(({label, onPress}) => (
+            <Button
+              key={label}
+              label={label}
+              variant="secondary"
+              onPress={() => {
+                cancel();
+                onPress();
+              }}
+            />
+          ))}
           {cancelLabel !== null && (
             <Button
               label={cancelLabel ?? t('common.cancel')}
-              variant="secondary"
+              variant={alternatives.length > 0 ? 'quiet' : 'secondary'}
               onPress={cancel}
             />
           )}

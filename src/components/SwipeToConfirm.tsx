@@ -9,9 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useDevice} from '../context/DeviceContext';
-import {useConfirm} from '../context/DialogContext';
+import {useConfirm, type Question} from '../context/DialogContext';
 import {radius, size, space, themedStyles, useTheme} from '../theme';
-import type {Question} from './Dialog';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -25,9 +24,10 @@ interface SwipeToConfirmProps {
   /** The button's name for those who cannot swipe: "End day". */
   name: string;
   icon?: IconName;
-  variant?: 'primary' | 'danger';
+  /** `quiet` is for a swipe that something else has to come before. */
+  variant?: 'primary' | 'quiet';
   /** A tap may be an accident, so it asks this first. Leave it out where another step follows anyway. */
-  askOnTap?: Pick<Question, 'title' | 'message' | 'icon'>;
+  askOnTap?: Omit<Question, 'confirmLabel'>;
   /** The thumb waits at the far end until this settles, and then returns. */
   onConfirm(): unknown;
 }
@@ -48,6 +48,7 @@ export function SwipeToConfirm({
   const running = useRef(false);
   const travel = useSharedValue(1);
   const progress = useSharedValue(0);
+  const quiet = variant === 'quiet';
 
   const confirm = async (): Promise<void> => {
     if (running.current) {
@@ -104,23 +105,33 @@ export function SwipeToConfirm({
         aria-label={name}
         aria-busy={busy}
         accessibilityActions={[{name: 'activate', label: name}]}
-        style={[styles.pill, {backgroundColor: colors[variant]}]}
+        style={[styles.pill, styles[variant]]}
         onAccessibilityAction={confirm}
         onAccessibilityTap={confirm}
         onPress={tap}>
         <Animated.View style={fade}>
-          <Text variant="button" color="white" align="center">
+          <Text
+            variant="button"
+            color={quiet ? 'neutral' : 'white'}
+            align="center">
             {label}
           </Text>
         </Animated.View>
       </Pressable>
       <View aria-hidden style={styles.rail}>
         <GestureDetector gesture={drag}>
-          <Animated.View style={[styles.thumb, slide]}>
+          <Animated.View
+            style={[styles.thumb, quiet && styles.quietThumb, slide]}>
             {busy ? (
-              <ActivityIndicator color={colors[variant]} />
+              <ActivityIndicator
+                color={colors[quiet ? 'neutral' : 'primary']}
+              />
             ) : (
-              <Icon name={icon} size={24} color={variant} />
+              <Icon
+                name={icon}
+                size={24}
+                color={quiet ? 'neutral' : 'primary'}
+              />
             )}
           </Animated.View>
         </GestureDetector>
@@ -129,7 +140,7 @@ export function SwipeToConfirm({
   );
 }
 
-const useStyles = themedStyles(({colors, shadows}) => ({
+const useStyles = themedStyles(({colors, tints, shadows}) => ({
   pill: {
     justifyContent: 'center',
     minHeight: size.swipe,
@@ -137,8 +148,10 @@ const useStyles = themedStyles(({colors, shadows}) => ({
     paddingRight: space.xxxl,
     paddingVertical: space.xs,
     borderRadius: radius.round,
-    boxShadow: shadows.button,
   },
+  primary: {backgroundColor: colors.primary, boxShadow: shadows.button},
+  quiet: {backgroundColor: tints.neutral},
+  quietThumb: {backgroundColor: colors.card},
   rail: {
     position: 'absolute',
     inset: 0,

@@ -10,6 +10,8 @@ export interface Question {
   cancelLabel?: string | null;
   icon?: IoniconsIconName;
   destructive?: boolean;
+  /** Further ways on. Choosing one cancels the question. */
+  alternatives?: {label: string; onPress(): void}[];
 }
 
 export type Confirm = (question: Question) => Promise<boolean>;

@@ -3,6 +3,18 @@ import {useCallback} from 'react';
 import {useSession} from '../context/SessionContext';
 import {useToast} from '../context/ToastContext';
 import {describeError} from '../i18n/describeError';
+import {useMayWork} from './useMayWork';
+
+/** The taps that would add to a day, or confirm its time up to now. */
+const WORK: Tap['type'][] = [
+  'start_activity',
+  'end_activity',
+  'end_trip',
+  'checklist',
+  'visit',
+  'change_vehicle',
+  'end_day',
+];
 
 /**
  * Saves a tap. It resolves with the records once they are on disk, and only
@@ -14,8 +26,12 @@ export function useRecord(): (
 ) => Promise<Item[] | null> {
   const {record, device} = useSession();
   const toast = useToast();
+  const mayWork = useMayWork();
   return useCallback(
     async (tap, savedMessage) => {
+      if (WORK.includes(tap.type) && !mayWork()) {
+        return null;
+      }
       try {
         const items = await record(tap);
         device.haptics.play('success');
@@ -29,6 +45,6 @@ export function useRecord(): (
         return null;
       }
     },
-    [record, device, toast],
+    [record, device, toast, mayWork],
   );
 }

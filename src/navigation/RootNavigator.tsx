@@ -10,6 +10,7 @@ import {
 import {HoursScreen} from '../screens/Hours/HoursScreen';
 import {ChecklistScreen} from '../screens/Checklist/ChecklistScreen';
 import {DriverChatScreen} from '../screens/Chat/DriverChatScreen';
+import {EarlierEndScreen} from '../screens/EarlierEnd/EarlierEndScreen';
 import {FirstProfileScreen} from '../screens/Opening/OpeningScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {InviteFormScreen} from '../screens/Setup/InviteFormScreen';
@@ -80,6 +81,7 @@ function SessionScreens(): ReactElement {
               component={TripEndScreen}
               options={NO_SWIPE_BACK}
             />
+            <Stack.Screen name="EarlierEnd" component={EarlierEndScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </Stack.Group>
         ) : (

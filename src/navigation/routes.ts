@@ -1,4 +1,3 @@
-import type {ChecklistMoment} from '@dayhaul/core';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 import type {SetupRoutes} from '../screens/Setup/routes';
@@ -25,9 +24,11 @@ export type SupervisorTabRoutes = {
 
 export type RootRoutes = SetupRoutes & {
   DriverTabs: NavigatorScreenParams<DriverTabRoutes> | undefined;
-  VehicleBind: undefined;
-  Checklist: {journeyId: string; moment: ChecklistMoment};
+  VehicleBind: {changing: true} | undefined;
+  /** With the id of a journey or a trip, only the checklists due for that. */
+  Checklist: {occasionId: string} | undefined;
   TripEnd: undefined;
+  EarlierEnd: undefined;
 
   Settings: undefined;
   Sync: undefined;

@@ -6,6 +6,7 @@ import type {StoredValueKey, StoredValues} from '../storage/storedValues';
 
 export const PROFILE_KEY: StoredValueKey = 'cache/profile';
 export const SETTINGS_KEY: StoredValueKey = 'state/settings';
+export const WORKDAY_KEY: StoredValueKey = 'state/workday';
 
 /**
  * redux-persist writes empty state over a row that it failed to read. This

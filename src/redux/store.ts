@@ -22,9 +22,11 @@ import {
   persisted,
   PROFILE_KEY,
   SETTINGS_KEY,
+  WORKDAY_KEY,
 } from './persistence';
 import {profileSlice} from './profileSlice';
 import {settingsSlice} from './settingsSlice';
+import {workdaySlice} from './workdaySlice';
 
 const reducers = {
   api: api.reducer,
@@ -33,6 +35,7 @@ const reducers = {
   outbox: outboxReducer,
   profile: profileSlice.reducer,
   settings: settingsSlice.reducer,
+  workday: workdaySlice.reducer,
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
@@ -52,12 +55,14 @@ export async function openStore(
   });
   const profile = await storedValueEngine(outbox.storedValues, PROFILE_KEY);
   const settings = await storedValueEngine(outbox.storedValues, SETTINGS_KEY);
+  const workday = await storedValueEngine(outbox.storedValues, WORKDAY_KEY);
   const store = configureStore({
     reducer: combineReducers({
       ...reducers,
       outbox: persisted('outbox', outboxEngine(outbox), reducers.outbox),
       profile: persisted('profile', profile, reducers.profile),
       settings: persisted('settings', settings, reducers.settings),
+      workday: persisted('workday', workday, reducers.workday),
     }),
     middleware: defaults =>
       defaults({

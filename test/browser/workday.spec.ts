@@ -184,29 +184,30 @@ test.describe('a day left open', () => {
   }) => {
     await postTaps(company.driver, [
       start(company),
-      {type: 'start_activity', activity: 'rest', time: friday('20:00:20')},
+      {type: 'start_activity', activity: 'rest', time: friday('22:15:20')},
     ]);
     const phone = await openPhone({
       as: company.driver,
-      time: friday('20:00') + 9 * HOUR_MS,
+      time: friday('22:15') + 11 * HOUR_MS,
     });
     const {page} = phone;
     await expect(page.getByText('Did your day end earlier?')).toBeVisible();
+    await expect(tile(page, 'End Fri 6 Mar at 22:15')).toBeVisible();
+    await expect(page.getByText(/with 2\sh 15\smin overtime/)).toBeVisible();
     await phone.inspect('home-forgotten');
-    await press(page, 'No, my day goes on');
+    await press(page, 'Keep counting on Fri 6 Mar');
     await expect(page.getByRole('button', {name: 'End rest'})).toBeVisible();
 
-    await phone.restart();
-    await press(page, 'Yes, at 20:00');
+    await swipe(phone, 'End day');
+    await answerDialog(page, 'I finished earlier');
     await press(page, 'End day at this time');
     await expectState(phone, 'off');
-    await expect(page.getByRole('dialog')).toHaveCount(0);
     await expect
       .poll(() => endOf(server, company.driver))
-      .toEqual([{ended_at: toInstant(friday('20:00:20')), worked_min: 480}]);
+      .toEqual([{ended_at: toInstant(friday('22:15:20')), worked_min: 615}]);
   });
 
-  test('over the weekend ends with its trip at the time typed', async ({
+  test('over the weekend is asked about first, and ends with its trip at the time typed', async ({
     company,
     openPhone,
     server,
@@ -225,14 +226,31 @@ test.describe('a day left open', () => {
       time: friday('06:00') + 72 * HOUR_MS,
     });
     const {page} = phone;
-    await press(page, 'Yes, set the time');
+    const question = page.getByRole('dialog', {
+      name: 'Did your day end earlier?',
+    });
+    await expectState(phone, 'driving');
+    await press(page, 'Actions');
+    await press(question, 'Close');
+    await expect(question).toHaveCount(0);
+    await press(page, 'End trip');
+    await press(question, 'End Fri 6 Mar');
     await fillIn(page, {Time: '11.30', 'Odometer at the end': '120 600'});
     await press(page, 'End day at this time');
     await expect(
       page.getByText('That time is before your day started'),
     ).toBeVisible();
+    await fillIn(page, {Time: '12:30'});
     await phone.inspect('forgotten-form');
+    await press(page, 'End day at this time');
+    await expect(page.getByRole('alertdialog')).toContainText(
+      'You recorded work until 13:00. This time gives 30 min in place of 60 min',
+    );
+    await answerDialog(page, 'Change the time');
     await fillIn(page, {Time: '5:30 pm'});
+    await expect(
+      page.getByRole('group', {name: /^Worked.*5\sh 30\smin/}),
+    ).toBeVisible();
     await press(page, 'End day at this time');
 
     await expectState(phone, 'off');

@@ -1,6 +1,11 @@
 import {expect, test} from 'vitest';
 import {logbook, monday} from '../../test/days';
-import {earlierEndDates, earlierEndForm, readTimeOfDay} from '..';
+import {
+  earlierEndDates,
+  earlierEndForm,
+  readTimeOfDay,
+  workDroppedBy,
+} from '..';
 
 // Berlin is an hour ahead of UTC, so the day starts at 06:00:30 there.
 const context = {
@@ -85,4 +90,27 @@ test('the dates offered run from the start to today, and stay few after a holida
   expect(earlierEndDates({...context, now: monday('04:00', 21)})).toHaveLength(
     5,
   );
+});
+
+test('the date that a day started on is offered even after a tap days later', () => {
+  const journey = logbook()
+    .at(monday('05:00'), 'start')
+    .at(monday('05:00', 3), 'loading')
+    .day();
+  expect(
+    earlierEndDates({...context, journey, now: monday('06:00', 3)})[0],
+  ).toBe('2026-03-02');
+});
+
+test('an end typed as 06:30 is found to drop the work recorded until 18:00, but one at the start of a break drops none', () => {
+  const journey = logbook()
+    .at(monday('05:00'), 'start')
+    .at(monday('17:00'), 'meal')
+    .at(monday('18:00'), 'rest')
+    .day();
+  const onBreak = {...context, journey, suggestedAt: monday('17:00')};
+  expect(workDroppedBy(read({time: '06:30'}, onBreak), onBreak)).toBe(
+    monday('17:00'),
+  );
+  expect(workDroppedBy(read({time: '18:00'}, onBreak), onBreak)).toBeNull();
 });

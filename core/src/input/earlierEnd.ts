@@ -46,27 +46,38 @@ export function readTimeOfDay(typed: string): string[] {
     .filter(time => time <= (half === 'a' ? '11:59' : '24:00'));
 }
 
-/** The dates on which a forgotten day can have ended: those around its last record. */
+/** The dates on which a forgotten day can have ended: those around its start and its last record. */
 export function earlierEndDates({
   journey,
   timezone,
   now,
 }: EndContext): string[] {
-  const first = dateIn(
+  const start = dateIn(timezone, journey.startedAt);
+  const late = dateIn(
     timezone,
     Math.max(journey.startedAt, journey.since - DAY_MS),
   );
-  return Array.from({length: DATES_OFFERED}, (_, days) =>
-    shiftDate(first, days),
-  ).filter(date => date <= dateIn(timezone, now));
+  const dates = new Set([
+    start,
+    shiftDate(start, 1),
+    ...Array.from({length: DATES_OFFERED}, (_, days) => shiftDate(late, days)),
+  ]);
+  return [...dates].filter(date => date <= dateIn(timezone, now));
 }
 
-export function earlierEndForm({
-  journey,
-  timezone,
-  now,
-  suggestedAt,
-}: EndContext): z.ZodType<EarlierEnd, TypedEnd> {
+/** When the driver's recorded work ends, if ending the day at `at` would drop some of it. */
+export function workDroppedBy(
+  at: number,
+  {journey, suggestedAt}: EndContext,
+): number | null {
+  const until = suggestedAt ?? journey.lastByHandAt;
+  return at + MINUTE_MS <= until ? until : null;
+}
+
+export function earlierEndForm(
+  ending: EndContext,
+): z.ZodType<EarlierEnd, TypedEnd> {
+  const {journey, timezone, now, suggestedAt} = ending;
   const {startedAt, openTrip} = journey;
   // Times are typed to the minute, while the moments that they name have seconds.
   const exactly = (minute: number): number =>
@@ -81,8 +92,7 @@ export function earlierEndForm({
   function readingsOf(date: string, typed: string): string[] {
     const times = readTimeOfDay(typed);
     const at = instantOf(date, times[0]);
-    const dropsWork =
-      at >= startedAt && at + MINUTE_MS <= (suggestedAt ?? journey.since);
+    const dropsWork = at >= startedAt && workDroppedBy(at, ending) !== null;
     return /^1[01]/.test(times[0]) && dropsWork
       ? [...times, ...readTimeOfDay(`${typed}pm`)]
       : times;

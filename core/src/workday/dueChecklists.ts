@@ -49,6 +49,15 @@ export function dueChecklists(
   });
 }
 
+/** What a change of vehicle leaves unfilled. A vehicle that was never driven, as after a wrong scan, is owed nothing. */
+export function dueBeforeChange(
+  journey: Journey,
+  templates: readonly ChecklistTemplate[],
+): DueChecklist[] {
+  const driven = journey.stints.some(({state}) => state === 'driving');
+  return driven ? dueChecklists(journey, templates) : [];
+}
+
 export function tripIdOf({
   template,
   occasionId,

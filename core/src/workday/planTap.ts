@@ -305,8 +305,3 @@ function demand(holds: boolean, rule: Rule): asserts holds {
     throw new RuleBroken(rule);
   }
 }
-
-export * from './clock';
-export * from './openDay';
-export * from './stints';
-export * from './undo';

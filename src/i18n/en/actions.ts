@@ -2,6 +2,8 @@ import type {Activity} from '@dayhaul/core';
 
 export const actions = {
   title: 'What are you doing?',
+  work: 'Counts as work',
+  breaks: 'Breaks, not counted as work',
   startDriving: 'Start driving',
   current: 'Running now',
   started: '{{activity}} started',

@@ -23,4 +23,8 @@ export const bind = {
     other: 'Other',
   } satisfies Record<BindReason, string>,
   dayStarted: 'Day started',
+  change: 'Change vehicle',
+  changeAnyway: 'Change anyway',
+  changed: 'Changed to {{plate}}',
+  unchanged: '{{plate}} is already your vehicle',
 } as const;

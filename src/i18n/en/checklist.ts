@@ -1,11 +1,13 @@
 import type {ChecklistMoment} from '@dayhaul/core';
 
 export const checklist = {
-  moment: {
+  occasion: {
     start_day: 'Start of day',
-    end_trip: 'End of trip',
+    end_trip: 'End of trip at {{time}}',
   } satisfies Record<ChecklistMoment, string>,
   oneOfSeveral: '{{moment}} · {{place}} of {{total}}',
+  named_one: '{{name}}',
+  named_other: '{{name}} ({{count}} trips)',
   progress: '{{answered}} of {{total}} answered',
   required: 'Required',
   optional: 'Optional',

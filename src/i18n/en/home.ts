@@ -7,6 +7,13 @@ export const home = {
   readyHint: 'Start your day, then scan the code on your vehicle.',
   done: 'Your day is done',
   doneHint: 'It ended at {{time}}.',
+  unsent: {
+    title_one: '1 record still to send',
+    title_other: '{{count, number}} records still to send',
+    safe: 'Your day ended at {{time}}. It is saved on this phone, and goes to your company by itself.',
+    stuck:
+      'Your day ended at {{time}}, but not all of it can go by itself. Tap the red badge to see why.',
+  },
   worked: 'Worked',
   workedOn: 'Worked, {{date}}',
   overtime: 'Overtime',
@@ -23,6 +30,7 @@ export const home = {
   swipeToEnd: 'Swipe to end day',
   askEndTitle: 'End your day?',
   askEnd: 'Your hours stop counting now.',
+  endAnyway: 'End day anyway',
   dayEnded: 'Day ended',
   trip: {
     open: 'Trip since {{time}}',
@@ -44,6 +52,10 @@ export const home = {
     title_one: 'A checklist is due',
     title_other: '{{count}} checklists are due',
     action: 'Open checklist',
+    skipping_one:
+      'If you go on, your timeline shows {{names}} as not filled in.',
+    skipping_other:
+      'If you go on, your timeline shows these as not filled in: {{names}}.',
   },
   note: {
     hint: 'You can delete this note for 10 minutes',
@@ -57,15 +69,36 @@ export const home = {
     title: 'Did your day end earlier?',
     message: '“{{state}}” has been running since {{time}}.',
     onBreak: 'You have been on a break since {{time}}.',
-    yes: 'Yes, set the time',
-    yesAt: 'Yes, at {{time}}',
-    no: 'No, my day goes on',
-    formTitle: 'When did your day end?',
+    end: 'End {{date}}',
+    endAsks: 'You give the time, and nothing after it counts.',
+    endAt: 'End {{date}} at {{time}}',
+    endGives_zero:
+      'That gives {{worked}} worked. You can then start a new day.',
+    endGives:
+      'That gives {{worked}} worked, with {{overtime}} overtime. You can then start a new day.',
+    keep: 'Keep counting on {{date}}',
+    keepGives:
+      'That day has {{worked}} by now, and your next work is added to it. Your supervisor is told if it lasts over 24 hours or has over 16 worked.',
+  },
+  earlier: {
+    offer: 'I finished earlier',
+    title: 'When did your day end?',
+    noHours: '–',
     date: 'Date',
     time: 'Time',
     tripHint: 'Your open trip ends too. It started at {{reading}}.',
     timeHint: 'Like 18:30, in {{timezone}} time. Nothing after it counts.',
+    dropsWorkTitle: 'That is before recorded work',
+    dropsWork:
+      'You recorded work until {{time}}. This time gives {{worked}} in place of {{recorded}}, and cannot be undone.',
+    changeTime: 'Change the time',
     submit: 'End day at this time',
+  },
+  undo: {activity: 'Undo', tripEnd: 'Undo trip end', done: '“{{name}}” undone'},
+  notices: {
+    more_one: '1 more notice',
+    more_other: '{{count}} more notices',
+    fold: 'Show less',
   },
   location: {
     title: 'Your location at work',

@@ -2,6 +2,7 @@ import {startReading, type Activity, type TapOf} from '@dayhaul/core';
 import {createSelector} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useMayWork} from '../../hooks/useMayWork';
 import {useRecord} from '../../hooks/useRecord';
 import {useAppSelector} from '../../hooks/useStore';
 import {selectJourneys, selectOpenJourney} from '../../redux/selectors';
@@ -34,6 +35,7 @@ const selectReading = createSelector(
 export function useActivities(): Activities {
   const {t} = useTranslation();
   const record = useRecord();
+  const mayWork = useMayWork();
   const reading = useAppSelector(selectReading);
   const onTrip = useAppSelector(state =>
     Boolean(selectOpenJourney(state)?.openTrip),
@@ -42,11 +44,18 @@ export function useActivities(): Activities {
   const [visible, setVisible] = useState(false);
 
   function open(wanted: SheetPage): void {
-    setPage(wanted);
-    setVisible(true);
+    if (mayWork()) {
+      setPage(wanted);
+      setVisible(true);
+    }
   }
 
   async function save(...tap: Parameters<typeof record>): Promise<boolean> {
+    // The sheet may have stood open overnight.
+    if (!mayWork()) {
+      setVisible(false);
+      return false;
+    }
     const saved = (await record(...tap)) !== null;
     if (saved) {
       setVisible(false);

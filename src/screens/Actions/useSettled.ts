@@ -1,3 +1,4 @@
+import type {Progress} from '@dayhaul/core';
 import {useEffect, useReducer} from 'react';
 import {useDevice} from '../../context/DeviceContext';
 
@@ -13,4 +14,8 @@ export function useSettled(changedAt: number): boolean {
     settled ? undefined : clock.schedule(DOUBLE_TAP_MS - ageMs, renderAgain),
   );
   return settled;
+}
+
+export function useSettledAfterTap({lastByHandAt, clock}: Progress): boolean {
+  return useSettled(lastByHandAt - clock.shiftMs);
 }

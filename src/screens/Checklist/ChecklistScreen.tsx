@@ -1,40 +1,46 @@
-import {dueChecklists} from '@dayhaul/core';
+import {plateOf} from '@dayhaul/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Banner, Screen, SkeletonRows} from '../../components';
 import {useDraft} from '../../hooks/useDraft';
 import {useAppSelector, useMe} from '../../hooks/useStore';
+import {formatTime} from '../../i18n/format';
 import type {RootScreenProps} from '../../navigation/routes';
-import {selectJourneys} from '../../redux/selectors';
+import {selectOpenJourney} from '../../redux/selectors';
+import {selectDueChecklists} from '../../redux/workdaySelectors';
+import {ChangeVehicleButton} from '../VehicleBind/ChangeVehicleButton';
+import {Plate} from '../VehicleBind/Plate';
 import {ChecklistForm, type KeptAnswers} from './components/ChecklistForm';
 
-/** Goes through every checklist that is due at the moment, one after another. */
+/** Goes through the checklists that are due, one after another. */
 export function ChecklistScreen({
   navigation,
-  route,
+  route: {params},
 }: RootScreenProps<'Checklist'>): ReactElement {
   const {t} = useTranslation();
-  const {journeyId, moment} = route.params;
-  const {templates} = useMe();
-  const journeys = useAppSelector(selectJourneys);
+  const {vehicles, company} = useMe();
   // Fixed on opening, so that an edit in the office moves nothing under the driver's thumb.
-  const [due] = useState(() =>
-    journeys
-      .filter(journey => journey.journeyId === journeyId)
-      .flatMap(journey => dueChecklists(journey, templates))
-      .filter(({template}) => template.moment === moment),
+  const [journey] = useState(useAppSelector(selectOpenJourney));
+  const [due] = useState(
+    useAppSelector(selectDueChecklists).filter(
+      ({occasionId}) => !params || occasionId === params.occasionId,
+    ),
   );
   const [index, setIndex] = useState(0);
-  const {template, occasionId} = due.at(index) ?? {};
-  const draft = useDraft<KeptAnswers>(
-    `checklist/${occasionId}/${template?.id}`,
-  );
+  const {template, occasionId, at = 0} = due.at(index) ?? {};
+  const draftName = `checklist/${occasionId}/${template?.id}`;
+  const draft = useDraft<KeptAnswers>(draftName);
 
-  const momentName = t(`checklist.moment.${moment}`);
+  const momentName =
+    template &&
+    t(`checklist.occasion.${template.moment}`, {
+      time: formatTime(at, company.timezone),
+    });
   const header = {
     title: template?.name ?? t('common.entryType.checklist'),
     subtitle:
-      due.length > 1
+      momentName && due.length > 1
         ? t('checklist.oneOfSeveral', {
             moment: momentName,
             place: index + 1,
@@ -52,18 +58,36 @@ export function ChecklistScreen({
     }
   }
 
-  return template && draft ? (
+  return journey && template && draft ? (
     <ChecklistForm
-      key={template.id}
+      key={draftName}
       header={header}
-      journeyId={journeyId}
-      template={template}
+      journeyId={journey.journeyId}
+      due={due[index]}
       draft={draft}
-      onSaved={goOn}
-    />
+      onSaved={goOn}>
+      <View style={styles.vehicle}>
+        <Plate plate={journey.bind && plateOf(journey.bind, vehicles)} />
+        {template.moment === 'start_day' && !journey.openTrip && (
+          <ChangeVehicleButton
+            journey={journey}
+            onChange={() => navigation.replace('VehicleBind', {changing: true})}
+          />
+        )}
+      </View>
+    </ChecklistForm>
   ) : (
     <Screen padded {...header}>
       {draft ? <Banner message={t('checklist.noneDue')} /> : <SkeletonRows />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  vehicle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,25 +1,24 @@
-import {dateIn, forgottenEnd} from '@dayhaul/core';
+import {dateIn} from '@dayhaul/core';
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, IconButton, Screen, SwipeToConfirm} from '../../components';
-import {useNow} from '../../hooks/useNow';
 import {useAppSelector, useMe} from '../../hooks/useStore';
+import {useWorkdayNow} from '../../hooks/useWorkdayNow';
 import {formatDate} from '../../i18n/format';
 import {selectOpenJourney} from '../../redux/selectors';
+import {looksForgotten} from '../../redux/workdaySelectors';
 import {ActionSheet} from '../Actions/ActionSheet';
 import {useActivities} from '../Actions/useActivities';
 import {SyncBadge} from '../Sync/SyncBadge';
 import {DayControls} from './components/DayControls';
 import {DayTotals} from './components/DayTotals';
-import {DueChecklists} from './components/DueChecklists';
-import {DueReminders} from './components/DueReminders';
+import {FoldedNotices} from './components/FoldedNotices';
 import {ForgottenDay} from './components/ForgottenDay';
 import {FreshNotes} from './components/FreshNotes';
-import {LocationBanner} from './components/LocationBanner';
-import {NotificationsBanner} from './components/NotificationsBanner';
 import {OffDutyCard, OnDutyCard} from './components/StateCard';
 import {VehicleRow} from './components/VehicleRow';
+import {useNotices} from './useNotices';
 import {useStartDay} from './useStartDay';
 
 const REFRESH_MS = 5000;
@@ -29,13 +28,13 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const {profile, company} = useMe();
   const journey = useAppSelector(selectOpenJourney);
-  const deactivated = useAppSelector(state => state.profile.deactivated);
-  const now = useNow(REFRESH_MS);
+  const now = useWorkdayNow(REFRESH_MS);
+  const forgotten = useAppSelector(state => looksForgotten(state, now));
+  const [mostUrgent, ...otherNotices] = useNotices(now);
   const activities = useActivities();
   const startDay = useStartDay();
-  const [goesOnSince, setGoesOnSince] = useState<number | null>(null);
 
-  function dock(): ReactElement {
+  function dock(): ReactNode {
     if (!journey) {
       return (
         <SwipeToConfirm
@@ -45,18 +44,8 @@ export function HomeScreen(): ReactElement {
         />
       );
     }
-    const forgotten = forgottenEnd(journey, now);
-    const idleSince = forgotten?.suggestedAt ?? journey.since;
-    return forgotten && idleSince !== goesOnSince ? (
-      <ForgottenDay
-        journey={journey}
-        now={now}
-        timezone={company.timezone}
-        suggestedAt={forgotten.suggestedAt}
-        onDecline={() => setGoesOnSince(idleSince)}
-      />
-    ) : (
-      <DayControls journey={journey} activities={activities} />
+    return (
+      !forgotten && <DayControls journey={journey} activities={activities} />
     );
   }
 
@@ -77,13 +66,9 @@ export function HomeScreen(): ReactElement {
         </>
       }
       footer={dock()}>
-      {deactivated && (
-        <Banner tone="red" message={t('sync.deactivated.dayOpen')} />
-      )}
-      <DueReminders now={now} />
-      {journey && <DueChecklists journey={journey} />}
-      {journey && <LocationBanner />}
-      <FreshNotes now={now} />
+      {journey && forgotten && <ForgottenDay journey={journey} now={now} />}
+      {mostUrgent && <Banner {...mostUrgent} />}
+      <FoldedNotices notices={otherNotices} />
       {journey ? (
         <OnDutyCard journey={journey}>
           <VehicleRow journey={journey} now={now} activities={activities} />
@@ -91,8 +76,8 @@ export function HomeScreen(): ReactElement {
       ) : (
         <OffDutyCard now={now} />
       )}
+      <FreshNotes />
       <DayTotals journey={journey} now={now} />
-      {journey && <NotificationsBanner />}
       <ActionSheet activities={activities} />
     </Screen>
   );

@@ -16,9 +16,9 @@ import {
 } from '../../components';
 import type {FormDraft} from '../../hooks/useDraft';
 import {useKeepTyping} from '../../hooks/useKeepTyping';
-import {useNow} from '../../hooks/useNow';
 import {useRecord} from '../../hooks/useRecord';
 import {useMe} from '../../hooks/useStore';
+import {useWorkdayNow} from '../../hooks/useWorkdayNow';
 import {formatKm, formatMinutes, formatMoment} from '../../i18n/format';
 import {space} from '../../theme';
 import {OdometerField} from './OdometerField';
@@ -40,8 +40,11 @@ export function TripEndForm({
   onSaved,
 }: TripEndFormProps): ReactElement {
   const {t} = useTranslation();
-  const {timezone} = useMe().company;
-  const now = useNow(10_000);
+  const {
+    company: {timezone},
+    templates,
+  } = useMe();
+  const now = useWorkdayNow(10_000);
   const record = useRecord();
   const confirmDistance = useConfirmDistance();
   const {control, handleSubmit, subscribe} = useForm({
@@ -56,10 +59,13 @@ export function TripEndForm({
   const soFar = tripEndForm.safeParse({...useWatch({control}), note: ''}).data;
 
   const submit = handleSubmit(async reading => {
+    const templateIds = templates
+      .filter(({moment}) => moment === 'end_trip')
+      .map(({id}) => id);
     if (
       (await confirmDistance(reading.startOdometer, reading.endOdometer)) &&
       (await record(
-        {type: 'end_trip', id: draft.id, ...reading},
+        {type: 'end_trip', id: draft.id, templateIds, ...reading},
         t('tripEnd.saved'),
       ))
     ) {

@@ -12,17 +12,17 @@ export function TripEndScreen({
   navigation,
 }: RootScreenProps<'TripEnd'>): ReactElement {
   const {t} = useTranslation();
-  // The day as it was on opening, so that the form stays while the screen slides away.
-  const [journey] = useState(useAppSelector(selectOpenJourney));
-  const draft = useDraft<TypedTripEnd>(`tripEnd/${journey?.openTrip?.id}`);
+  // The trip as it was on opening, so that the form stays while the screen slides away.
+  const [trip] = useState(useAppSelector(selectOpenJourney)?.openTrip);
+  const draft = useDraft<TypedTripEnd>(`tripEnd/${trip?.id}`);
   const goOn = useChecklistNext('end_trip');
 
-  return journey?.openTrip && draft ? (
+  return trip && draft ? (
     <TripEndForm
-      trip={journey.openTrip}
+      trip={trip}
       draft={draft}
       onBack={navigation.goBack}
-      onSaved={() => goOn(journey.journeyId)}
+      onSaved={() => goOn(trip.id)}
     />
   ) : (
     <Screen padded title={t('tripEnd.title')} onBack={navigation.goBack}>

@@ -1,23 +1,36 @@
-import {isWorkRecord, type Bind} from '@dayhaul/core';
+import {
+  asSkipped,
+  dueBeforeChange,
+  isWorkRecord,
+  plateOf,
+  type Bind,
+} from '@dayhaul/core';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {Banner, Button, Screen} from '../../components';
+import {useToast} from '../../context/ToastContext';
 import {usePermission} from '../../hooks/usePermission';
 import {useRecord} from '../../hooks/useRecord';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector, useMe} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/routes';
 import {startingDayChanged} from '../../redux/locationSlice';
+import {selectOpenJourney} from '../../redux/selectors';
 import {useChecklistNext} from '../Checklist/useChecklistNext';
 import {PlateForm} from './components/PlateForm';
 import {PlateScanner} from './components/PlateScanner';
 
 export function VehicleBindScreen({
   navigation,
+  route,
 }: RootScreenProps<'VehicleBind'>): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const record = useRecord();
+  const toast = useToast();
+  const {vehicles, templates} = useMe();
+  const changing = route.params?.changing;
+  const [journey] = useState(useAppSelector(selectOpenJourney));
   const goOn = useChecklistNext('start_day');
   const camera = usePermission('camera', 'ask');
   const [id] = useState(() => newId());
@@ -30,12 +43,26 @@ export function VehicleBindScreen({
     };
   }, [dispatch]);
 
-  async function startDay(bind: Bind): Promise<void> {
-    const items = await record(
-      {type: 'start_day', id, bind},
-      t('bind.dayStarted'),
-    );
-    const start = items?.find(isWorkRecord);
+  async function startJourney(bind: Bind): Promise<void> {
+    const plate = plateOf(bind, vehicles) ?? t('home.unknownVehicle');
+    if (
+      changing &&
+      journey?.bind &&
+      plate === plateOf(journey.bind, vehicles)
+    ) {
+      toast.success(t('bind.unchanged', {plate}));
+      return navigation.popTo('DriverTabs');
+    }
+    const skipped = journey
+      ? dueBeforeChange(journey, templates).map(asSkipped)
+      : [];
+    const items = await (changing
+      ? record(
+          {type: 'change_vehicle', id, bind, skipped},
+          t('bind.changed', {plate}),
+        )
+      : record({type: 'start_day', id, bind}, t('bind.dayStarted')));
+    const start = items?.filter(isWorkRecord).at(-1);
     if (start) {
       goOn(start.payload.journeyId);
     }
@@ -47,7 +74,7 @@ export function VehicleBindScreen({
   if (camera.granted && way === 'scan') {
     return (
       <PlateScanner
-        onBind={startDay}
+        onBind={startJourney}
         onBack={navigation.goBack}
         onCannotScan={() => setWay('type')}
         onUnavailable={() => setWay('camera_fault')}
@@ -57,7 +84,8 @@ export function VehicleBindScreen({
   return (
     <PlateForm
       reason={way === 'camera_fault' ? way : undefined}
-      onBind={startDay}
+      submitLabel={t(changing ? 'bind.change' : 'home.startDay')}
+      onBind={startJourney}
       onBack={navigation.goBack}>
       {!camera.granted && (
         <Banner

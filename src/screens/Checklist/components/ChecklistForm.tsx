@@ -1,12 +1,18 @@
 import {
   checklistForm,
   isAnswered,
+  tripIdOf,
   type ChecklistItem,
-  type ChecklistTemplate,
+  type DueChecklist,
   type TypedAnswer,
 } from '@dayhaul/core';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useRef, useState, type ReactElement} from 'react';
+import {
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollView} from 'react-native';
@@ -25,10 +31,10 @@ export type KeptAnswers = Record<string, TypedAnswer>;
 
 const slotOf = ({kind, key}: ChecklistItem): string => `${kind}/${key}`;
 
-interface ChecklistFormProps {
+interface ChecklistFormProps extends PropsWithChildren {
   header: ScreenHeaderProps;
   journeyId: string;
-  template: ChecklistTemplate;
+  due: DueChecklist;
   draft: FormDraft<KeptAnswers>;
   onSaved(): void;
 }
@@ -36,10 +42,12 @@ interface ChecklistFormProps {
 export function ChecklistForm({
   header,
   journeyId,
-  template: {id: templateId, items},
+  due,
   draft: latestDraft,
   onSaved,
+  children,
 }: ChecklistFormProps): ReactElement {
+  const {id: templateId, items} = due.template;
   const {t} = useTranslation();
   const {clock, haptics} = useDevice();
   const record = useRecord();
@@ -71,6 +79,7 @@ export function ChecklistForm({
         id: draft.id,
         journeyId,
         templateId,
+        tripId: tripIdOf(due),
         answers,
       } as const;
       if (await record(tap, t('checklist.saved'))) {
@@ -98,6 +107,7 @@ export function ChecklistForm({
           onPress={submit}
         />
       }>
+      {children}
       <Progress control={control} />
       {items.map((item, index) => (
         <View

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
+  Button,
   Icon,
   LOOKS,
   SwipeToConfirm,
@@ -11,7 +12,7 @@ import {
 } from '../../../components';
 import {radius, size, space, useTheme} from '../../../theme';
 import type {Activities} from '../../Actions/useActivities';
-import {useSettled} from '../../Actions/useSettled';
+import {useSettledAfterTap} from '../../Actions/useSettled';
 import {useEndDay} from '../useEndDay';
 
 interface Move {
@@ -31,7 +32,7 @@ export function DayControls({
   const {t} = useTranslation();
   const {tints} = useTheme();
   const endDay = useEndDay(journey);
-  const settled = useSettled(journey.lastStampAt ?? journey.since);
+  const settled = useSettledAfterTap(journey);
   const {state} = journey;
 
   const drive: Move = {
@@ -80,17 +81,13 @@ export function DayControls({
       <SwipeToConfirm
         label={t('home.swipeToEnd')}
         name={t('home.endDay')}
-        askOnTap={
-          journey.state === 'working' && !journey.openTrip
-            ? {
-                icon: LOOKS.end_day.icon,
-                title: t('home.askEndTitle'),
-                message: t('home.askEnd'),
-              }
-            : undefined
-        }
-        onConfirm={endDay}
+        variant={journey.openTrip ? 'quiet' : 'primary'}
+        askOnTap={endDay.askOnTap}
+        onConfirm={endDay.now}
       />
+      {!journey.openTrip && (
+        <Button variant="quiet" style={styles.earlier} {...endDay.earlier} />
+      )}
     </>
   );
 }
@@ -109,4 +106,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   label: {flexShrink: 1},
+  earlier: {alignSelf: 'center', marginTop: -space.sm, marginBottom: -space.xs},
 });

@@ -1,132 +1,129 @@
-import {
-  dateIn,
-  earlierEndDates,
-  earlierEndForm,
-  type EndContext,
-} from '@dayhaul/core';
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useState, type ReactElement} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {breakBegan, dateIn, type Journey} from '@dayhaul/core';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as newId} from 'uuid';
-import {
-  Banner,
-  Button,
-  Chip,
-  FormField,
-  LOOKS,
-  Sheet,
-} from '../../../components';
-import {useRecord} from '../../../hooks/useRecord';
+import {StyleSheet, View} from 'react-native';
+import {Banner, Button, LOOKS, Sheet, Text} from '../../../components';
+import {useAppDispatch, useAppSelector, useMe} from '../../../hooks/useStore';
 import {
   formatDate,
-  formatKm,
+  formatMinutes,
   formatMoment,
   formatTime,
 } from '../../../i18n/format';
-import {ChipGroup} from '../../Setup/components/ChipGroup';
-import {OdometerField} from '../../TripEnd/OdometerField';
-import {useConfirmDistance} from '../../TripEnd/useConfirmDistance';
+import {countingKept, questionToggled} from '../../../redux/workdaySlice';
+import {space} from '../../../theme';
+import {useTotalsIfEnded} from '../../EarlierEnd/useTotalsIfEnded';
 
-/** Takes the place of the day's controls, so that no swipe books a night as work unasked. */
+/**
+ * Takes the place of the day's controls, so that no tap books a night as work unasked.
+ * Controls elsewhere bring the same question up in a sheet.
+ */
 export function ForgottenDay({
-  onDecline,
-  ...context
-}: EndContext & {onDecline(): void}): ReactElement {
-  const {journey, now, timezone, suggestedAt} = context;
+  journey,
+  now,
+}: {
+  journey: Journey;
+  now: number;
+}): ReactElement {
   const {t} = useTranslation();
-  const record = useRecord();
-  const confirmDistance = useConfirmDistance();
-  const [id] = useState(() => newId());
-  const [open, setOpen] = useState(false);
-  const {control, handleSubmit, setValue} = useForm({
-    resolver: zodResolver(earlierEndForm(context)),
-    defaultValues: {
-      date: dateIn(timezone, suggestedAt ?? journey.since),
-      time: suggestedAt ? formatTime(suggestedAt, timezone) : '',
-      endOdometer: '',
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const {timezone} = useMe().company;
+  const raised = useAppSelector(state => state.workday.questionRaised);
+  const totalsIfEnded = useTotalsIfEnded(journey);
+  const suggestedAt = breakBegan(journey);
+  const date = formatDate(dateIn(timezone, journey.startedAt));
+  const title = t('home.forgotten.title');
+  const message = t(
+    suggestedAt ? 'home.forgotten.onBreak' : 'home.forgotten.message',
+    {
+      state: t(`common.state.${journey.state}`),
+      time: formatMoment(suggestedAt ?? journey.since, timezone, now),
     },
-  });
-  const chosenDate = useWatch({control, name: 'date'});
-  const time = formatMoment(suggestedAt ?? journey.since, timezone, now);
+  );
 
-  const submit = handleSubmit(async ({at, endOdometer}) => {
-    const plausible =
-      !journey.openTrip ||
-      endOdometer === undefined ||
-      (await confirmDistance(journey.openTrip.startOdometer, endOdometer));
-    if (plausible) {
-      await record(
-        {type: 'end_day_earlier', id, at, endOdometer},
-        t('home.dayEnded'),
-      );
+  function ending(): {label: string; outcome: string} {
+    if (suggestedAt === null) {
+      return {
+        label: t('home.forgotten.end', {date}),
+        outcome: t('home.forgotten.endAsks'),
+      };
     }
-  });
+    const {workedMin, overtimeMin} = totalsIfEnded(suggestedAt);
+    return {
+      label: t('home.forgotten.endAt', {
+        date,
+        time: formatTime(suggestedAt, timezone),
+      }),
+      outcome: t('home.forgotten.endGives', {
+        count: overtimeMin,
+        worked: formatMinutes(workedMin),
+        overtime: formatMinutes(overtimeMin),
+      }),
+    };
+  }
+
+  const answers = (
+    <>
+      <Answer
+        {...ending()}
+        onPress={() => {
+          dispatch(questionToggled(false));
+          navigation.navigate('EarlierEnd');
+        }}
+      />
+      <Answer
+        variant="secondary"
+        label={t('home.forgotten.keep', {date})}
+        outcome={t('home.forgotten.keepGives', {
+          worked: formatMinutes(totalsIfEnded(now).workedMin),
+        })}
+        onPress={() =>
+          dispatch(countingKept({journeyId: journey.journeyId, at: now}))
+        }
+      />
+    </>
+  );
 
   return (
     <>
       <Banner
         tone="amber"
         icon={LOOKS.end_day.icon}
-        title={t('home.forgotten.title')}
-        message={
-          suggestedAt
-            ? t('home.forgotten.onBreak', {time})
-            : t('home.forgotten.message', {
-                state: t(`common.state.${journey.state}`),
-                time,
-              })
-        }
+        title={title}
+        message={message}
       />
-      <Button
-        label={
-          suggestedAt
-            ? t('home.forgotten.yesAt', {
-                time: formatTime(suggestedAt, timezone),
-              })
-            : t('home.forgotten.yes')
-        }
-        onPress={() => setOpen(true)}
-      />
-      <Button
-        variant="quiet"
-        label={t('home.forgotten.no')}
-        onPress={onDecline}
-      />
+      {answers}
       <Sheet
-        visible={open}
-        title={t('home.forgotten.formTitle')}
-        onClose={() => setOpen(false)}>
-        <ChipGroup label={t('home.forgotten.date')}>
-          {earlierEndDates(context).map(date => (
-            <Chip
-              key={date}
-              label={formatDate(date)}
-              selected={date === chosenDate}
-              onPress={() => setValue('date', date)}
-            />
-          ))}
-        </ChipGroup>
-        <FormField
-          control={control}
-          name="time"
-          label={t('home.forgotten.time')}
-          hint={t('home.forgotten.timeHint', {timezone})}
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-        />
-        {journey.openTrip && (
-          <OdometerField
-            control={control}
-            name="endOdometer"
-            label={t('tripEnd.endOdometer')}
-            hint={t('home.forgotten.tripHint', {
-              reading: formatKm(journey.openTrip.startOdometer),
-            })}
-          />
-        )}
-        <Button label={t('home.forgotten.submit')} onPress={submit} />
+        visible={raised}
+        title={title}
+        onClose={() => dispatch(questionToggled(false))}>
+        <Text color="muted">{message}</Text>
+        {answers}
       </Sheet>
     </>
   );
 }
+
+interface AnswerProps {
+  label: string;
+  outcome: string;
+  variant?: 'secondary';
+  onPress(): void;
+}
+
+function Answer({outcome, ...button}: AnswerProps): ReactElement {
+  return (
+    <View style={styles.answer}>
+      <Button {...button} />
+      <Text color="muted" align="center">
+        {outcome}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: {gap: space.sm, marginBottom: space.xs},
+});

@@ -1,33 +1,36 @@
-import {canDeleteNote} from '@dayhaul/core';
+import {canTakeBack, readingOf} from '@dayhaul/core';
 import {createSelector} from '@reduxjs/toolkit';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton, ListRow, LOOKS, RowGroup} from '../../../components';
+import {useDevice} from '../../../context/DeviceContext';
 import {useConfirm} from '../../../context/DialogContext';
 import {useRecord} from '../../../hooks/useRecord';
 import {useAppSelector} from '../../../hooks/useStore';
 import {selectJourneys, selectOpenJourney} from '../../../redux/selectors';
+import {readClock} from '../../../utils/readClock';
 
 const selectNotes = createSelector(selectJourneys, journeys =>
   journeys
     .flatMap(journey => journey.steps)
-    .flatMap(({record: {id, kind, payload}}) =>
-      kind === 'event' && payload.note
-        ? [{id, text: payload.note, at: payload.at}]
+    .flatMap(({record}) =>
+      record.kind === 'event' && record.payload.note
+        ? [{id: record.id, text: record.payload.note, made: readingOf(record)}]
         : [],
     ),
 );
 
 /** The note of the work in hand, and any other that can still be deleted. */
-export function FreshNotes({now}: {now: number}): ReactNode {
+export function FreshNotes(): ReactNode {
   const {t} = useTranslation();
+  const now = readClock(useDevice().clock);
   const confirm = useConfirm();
   const record = useRecord();
   const runningId = useAppSelector(
     state => selectOpenJourney(state)?.stints.at(-1)?.recordId,
   );
   const notes = useAppSelector(selectNotes)
-    .map(note => ({...note, deletable: canDeleteNote(note.at, now)}))
+    .map(note => ({...note, deletable: canTakeBack(note.made, now)}))
     .filter(({id, deletable}) => deletable || id === runningId);
 
   async function remove(eventId: string): Promise<void> {

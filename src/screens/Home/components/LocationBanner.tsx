@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ComponentProps, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components';
 import {useDevice} from '../../../context/DeviceContext';
@@ -6,6 +6,11 @@ import {useAppSelector} from '../../../hooks/useStore';
 import {useAskForLocation} from '../useAskForLocation';
 
 export function LocationBanner(): ReactNode {
+  const notice = useLocationOff();
+  return notice && <Banner {...notice} />;
+}
+
+export function useLocationOff(): ComponentProps<typeof Banner> | false {
   const {t} = useTranslation();
   const {permissions} = useDevice();
   const askForLocation = useAskForLocation();
@@ -18,14 +23,12 @@ export function LocationBanner(): ReactNode {
   }
 
   return (
-    denied && (
-      <Banner
-        tone="amber"
-        icon="location"
-        title={t('home.location.offTitle')}
-        message={t('home.location.off')}
-        action={{label: t('home.location.allow'), onPress: allow}}
-      />
-    )
+    denied && {
+      tone: 'amber',
+      icon: 'location',
+      title: t('home.location.offTitle'),
+      message: t('home.location.off'),
+      action: {label: t('home.location.allow'), onPress: allow},
+    }
   );
 }

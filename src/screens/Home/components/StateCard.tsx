@@ -1,6 +1,7 @@
 import {
   dateIn,
   drivingLeftMs,
+  findCurrentJourney,
   HOUR_MS,
   MINUTE_MS,
   type Journey,
@@ -10,14 +11,23 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon, LOOKS, ProgressBar, Text} from '../../../components';
-import {useNow} from '../../../hooks/useNow';
 import {useAppSelector, useMe} from '../../../hooks/useStore';
+import {useWorkdayNow} from '../../../hooks/useWorkdayNow';
 import {formatMinutes, formatMoment, formatTime} from '../../../i18n/format';
-import {selectJourneys} from '../../../redux/selectors';
-import {radius, space, themedStyles, useTheme, type Tone} from '../../../theme';
+import {selectJourneys, selectOutboxStatus} from '../../../redux/selectors';
+import {
+  radius,
+  size,
+  space,
+  themedStyles,
+  useTheme,
+  type Tone,
+} from '../../../theme';
+import {syncLook} from '../../Sync/SyncBadge';
 import {Dial} from './Dial';
 import {Horizon} from './Horizon';
 import {Timer} from './Timer';
+import {UndoButton} from './UndoButton';
 
 const BREAK_SOON_MS = HOUR_MS / 2;
 
@@ -29,23 +39,25 @@ export function OnDutyCard({
   const styles = useStyles();
   const {company, workRule} = useMe();
   const journeys = useAppSelector(selectJourneys);
-  const now = useNow(1000);
+  const now = useWorkdayNow(1000);
   const elapsedMs = Math.max(0, now - journey.since);
   const leftMs = drivingLeftMs(journey, journeys, workRule, now);
   const toneWhileAllowed = leftMs > BREAK_SOON_MS ? 'blue' : 'amber';
 
   return (
     <View style={styles.card}>
-      {children}
       <View style={styles.centre}>
         <Dial elapsedMs={elapsedMs} tone={LOOKS[journey.state].tone} />
         <StateBadge state={journey.state} />
         <Timer elapsedMs={elapsedMs} />
-        <Text color="muted" weight="medium">
-          {t('home.since', {
-            time: formatMoment(journey.since, company.timezone, now),
-          })}
-        </Text>
+        <View style={styles.since}>
+          <Text color="muted" weight="medium">
+            {t('home.since', {
+              time: formatMoment(journey.since, company.timezone, now),
+            })}
+          </Text>
+          <UndoButton journey={journey} />
+        </View>
       </View>
       {journey.state === 'meal' ? (
         <Gauge
@@ -66,6 +78,7 @@ export function OnDutyCard({
           tone={leftMs > 0 ? toneWhileAllowed : 'red'}
         />
       )}
+      {children}
     </View>
   );
 }
@@ -75,25 +88,45 @@ export function OffDutyCard({now}: {now: number}): ReactElement {
   const styles = useStyles();
   const {timezone} = useMe().company;
   const endedAt = useAppSelector(
-    state => selectJourneys(state).at(-1)?.endedAt,
+    state => findCurrentJourney(selectJourneys(state), now)?.endedAt,
   );
   const endedToday =
     endedAt && dateIn(timezone, endedAt) === dateIn(timezone, now)
       ? formatTime(endedAt, timezone)
       : null;
+  const status = useAppSelector(selectOutboxStatus);
+  const count = status.waiting;
 
+  function words(): {headline: string; hint: string; tone?: Tone} {
+    if (endedToday === null) {
+      return {headline: t('home.ready'), hint: t('home.readyHint')};
+    }
+    if (count === 0) {
+      return {
+        headline: t('home.done'),
+        hint: t('home.doneHint', {time: endedToday}),
+      };
+    }
+    const hint =
+      count > status.sendable ? 'home.unsent.stuck' : 'home.unsent.safe';
+    return {
+      headline: t('home.unsent.title', {count}),
+      hint: t(hint, {time: endedToday}),
+      tone: syncLook(status).tone,
+    };
+  }
+
+  const {headline, hint, tone} = words();
   return (
     <View style={styles.card}>
       <View style={[styles.centre, styles.offDuty]}>
         <StateBadge state="off" />
         <Horizon dusk={endedToday !== null} />
-        <Text variant="headline" align="center">
-          {t(endedToday ? 'home.done' : 'home.ready')}
+        <Text variant="headline" align="center" color={tone}>
+          {headline}
         </Text>
         <Text color="muted" align="center">
-          {endedToday
-            ? t('home.doneHint', {time: endedToday})
-            : t('home.readyHint')}
+          {hint}
         </Text>
       </View>
     </View>
@@ -167,8 +200,18 @@ const useStyles = themedStyles(({colors, shadows}) => ({
     justifyContent: 'center',
     paddingVertical: space.md,
   },
+  since: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: space.xs,
+    minHeight: size.target,
+    marginVertical: -space.md,
+  },
   offDuty: {paddingHorizontal: space.lg, paddingVertical: space.lg},
-  gauge: {gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xl},
+  gauge: {gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg},
   gaugeWords: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,10 +4,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Tag, Text} from '../../../components';
+import {useMayWork} from '../../../hooks/useMayWork';
 import {useMe} from '../../../hooks/useStore';
 import {formatKm, formatMoment} from '../../../i18n/format';
 import {space, themedStyles} from '../../../theme';
 import type {Activities} from '../../Actions/useActivities';
+import {ChangeVehicleButton} from '../../VehicleBind/ChangeVehicleButton';
+import {Plate} from '../../VehicleBind/Plate';
 
 interface VehicleRowProps {
   journey: Journey;
@@ -16,13 +19,15 @@ interface VehicleRowProps {
 }
 
 export function VehicleRow({
-  journey: {bind, openTrip},
+  journey,
   now,
   activities: {reading, open},
 }: VehicleRowProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const mayWork = useMayWork();
+  const {bind, openTrip} = journey;
   const {vehicles, company} = useMe();
   const plate = bind && plateOf(bind, vehicles);
   const unverified = bind && !bind.vehicleId && !boundVehicle(bind, vehicles);
@@ -32,76 +37,60 @@ export function VehicleRow({
       : t('home.trip.odometer', {reading: formatKm(reading)});
 
   return (
-    <View style={styles.row}>
-      <View style={styles.words}>
-        <View style={styles.tags}>
-          <View style={styles.plate}>
-            <View style={styles.band} />
-            <Text variant="button" weight="extraBold" style={styles.letters}>
-              {plate ?? t('home.unknownVehicle')}
-            </Text>
-          </View>
-          {unverified && <Tag tone="amber" label={t('home.unverified')} />}
+    <View style={styles.vehicle}>
+      <View style={[styles.row, styles.wrapping]}>
+        <Plate plate={plate} />
+        {unverified && <Tag tone="amber" label={t('home.unverified')} />}
+        <View style={styles.action}>
+          {openTrip ? (
+            <Button
+              small
+              label={t('home.trip.end')}
+              onPress={() => mayWork() && navigation.navigate('TripEnd')}
+            />
+          ) : (
+            <ChangeVehicleButton
+              journey={journey}
+              onChange={() =>
+                navigation.navigate('VehicleBind', {changing: true})
+              }
+            />
+          )}
         </View>
-        <Text variant="caption" color="muted">
+      </View>
+      <View style={styles.row}>
+        <Text variant="caption" color="muted" style={styles.caption}>
           {openTrip
             ? t('home.trip.open', {
                 time: formatMoment(openTrip.startedAt, company.timezone, now),
               })
             : betweenTrips}
         </Text>
+        {!openTrip && reading !== null && (
+          <Button
+            variant="quiet"
+            label={t('home.trip.correct')}
+            aria-label={t('home.trip.correctLabel')}
+            style={styles.edit}
+            onPress={() => open('odometer')}
+          />
+        )}
       </View>
-      {openTrip && (
-        <Button
-          small
-          variant="secondary"
-          label={t('home.trip.end')}
-          onPress={() => navigation.navigate('TripEnd')}
-        />
-      )}
-      {!openTrip && reading !== null && (
-        <Button
-          variant="quiet"
-          icon="speedometer-outline"
-          label={t('home.trip.correct')}
-          aria-label={t('home.trip.correctLabel')}
-          onPress={() => open('odometer')}
-        />
-      )}
     </View>
   );
 }
 
 const useStyles = themedStyles(({colors}) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+  vehicle: {
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+    borderTopWidth: 1,
     borderColor: colors.border,
   },
-  words: {flex: 1, gap: space.xs},
-  tags: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.sm,
-  },
-  plate: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    overflow: 'hidden',
-    borderWidth: 1.5,
-    borderColor: colors.neutral,
-    borderRadius: 6,
-  },
-  band: {width: space.sm, backgroundColor: colors.accent},
-  letters: {
-    flexShrink: 1,
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    letterSpacing: 0.5,
-  },
+  row: {flexDirection: 'row', alignItems: 'center'},
+  wrapping: {flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs},
+  action: {marginLeft: 'auto'},
+  caption: {flexShrink: 1},
+  edit: {marginVertical: -space.md},
 }));

@@ -22,12 +22,14 @@ import {useMe} from '../../../hooks/useStore';
 
 interface PlateFormProps extends PropsWithChildren {
   reason: BindReason | undefined;
+  submitLabel: string;
   onBind(bind: Bind): Promise<void>;
   onBack(): void;
 }
 
 export function PlateForm({
   reason,
+  submitLabel,
   onBind,
   onBack,
   children,
@@ -63,7 +65,7 @@ export function PlateForm({
       onBack={onBack}
       footer={
         <Button
-          label={t('home.startDay')}
+          label={submitLabel}
           busy={formState.isSubmitting}
           onPress={handleSubmit(onBind)}
         />

@@ -1,0 +1,41 @@
+import type {ClockReading} from '@dayhaul/core';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+/** What the phone knows about the workday beyond its records. */
+interface WorkdayState {
+  /** When the clock was last seen to match the server's. */
+  agreedClock: ClockReading | null;
+  /** When the driver last said that a day which looked forgotten goes on. */
+  keptCounting: {journeyId: string; at: number} | null;
+  /** Whether a control has led to that question. */
+  questionRaised: boolean;
+}
+
+const initialState: WorkdayState = {
+  agreedClock: null,
+  keptCounting: null,
+  questionRaised: false,
+};
+
+export const workdaySlice = createSlice({
+  name: 'workday',
+  initialState,
+  reducers: {
+    clockAgreed(state, {payload}: PayloadAction<ClockReading>) {
+      state.agreedClock = payload;
+    },
+    countingKept(
+      state,
+      {payload}: PayloadAction<WorkdayState['keptCounting']>,
+    ) {
+      state.keptCounting = payload;
+      state.questionRaised = false;
+    },
+    questionToggled(state, {payload}: PayloadAction<boolean>) {
+      state.questionRaised = payload;
+    },
+  },
+});
+
+export const {clockAgreed, countingKept, questionToggled} =
+  workdaySlice.actions;

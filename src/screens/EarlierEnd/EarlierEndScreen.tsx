@@ -1,0 +1,27 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner, Screen} from '../../components';
+import {useAppSelector} from '../../hooks/useStore';
+import type {RootScreenProps} from '../../navigation/routes';
+import {selectOpenJourney} from '../../redux/selectors';
+import {EarlierEndForm} from './EarlierEndForm';
+
+export function EarlierEndScreen({
+  navigation,
+}: RootScreenProps<'EarlierEnd'>): ReactElement {
+  const {t} = useTranslation();
+  // The day as it was on opening, so that the form stays while the screen slides away.
+  const [journey] = useState(useAppSelector(selectOpenJourney));
+
+  return journey ? (
+    <EarlierEndForm
+      journey={journey}
+      onBack={navigation.goBack}
+      onSaved={() => navigation.isFocused() && navigation.popToTop()}
+    />
+  ) : (
+    <Screen padded title={t('home.earlier.title')} onBack={navigation.goBack}>
+      <Banner message={t('errors.rule.no_open_day')} />
+    </Screen>
+  );
+}
