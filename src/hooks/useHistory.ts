@@ -1,4 +1,9 @@
-import {shiftDate, startOfDate, type WorkRecord} from '@dayhaul/core';
+import {
+  recordsOf,
+  shiftDate,
+  startOfDate,
+  type WorkRecord,
+} from '@dayhaul/core';
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useReducer, useState} from 'react';
 import {api} from '../api/api';
@@ -37,11 +42,14 @@ export function useHeldRecords(
       }
     };
     outbox
-      .readJourneysBetween(
+      .loadJourneys(
         startOfDate(timezone, firstDate),
         startOfDate(timezone, shiftDate(lastDate, 2)),
       )
-      .then(show, () => show());
+      .then(
+        () => show(outbox.view().journeys.flatMap(recordsOf)),
+        () => show(),
+      );
     return () => {
       wanted = false;
     };

@@ -1,52 +1,19 @@
 import {
   DAY_MS,
+  hasErasedNote,
   isWorkRecord,
   itemSchema,
   LIMITS,
   photoIdsOf,
   type ItemOf,
-  type WorkRecord,
 } from '@dayhaul/core';
 import type {Photos} from '../device';
 import type {JournalItem} from '../storage/keys';
-import {idsOf, type Group, type Journal} from './journal';
 import type {Namespace} from './namespace';
 
-/** Covers today in any timezone, and a night shift that runs into it. */
-const RECENT_MS = 2 * DAY_MS;
 /** One day more than the picker reaches, so that its first date is whole. */
 export const KEPT_MS = (LIMITS.historyDays + 1) * DAY_MS;
 const SENT_MESSAGES_READ = 50;
-
-/** Brings in the journeys that Home needs: the recent, the open, and the last for its odometer. */
-export async function loadRecentJourneys(
-  {journal, recentJourneys}: Namespace,
-  now: number,
-): Promise<void> {
-  const journeys = journeysIn(journal).sort((a, b) => b.lastAt - a.lastAt);
-  const missing = journeys.filter(
-    (group, index) =>
-      (index === 0 || !group.ended || group.lastAt >= now - RECENT_MS) &&
-      !recentJourneys.holds(group.id),
-  );
-  if (missing.length > 0) {
-    recentJourneys.merge(await readWork(journal, missing));
-  }
-}
-
-/** Every record of the journeys that have any between the two times. */
-export function readJourneysBetween(
-  journal: Journal,
-  from: number,
-  to: number,
-): Promise<WorkRecord[]> {
-  return readWork(
-    journal,
-    journeysIn(journal).filter(
-      group => group.firstAt < to && group.lastAt >= from,
-    ),
-  );
-}
 
 /** This user's messages in a thread, in the order made: all that wait, and the newest sent. */
 export async function readOwnMessages(
@@ -70,14 +37,12 @@ export async function readOwnMessages(
  * stands, unless the note was deleted elsewhere.
  */
 export async function adoptRecords(
-  namespace: Namespace,
+  {journal, journeys}: Namespace,
   fromServer: readonly JournalItem[],
   now: number,
 ): Promise<void> {
-  const {journal, recentJourneys} = namespace;
-  const blanked = fromServer.filter(
-    record => record.kind === 'event' && record.payload.noteDeleted,
-  );
+  const work = fromServer.filter(isWorkRecord);
+  const blanked = work.filter(hasErasedNote);
   const held = await journal.read(blanked.map(({id}) => id));
   const outdated = new Set(
     held
@@ -88,15 +53,13 @@ export async function adoptRecords(
     .filter(({id}) => !journal.has(id) || outdated.has(id))
     .flatMap(record => itemSchema.safeParse(record).data ?? [])
     .filter(item => item.kind !== 'logout');
+  await journeys.loadThoseOf(work);
   if (news.length > 0) {
+    // Before the write, so that a full disk hides nothing that the server holds.
+    journeys.merge(news.filter(isWorkRecord));
     await journal.write(news);
-    recentJourneys.merge(
-      news
-        .filter(isWorkRecord)
-        .filter(record => recentJourneys.holds(record.payload.journeyId)),
-    );
+    await journeys.loadRecent(now);
   }
-  await loadRecentJourneys(namespace, now);
 }
 
 /**
@@ -126,15 +89,4 @@ export async function removeHistory(
   // A file that will not go only takes up room, so it does not stop the rest.
   await Promise.allSettled(photoIds.map(photoId => photos.remove(photoId)));
   await journal.remove(ids);
-}
-
-function journeysIn(journal: Journal): Group[] {
-  return journal.groups().filter(group => !group.isThread);
-}
-
-async function readWork(
-  journal: Journal,
-  groups: Group[],
-): Promise<WorkRecord[]> {
-  return (await journal.read(idsOf(groups))).filter(isWorkRecord);
 }

@@ -2,9 +2,9 @@ import type {KeyValueStorage} from '../device';
 import {Disk} from '../storage/disk';
 import {Journal} from './journal';
 import {Numbering} from './numbering';
+import {OwnJourneys} from './ownJourneys';
 import {Queue} from './queue';
 import {QueuedLogout} from './queuedLogout';
-import {RecentJourneys} from './recentJourneys';
 
 /** Everything that one user has on this phone. */
 export interface Namespace {
@@ -12,7 +12,7 @@ export interface Namespace {
   journal: Journal;
   queue: Queue;
   logout: QueuedLogout;
-  recentJourneys: RecentJourneys;
+  journeys: OwnJourneys;
   numbering: Numbering;
 }
 
@@ -37,6 +37,6 @@ export async function loadNamespace(
     queue,
     logout,
     numbering,
-    recentJourneys: new RecentJourneys(),
+    journeys: new OwnJourneys(journal),
   };
 }

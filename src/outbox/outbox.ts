@@ -1,15 +1,8 @@
-import type {Fix, Item, ItemOf, Tap, WorkRecord} from '@dayhaul/core';
+import type {Fix, Item, ItemOf, Tap} from '@dayhaul/core';
 import type {KeyValueStorage, Logger} from '../device';
 import {OutboxClient, type OutboxClientParts} from './outboxClient';
 import {ignoreStorageFailure} from '../storage/disk';
-import {
-  adoptRecords,
-  KEPT_MS,
-  loadRecentJourneys,
-  readJourneysBetween,
-  readOwnMessages,
-  removeHistory,
-} from './history';
+import {adoptRecords, KEPT_MS, readOwnMessages, removeHistory} from './history';
 import {leaveWithSupervisor} from './handOver';
 import type {JournalItem} from '../storage/keys';
 import {StoredValues, removeCaches} from '../storage/storedValues';
@@ -70,7 +63,7 @@ export class Outbox {
       parts.userId,
       parts.newId,
     );
-    await loadRecentJourneys(namespace, parts.clock.now());
+    await namespace.journeys.loadRecent(parts.clock.now());
     const outbox = new Outbox(parts, namespace);
     outbox.successes.lastSuccessAt =
       (await outbox.storedValues.read<number>(LAST_SUCCESS)) ?? null;
@@ -79,7 +72,8 @@ export class Outbox {
 
   view(): OutboxView {
     return {
-      journeys: this.namespace.recentJourneys.journeys,
+      journeys: this.namespace.journeys.all,
+      entries: this.namespace.queue,
       status: describeStatus(this.namespace, this.sender, this.successes),
     };
   }
@@ -153,8 +147,9 @@ export class Outbox {
     return this.namespace.journal.read(ids);
   }
 
-  readJourneysBetween(from: number, to: number): Promise<WorkRecord[]> {
-    return readJourneysBetween(this.namespace.journal, from, to);
+  /** Adds a period's journeys to those that are published. */
+  loadJourneys(from: number, to: number): Promise<void> {
+    return this.change(() => this.namespace.journeys.loadBetween(from, to));
   }
 
   readOwnMessages(driverId: string): Promise<ItemOf<'message'>[]> {

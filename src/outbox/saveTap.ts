@@ -24,7 +24,7 @@ export async function saveTap(
   tap: Tap,
   circumstances: Circumstances,
 ): Promise<Item[]> {
-  const {journal, queue, logout, recentJourneys, numbering} = namespace;
+  const {journal, queue, logout, journeys, numbering} = namespace;
   const saved =
     tap.id && journal.has(tap.id) ? await journal.read([tap.id]) : [];
   if (saved.length > 0) {
@@ -38,7 +38,7 @@ export async function saveTap(
   const notedEvent = named?.kind === 'event' ? named : undefined;
   const planned = planTap(tap, {
     ...circumstances,
-    journey: recentJourneys.openJourney,
+    journey: journeys.open,
     notedEvent,
   });
   const items = toItems(planned, formId, numbering, circumstances);
@@ -62,10 +62,10 @@ export async function saveTap(
 
   queue.add(entries);
   if (tap.type !== 'message') {
-    recentJourneys.append(records.filter(isWorkRecord));
+    journeys.append(records.filter(isWorkRecord));
   }
   if (blanked.length > 0) {
-    recentJourneys.merge(blanked);
+    journeys.merge(blanked);
   }
   return items;
 }

@@ -1,6 +1,7 @@
-import type {WorkRecord} from '@dayhaul/core';
+import type {Journey} from '@dayhaul/core';
 import type {Problem} from './answers';
 import type {Namespace} from './namespace';
+import type {Queue} from './queue';
 import type {Sender} from './sender';
 
 export interface Successes {
@@ -28,8 +29,9 @@ export interface OutboxStatus extends Successes {
 
 /** What the screens show. `status` is a new object after every change to any entry. */
 export interface OutboxView {
-  /** The records of each recent or open journey. */
-  journeys: WorkRecord[][];
+  journeys: readonly Journey[];
+  /** Not a copy, so that a save costs the same however many wait. */
+  entries: Pick<Queue, 'get' | 'all'>;
   status: OutboxStatus;
 }
 

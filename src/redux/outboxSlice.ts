@@ -5,6 +5,7 @@ export const outboxChanged = createAction<OutboxView>('outbox/changed');
 
 const EMPTY: OutboxView = {
   journeys: [],
+  entries: {get: () => undefined, all: () => [].values()},
   status: {
     waiting: 0,
     sendable: 0,

@@ -1,21 +1,11 @@
-import {
-  byStart,
-  findOpenJourney,
-  replayJourney,
-  type Journey,
-} from '@dayhaul/core';
-import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import type {OutboxStatus} from '../outbox';
+import {findOpenJourney, type Journey} from '@dayhaul/core';
+import {createSelector} from '@reduxjs/toolkit';
+import type {Entry, OutboxStatus} from '../outbox';
 import type {RootState} from './store';
 
-const replayOnce = weakMapMemoize(replayJourney);
-
-/** The recent and open journeys, oldest first. Older ones are read from the outbox. */
-export const selectJourneys = createSelector(
-  (state: RootState) => state.outbox.journeys,
-  (journeys): Journey[] =>
-    journeys.map(records => replayOnce(records)).sort(byStart),
-);
+/** The user's recent and open journeys, and any that a screen has loaded, oldest first. */
+export const selectJourneys = (state: RootState): readonly Journey[] =>
+  state.outbox.journeys;
 
 export const selectOpenJourney = createSelector(
   selectJourneys,
@@ -24,6 +14,12 @@ export const selectOpenJourney = createSelector(
 
 export const selectOutboxStatus = (state: RootState): OutboxStatus =>
   state.outbox.status;
+
+/** Undefined once the record has left the outbox. */
+export const selectOutboxEntry = (
+  state: RootState,
+  id: string,
+): Entry | undefined => state.outbox.entries.get(id);
 
 /** The newest hint from the phone or the socket. It only informs the user and forbids no call. */
 export const selectOnline = (state: RootState): boolean =>

@@ -1,4 +1,4 @@
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@dayhaul/core';
+import {DAY_MS, HOUR_MS, MINUTE_MS, recordsOf} from '@dayhaul/core';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {START_TIME} from '../fakes/clock';
 import {ANA} from '../fakes/ids';
@@ -17,7 +17,7 @@ const deleteNote = eventId => ({type: 'delete_note', eventId});
 const everythingOnDisk = () => [...rig.phone.storage.rows.values()].join();
 const idsOnDisk = () =>
   rig.phone.storage.keysWith('/r/').map(key => key.split('/').at(-1));
-const recordsOf = ({outbox}) => outbox.view().journeys.flat();
+const recordsOn = ({outbox}) => outbox.view().journeys.flatMap(recordsOf);
 
 async function workDays(count) {
   const days = [];
@@ -47,11 +47,8 @@ describe('start-up', () => {
     );
     expect(rig.diskCalls.filter(({action}) => action !== 'read')).toEqual([]);
 
-    const older = await rig.outbox.readJourneysBetween(
-      START_TIME,
-      START_TIME + HOUR_MS,
-    );
-    expect(new Set(older.map(({id}) => id))).toEqual(new Set(days[0]));
+    await rig.outbox.loadJourneys(START_TIME, START_TIME + HOUR_MS);
+    expect(rig.shownIds).toEqual([...days[0], ...needed]);
   });
 });
 
@@ -60,7 +57,7 @@ describe('deleting a note', () => {
     const [, noted] = await rig.record(START_DAY, otherWork(NOTE));
     await rig.record(deleteNote(noted));
     expect(everythingOnDisk()).not.toContain(NOTE);
-    expect(JSON.stringify(recordsOf(rig))).not.toContain(NOTE);
+    expect(JSON.stringify(recordsOn(rig))).not.toContain(NOTE);
 
     await rig.reconnect();
     expect(JSON.stringify(rig.calls)).not.toContain(NOTE);
@@ -91,8 +88,8 @@ describe("another phone's records", () => {
 
   test('merge by id, carry the open day over, and are not sent again', async () => {
     const theirs = await other.startDay(2);
-    await rig.outbox.adopt(recordsOf(other));
-    await rig.outbox.adopt(recordsOf(other));
+    await rig.outbox.adopt(recordsOn(other));
+    await rig.outbox.adopt(recordsOn(other));
     rig.clock.jump(MINUTE_MS);
     const ours = await rig.record(PAUSE);
 
@@ -105,9 +102,9 @@ describe("another phone's records", () => {
 
   test('can end the day, or erase a note, on this one', async () => {
     const [, noted] = await other.record(START_DAY, otherWork(NOTE));
-    await rig.outbox.adopt(recordsOf(other));
+    await rig.outbox.adopt(recordsOn(other));
     await other.record(deleteNote(noted), {type: 'end_activity'}, END_DAY);
-    await rig.outbox.adopt(recordsOf(other));
+    await rig.outbox.adopt(recordsOn(other));
 
     expect(everythingOnDisk()).not.toContain(NOTE);
     await expect(rig.record(PAUSE)).rejects.toMatchObject({

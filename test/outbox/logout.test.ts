@@ -1,4 +1,4 @@
-import {DAY_MS} from '@dayhaul/core';
+import {DAY_MS, recordsOf} from '@dayhaul/core';
 import {beforeEach, expect, test} from 'vitest';
 import {never} from '../fakes/clock';
 import {ANA, BEN} from '../fakes/ids';
@@ -65,7 +65,7 @@ test('it also clears a day that is open on another phone', async () => {
   const other = await rig.anotherPhone();
   await other.startDay(2);
   await rig.record(LOGOUT);
-  await rig.outbox.adopt(other.outbox.view().journeys[0]);
+  await rig.outbox.adopt(recordsOf(other.outbox.view().journeys[0]));
 
   await rig.reconnect();
   expect(recordRows()).toEqual([]);

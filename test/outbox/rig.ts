@@ -145,7 +145,7 @@ export class Rig {
   /** Opens a day and fills it with checklists, up to `records` in all. */
   async startDay(records = 1): Promise<string[]> {
     const [startId] = await this.record(START_DAY);
-    this.journeyId = this.outbox.view().journeys.at(-1)![0].payload.journeyId;
+    this.journeyId = this.outbox.view().journeys.at(-1)!.journeyId;
     const rest = Array(records - 1).fill(checklist(this.journeyId));
     return [startId, ...(await this.record(...rest))];
   }

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {HOUR_MS, MINUTE_MS} from '@dayhaul/core';
+import {HOUR_MS, MINUTE_MS, recordsOf} from '@dayhaul/core';
 import {describe, expect, test} from 'vitest';
 import {START_TIME} from '../fakes/clock';
 import {END_DAY, START_DAY} from '../fakes/taps';
@@ -24,7 +24,7 @@ async function onDuty() {
 /** Each visit as its steps, timed in seconds from the start. */
 function visitsOf({outbox}) {
   const visits = {};
-  for (const {kind, payload} of outbox.view().journeys.flat()) {
+  for (const {kind, payload} of outbox.view().journeys.flatMap(recordsOf)) {
     if (kind === 'visit') {
       (visits[payload.visitId] ??= []).push(
         `${payload.step} ${(Date.parse(payload.at) - START_TIME) / 1000}`,

@@ -1,3 +1,4 @@
+import {recordsOf} from '@dayhaul/core';
 import {expect, test, vi} from 'vitest';
 import {addUser, signInAgain} from '../../../server/test/support';
 import {StorageFailed} from '../../../src/storage/disk';
@@ -117,5 +118,7 @@ test('a driver finds their open day on a new phone', async () => {
   expect(app.phase).toBe('signed_out');
 
   await comeBack();
-  expect(app.state.outbox.journeys.flat().map(({id}) => id)).toEqual(ids);
+  expect(
+    app.state.outbox.journeys.flatMap(recordsOf).map(({id}) => id),
+  ).toEqual(ids);
 });
