@@ -24,6 +24,7 @@ import {peopleRoutes} from './people/routes';
 import {lostPhotoRoute} from './photos/lost';
 import {photoRoutes} from './photos/routes';
 import {repeat} from './repeat';
+import {reviewRoutes} from './reviews/routes';
 import type {Services} from './services';
 import {meRoute} from './setup/me';
 import {setupRoutes} from './setup/routes';
@@ -76,6 +77,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
     journalRoutes(api, services);
     chatRoutes(api, services);
     boardRoutes(api, services);
+    reviewRoutes(api, services);
   });
   return app;
 }

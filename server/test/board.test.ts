@@ -74,7 +74,7 @@ test('reviews are announced, paged newest first, and counted until seen', async 
     await addUser(server, boss, {fullName: 'Zoe Berg'}),
   );
   const socket = await connect(server, boss);
-  await colleague.deliver(colleague.day('2026-03-02T06:00:00Z').start());
+  await colleague.deliver(colleague.day(Date.now()).start());
   await Promise.all(times(51, () => phone.send(phone.message(''))));
   await eventually(() => socket.heard('review:changed').length).toBeGreaterThan(
     0,

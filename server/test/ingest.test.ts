@@ -179,7 +179,8 @@ test('the second of five is refused by name and kept, and the others are stored'
       id: second.id,
       status: 'refused',
       kept: true,
-      message: 'payload.body: Use at most 2,000 characters',
+      message: 'The message is empty or over 2,000 characters long.',
+      fields: {'payload.body': 'Use at most 2,000 characters'},
     },
   });
   await phone.deliver(...rest);

@@ -1,4 +1,9 @@
-import type {BoardDriver, BoardReply, ReviewsReply} from '@dayhaul/core';
+import type {
+  BoardDriver,
+  BoardReply,
+  ReviewsReply,
+  ReviewsSeen,
+} from '@dayhaul/core';
 import {api} from './api';
 
 export const boardApi = api.injectEndpoints({
@@ -17,15 +22,17 @@ export const boardApi = api.injectEndpoints({
       query: ({pageParam}) => ({url: '/reviews', params: pageParam}),
       providesTags: ['Reviews'],
     }),
-    markSeen: build.mutation<unknown, number[]>({
-      query: ids => ({url: '/reviews/seen', method: 'POST', data: {ids}}),
-      invalidatesTags: ['Reviews', 'Board'],
-      async onQueryStarted(ids, {dispatch, queryFulfilled}) {
+    markSeen: build.mutation<unknown, ReviewsSeen>({
+      query: data => ({url: '/reviews/seen', method: 'POST', data}),
+      invalidatesTags: ['Reviews'],
+      async onQueryStarted({ids = [], upTo = 0}, {dispatch, queryFulfilled}) {
         if (await queryFulfilled.catch(() => null)) {
           dispatch(
             boardApi.util.updateQueryData('reviews', undefined, ({pages}) => {
               for (const page of pages) {
-                page.reviews = page.reviews.filter(({id}) => !ids.includes(id));
+                page.reviews = page.reviews.filter(
+                  ({id}) => id > upTo && !ids.includes(id),
+                );
               }
             }),
           );

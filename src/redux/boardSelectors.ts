@@ -14,10 +14,9 @@ const totalOf = (
 
 export const selectUnreadCount = totalOf('unread');
 
-/** The board counts only drivers' items, and the list only the pages that it has loaded. */
+/** The board's count stands in until the list has loaded. It lacks the cards of supervisors' own items. */
 export const selectReviewCount = createSelector(
   totalOf('needsReview'),
-  (state: RootState) => selectReviews(state).data?.pages,
-  (ofDrivers, pages = []): number =>
-    Math.max(ofDrivers, pages.flatMap(page => page.reviews).length),
+  (state: RootState) => selectReviews(state).data?.pages[0]?.total,
+  (ofDrivers, listed): number => listed ?? ofDrivers,
 );

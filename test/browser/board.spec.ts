@@ -152,7 +152,7 @@ test('flagged and refused records come in live, and leave once seen', async ({
   await expect(cards(page, 'Ana Silva')).toBeVisible();
   const cab = createPhone(company.driver);
   const day = cab.day(Date.now() - 30 * HOUR_MS);
-  await cab.deliver(day.start());
+  await cab.deliver(day.start(), day.event('rest', 600));
   await expect(cards(page, 'Ana Silva')).toContainText('1 to review');
 
   await reviewTab(page).click();
@@ -205,7 +205,7 @@ test('the review list pages, and what has been listed can be marked at once', as
 
   await scrollUntil(page.getByText('Number 1.'), 20_000);
   await press(page, 'Mark all as seen');
-  await expect(page.getByText('Mark 60 records as seen?')).toBeVisible();
+  await expect(page.getByText('Mark all 60 as seen?')).toBeVisible();
   await answerDialog(page, 'Mark as seen');
   await expect(page.getByText('Nothing to review')).toBeInViewport();
   await expect(reviewTab(page)).toHaveAccessibleName('Review');

@@ -4,7 +4,7 @@ import type {WorkState} from '../workday/states';
 import {ENTRY_TYPES, type TimelineEntry} from '../workday/timeline';
 import type {Names} from './company';
 import {dateField, idField} from './fields';
-import type {Flag, Item, WorkRecord} from './items';
+import type {Flag, WorkRecord} from './items';
 
 /** The journeys that the caller holds already, each by its `fingerprintOf`. The reply leaves them out. */
 const heldField = z.string().transform(list => list.split(','));
@@ -68,31 +68,4 @@ export interface BoardReply {
   drivers: BoardDriver[];
 }
 
-interface ReviewHeader {
-  /** Made by the server; also the `before` of the next page. */
-  id: number;
-  userId: string;
-  fullName: string;
-  receivedAt: string;
-}
-
-export type Review = ReviewHeader &
-  (
-    | {outcome: 'flagged'; flags: Flag[]; item: Item; date: string | null}
-    | {outcome: 'refused'; message: string; content: string}
-  );
-
-export const reviewsQuery = z.object({
-  driverId: idField.optional(),
-  before: z.coerce.number().int().min(0).optional(),
-});
-
-export interface ReviewsReply {
-  /** Unseen ones, newest first. */
-  reviews: Review[];
-  hasMore: boolean;
-}
-
-export const reviewsSeenSchema = z.object({
-  ids: z.array(z.int().min(0)).min(1).max(500),
-});
+export * from './reviews';

@@ -71,7 +71,7 @@ function driversWhere(condition: RawBuilder<unknown>): RawBuilder<StateRow> {
       ) as candidates,
       (select received_at from ledger
         where user_id = u.id order by position desc limit 1) as "updatedAt",
-      (select count(*) from reviews
+      (select count(distinct card) from reviews
         where user_id = u.id and seen_at is null) as "needsReview"
     from users u
     where u.role = 'driver' and ${condition}`;

@@ -14,6 +14,7 @@ import type {
   Profile,
   Progress,
   Review,
+  ReviewCause,
   SiteInput,
   StandardChange,
   Vehicle,
@@ -124,8 +125,6 @@ export interface Tables {
     item: JSONColumnType<Item>;
     arrivalFlags: Flag[];
     replayFlags: Flag[];
-    /** By how much, for the arrival flags that can say. */
-    amounts: JSONColumnType<Partial<Record<Flag, number>>>;
     receivedAt: string;
   };
   pendingRebuilds: {userId: string};
@@ -210,6 +209,12 @@ export interface Tables {
     userId: string;
     itemId: string;
     outcome: Review['outcome'];
+    /** These three are null for a refusal. */
+    cause: ReviewCause | null;
+    amount: number | null;
+    date: string | null;
+    /** A user's rows that share it show as one. */
+    card: GeneratedAlways<string>;
     message: Generated<string>;
     content: Generated<string>;
     receivedAt: string;

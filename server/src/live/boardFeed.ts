@@ -8,7 +8,7 @@ const GATHER_MS = 200;
 
 export interface BoardFeed {
   driverUpdated(companyId: string, driverId: string): void;
-  reviewsChanged(companyId: string): void;
+  reviewsChanged(companyId: string, userId: string): void;
 }
 
 /**
@@ -24,13 +24,16 @@ export function createBoardFeed(
   const gathered = new Map<string, BoardChange>();
   let showing = Promise.resolve();
 
-  function changeAt(companyId: string): BoardChange {
+  function note(companyId: string, driverId: string): BoardChange {
     const change = gathered.get(companyId) ?? {
       companyId,
       driverIds: [],
       reviews: false,
     };
     gathered.set(companyId, change);
+    if (!change.driverIds.includes(driverId)) {
+      change.driverIds.push(driverId);
+    }
     return change;
   }
 
@@ -73,14 +76,9 @@ export function createBoardFeed(
   app.addHook('onClose', publish);
 
   return {
-    driverUpdated(companyId, driverId) {
-      const {driverIds} = changeAt(companyId);
-      if (!driverIds.includes(driverId)) {
-        driverIds.push(driverId);
-      }
-    },
-    reviewsChanged(companyId) {
-      changeAt(companyId).reviews = true;
+    driverUpdated: note,
+    reviewsChanged(companyId, userId) {
+      note(companyId, userId).reviews = true;
     },
   };
 }

@@ -3,7 +3,6 @@ import type {Caller} from '../accounts/sessions';
 import type {Queries} from '../database/open';
 import type {ApiError} from '../http/errors';
 import type {Announcer} from '../live/announcer';
-import type {Services} from '../services';
 
 /** A transaction that alone may change one user's records. */
 export interface Turn {
@@ -27,7 +26,7 @@ export interface Finding {
   amount?: number;
 }
 
-/** What only the moment of arrival can tell about an item. The ledger keeps it. */
+/** What only the moment of arrival can tell about an item. */
 export interface Verdict<Judged extends Item = Item> {
   refusal?: ApiError;
   findings?: Finding[];
@@ -35,29 +34,6 @@ export interface Verdict<Judged extends Item = Item> {
   item?: Judged;
   /** The vehicle that a `start_day` means. */
   vehicleId?: string;
-}
-
-/** One transaction in the caller's turn. Nobody hears of it before it is committed. */
-export async function inTurn<Result>(
-  {db, announce, now}: Services,
-  caller: Caller,
-  work: (arrival: Arrival) => Promise<Result>,
-): Promise<Result> {
-  const announcements: ((announce: Announcer) => void)[] = [];
-  const result = await db.transaction().execute(async tx => {
-    const arrival: Arrival = {
-      tx,
-      caller,
-      userId: caller.id,
-      companyId: caller.companyId,
-      now: now(),
-      afterCommit: tell => announcements.push(tell),
-    };
-    await takeTurn(arrival);
-    return work(arrival);
-  });
-  announcements.forEach(tell => tell(announce));
-  return result;
 }
 
 /** Waits for the user's other transactions, on any instance, and holds off further ones. */

@@ -6,7 +6,8 @@ import {
   type Item,
 } from '@dayhaul/core';
 import {z} from 'zod';
-import {invalid, notJson, tooLarge, type ApiError} from '../http/errors';
+import {tooLarge, type ApiError} from '../http/errors';
+import {damaged, malformed} from './reasons';
 
 interface Sent {
   /** The id exactly as it came, to echo. */
@@ -43,7 +44,7 @@ export function fromHttp(text: string): Delivery {
   try {
     sent = JSON.parse(text);
   } catch {
-    return {...idsOf(null), text, problem: notJson()};
+    return {...idsOf(null), text, problem: damaged()};
   }
   return judge(sent, text);
 }
@@ -52,7 +53,7 @@ export function fromSocket(sent: unknown): Delivery {
   const text = toJson(sent);
   return text === null || Buffer.byteLength(text) > LIMITS.itemBytes
     ? unreadable(tooLarge(), sent)
-    : judge(sent, text);
+    : fromHttp(text);
 }
 
 export function unreadable(problem: ApiError, sent?: unknown): Delivery {
@@ -63,11 +64,11 @@ function judge(sent: unknown, text: string): Delivery {
   const came = {...idsOf(sent), text};
   const item = itemSchema.safeParse(sent);
   if (!item.success) {
-    return {...came, problem: invalid(item.error)};
+    return {...came, problem: malformed(item.error)};
   }
   const attempt = deliverySchema.safeParse(sent);
   if (!attempt.success) {
-    return {...came, problem: invalid(attempt.error)};
+    return {...came, problem: malformed(attempt.error)};
   }
   const {sentAt, after = null, refill} = attempt.data;
   // An item that waited for itself would wait for ever.

@@ -7,7 +7,7 @@ import {
   type Progress,
 } from '@dayhaul/core';
 import {readDates, readHoursContext} from '../journal/records';
-import type {Turn} from './arrival';
+import type {Finding, Turn} from './arrival';
 
 /** Worked minutes gained or lost, by journey id. */
 export type HoursChanges = Map<string, number>;
@@ -25,6 +25,21 @@ export async function saveHours(
     changes.set(share.journeyId, await saveShare(turn, share));
   }
   return changes;
+}
+
+/** Hours may have been paid once a day has ended. The record that ends it changes none of its own. */
+export function judgeChanges(
+  changes: HoursChanges,
+  journeyId: string,
+  before?: Progress,
+): Finding[] {
+  const hadEnded = typeof before?.endedAt === 'number';
+  const minutes = [...changes]
+    .filter(([id, change]) => change !== 0 && (id !== journeyId || hadEnded))
+    .map(([, change]) => change);
+  return minutes.length > 0
+    ? [{flag: 'hours_changed', amount: minutes.reduce((a, b) => a + b)}]
+    : [];
 }
 
 async function sharesAround(

@@ -4,13 +4,15 @@ import {identify, type Caller} from '../accounts/sessions';
 import {allow, tokenOf} from '../http/access';
 import {ApiError, unavailable} from '../http/errors';
 import {allFlags} from '../journal/records';
+import type {Announcer} from '../live/announcer';
 import {awaitPhotos} from '../photos/recordPhotos';
-import {updateReviews} from '../reviews/flagged';
+import {requestReviews} from '../reviews/flagged';
+import {withdrawOpenDay} from '../reviews/openDays';
 import type {Services} from '../services';
-import {inTurn, type Arrival, type Verdict} from './arrival';
+import {takeTurn, type Arrival, type Verdict} from './arrival';
 import {fromHttp, unreadable, type Delivery} from './delivery';
 import {HeldCalls, predecessorMissing} from './heldCalls';
-import {saveHours} from './hours';
+import {judgeChanges, saveHours} from './hours';
 import {
   findJourney,
   nextStep,
@@ -18,15 +20,12 @@ import {
   type StoredJourney,
 } from './journeys';
 import {kindOf} from './kinds';
-import {
-  addFindings,
-  addToLedger,
-  findInLedger,
-  type LedgerEntry,
-} from './ledger';
+import {addToLedger, findInLedger, flagItem, type LedgerEntry} from './ledger';
 import {rebuildJourney} from './rebuild';
+import {worthRaising} from './refill';
 import {refuse, withdrawRefusal} from './refusals';
 import {judgeSender} from './senderFindings';
+import {findingsOf} from './stepFindings';
 import {takeBodiesAsText} from './textBodies';
 import {Turns} from './turns';
 
@@ -66,11 +65,17 @@ export function createIngest(services: Services): Ingest {
       await held.waitFor(caller.id, delivery.after);
     }
     // A user's calls queue here, so that only one of them takes up a connection.
-    const entry = await turns.take(caller.id, () =>
+    const entry = await turns.take(caller.id, async () =>
       performance.now() < giveUpAt
-        ? commit(services, caller, delivery)
-        : Promise.reject(unavailable()),
+        ? inTurn(services, caller, arrival =>
+            store(services, delivery, {...arrival, refill: delivery.refill}),
+          )
+        : unavailable(),
     );
+    // Thrown only now, since the copy of a refused item must be committed too.
+    if (entry instanceof ApiError) {
+      throw entry;
+    }
     held.release(caller.id, entry.item.id);
     return {
       id: delivery.sentId ?? entry.item.id,
@@ -82,18 +87,26 @@ export function createIngest(services: Services): Ingest {
   };
 }
 
-/** One transaction for each item. A refusal is thrown only after it, since its copy must be committed too. */
-async function commit(
-  services: Services,
+/** One transaction in the caller's turn. Nobody hears of it before it is committed. */
+export async function inTurn<Result>(
+  {db, announce, now}: Services,
   caller: Caller,
-  delivery: Delivery,
-): Promise<LedgerEntry> {
-  const result = await inTurn(services, caller, arrival =>
-    store(services, delivery, {...arrival, refill: delivery.refill}),
-  );
-  if (result instanceof ApiError) {
-    throw result;
-  }
+  work: (arrival: Arrival) => Promise<Result>,
+): Promise<Result> {
+  const announcements: ((announce: Announcer) => void)[] = [];
+  const result = await db.transaction().execute(async tx => {
+    const arrival: Arrival = {
+      tx,
+      caller,
+      userId: caller.id,
+      companyId: caller.companyId,
+      now: now(),
+      afterCommit: tell => announcements.push(tell),
+    };
+    await takeTurn(arrival);
+    return work(arrival);
+  });
+  announcements.forEach(tell => tell(announce));
   return result;
 }
 
@@ -125,13 +138,16 @@ async function store(
     return refuse(services, arrival, delivery, verdict.refusal);
   }
   const {item = delivery.item, findings = []} = verdict;
-  verdict.findings = [...findings, ...judgeSender(arrival, delivery)];
+  verdict.findings = worthRaising(arrival, [
+    ...findings,
+    ...judgeSender(arrival, delivery),
+  ]);
 
   const entry = isWorkRecord(item)
     ? await addToJourney(arrival, item, verdict, journey)
     : await addToLedger(arrival, item, verdict, []);
   await kind.apply?.(arrival, item, journey);
-  await updateReviews(arrival, item.id, [], allFlags(entry));
+  await requestReviews(arrival, item, verdict.findings);
   await withdrawRefusal(arrival, item.id);
   arrival.afterCommit(announce =>
     announce.driverUpdated(arrival.companyId, arrival.userId),
@@ -149,15 +165,27 @@ async function addToJourney(
   const step = nextStep(before, record);
   const entry = await addToLedger(arrival, record, verdict, step?.flags ?? []);
   if (!step) {
-    const progress = await rebuildJourney(arrival, record.payload.journeyId);
-    await saveHours(arrival, progress);
-    return addFindings(arrival, record.id, []);
+    return replayWith(arrival, record, before);
   }
-
   await kindOf(record).derive?.(arrival, record);
   await saveJourney(arrival, step, {
     vehicleId: (before?.progress.bind ? before : verdict).vehicleId ?? null,
     overlapping: before?.overlapping || entry.arrivalFlags.includes('overlap'),
   });
+  await requestReviews(arrival, record, findingsOf(step, before?.progress));
+  await withdrawOpenDay(arrival, before?.progress, step.progress);
   return entry;
+}
+
+/** For a record that ends its day, comes late or changes what went before. */
+async function replayWith(
+  arrival: Arrival,
+  {id, payload: {journeyId}}: WorkRecord,
+  before?: StoredJourney,
+): Promise<LedgerEntry> {
+  const progress = await rebuildJourney(arrival, journeyId);
+  const changes = await saveHours(arrival, progress);
+  await withdrawOpenDay(arrival, before?.progress, progress);
+  const findings = judgeChanges(changes, journeyId, before?.progress);
+  return flagItem(arrival, id, worthRaising(arrival, findings));
 }

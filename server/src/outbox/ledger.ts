@@ -1,5 +1,6 @@
 import {isWorkRecord, toInstant, type Flag, type Item} from '@dayhaul/core';
 import type {Flags} from '../journal/records';
+import {requestReviews} from '../reviews/flagged';
 import type {Finding, Turn, Verdict} from './arrival';
 
 export interface LedgerEntry extends Flags {
@@ -8,13 +9,6 @@ export interface LedgerEntry extends Flags {
 }
 
 const ENTRY = ['item', 'receivedAt', 'arrivalFlags', 'replayFlags'] as const;
-
-/** A refill brings back the flags that its content had. Any other would only tell of the restore. */
-const FLAGS_OF_CONTENT: Flag[] = [
-  'unverified_plate',
-  'overlap',
-  'out_of_sequence',
-];
 
 /** The entry for each id, where the user's ledger has one. */
 export async function findInLedger(
@@ -32,7 +26,7 @@ export async function findInLedger(
 
 /** Gives the item the user's next position. */
 export async function addToLedger(
-  {tx, userId, now, refill}: Turn,
+  {tx, userId, now}: Turn,
   item: Item,
   {findings = [], vehicleId}: Verdict,
   replayFlags: Flag[],
@@ -40,7 +34,7 @@ export async function addToLedger(
   const entry = {
     item,
     receivedAt: toInstant(now),
-    arrivalFlags: flagsOf(findings, refill),
+    arrivalFlags: findings.map(({flag}) => flag),
     replayFlags,
   };
   await tx
@@ -63,38 +57,26 @@ export async function addToLedger(
       journeyId: isWorkRecord(item) ? item.payload.journeyId : null,
       vehicleId: vehicleId ?? null,
       item: JSON.stringify(item),
-      amounts: amountsOf(findings),
     })
     .execute();
   return entry;
 }
 
-/** Adds what could be found only once the item was written, and gives the entry as it then stands. */
-export function addFindings(
-  {tx, userId, refill}: Turn,
+/** Flags a stored item for what could be found only afterwards, and gives its entry as it then stands. */
+export async function flagItem(
+  turn: Turn,
   id: string,
   findings: Finding[],
 ): Promise<LedgerEntry> {
-  const flags = flagsOf(findings, refill);
-  return tx
+  const flags = findings.map(({flag}) => flag);
+  const entry = await turn.tx
     .updateTable('ledger')
     .set(({fn, val}) => ({
       arrivalFlags: fn('array_cat', ['arrivalFlags', val(flags)]),
-      amounts: fn('jsonb_concat', ['amounts', val(amountsOf(findings))]),
     }))
-    .where(eb => eb.and({userId, id}))
+    .where(eb => eb.and({userId: turn.userId, id}))
     .returning(ENTRY)
     .executeTakeFirstOrThrow();
-}
-
-function flagsOf(findings: Finding[], refill = false): Flag[] {
-  return findings
-    .map(({flag}) => flag)
-    .filter(flag => !refill || FLAGS_OF_CONTENT.includes(flag));
-}
-
-function amountsOf(findings: Finding[]): string {
-  return JSON.stringify(
-    Object.fromEntries(findings.map(({flag, amount}) => [flag, amount])),
-  );
+  await requestReviews(turn, entry.item, findings);
+  return entry;
 }

@@ -62,7 +62,7 @@ export async function eraseNote(
       .where(eb => eb.and({driverId: userId, id: eventId}))
       .execute();
   }
-  turn.afterCommit(announce => announce.reviewsChanged(companyId));
+  turn.afterCommit(announce => announce.reviewsChanged(companyId, userId));
 }
 
 async function eraseFromRefusal(

@@ -1,11 +1,16 @@
-import {replayJourney, type Progress} from '@dayhaul/core';
+import {replayJourney, type Progress, type ReplayStep} from '@dayhaul/core';
 import type {Queries} from '../database/open';
-import {allFlags, readJourney} from '../journal/records';
-import {updateReviews} from '../reviews/flagged';
+import {allFlags, readJourney, type StoredRecord} from '../journal/records';
+import {
+  redateReviews,
+  requestReviews,
+  withdrawReviews,
+} from '../reviews/flagged';
 import {takeTurn, type Turn} from './arrival';
 import {saveHours} from './hours';
 import {saveJourney} from './journeys';
 import {kindOf} from './kinds';
+import {findingsOf} from './stepFindings';
 
 const DERIVED_TABLES = [
   'journeys',
@@ -93,23 +98,40 @@ export async function rebuildJourney(
     await kindOf(record).derive?.(turn, record);
   }
 
-  const flagsById = new Map(steps.map(step => [step.record.id, step.flags]));
-  for (const entry of entries) {
-    const {id} = entry.item;
-    const replayFlags = flagsById.get(id) ?? [];
-    if (replayFlags.join() !== entry.replayFlags.join()) {
-      await tx
-        .updateTable('ledger')
-        .set({replayFlags})
-        .where(eb => eb.and({userId, id}))
-        .execute();
-      await updateReviews(
-        turn,
-        id,
-        allFlags(entry),
-        allFlags({...entry, replayFlags}),
-      );
-    }
-  }
+  await saveFlags(turn, steps, entries);
   return journey;
+}
+
+async function saveFlags(
+  turn: Turn,
+  steps: ReplayStep[],
+  entries: StoredRecord[],
+): Promise<void> {
+  const {tx, userId} = turn;
+  const entryOf = new Map(entries.map(entry => [entry.item.id, entry]));
+  for (const [index, step] of steps.entries()) {
+    const {record, flags: replayFlags} = step;
+    const entry = entryOf.get(record.id);
+    if (!entry || replayFlags.join() === entry.replayFlags.join()) {
+      continue;
+    }
+    await tx
+      .updateTable('ledger')
+      .set({replayFlags})
+      .where(eb => eb.and({userId, id: record.id}))
+      .execute();
+    const standing = allFlags({...entry, replayFlags});
+    const cleared = entry.replayFlags.filter(flag => !standing.includes(flag));
+    await withdrawReviews(turn, record.id, cleared);
+    await requestReviews(
+      turn,
+      record,
+      findingsOf(step, steps[index - 1]?.progress),
+    );
+  }
+  const flagged = entries.filter(entry => allFlags(entry).length > 0);
+  await redateReviews(
+    turn,
+    flagged.map(({item}) => item),
+  );
 }

@@ -66,13 +66,10 @@ async function keepCopy(
       ...copy,
     })
     .onConflict(conflict =>
-      conflict.columns(['itemId', 'userId', 'outcome']).doUpdateSet(copy),
+      conflict.columns(['itemId', 'userId', 'cause']).doUpdateSet(copy),
     )
     .execute();
-  afterCommit(announce => {
-    announce.driverUpdated(companyId, userId);
-    announce.reviewsChanged(companyId);
-  });
+  afterCommit(announce => announce.reviewsChanged(companyId, userId));
 }
 
 /** An item that is stored after all needs no copy. */
@@ -85,6 +82,6 @@ export async function withdrawRefusal(
     .where(eb => eb.and({itemId, userId, outcome: 'refused'}))
     .executeTakeFirstOrThrow();
   if (numDeletedRows > 0) {
-    afterCommit(announce => announce.reviewsChanged(companyId));
+    afterCommit(announce => announce.reviewsChanged(companyId, userId));
   }
 }

@@ -1,10 +1,9 @@
 import {lostPhotoSchema} from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import {allow, idOf} from '../http/access';
-import {allFlags} from '../journal/records';
-import {inTurn, type Turn} from '../outbox/arrival';
-import {addFindings, findInLedger} from '../outbox/ledger';
-import {updateReviews} from '../reviews/flagged';
+import type {Turn} from '../outbox/arrival';
+import {inTurn} from '../outbox/ingest';
+import {findInLedger, flagItem} from '../outbox/ledger';
 import type {Services} from '../services';
 
 /** A phone says that a photo will never come. If it is here after all, that changes nothing. */
@@ -43,8 +42,7 @@ async function markLost(
   // A refused record is in Review already.
   const [before] = await findInLedger(turn, [recordId]);
   if (before && !before.arrivalFlags.includes('photo_lost')) {
-    const after = await addFindings(turn, recordId, [{flag: 'photo_lost'}]);
-    await updateReviews(turn, recordId, allFlags(before), allFlags(after));
+    await flagItem(turn, recordId, [{flag: 'photo_lost'}]);
   }
   return true;
 }

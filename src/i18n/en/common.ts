@@ -1,4 +1,4 @@
-import type {EntryType, Flag, ItemKind, WorkState} from '@dayhaul/core';
+import type {EntryType, ItemKind, ReviewCause, WorkState} from '@dayhaul/core';
 
 const onDuty = {
   working: 'Working',
@@ -65,5 +65,7 @@ export const common = {
     photo_lost: 'Photo lost',
     hours_changed: 'Hours changed afterwards',
     account_inactive: 'Deactivated account',
-  } satisfies Record<Flag, string>,
+    left_open: 'Day left open',
+    open_when_deactivated: 'Left with the day open',
+  } satisfies Record<ReviewCause, string>,
 } as const;

@@ -1,13 +1,13 @@
-import type {Flag} from '@dayhaul/core';
+import type {ReviewCause} from '@dayhaul/core';
 
 export const review = {
   title: 'Needs review',
-  count_one: '{{count}} record',
-  count_other: '{{count, number}} records',
+  count: '{{count, number}} to review',
+  more: 'And {{count, number}} more',
   received: 'Received {{time}}',
   markSeen: 'Mark as seen',
   markAll: 'Mark all as seen',
-  markAllTitle: 'Mark {{count}} records as seen?',
+  markAllTitle: 'Mark all {{count, number}} as seen?',
   markAllMessage:
     'They leave this list for every supervisor. Flags stay on the timelines.',
   openDay: 'Open day',
@@ -20,7 +20,7 @@ export const review = {
     unknown_reference:
       'It names a vehicle, site or checklist that is deleted or unknown, or the start of its day, trip or visit has not come in.',
     clock_skew:
-      'The phone’s clock was more than 5 minutes off, so this time may be wrong.',
+      'The phone’s clock was off when it sent these, so their times may be too.',
     clock_changed:
       'The phone’s clock was changed. Hours count the time that really passed, but check them if the phone was also restarted.',
     clock_moved_back:
@@ -38,7 +38,29 @@ export const review = {
     hours_changed:
       'This came in after the day had ended, and changed its hours. Check what you have already paid.',
     account_inactive: 'It came in after the account was deactivated.',
-  } satisfies Record<Flag, string>,
+    left_open:
+      'The driver has recorded nothing for 24 hours. Until they end this day, it counts only up to their last record.',
+    open_when_deactivated:
+      'The driver was deactivated before they ended this day, so its hours are not final.',
+  } satisfies Record<ReviewCause, string>,
+  plateAdded:
+    'The driver typed a plate that was not among your vehicles then. It has been added since.',
+  amount: {
+    plus: '{{amount}} more',
+    minus: '{{amount}} less',
+    plus_clock_skew: '{{amount}} fast',
+    minus_clock_skew: '{{amount}} slow',
+    plus_clock_changed: 'Set ahead by {{amount}}',
+    minus_clock_changed: 'Set back by {{amount}}',
+    minus_clock_moved_back: '{{amount}} earlier',
+    plus_overlap: '{{amount}} in both days',
+    plus_odometer: '{{amount}} above the last reading',
+    minus_odometer: '{{amount}} below the last reading',
+    plus_late_end: 'Ended {{amount}} afterwards',
+    plus_long_day: '{{amount}} from start to end',
+    plus_hours_changed: '{{amount}} more worked',
+    minus_hours_changed: '{{amount}} less worked',
+  },
   bindReason: {
     damaged: 'Not scanned: the code is damaged',
     missing: 'Not scanned: the code is missing',
@@ -47,13 +69,30 @@ export const review = {
   },
   refused: {
     tag: 'Refused',
-    why: 'It counts in no timeline or chat. The server said: {{message}}',
+    why: 'It counts in no hours, timeline or chat. This is what the driver entered.',
     fact: '{{label}}: {{value}}',
     unknownKind: 'Unreadable record',
     showAll: 'Show all',
     yes: 'Yes',
     no: 'No',
+    unknown: 'Unknown',
+    rest: 'The rest',
+    choice: {
+      step: {arrived: 'Arrived', left: 'Left'},
+      reason: {
+        damaged: 'The code is damaged',
+        missing: 'The code is missing',
+        camera_fault: 'Camera fault',
+        other: 'Another reason',
+      },
+    },
     field: {
+      siteId: 'Site',
+      templateId: 'Name',
+      vehicleId: 'Vehicle',
+      photoId: 'Photo',
+      reason: 'Not scanned',
+      lateEnd: 'Time given afterwards',
       content: 'Content',
       at: 'Time',
       type: 'Action',

@@ -1,21 +1,25 @@
-import {MINUTE_MS, type Review} from '@dayhaul/core';
+import {MINUTE_MS, type Names, type Review} from '@dayhaul/core';
 import type {ListRenderItem} from '@shopify/flash-list';
-import {useCallback, useMemo, type ReactElement} from 'react';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMarkSeenMutation, useReviewsInfiniteQuery} from '../../api/board';
 import {EmptyState, IconButton, Screen} from '../../components';
+import {useDevice} from '../../context/DeviceContext';
 import {useConfirm} from '../../context/DialogContext';
 import {useNow} from '../../hooks/useNow';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTask} from '../../hooks/useTask';
 import {selectReviewCount} from '../../redux/boardSelectors';
+import {useSettled} from '../Actions/useSettled';
 import {LiveList} from '../Board/components/LiveList';
 import {ReviewCard} from './components/ReviewCard';
 
-/** As many as the server takes in one call. */
-const MOST_MARKED = 500;
+interface Row {
+  review: Review;
+  names: Names;
+}
 
-const keyOf = (review: Review): string => String(review.id);
+const keyOf = ({review}: Row): string => String(review.id);
 
 export function ReviewScreen(): ReactElement {
   const {t} = useTranslation();
@@ -25,26 +29,39 @@ export function ReviewScreen(): ReactElement {
   const {data, error, hasNextPage, fetchNextPage, refetch} =
     useReviewsInfiniteQuery();
   const [markSeen] = useMarkSeenMutation();
-  const reviews = useMemo(
-    () => data?.pages.flatMap(page => page.reviews),
+  const {clock} = useDevice();
+  const [markedAt, setMarkedAt] = useState(0);
+  const settled = useSettled(markedAt);
+  const rows = useMemo(
+    () =>
+      data?.pages.flatMap(({reviews, names}) =>
+        reviews.map(review => ({review, names})),
+      ),
     [data],
   );
 
   const markAll = useTask(async () => {
-    const ids = reviews?.slice(0, MOST_MARKED).map(({id}) => id) ?? [];
+    const upTo = rows?.[0].review.id;
     const agreed = await confirm({
       icon: 'checkmark-done',
-      title: t('review.markAllTitle', {count: ids.length}),
+      title: t('review.markAllTitle', {count}),
       message: t('review.markAllMessage'),
       confirmLabel: t('review.markSeen'),
     });
     if (agreed) {
-      await markSeen(ids).unwrap();
+      await markSeen({upTo}).unwrap();
     }
   });
-  const renderReview = useCallback<ListRenderItem<Review>>(
-    ({item}) => <ReviewCard review={item} now={now} />,
-    [now],
+  const renderReview = useCallback<ListRenderItem<Row>>(
+    ({item}) => (
+      <ReviewCard
+        {...item}
+        now={now}
+        deaf={!settled}
+        onMarked={() => setMarkedAt(clock.now())}
+      />
+    ),
+    [now, settled, clock],
   );
 
   return (
@@ -52,8 +69,8 @@ export function ReviewScreen(): ReactElement {
       title={t('review.title')}
       subtitle={count > 0 ? t('review.count', {count}) : undefined}
       right={
-        reviews &&
-        reviews.length > 1 && (
+        rows &&
+        rows.length > 1 && (
           <IconButton
             icon="checkmark-done"
             variant="outlined"
@@ -64,7 +81,7 @@ export function ReviewScreen(): ReactElement {
         )
       }>
       <LiveList
-        items={reviews}
+        items={rows}
         error={error}
         keyOf={keyOf}
         renderItem={renderReview}

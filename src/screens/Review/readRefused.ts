@@ -1,10 +1,12 @@
-import {idField, instantField} from '@dayhaul/core';
+import {idField, instantField, type Names} from '@dayhaul/core';
 import {z} from 'zod';
 import {i18n} from '../../i18n';
 
 export interface Fact {
   label: string;
+  /** For a photo, its id. */
   value: string;
+  isPhoto?: true;
 }
 
 export interface RefusedContent {
@@ -14,65 +16,100 @@ export interface RefusedContent {
 
 const DEEPEST = 4;
 const MOST_FACTS = 100;
-const LONGEST_VALUE = 4000;
-const UNTOLD = ['gpsWeak', 'method', 'source', 'noteDeleted'];
+/** What the app adds by itself. Ids are told only where they have a label. */
+const UNTOLD = /^(gpsWeak|method|source|noteDeleted|undoes|id)$|Ids?$/;
 
 const sentItem = z.object({
   kind: z.string().catch(''),
   payload: z.looseObject({}),
 });
-const answer = z.object({label: z.string(), value: z.unknown()});
+const answer = z.object({
+  label: z.string(),
+  kind: z.string().catch(''),
+  value: z.unknown(),
+});
 
 /** What a refused item says, in words. Nothing about its shape can be relied on. */
 export function readRefused(
   content: string,
+  names: Names,
   formatTime: (time: string) => string,
 ): RefusedContent {
   const words = i18n.t('review.refused', {returnObjects: true});
-  const item = sentItem.safeParse(parseJson(content)).data;
+  const choices: Record<string, Record<string, string>> = {
+    ...words.choice,
+    type: i18n.t('common.entryType', {returnObjects: true}),
+    siteId: Object.fromEntries(names.sites.map(({id, name}) => [id, name])),
+    templateId: Object.fromEntries(
+      names.templates.map(({id, name}) => [id, name]),
+    ),
+    vehicleId: Object.fromEntries(
+      names.vehicles.map(({id, plate}) => [id, plate]),
+    ),
+  };
 
-  function inWords(value: unknown, name: string): string {
+  function inWords(value: unknown, field: string): string {
     if (typeof value === 'boolean') {
       return value ? words.yes : words.no;
     }
     const text = String(value);
-    if (name === 'at' && instantField.safeParse(text).success) {
+    if (field === 'at' && instantField.safeParse(text).success) {
       return formatTime(text);
     }
-    const actions = i18n.t('common.entryType', {returnObjects: true});
     return (
-      (name === 'type' && lookUp(actions, text)) || text.slice(0, LONGEST_VALUE)
+      lookUp(lookUp(choices, field) ?? {}, text.toLowerCase()) ??
+      (field.endsWith('Id') ? words.unknown : text)
     );
   }
 
-  function factsOf(value: unknown, name: string, depth: number): Fact[] {
-    const answered = answer.safeParse(value).data;
+  function factsOf(
+    value: unknown,
+    field: string,
+    depth: number,
+    label = lookUp<string>(words.field, field) ?? field,
+  ): Fact[] {
     if (value === null || value === undefined || depth > DEEPEST) {
       return [];
     }
+    const answered = answer.safeParse(value).data;
     if (answered) {
-      const isPhoto = idField.safeParse(answered.value).success;
-      return factsOf(isPhoto || answered.value, answered.label, depth + 1);
+      const as = answered.kind === 'photo' ? 'photoId' : 'value';
+      return factsOf(answered.value, as, depth + 1, answered.label);
     }
     if (typeof value === 'object') {
       return Object.entries(value)
-        .filter(([key]) => !UNTOLD.includes(key) && !/^id$|Id$/.test(key))
-        .slice(0, MOST_FACTS)
+        .filter(([key]) => lookUp(words.field, key) || !UNTOLD.test(key))
         .flatMap(([key, inner]) => factsOf(inner, key, depth + 1));
     }
-    return [
-      {label: lookUp(words.field, name) ?? name, value: inWords(value, name)},
-    ];
+    const photoId = field === 'photoId' && idField.safeParse(value).data;
+    return photoId
+      ? [{label, value: photoId, isPhoto: true}]
+      : [{label, value: inWords(value, field)}];
   }
 
+  const item = sentItem.safeParse(parseJson(content)).data;
   const kinds = i18n.t('common.itemKind', {returnObjects: true});
   return {
     title: lookUp(kinds, item?.kind ?? '') ?? words.unknownKind,
-    facts: factsOf(item?.payload ?? content, 'content', 0).slice(0, MOST_FACTS),
+    facts: bounded(factsOf(item?.payload ?? content, 'content', 0)),
   };
 }
 
-/** The server names a field by its path, which means nothing to a dispatcher. */
+/** Thousands of rows would stall the list, so the rest become one. */
+function bounded(facts: Fact[]): Fact[] {
+  if (facts.length <= MOST_FACTS) {
+    return facts;
+  }
+  const rest = facts
+    .slice(MOST_FACTS - 1)
+    .map(({label, value}) => `${label}: ${value}`);
+  return [
+    ...facts.slice(0, MOST_FACTS - 1),
+    {label: i18n.t('review.refused.rest'), value: rest.join('; ')},
+  ];
+}
+
+/** A reason stored by release 1.0.0 names a field by its path, which means nothing to a dispatcher. */
 export function readReason(message: string): string {
   const labels = i18n.t('review.refused.field', {returnObjects: true});
   return message.replace(
@@ -90,9 +127,9 @@ function parseJson(text: string): unknown {
 }
 
 /** The key is whatever a phone sent, so it may be "constructor". */
-function lookUp(
-  names: Record<string, string>,
+function lookUp<Value>(
+  names: Record<string, Value>,
   key: string,
-): string | undefined {
+): Value | undefined {
   return Object.keys(names).includes(key) ? names[key] : undefined;
 }

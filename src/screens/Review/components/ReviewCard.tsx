@@ -1,4 +1,4 @@
-import type {Review} from '@dayhaul/core';
+import type {Names, Review} from '@dayhaul/core';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,17 +7,28 @@ import {useMarkSeenMutation} from '../../../api/board';
 import {Avatar, Button, Card, Text} from '../../../components';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useTask} from '../../../hooks/useTask';
-import {formatMoment} from '../../../i18n/format';
+import {formatDate, formatMoment} from '../../../i18n/format';
 import {selectTimezone} from '../../../redux/selectors';
 import {space} from '../../../theme';
-import {Flagged, Refused} from './Findings';
+import {Flagged} from './Flagged';
+import {Refused} from './Refused';
 
 interface ReviewCardProps {
   review: Review;
+  names: Names;
   now: number;
+  /** The list has just moved, so a tap now was meant for another card. */
+  deaf: boolean;
+  onMarked(): void;
 }
 
-export function ReviewCard({review, now}: ReviewCardProps): ReactElement {
+export function ReviewCard({
+  review,
+  names,
+  now,
+  deaf,
+  onMarked,
+}: ReviewCardProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const timezone = useAppSelector(selectTimezone);
@@ -28,7 +39,10 @@ export function ReviewCard({review, now}: ReviewCardProps): ReactElement {
 
   // The keys keep a recycled card from showing the state of the one before.
   return (
-    <Card role="group" aria-label={fullName} style={styles.card}>
+    <Card
+      role="group"
+      aria-label={fullName}
+      style={[styles.card, deaf && styles.deaf]}>
       <View style={styles.head}>
         <Avatar name={fullName} size={36} />
         <View style={styles.fill}>
@@ -39,11 +53,17 @@ export function ReviewCard({review, now}: ReviewCardProps): ReactElement {
             {t('review.received', {time: formatTime(review.receivedAt)})}
           </Text>
         </View>
+        {date && <Text weight="semiBold">{formatDate(date)}</Text>}
       </View>
       {review.outcome === 'flagged' ? (
-        <Flagged review={review} formatTime={formatTime} />
+        <Flagged review={review} names={names} formatTime={formatTime} />
       ) : (
-        <Refused key={id} review={review} formatTime={formatTime} />
+        <Refused
+          key={id}
+          review={review}
+          names={names}
+          formatTime={formatTime}
+        />
       )}
       <View style={styles.actions}>
         {date ? (
@@ -60,17 +80,24 @@ export function ReviewCard({review, now}: ReviewCardProps): ReactElement {
             }
           />
         ) : null}
-        <SeenButton key={id} id={id} />
+        <SeenButton key={id} id={id} onMarked={onMarked} />
       </View>
     </Card>
   );
 }
 
-function SeenButton({id}: {id: number}): ReactElement {
+function SeenButton({
+  id,
+  onMarked,
+}: {
+  id: number;
+  onMarked(): void;
+}): ReactElement {
   const {t} = useTranslation();
   const [markSeen] = useMarkSeenMutation();
   const marking = useTask(async () => {
-    await markSeen([id]).unwrap();
+    await markSeen({ids: [id]}).unwrap();
+    onMarked();
   });
   return (
     <Button
@@ -85,6 +112,7 @@ function SeenButton({id}: {id: number}): ReactElement {
 
 const styles = StyleSheet.create({
   card: {marginBottom: space.md},
+  deaf: {pointerEvents: 'none'},
   head: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   fill: {flex: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},

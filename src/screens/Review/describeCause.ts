@@ -1,0 +1,52 @@
+import {
+  boundVehicle,
+  type FlaggedReview,
+  type Item,
+  type Names,
+} from '@dayhaul/core';
+import {i18n} from '../../i18n';
+import {formatKm, formatMinutes} from '../../i18n/format';
+
+interface CauseWords {
+  label: string;
+  /** By how much, where that is known. */
+  amount: string | null;
+  why: string;
+}
+
+/** `vehicles` are those in use now. */
+export function describeCause(
+  review: FlaggedReview,
+  vehicles: Names['vehicles'],
+): CauseWords {
+  const [cause] = review.flags;
+  const isKnown = ({kind, payload}: Item): boolean =>
+    Boolean(
+      kind === 'event' && payload.bind && boundVehicle(payload.bind, vehicles),
+    );
+  const addedSince =
+    cause === 'unverified_plate' &&
+    [review.item, ...review.earlier].every(isKnown);
+  return {
+    label: i18n.t(`common.flag.${cause}`),
+    amount: describeAmount(review),
+    why: addedSince
+      ? i18n.t('review.plateAdded')
+      : i18n.t(`review.why.${cause}`),
+  };
+}
+
+function describeAmount({
+  flags: [cause],
+  amount,
+}: FlaggedReview): string | null {
+  if (!amount) {
+    return null;
+  }
+  const format = cause === 'odometer' ? formatKm : formatMinutes;
+  // With no words of its own for the cause, i18next falls back on the plain ones.
+  return i18n.t(amount > 0 ? 'review.amount.plus' : 'review.amount.minus', {
+    context: cause,
+    amount: format(Math.abs(amount)),
+  });
+}
