@@ -84,6 +84,7 @@ export function startReading(
   bind: Bind,
   vehicles: readonly Vehicle[],
   journeys: readonly Journey[],
+  listTrustedFrom = -Infinity,
 ): number | null {
   const identify = (other: Bind): string =>
     boundVehicle(other, vehicles)?.id ??
@@ -91,9 +92,10 @@ export function startReading(
     plateKey(other.plate ?? '');
   const listed = boundVehicle(bind, vehicles);
   const wanted = identify(bind);
-  const readings = listed
-    ? [{km: listed.startOdometer, at: Date.parse(listed.odometerAt)}]
-    : [];
+  const readings =
+    listed && Date.parse(listed.odometerAt) >= listTrustedFrom
+      ? [{km: listed.startOdometer, at: Date.parse(listed.odometerAt)}]
+      : [];
   // In the order made, or one dated ahead by a wrong clock would outrank all that follow.
   const lastTrip = inOrderMade(
     journeys

@@ -6,6 +6,7 @@ import axios, {
   type AxiosResponseTransformer,
 } from 'axios';
 import {z} from 'zod';
+import {makeReadsConditional} from './conditionalReads';
 
 const TIMEOUT_MS = 15_000;
 
@@ -69,6 +70,7 @@ export function createHttp(
     }
     throw error;
   });
+  makeReadsConditional(http);
   return http;
 }
 

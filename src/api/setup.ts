@@ -3,6 +3,7 @@ import type {
   Company,
   Invite,
   InviteInput,
+  OdometersReply,
   PeopleReply,
   PersonChange,
   Profile,
@@ -22,6 +23,9 @@ export type CompanyList = 'vehicles' | 'templates' | 'sites';
 /** The app makes a new thing's id, so saving again after a lost answer makes no twin. */
 type WithId<Input> = Input & {id: string};
 
+/** With the values that its form was opened with, an edit undoes nobody else's. */
+type Edit<Input> = Input & {base?: object};
+
 function putInto(
   list: CompanyList,
 ): (thing: {id: string}) => AxiosRequestConfig {
@@ -31,6 +35,7 @@ function putInto(
 export const {
   useChangePersonMutation,
   useDeleteFromListMutation,
+  useOdometersQuery,
   usePeopleQuery,
   useRenameCompanyMutation,
   useSaveSiteMutation,
@@ -41,20 +46,27 @@ export const {
   useWithdrawInviteMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    saveVehicle: build.mutation<Vehicle, WithId<VehicleInput>>({
+    saveVehicle: build.mutation<Vehicle, WithId<Edit<VehicleInput>>>({
       query: putInto('vehicles'),
     }),
-    saveTemplate: build.mutation<ChecklistTemplate, WithId<TemplateInput>>({
+    saveTemplate: build.mutation<
+      ChecklistTemplate,
+      WithId<Edit<TemplateInput>>
+    >({
       query: putInto('templates'),
     }),
-    saveSite: build.mutation<Site, WithId<SiteInput>>({
+    saveSite: build.mutation<Site, WithId<Edit<SiteInput>>>({
       query: putInto('sites'),
     }),
     deleteFromList: build.mutation<unknown, WithId<{list: CompanyList}>>({
       query: ({list, id}) => ({method: 'DELETE', url: `/${list}/${id}`}),
     }),
-    saveWorkRule: build.mutation<WorkRule, WorkRule>({
+    saveWorkRule: build.mutation<WorkRule, Edit<WorkRule>>({
       query: data => ({method: 'PUT', url: '/work-rule', data}),
+    }),
+    odometers: build.query<OdometersReply, void>({
+      query: () => ({url: '/odometers'}),
+      providesTags: ['History'],
     }),
     people: build.query<PeopleReply, void>({
       query: () => ({url: '/people'}),

@@ -1,28 +1,91 @@
-import type {MeReply} from '@dayhaul/core';
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {MeChangesReply, MeReply, Names, Odometer} from '@dayhaul/core';
+import {createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+import {keepUnlisted, NO_NAMES, withChanges} from './setupLists';
 
 /** The open day is not cached here: its records go into the journal. */
-export type Me = Omit<MeReply, 'openDay'>;
+export type Me = Omit<MeReply, 'openDay' | 'removed' | 'changesOnly'>;
 
 export interface ProfileState {
   me: Me | null;
+  /** Things that records may refer to, though they are not on the lists. */
+  unlisted: Names;
+  /** The vehicle last bound. Only its reading is kept up to date. */
+  followedVehicleId?: string;
   deactivated: boolean;
 }
 
-const initialState: ProfileState = {me: null, deactivated: false};
+interface ProfileAnswer extends Pick<ProfileState, 'followedVehicleId'> {
+  reply: MeReply | MeChangesReply;
+}
+
+const initialState: ProfileState = {
+  me: null,
+  unlisted: NO_NAMES,
+  deactivated: false,
+};
+
+/** An answer with no news leaves the state as it is, so nothing is drawn or written again. */
+function ifChanged(state: ProfileState, next: ProfileState): ProfileState {
+  return copyWithStructuralSharing(state, next);
+}
 
 export const profileSlice = createSlice({
   name: 'profile',
   initialState,
   reducers: {
-    profileLoaded: (_, {payload}: PayloadAction<Me>) => ({
-      me: payload,
-      deactivated: false,
-    }),
+    profileLoaded(state, {payload}: PayloadAction<Me>) {
+      state.me = payload;
+    },
+    profileAnswered(proxy, {payload}: PayloadAction<ProfileAnswer>) {
+      const state = current(proxy);
+      const {reply, followedVehicleId} = payload;
+      const {profile, company, workRule, standardChanges, setupVersion} = reply;
+      const lists = withChanges(reply.changesOnly ? state.me : null, reply);
+      return ifChanged(state, {
+        me: {
+          profile,
+          company,
+          workRule,
+          standardChanges,
+          setupVersion,
+          ...lists,
+        },
+        unlisted: keepUnlisted(lists, [
+          state.unlisted,
+          state.me ?? NO_NAMES,
+          reply.removed,
+        ]),
+        followedVehicleId,
+        deactivated: false,
+      });
+    },
+    namesLearned(proxy, {payload}: PayloadAction<Names>) {
+      const state = current(proxy);
+      return ifChanged(state, {
+        ...state,
+        unlisted: keepUnlisted(state.me ?? NO_NAMES, [state.unlisted, payload]),
+      });
+    },
+    odometersRead(state, {payload}: PayloadAction<Odometer[]>) {
+      const byId = new Map(payload.map(odometer => [odometer.id, odometer]));
+      for (const vehicle of state.me?.vehicles ?? []) {
+        const read = byId.get(vehicle.id);
+        if (read && read.odometerAt >= vehicle.odometerAt) {
+          Object.assign(vehicle, read);
+        }
+      }
+    },
     accountDeactivated(state) {
       state.deactivated = true;
     },
   },
 });
 
-export const {profileLoaded, accountDeactivated} = profileSlice.actions;
+export const {
+  profileLoaded,
+  profileAnswered,
+  namesLearned,
+  odometersRead,
+  accountDeactivated,
+} = profileSlice.actions;

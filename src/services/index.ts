@@ -3,6 +3,7 @@ import type {Session} from '../session/session';
 import {cancelAll} from '../utils/cancelAll';
 import {followOwnThread} from './chat/followOwnThread';
 import {followBoard} from './followBoard';
+import {followCompany} from './followCompany';
 import {keepRunningWhileSending} from './keepRunningWhileSending';
 import {reportStorageLoss} from './reportStorageLoss';
 import {runBackgroundService} from './runBackgroundService';
@@ -16,7 +17,7 @@ type Service = (session: Session) => Cancel;
 
 /** What runs for as long as a session does, whichever screen shows, or none. */
 const SERVICES = {
-  everyone: [keepRunningWhileSending, syncOnReconnect],
+  everyone: [keepRunningWhileSending, syncOnReconnect, followCompany],
   driver: [
     trackLocation,
     warnIfTrackingStops,

@@ -1,5 +1,4 @@
 import {setupListeners} from '@reduxjs/toolkit/query';
-import {api} from '../api/api';
 import type {Cancel} from '../device';
 import {selectOnline} from '../redux/selectors';
 import type {Session} from '../session/session';
@@ -53,10 +52,6 @@ export function syncOnReconnect({
         }),
         // The server hangs up on a deactivated account, and the profile says so.
         socket.on('disconnect', refresh),
-        socket.on('company:changed', () => {
-          refresh();
-          store.dispatch(api.util.invalidateTags(['People', 'Board']));
-        }),
       ),
   );
 }

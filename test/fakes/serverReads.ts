@@ -24,7 +24,10 @@ import {COMPANY} from './ids';
 import type {Request} from './wire';
 
 /** What `GET /me` says besides who is asking. */
-export interface Setup extends Omit<MeReply, 'profile' | 'openDay'> {
+export interface Setup extends Omit<
+  MeReply,
+  'profile' | 'openDay' | 'changesOnly'
+> {
   profile?: Partial<MeReply['profile']>;
 }
 
@@ -35,6 +38,7 @@ export const DEFAULT_SETUP: Setup = {
   vehicles: [],
   templates: [],
   sites: [],
+  removed: {vehicles: [], templates: [], sites: []},
 };
 
 /** A request, with all that the server holds for its caller. */
@@ -68,6 +72,7 @@ function readMe(asked: Asked): MeReply {
       active: true,
       ...setup.profile,
     },
+    changesOnly: false,
     openDay: recordsOf(open ? [open] : []),
   };
 }

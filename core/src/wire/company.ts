@@ -123,9 +123,11 @@ export type Site = SiteInput & {id: string; forEveryone: boolean};
 /** The `code` of an edit that would overwrite what someone else saved after its form was opened. */
 export const CHANGED_MEANWHILE = 'changed_meanwhile';
 
+type MaybeDeleted<Thing> = Thing & {deletedAt?: string | null};
+
 /** What history needs to put names to ids. Deleted things are included. */
 export interface Names {
-  vehicles: Pick<Vehicle, 'id' | 'plate'>[];
-  sites: Pick<Site, 'id' | 'name' | 'lat' | 'lng' | 'radiusM'>[];
+  vehicles: MaybeDeleted<Pick<Vehicle, 'id' | 'plate'>>[];
+  sites: MaybeDeleted<Pick<Site, 'id' | 'name' | 'lat' | 'lng' | 'radiusM'>>[];
   templates: Pick<ChecklistTemplate, 'id' | 'name'>[];
 }

@@ -1,11 +1,23 @@
-import {plateKey, toInstant, type Names, type WorkRecord} from '@dayhaul/core';
-import {sql, type RawBuilder} from 'kysely';
+import {
+  idNamedBy,
+  plateKey,
+  toInstant,
+  siteAt,
+  type Names,
+  type Position,
+  type WorkRecord,
+} from '@dayhaul/core';
+import {sql} from 'kysely';
 import type {Queries} from '../database/open';
+import {readNamesOf} from '../setup/lists';
 import {PLACE_COLUMNS} from '../setup/things';
 
+/** More than the largest radius of a site. */
+const NEAR_DEGREES = 0.02;
+
 /**
- * What the company had at any time from `since` on, and whatever else the records
- * name. Of the vehicles in use, which may be thousands, only those that a bind can mean.
+ * The things that the records name, and of those that the company had at any time
+ * from `since` on, the vehicles that a typed plate can mean and the sites that an event falls in.
  */
 export async function readNames(
   db: Queries,
@@ -13,24 +25,32 @@ export async function readNames(
   since: number,
   records: WorkRecord[],
 ): Promise<Names> {
-  const goneOrNamed = sql`deleted_at >= ${toInstant(since)}
-    or id = any(${records.flatMap(record => idNamedBy(record) ?? [])})`;
-  const those = (others: RawBuilder<unknown>): RawBuilder<boolean> =>
-    sql`company_id = ${companyId} and (${goneOrNamed} or ${others})`;
-  const relevant = those(sql`deleted_at is null`);
-  const bound = those(
-    sql`deleted_at is null and plate_key = any(${records.flatMap(plateKeysIn)})`,
-  );
-  const [vehicles, sites, templates] = await Promise.all([
-    db.selectFrom('vehicles').select(['id', 'plate']).where(bound).execute(),
-    db.selectFrom('sites').select(PLACE_COLUMNS).where(relevant).execute(),
-    db
-      .selectFrom('checklistTemplates')
-      .select(['id', 'name'])
-      .where(relevant)
-      .execute(),
+  const ofThatTime = sql<boolean>`company_id = ${companyId}
+    and (deleted_at is null or deleted_at >= ${toInstant(since)})`;
+  const vehicles = await db
+    .selectFrom('vehicles')
+    .select('id')
+    .where(ofThatTime)
+    .where('plateKey', '=', sql<string>`any(${records.flatMap(plateKeysIn)})`)
+    .execute();
+  const positions = records.flatMap(positionsIn);
+  const nearby = await db
+    .selectFrom([
+      'sites',
+      sql`unnest(${positions.map(({lat}) => lat)}::float8[])`.as('near'),
+    ])
+    .select(PLACE_COLUMNS)
+    .distinct()
+    .where(ofThatTime)
+    .where(
+      sql<boolean>`lat between near - ${NEAR_DEGREES} and near + ${NEAR_DEGREES}`,
+    )
+    .execute();
+  return readNamesOf(db, companyId, [
+    ...records.flatMap(record => idNamedBy(record) ?? []),
+    ...vehicles.map(({id}) => id),
+    ...positions.flatMap(position => siteAt(position, nearby)?.id ?? []),
   ]);
-  return {vehicles, sites, templates};
 }
 
 function plateKeysIn({kind, payload}: WorkRecord): string[] {
@@ -39,15 +59,8 @@ function plateKeysIn({kind, payload}: WorkRecord): string[] {
     : [];
 }
 
-function idNamedBy({kind, payload}: WorkRecord): string | undefined {
-  switch (kind) {
-    case 'event':
-      return payload.bind?.vehicleId;
-    case 'checklist':
-      return payload.templateId;
-    case 'visit':
-      return payload.siteId;
-    case 'trip_end':
-      return undefined;
-  }
+function positionsIn({kind, payload}: WorkRecord): Position[] {
+  return kind === 'event' && payload.lat !== null && payload.lng !== null
+    ? [{lat: payload.lat, lng: payload.lng}]
+    : [];
 }

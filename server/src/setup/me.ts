@@ -1,85 +1,123 @@
-import {Readable} from 'node:stream';
-import type {MeReply, Site} from '@dayhaul/core';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {
+  idsIn,
+  meQuery,
+  type MeChangesReply,
+  type MeReply,
+  type Names,
+  type OdometersReply,
+  type SetupLists,
+} from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
-import {sql} from 'kysely';
-import type {Database} from '../database/open';
-import {allow} from '../http/access';
+import pLimit from 'p-limit';
+import type {Caller} from '../accounts/sessions';
+import type {Queries} from '../database/open';
+import {allow, queryOf} from '../http/access';
 import {readOpenJourney} from '../journal/records';
 import type {Services} from '../services';
+import {readChangedIds, readSetupVersion} from './changes';
 import {readCompany} from './company';
+import {asSeenBy, readLists, readNamesOf} from './lists';
 import {sharedRead} from './sharedRead';
-import {inUseAt, PLACE_COLUMNS, TEMPLATE_COLUMNS, toSite} from './things';
+import {inUseAt} from './things';
 
-interface Setup extends Omit<MeReply, 'profile' | 'vehicles' | 'openDay'> {
-  /** Half a megabyte for 2,000 trucks, so replies share these bytes. */
-  vehiclesJson: Buffer;
-}
+/** A large company's lists take megabytes of memory until they are compressed and sent. */
+const WHOLE_REPLIES_AT_ONCE = 16;
+/** A phone on a slow link holds its place no longer than this. */
+const LONGEST_SENDING_MS = 2_000;
 
 export function meRoute(app: FastifyInstance, {db}: Services): void {
   // After an outage or an edit, all of a company's phones ask at once.
-  const setupOf = sharedRead(companyId => readSetup(db, companyId));
+  const headOf = sharedRead(async companyId => ({
+    setupVersion: await readSetupVersion(db, companyId),
+    ...(await readCompany(db, companyId)),
+  }));
+  const listsOf = sharedRead(async companyId => ({
+    all: await readLists(db, companyId),
+    deletedVehicles: await readDeletedVehicles(db, companyId),
+  }));
+  const inTurn = pLimit(WHOLE_REPLIES_AT_ONCE);
 
-  app.get('/me', allow('member'), async ({caller}, reply) => {
+  app.get('/me', allow('member'), async (request, reply) => {
+    const {caller} = request;
     const {id, companyId, role, fullName, email, active} = caller;
-    const [{vehiclesJson, sites, ...setup}, openDay] = await Promise.all([
-      setupOf(companyId),
-      readOpenJourney(db, id),
-    ]);
-    const rest: Omit<MeReply, 'vehicles'> = {
+    const {since, include} = meQuery.parse(queryOf(request));
+    // The version is read before the lists, so they are never older than it says.
+    const head = {
       profile: {id, companyId, role, fullName, email, active},
-      ...setup,
-      sites: role === 'driver' ? sites.map(site => asSeenBy(id, site)) : sites,
-      openDay,
+      ...(await headOf(companyId)),
     };
-    const opening = `${JSON.stringify(rest).slice(0, -1)},"vehicles":`;
-    reply.type('application/json; charset=utf-8');
-    return Readable.from([opening, vehiclesJson, '}']);
+
+    const changedIds = since && (await readChangedIds(db, caller, since));
+    if (changedIds) {
+      const ids = [...changedIds, ...include];
+      const lists = asSeenBy(caller, await readLists(db, companyId, ids));
+      return {
+        ...head,
+        ...lists,
+        removed: await readUnlisted(db, caller, ids, lists),
+        changesOnly: true,
+      } satisfies MeChangesReply;
+    }
+
+    await inTurn(async () => {
+      const {all, deletedVehicles} = await listsOf(companyId);
+      const lists = asSeenBy(caller, all);
+      const unlisted = await readUnlisted(db, caller, include, lists);
+      reply.send({
+        ...head,
+        ...lists,
+        removed: {...unlisted, vehicles: deletedVehicles},
+        changesOnly: false,
+        openDay: await readOpenJourney(db, id),
+      } satisfies MeReply);
+      await Promise.race([
+        reply,
+        sleep(LONGEST_SENDING_MS, null, {ref: false}),
+      ]);
+    });
+    return reply;
   });
+
+  // Trip ends move these all day, so they are no change to the lists.
+  app.get(
+    '/odometers',
+    allow('supervisor'),
+    async ({caller}): Promise<OdometersReply> => ({
+      odometers: await db
+        .selectFrom('vehicles')
+        .select(['id', 'startOdometer', 'odometerAt'])
+        .where(inUseAt(caller.companyId))
+        .orderBy('id')
+        .execute(),
+    }),
+  );
 }
 
-async function readSetup(db: Database, companyId: string): Promise<Setup> {
-  const inUse = inUseAt(companyId);
-  const [company, vehiclesJson, templates, sites] = await Promise.all([
-    readCompany(db, companyId),
-    readVehiclesJson(db, companyId),
-    db
-      .selectFrom('checklistTemplates')
-      .select(TEMPLATE_COLUMNS)
-      .where(inUse)
-      .orderBy('name')
-      .execute(),
-    db
-      .selectFrom('sites')
-      .select([...PLACE_COLUMNS, 'assignments'])
-      .where(inUse)
-      .orderBy('name')
-      .execute(),
-  ]);
-  return {
-    ...company,
-    vehiclesJson,
-    templates,
-    sites: sites.map(toSite),
-  };
+function readUnlisted(
+  db: Queries,
+  {companyId}: Caller,
+  ids: string[],
+  lists: SetupLists,
+): Promise<Names> {
+  const listed = idsIn(lists);
+  return readNamesOf(
+    db,
+    companyId,
+    ids.filter(id => !listed.has(id)),
+  );
 }
 
-/** PostgreSQL writes the `Vehicle[]`, since parsing thousands of rows here would hold up every other call. */
-async function readVehiclesJson(
-  db: Database,
+/** Their codes may still be on the trucks. */
+function readDeletedVehicles(
+  db: Queries,
   companyId: string,
-): Promise<Buffer> {
-  const [{json}] = await db.prepared(sql<{json: string}>`
-    select array_to_json(array(select vehicle from (
-      select id, plate, qr_payload as "qrPayload", start_odometer as "startOdometer",
-        to_char(odometer_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "odometerAt"
-      from vehicles where ${inUseAt(companyId)}
-    ) vehicle order by plate))::text as json`);
-  return Buffer.from(json);
-}
-
-function asSeenBy(driverId: string, site: Site): Site {
-  return {
-    ...site,
-    assignments: site.assignments.filter(own => own.driverId === driverId),
-  };
+): Promise<Names['vehicles']> {
+  return db
+    .selectFrom('vehicles')
+    .select(['id', 'plate', 'deletedAt'])
+    .where('companyId', '=', companyId)
+    .where('deletedAt', 'is not', null)
+    .orderBy('deletedAt')
+    .execute();
 }

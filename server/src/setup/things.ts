@@ -19,3 +19,7 @@ export function inUseAt(companyId: string): RawBuilder<boolean> {
 export function toSite(site: Omit<Site, 'forEveryone'>): Site {
   return {...site, forEveryone: site.assignments.length === 0};
 }
+
+export function idAmong(ids: string[]): RawBuilder<boolean> {
+  return sql`id = any(${ids})`;
+}

@@ -76,6 +76,7 @@ export const setup = {
       'Add depots and customers, and visits are recorded as drivers come and go.',
     summary: '{{position}} · {{radius, number}} m',
     forEveryone: 'Every driver',
+    forNobody: "On nobody's list",
     assigned_one: '{{count}} driver',
     assigned_other: '{{count}} drivers',
     name: 'Name',

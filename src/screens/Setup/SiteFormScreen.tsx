@@ -25,10 +25,16 @@ export function SiteFormScreen({
       radiusM: String(existing?.radiusM ?? DEFAULT_RADIUS_M),
       assignments: existing?.assignments ?? [],
     },
-    async site => {
-      showSaved(await saveSite({id, ...site}).unwrap());
+    async (site, base) => {
+      // The field shows a rounded position, which must not pass for an edit.
+      const {lat, lng} =
+        existing && formatPosition(existing) === formatPosition(site)
+          ? existing
+          : site;
+      showSaved(await saveSite({id, ...site, lat, lng, base}).unwrap());
       return {message: t('setup.saved', {name: site.name})};
     },
+    existing,
   );
 
   return (

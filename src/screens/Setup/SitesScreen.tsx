@@ -1,8 +1,11 @@
-import {formatPosition, type Site} from '@dayhaul/core';
+import {dateIn, formatPosition, MINUTE_MS, type Site} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
+import {selectBoard} from '../../api/board';
 import {ListRow, Tag} from '../../components';
-import {useMe} from '../../hooks/useStore';
+import {useNow} from '../../hooks/useNow';
+import {useAppSelector, useMe} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/routes';
 import {ListScreen} from './components/ListScreen';
 
@@ -10,14 +13,32 @@ export function SitesScreen({
   navigation,
 }: RootScreenProps<'Sites'>): ReactElement {
   const {t} = useTranslation();
-  const {sites} = useMe();
+  const {sites, company} = useMe();
+  const today = dateIn(company.timezone, useNow(MINUTE_MS));
+  const deactivated = useAppSelector(
+    state =>
+      selectBoard(state)
+        .data?.filter(({active}) => !active)
+        .map(({driverId}) => driverId),
+    shallowEqual,
+  );
 
-  const audienceOf = ({forEveryone, assignments}: Site): string =>
-    forEveryone
-      ? t('setup.sites.forEveryone')
-      : t('setup.sites.assigned', {
-          count: new Set(assignments.map(({driverId}) => driverId)).size,
-        });
+  function renderAudience({forEveryone, assignments}: Site): ReactElement {
+    if (forEveryone) {
+      return <Tag icon="people" label={t('setup.sites.forEveryone')} />;
+    }
+    const count = new Set(
+      assignments
+        .filter(({date}) => (date ?? today) >= today)
+        .map(({driverId}) => driverId)
+        .filter(driverId => !deactivated?.includes(driverId)),
+    ).size;
+    return count > 0 ? (
+      <Tag icon="people" label={t('setup.sites.assigned', {count})} />
+    ) : (
+      <Tag icon="people" tone="amber" label={t('setup.sites.forNobody')} />
+    );
+  }
 
   return (
     <ListScreen
@@ -34,7 +55,7 @@ export function SitesScreen({
             radius: site.radiusM,
           })}
           onPress={() => navigation.navigate('SiteForm', site)}>
-          <Tag icon="people" label={audienceOf(site)} />
+          {renderAudience(site)}
         </ListRow>
       )}
       onAdd={() => navigation.navigate('SiteForm')}

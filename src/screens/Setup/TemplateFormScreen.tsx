@@ -21,10 +21,11 @@ export function TemplateFormScreen({
   const {control, finish, ...form} = useSetupForm(
     templateSchema,
     existing ?? {name: '', moment: 'start_day', items: [firstItem]},
-    async template => {
-      showSaved(await saveTemplate({id, ...template}).unwrap());
+    async (template, base) => {
+      showSaved(await saveTemplate({id, ...template, base}).unwrap());
       return {message: t('setup.saved', {name: template.name})};
     },
+    existing,
   );
   const moment = useController({control, name: 'moment'}).field;
 

@@ -24,14 +24,16 @@ export function VehicleFormScreen({
       plate: existing?.plate ?? '',
       startOdometer: String(existing?.startOdometer ?? ''),
     },
-    async ({plate, startOdometer: typed}) => {
+    async ({plate, startOdometer}, base) => {
       if (!(await confirmPlate(plate))) {
         return null;
       }
-      // A reading left as it was must not undo a newer one.
-      const startOdometer =
-        typed === existing?.startOdometer ? undefined : typed;
-      const saved = await saveVehicle({id, plate, startOdometer}).unwrap();
+      const saved = await saveVehicle({
+        id,
+        plate,
+        startOdometer,
+        base,
+      }).unwrap();
       showSaved(saved);
       return {
         message: t('setup.saved', {name: plate}),
@@ -40,6 +42,7 @@ export function VehicleFormScreen({
           : () => navigation.replace('Vehicle', saved),
       };
     },
+    existing,
   );
 
   return (

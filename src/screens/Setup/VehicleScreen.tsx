@@ -1,34 +1,28 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type Svg from 'react-native-svg';
 import {Button, IconButton, Screen, Text} from '../../components';
 import {useSession} from '../../context/SessionContext';
-import {useMe} from '../../hooks/useStore';
 import {useTask} from '../../hooks/useTask';
 import {formatKm} from '../../i18n/format';
 import type {RootScreenProps} from '../../navigation/routes';
-import {VehicleLabel} from './components/VehicleLabel';
+import {toPng, VehicleLabel} from './components/VehicleLabel';
+import {useCurrentVehicles} from './useCurrentVehicles';
 
 export function VehicleScreen({
   navigation,
   route,
 }: RootScreenProps<'Vehicle'>): ReactElement {
   const {t} = useTranslation();
-  const {device, refresh} = useSession();
+  const {device} = useSession();
   const vehicle =
-    useMe().vehicles.find(({id}) => id === route.params.id) ?? route.params;
+    useCurrentVehicles().find(({id}) => id === route.params.id) ?? route.params;
   const label = useRef<Svg>(null);
-  // Trip ends move the odometer without announcing a change.
-  useFocusEffect(refresh);
 
   const sharing = useTask(async () => {
-    const png = await new Promise<string>(resolve =>
-      label.current?.toDataURL(resolve),
-    );
     await device.sharing.sharePng(
-      png,
+      await toPng(label.current),
       vehicle.plate.replace(/[^\p{L}\p{N}]+/gu, '-'),
     );
   });

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {ListRow} from '../../components';
-import {useMe} from '../../hooks/useStore';
 import {formatKm} from '../../i18n/format';
 import type {RootScreenProps} from '../../navigation/routes';
 import {ListScreen} from './components/ListScreen';
+import {useCurrentVehicles} from './useCurrentVehicles';
 
 export function VehiclesScreen({
   navigation,
 }: RootScreenProps<'Vehicles'>): ReactElement {
-  const {vehicles} = useMe();
+  const vehicles = useCurrentVehicles();
   return (
     <ListScreen
       subject="vehicles"

@@ -31,11 +31,12 @@ export function WorkRulesScreen(): ReactElement {
       ),
       overtimeAlert: workRule.overtimeAlert,
     },
-    async rule => {
-      const saved = await saveWorkRule(rule).unwrap();
+    async (rule, base) => {
+      const saved = await saveWorkRule({...rule, base}).unwrap();
       showChange(() => ({workRule: saved}));
       return {message: t('setup.saved', {name: t('setup.rules.title')})};
     },
+    workRule,
   );
   const typed = useWatch({control});
   const alert = useController({control, name: 'overtimeAlert'}).field;

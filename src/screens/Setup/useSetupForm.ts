@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import type {DefaultValues, FieldValues} from 'react-hook-form';
+import {get, type DefaultValues, type FieldValues} from 'react-hook-form';
 import type {z} from 'zod';
 import {useToast} from '../../context/ToastContext';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useServerForm, type ServerForm} from '../../hooks/useServerForm';
+import {useEditBase} from './useEditBase';
 
 export interface SaveConfirmation {
   message: string;
@@ -22,12 +23,20 @@ interface SetupForm<Typed extends FieldValues, Clean> extends ServerForm<
 export function useSetupForm<Typed extends FieldValues, Clean>(
   schema: z.ZodType<Clean, Typed>,
   defaultValues: NoInfer<DefaultValues<Typed>>,
-  save: (values: Clean) => Promise<SaveConfirmation | null>,
+  save: (values: Clean, base?: object) => Promise<SaveConfirmation | null>,
+  existing?: object,
 ): SetupForm<Typed, Clean> {
   const navigation = useNavigation();
   const toast = useToast();
+  const {base, noteFailure} = useEditBase(
+    existing,
+    name => typeof get(defaultValues, name) === 'string',
+  );
   const form = useServerForm(schema, defaultValues, async values => {
-    const confirmation = await save(values);
+    const confirmation = await save(values, base).catch((error: unknown) => {
+      noteFailure(error);
+      throw error;
+    });
     if (confirmation) {
       finish(confirmation);
     }

@@ -14,7 +14,9 @@ import {
   useRefetchOnNews,
   type Sources,
 } from '../../hooks/useHistory';
-import {useMe} from '../../hooks/useStore';
+import {useAppSelector, useMe} from '../../hooks/useStore';
+import {selectNames} from '../../redux/names';
+import {namesLearned} from '../../redux/profileSlice';
 import {ignoreStorageFailure} from '../../storage/disk';
 
 interface Timeline {
@@ -29,8 +31,9 @@ export function useTimeline(
   date: string,
   now: number,
 ): Timeline {
-  const {outbox, userId} = useSession();
+  const {outbox, store, userId} = useSession();
   const me = useMe();
+  const names = useAppSelector(selectNames);
   const held = useHeldRecords(driverId, date, date);
   const query = useTimelineQuery({driverId, date});
   const reply = query.currentData;
@@ -42,6 +45,12 @@ export function useTimeline(
       outbox.adopt(reply.records).catch(ignoreStorageFailure);
     }
   }, [outbox, userId, driverId, reply]);
+
+  useEffect(() => {
+    if (reply) {
+      store.dispatch(namesLearned(reply.names));
+    }
+  }, [store, reply]);
 
   const journeys = useMemo(
     () =>
@@ -57,28 +66,13 @@ export function useTimeline(
     timezone: me.company.timezone,
     standardChanges: me.standardChanges,
     flags: reply?.flags ?? {},
-    names: {
-      vehicles: mergeById(me.vehicles, reply?.names.vehicles),
-      sites: mergeById(me.sites, reply?.names.sites),
-      templates: mergeById(me.templates, reply?.names.templates),
-    },
+    names,
   };
   return {
     entries: withoutSwitchOvers(timelineOn(date, journeys, context)),
     totals: totalsOn(date, journeys, context),
     sources: sourcesOf(held, query),
   };
-}
-
-function mergeById<Named extends {id: string}>(
-  cached: Named[],
-  fetched: Named[] = [],
-): Named[] {
-  return [
-    ...new Map(
-      [...cached, ...fetched].map(named => [named.id, named]),
-    ).values(),
-  ];
 }
 
 /** Switching activity passes through `working` in no time, which is one tap and so one row. */

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
-import {useState, type ReactElement} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -44,6 +44,7 @@ export function ListScreen<Thing extends {id: string}>({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
+  const list = useRef<FlashListRef<Thing>>(null);
   const frame = {
     title: t(`setup.${subject}.title`),
     onBack: navigation.goBack,
@@ -67,6 +68,11 @@ export function ListScreen<Thing extends {id: string}>({
     );
   }
 
+  function searchFor(text: string): void {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+    setSearch(text);
+  }
+
   const shown = things
     .filter(thing => matchesSearch(nameOf(thing), search))
     .sort(
@@ -78,10 +84,11 @@ export function ListScreen<Thing extends {id: string}>({
       <View style={styles.top}>
         <OfflineNotice />
         {(things.length > MOST_WITHOUT_SEARCH || search !== '') && (
-          <SearchField value={search} onChange={setSearch} />
+          <SearchField value={search} onChange={searchFor} />
         )}
       </View>
       <FlashList
+        ref={list}
         data={shown}
         keyExtractor={thing => thing.id}
         renderItem={({item}) => (
