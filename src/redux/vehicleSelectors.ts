@@ -1,4 +1,4 @@
-import {boundVehicle, DAY_MS, startReading} from '@dayhaul/core';
+import {boundVehicle, DAY_MS, startReading, type Bind} from '@dayhaul/core';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectJourneys, selectOpenJourney} from './selectors';
 import type {RootState} from './store';
@@ -34,3 +34,13 @@ export const selectStartReading = createSelector(
     return startReading(journey.bind, me.vehicles, journeys, trustedFrom);
   },
 );
+
+/** Undefined unless the company has deleted the bound vehicle. */
+export function selectDeletedPlate(
+  state: RootState,
+  bind: Bind | null,
+): string | undefined {
+  return state.profile.unlisted.vehicles.find(
+    ({id, deletedAt}) => deletedAt && id === bind?.vehicleId,
+  )?.plate;
+}

@@ -198,11 +198,15 @@ function stampDetails(
 ): Omit<EntryDetails, 'type'> {
   const {lat, lng, gpsWeak, note = null} = payload;
   const position = lat === null || lng === null ? null : {lat, lng};
+  const sites = names.sites.filter(
+    ({deletedAt}) =>
+      !deletedAt || Date.parse(deletedAt) >= Date.parse(payload.at),
+  );
   return {
     note,
     position,
     gpsWeak,
-    siteName: (position && siteAt(position, names.sites)?.name) ?? null,
+    siteName: (position && siteAt(position, sites)?.name) ?? null,
   };
 }
 

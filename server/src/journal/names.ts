@@ -49,7 +49,9 @@ export async function readNames(
   return readNamesOf(db, companyId, [
     ...records.flatMap(record => idNamedBy(record) ?? []),
     ...vehicles.map(({id}) => id),
-    ...positions.flatMap(position => siteAt(position, nearby)?.id ?? []),
+    ...nearby
+      .filter(site => positions.some(position => siteAt(position, [site])))
+      .map(({id}) => id),
   ]);
 }
 

@@ -5,6 +5,20 @@ export const bind = {
   scanHint: 'Point the camera at the QR code on the plate',
   cannotScan: "Can't scan",
   foreignCode: "This is not one of your company's vehicle codes",
+  removed: {
+    tag: 'Removed',
+    title: '{{plate}} has been removed',
+    message:
+      'It is no longer on your company’s list. You can still drive it, and your supervisor is told.',
+    confirm: 'Use it anyway',
+  },
+  oldCode: {
+    title: 'This is an old code for {{plate}}',
+    message:
+      'Your company removed this vehicle and added it again. Ask your supervisor to print its new code.',
+    confirm: 'Use this vehicle',
+  },
+  scanAnother: 'Scan another',
   formTitle: 'Enter the plate',
   scan: 'Try scanning again',
   cameraDenied: 'Camera access is off, so type the plate instead.',

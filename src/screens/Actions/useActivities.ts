@@ -1,12 +1,11 @@
-import {startReading, type Activity, type TapOf} from '@dayhaul/core';
-import {createSelector} from '@reduxjs/toolkit';
+import type {Activity, TapOf} from '@dayhaul/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMayWork} from '../../hooks/useMayWork';
 import {useRecord} from '../../hooks/useRecord';
 import {useAppSelector} from '../../hooks/useStore';
-import {selectJourneys, selectOpenJourney} from '../../redux/selectors';
-import type {RootState} from '../../redux/store';
+import {selectOpenJourney} from '../../redux/selectors';
+import {selectStartReading} from '../../redux/vehicleSelectors';
 
 export type SheetPage = 'menu' | 'note' | 'odometer';
 
@@ -23,20 +22,12 @@ export interface Activities {
   end(): void;
 }
 
-const selectReading = createSelector(
-  selectOpenJourney,
-  selectJourneys,
-  (state: RootState) => state.profile.me?.vehicles,
-  (journey, journeys, vehicles = []) =>
-    journey?.bind ? startReading(journey.bind, vehicles, journeys) : null,
-);
-
 /** Starts and ends activities, with an `ActionSheet` for those that need typing. */
 export function useActivities(): Activities {
   const {t} = useTranslation();
   const record = useRecord();
   const mayWork = useMayWork();
-  const reading = useAppSelector(selectReading);
+  const reading = useAppSelector(selectStartReading);
   const onTrip = useAppSelector(state =>
     Boolean(selectOpenJourney(state)?.openTrip),
   );

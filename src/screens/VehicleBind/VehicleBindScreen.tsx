@@ -16,9 +16,11 @@ import {useAppDispatch, useAppSelector, useMe} from '../../hooks/useStore';
 import type {RootScreenProps} from '../../navigation/routes';
 import {startingDayChanged} from '../../redux/locationSlice';
 import {selectOpenJourney} from '../../redux/selectors';
+import {selectDeletedPlate} from '../../redux/vehicleSelectors';
 import {useChecklistNext} from '../Checklist/useChecklistNext';
 import {PlateForm} from './components/PlateForm';
 import {PlateScanner} from './components/PlateScanner';
+import {useConfirmCode} from './useConfirmCode';
 
 export function VehicleBindScreen({
   navigation,
@@ -31,7 +33,11 @@ export function VehicleBindScreen({
   const {vehicles, templates} = useMe();
   const changing = route.params?.changing;
   const [journey] = useState(useAppSelector(selectOpenJourney));
+  const deletedPlate = useAppSelector(
+    state => journey && selectDeletedPlate(state, journey.bind),
+  );
   const goOn = useChecklistNext('start_day');
+  const confirmCode = useConfirmCode();
   const camera = usePermission('camera', 'ask');
   const [id] = useState(() => newId());
   const [way, setWay] = useState<'scan' | 'type' | 'camera_fault'>('scan');
@@ -48,6 +54,7 @@ export function VehicleBindScreen({
     if (
       changing &&
       journey?.bind &&
+      !deletedPlate &&
       plate === plateOf(journey.bind, vehicles)
     ) {
       toast.success(t('bind.unchanged', {plate}));
@@ -74,7 +81,9 @@ export function VehicleBindScreen({
   if (camera.granted && way === 'scan') {
     return (
       <PlateScanner
-        onBind={startJourney}
+        onBind={scanned =>
+          confirmCode(scanned).then(bind => bind && startJourney(bind))
+        }
         onBack={navigation.goBack}
         onCannotScan={() => setWay('type')}
         onUnavailable={() => setWay('camera_fault')}

@@ -5,8 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Tag, Text} from '../../../components';
 import {useMayWork} from '../../../hooks/useMayWork';
-import {useMe} from '../../../hooks/useStore';
+import {useAppSelector, useMe} from '../../../hooks/useStore';
 import {formatKm, formatMoment} from '../../../i18n/format';
+import {selectDeletedPlate} from '../../../redux/vehicleSelectors';
 import {space, themedStyles} from '../../../theme';
 import type {Activities} from '../../Actions/useActivities';
 import {ChangeVehicleButton} from '../../VehicleBind/ChangeVehicleButton';
@@ -29,7 +30,8 @@ export function VehicleRow({
   const mayWork = useMayWork();
   const {bind, openTrip} = journey;
   const {vehicles, company} = useMe();
-  const plate = bind && plateOf(bind, vehicles);
+  const deletedPlate = useAppSelector(state => selectDeletedPlate(state, bind));
+  const plate = deletedPlate ?? (bind && plateOf(bind, vehicles));
   const unverified = bind && !bind.vehicleId && !boundVehicle(bind, vehicles);
   const betweenTrips =
     reading === null
@@ -41,6 +43,7 @@ export function VehicleRow({
       <View style={[styles.row, styles.wrapping]}>
         <Plate plate={plate} />
         {unverified && <Tag tone="amber" label={t('home.unverified')} />}
+        {deletedPlate && <Tag tone="amber" label={t('bind.removed.tag')} />}
         <View style={styles.action}>
           {openTrip ? (
             <Button
