@@ -2,7 +2,14 @@ import {MINUTE_MS} from '@dayhaul/core';
 import {newLogin} from '../../server/test/support';
 import {expect, test} from './support';
 import {expectState, swipe} from './support/driverSteps';
-import {field, fillIn, logOut, press, signIn} from './support/forms';
+import {
+  answerDialog,
+  field,
+  fillIn,
+  logOut,
+  press,
+  signIn,
+} from './support/forms';
 
 test('check 1: a new company adds a vehicle and invites a driver, who scans its code and starts the day', async ({
   mail,
@@ -20,7 +27,7 @@ test('check 1: a new company adds a vehicle and invites a driver, who scans its 
     'Your name': 'ليلى حداد',
     'E-mail': founder.email,
     'New password': founder.password,
-    Timezone: 'São Paulo',
+    Timezone: 'Curitiba',
   });
   await office.inspect('sign-up');
   await press(office.page, /^America\/Sao_Paulo/);
@@ -31,6 +38,13 @@ test('check 1: a new company adds a vehicle and invites a driver, who scans its 
     'The e-mail could not be sent',
   );
   await press(office.page, 'Send code');
+  const discarded = await mail.codeFor(founder.email);
+  await expect(field(office.page, 'Code')).toBeVisible();
+  await press(office.page, 'Back');
+  await press(office.page, 'Send code');
+  await fillIn(office.page, {Code: discarded});
+  await press(office.page, 'Create company');
+  await expect(office.page.getByRole('alert')).toContainText('newest e-mail');
   const code = await mail.codeFor(founder.email);
   await fillIn(office.page, {Code: `${code.slice(0, 3)} ${code.slice(3)}`});
   await office.inspect('sign-up-code');
@@ -117,7 +131,12 @@ test('sign-in names what is wrong, keeps what was typed and offers a retry', asy
   await phone.inspect('sign-in-offline');
 
   await phone.goOnline();
+  const profile = ({pathname}: URL) => pathname === '/me';
+  await page.route(profile, route => route.abort());
   await press(page, 'Retry');
+  await press(page, 'Back to sign-in');
+  await page.unroute(profile);
+  await signIn(page, {email, password});
   await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
 });
 
@@ -183,4 +202,39 @@ test('a forgotten password is reset with the newest mailed code, which signs oth
   await expect(other.page.getByText('Your session has ended')).toBeVisible();
   await signIn(other.page, {email, password});
   await expect(other.page.getByRole('tab', {name: 'Home'})).toBeVisible();
+});
+
+test('a supervisor corrects a name, and is asked before adding a look-alike plate', async ({
+  company,
+  openPhone,
+}) => {
+  const office = await openPhone({as: company.supervisor});
+  const {page} = office;
+  const me = () => company.driver.ok('GET', '/me');
+  await page.getByRole('tab', {name: 'Setup'}).click();
+  await press(page, /^People/);
+  await press(page, /^Ana Silva/);
+  await press(page, 'Edit name');
+  await fillIn(page, {'Full name': 'Anna da Silva'});
+  await office.inspect('rename');
+  await press(page, 'Save');
+  await expect(
+    page.getByRole('button', {name: /^Anna da Silva/}),
+  ).toBeVisible();
+  expect((await me()).profile.fullName).toBe('Anna da Silva');
+  await press(page, 'Back');
+
+  await press(page, /^Vehicles/);
+  await press(page, 'Add vehicle');
+  await fillIn(page, {Plate: 'ABC1D23', Odometer: '0'});
+  await press(page, 'Save');
+  await expect(page.getByRole('alertdialog')).toContainText('ABC-1D23');
+  await office.inspect('plate-alike');
+  await answerDialog(page, 'Cancel');
+  await press(page, 'Save');
+  expect((await me()).vehicles).toHaveLength(1);
+  await answerDialog(page, 'Save anyway');
+  await expect(
+    page.getByRole('img', {name: 'QR code for ABC1D23'}),
+  ).toBeVisible();
 });

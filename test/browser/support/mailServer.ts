@@ -7,7 +7,7 @@ import {createMailbox} from '../../../server/test/support';
 export type MailServer = Awaited<ReturnType<typeof startMailServer>>;
 
 /** A real SMTP server on this machine, which keeps what it receives. */
-export async function startMailServer() {
+export async function startMailServer(smtpOptions = {}) {
   const mailbox = createMailbox();
   const refused = new Set<string>();
   const server = new SMTPServer({
@@ -22,6 +22,7 @@ export async function startMailServer() {
         )
         .then(() => done(), done);
     },
+    ...smtpOptions,
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
