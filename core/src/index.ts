@@ -3,6 +3,8 @@ export * from './geofence';
 export * from './groupBy';
 export * from './input/driverForms';
 export * from './input/earlierEnd';
+export * from './input/email';
+export * from './input/foldText';
 export * from './input/numbers';
 export * from './input/position';
 export * from './input/setupForms';

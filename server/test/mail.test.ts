@@ -63,6 +63,14 @@ test.each([
   },
 );
 
+test('a relay with no TLS is used when the address says so', async () => {
+  const {logins} = await mailThrough('requireTLS=false', {
+    disabledCommands: ['STARTTLS'],
+  });
+  await server.ok('POST', '/auth/signup', signUpForm());
+  expect(logins).toEqual([{username: LOGIN.username, secure: false}]);
+});
+
 test.each([
   ['offers no STARTTLS', TRUSTED, {disabledCommands: ['STARTTLS']}, 0],
   [

@@ -140,6 +140,3 @@ export interface PeopleReply {
   users: Profile[];
   invites: Invite[];
 }
-
-export * from '../input/email';
-export * from '../input/foldText';
