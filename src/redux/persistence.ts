@@ -1,53 +1,65 @@
 import type {Reducer} from '@reduxjs/toolkit';
 import {persistReducer, type PersistConfig, type Storage} from 'redux-persist';
-import type {Outbox} from '../outbox';
+import type {Outbox, OutboxView} from '../outbox';
 import {ignoreStorageFailure} from '../storage/disk';
 import type {StoredValueKey, StoredValues} from '../storage/storedValues';
 
 export const PROFILE_KEY: StoredValueKey = 'cache/profile';
 export const SETTINGS_KEY: StoredValueKey = 'state/settings';
-export const WORKDAY_KEY: StoredValueKey = 'state/workday';
 
-/**
- * redux-persist writes empty state over a row that it failed to read. This
- * engine exists only after a good read, so that cannot happen.
- */
-export async function storedValueEngine(
-  storedValues: StoredValues,
-  name: StoredValueKey,
-): Promise<Storage & {retryFailedWrite(): void}> {
-  const stored = await storedValues.read(name);
-  let newest: unknown;
-  let failed = false;
+/** Keeps slices of the store among the user's stored values. */
+export class StoredSlices {
+  private readonly storedValues: StoredValues;
+  private readonly newest = new Map<StoredValueKey, unknown>();
+  private readonly failed = new Set<StoredValueKey>();
 
-  async function write(state: unknown): Promise<void> {
-    newest = state;
-    failed = false;
-    await storedValues.write(name, state).catch(error => {
-      ignoreStorageFailure(error);
-      failed = true;
-    });
+  constructor(storedValues: StoredValues) {
+    this.storedValues = storedValues;
   }
 
-  return {
-    getItem: async () => stored,
-    setItem: (_, state) => write(state),
-    removeItem: () => storedValues.remove(name),
-    // redux-persist would try again only when this slice changes.
-    retryFailedWrite: () => failed && write(newest),
+  /** Reads first, and rejects when that fails: redux-persist would write empty state over the row. */
+  async persist<State>(
+    key: StoredValueKey,
+    reducer: Reducer<State>,
+  ): Promise<Reducer<State>> {
+    const stored = await this.storedValues.read(key);
+    const engine: Storage = {
+      getItem: async () => stored,
+      setItem: (_, state) => this.write(key, state),
+      removeItem: () => this.storedValues.remove(key),
+    };
+    return persisted(key, engine, reducer);
+  }
+
+  /** redux-persist would try again only when that slice changes. */
+  retryFailedWrites = (): void => {
+    this.failed.forEach(key => this.write(key, this.newest.get(key)));
   };
+
+  private async write(key: StoredValueKey, state: unknown): Promise<void> {
+    this.newest.set(key, state);
+    this.failed.delete(key);
+    await this.storedValues.write(key, state).catch(error => {
+      ignoreStorageFailure(error);
+      this.failed.add(key);
+    });
+  }
 }
 
 /** Only rehydrates: the outbox has written every row before the store hears of it. */
-export function outboxEngine(outbox: Outbox): Storage {
-  return {
+export function persistOutbox(
+  outbox: Outbox,
+  reducer: Reducer<OutboxView>,
+): Reducer<OutboxView> {
+  const engine: Storage = {
     getItem: async () => outbox.view(),
     setItem: async () => {},
     removeItem: async () => {},
   };
+  return persisted('outbox', engine, reducer);
 }
 
-export function persisted<State>(
+function persisted<State>(
   key: string,
   storage: Storage,
   reducer: Reducer<State>,

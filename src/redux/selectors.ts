@@ -1,6 +1,6 @@
 import {findOpenJourney, type Journey} from '@dayhaul/core';
 import {createSelector} from '@reduxjs/toolkit';
-import type {Entry, OutboxStatus} from '../outbox';
+import type {Entry, OutboxStatus, OutboxView} from '../outbox';
 import type {RootState} from './store';
 
 /** The user's recent and open journeys, and any that a screen has loaded, oldest first. */
@@ -11,6 +11,8 @@ export const selectOpenJourney = createSelector(
   selectJourneys,
   (journeys): Journey | null => findOpenJourney(journeys),
 );
+
+export const selectOutbox = (state: RootState): OutboxView => state.outbox;
 
 export const selectOutboxStatus = (state: RootState): OutboxStatus =>
   state.outbox.status;

@@ -5,24 +5,24 @@ import {
   type Action,
   type EnhancedStore,
   type StateFromReducersMapObject,
+  type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import type {AxiosInstance} from 'axios';
 import {persistStore} from 'redux-persist';
 import {api, type ApiExtra} from '../api/api';
 import type {Cancel, Logger} from '../device';
 import type {Outbox} from '../outbox';
 import {chatSlice} from './chatSlice';
+import {fetchedDatesSlice} from './fetchedDatesSlice';
 import {locationSlice} from './locationSlice';
+import {otherDriversReducer} from './otherDrivers';
 import {outboxChanged, outboxReducer} from './outboxSlice';
 import {
-  storedValueEngine,
-  outboxEngine,
-  persisted,
+  persistOutbox,
   PROFILE_KEY,
   SETTINGS_KEY,
-  WORKDAY_KEY,
+  StoredSlices,
 } from './persistence';
 import {profileSlice} from './profileSlice';
 import {settingsSlice} from './settingsSlice';
@@ -31,42 +31,57 @@ import {workdaySlice} from './workdaySlice';
 const reducers = {
   api: api.reducer,
   chat: chatSlice.reducer,
+  fetchedDates: fetchedDatesSlice.reducer,
   location: locationSlice.reducer,
+  otherDrivers: otherDriversReducer,
   outbox: outboxReducer,
   profile: profileSlice.reducer,
   settings: settingsSlice.reducer,
   workday: workdaySlice.reducer,
 };
 
+interface ThunkParts extends ApiExtra {
+  outbox: Outbox;
+  log: Logger;
+}
+
 export type RootState = StateFromReducersMapObject<typeof reducers>;
 export type AppDispatch = ((add: Action<'listenerMiddleware/add'>) => Cancel) &
-  ThunkDispatch<RootState, ApiExtra, UnknownAction>;
+  ThunkDispatch<RootState, ThunkParts, UnknownAction>;
+export type AppThunk<Result> = ThunkAction<
+  Result,
+  RootState,
+  ThunkParts,
+  UnknownAction
+>;
 export type AppStore = {dispatch: AppDispatch} & EnhancedStore<RootState>;
 
 /** Each session has a store of its own, so nothing of one user reaches the next. */
 export async function openStore(
   outbox: Outbox,
-  http: AxiosInstance,
+  http: ApiExtra['http'],
   log: Logger,
 ): Promise<AppStore> {
   // A service that throws must not fail the save that prompted it.
   const listeners = createListenerMiddleware({
     onError: error => log.warn('a service failed', error),
   });
-  const profile = await storedValueEngine(outbox.storedValues, PROFILE_KEY);
-  const settings = await storedValueEngine(outbox.storedValues, SETTINGS_KEY);
-  const workday = await storedValueEngine(outbox.storedValues, WORKDAY_KEY);
+  const slices = new StoredSlices(outbox.storedValues);
   const store = configureStore({
     reducer: combineReducers({
       ...reducers,
-      outbox: persisted('outbox', outboxEngine(outbox), reducers.outbox),
-      profile: persisted('profile', profile, reducers.profile),
-      settings: persisted('settings', settings, reducers.settings),
-      workday: persisted('workday', workday, reducers.workday),
+      outbox: persistOutbox(outbox, reducers.outbox),
+      profile: await slices.persist(PROFILE_KEY, reducers.profile),
+      settings: await slices.persist(SETTINGS_KEY, reducers.settings),
+      workday: await slices.persist('state/workday', reducers.workday),
+      fetchedDates: await slices.persist(
+        'cache/fetchedDates',
+        reducers.fetchedDates,
+      ),
     }),
     middleware: defaults =>
       defaults({
-        thunk: {extraArgument: {http}},
+        thunk: {extraArgument: {http, outbox, log}},
         // Both checks walk the whole state on every action.
         immutableCheck: false,
         serializableCheck: false,
@@ -74,7 +89,6 @@ export async function openStore(
   });
   await new Promise<void>(rehydrated => persistStore(store, null, rehydrated));
   outbox.onChange(view => store.dispatch(outboxChanged(view)));
-  store.subscribe(profile.retryFailedWrite);
-  store.subscribe(settings.retryFailedWrite);
+  store.subscribe(slices.retryFailedWrites);
   return store;
 }

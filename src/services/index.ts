@@ -6,6 +6,7 @@ import {followBoard} from './followBoard';
 import {followCompany} from './followCompany';
 import {keepRunningWhileSending} from './keepRunningWhileSending';
 import {reportStorageLoss} from './reportStorageLoss';
+import {followHistory} from './followHistory';
 import {runBackgroundService} from './runBackgroundService';
 import {scheduleReminders} from './scheduleReminders';
 import {syncOnReconnect} from './syncOnReconnect';
@@ -17,7 +18,12 @@ type Service = (session: Session) => Cancel;
 
 /** What runs for as long as a session does, whichever screen shows, or none. */
 const SERVICES = {
-  everyone: [keepRunningWhileSending, syncOnReconnect, followCompany],
+  everyone: [
+    keepRunningWhileSending,
+    syncOnReconnect,
+    followHistory,
+    followCompany,
+  ],
   driver: [
     trackLocation,
     warnIfTrackingStops,

@@ -15,6 +15,7 @@ export const visits = {
   leftAt: 'Left {{site}}',
   removedSite: 'Removed site',
   offDuty: 'Visits are recorded while your day is open.',
+  summaryOfShift: 'Shift of {{date}} · $t(visits.summary)',
   emptyTitle: 'No sites today',
   empty: 'Sites show here when your supervisor assigns them to you.',
 } as const;

@@ -4,6 +4,7 @@ import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {useCallback, useMemo, useState} from 'react';
 import {useSession} from '../../context/SessionContext';
 import {RetryLoop} from '../../utils/retryLoop';
+import {readOwnMessages} from '../../redux/outboxThunks';
 import {selectOutboxStatus} from '../../redux/selectors';
 import {linesOf, type Line, type Thread} from '../../redux/thread';
 import {watch} from '../../services/watch';
@@ -13,14 +14,16 @@ export function useLines(
   driverId: string,
   {messages, placedIds}: Thread,
 ): Line[] | null {
-  const {device, outbox, store, userId} = useSession();
+  const {device, store, userId} = useSession();
   const [own, setOwn] = useState<ItemOf<'message'>[] | null>(null);
 
   useFocusEffect(
     useCallback(() => {
       // One read at a time, however fast a backlog drains.
       const reading = new RetryLoop(device.clock, async () => {
-        const items = await outbox.readOwnMessages(driverId).catch(() => null);
+        const items = await store
+          .dispatch(readOwnMessages(driverId))
+          .catch(() => null);
         setOwn(held => copyWithStructuralSharing(held, items ?? held ?? []));
         return items ? 'done' : 'stalled';
       });
@@ -33,7 +36,7 @@ export function useLines(
         unwatch();
         reading.stop();
       };
-    }, [device, outbox, store, driverId]),
+    }, [device, store, driverId]),
   );
 
   return useMemo(

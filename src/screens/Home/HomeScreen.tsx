@@ -77,7 +77,7 @@ export function HomeScreen(): ReactElement {
         <OffDutyCard now={now} />
       )}
       <FreshNotes />
-      <DayTotals journey={journey} now={now} />
+      <DayTotals now={now} />
       <ActionSheet activities={activities} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import {
   dateIn,
+  datesOfPeriod,
   MINUTE_MS,
   shiftDate,
   type Period,
@@ -10,10 +11,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   AnnouncedText,
-  Banner,
   Card,
   EmptyState,
   ListRow,
+  LOOKS,
   RowGroup,
   Screen,
   SectionTitle,
@@ -22,14 +23,15 @@ import {
   Stepper,
   Text,
 } from '../../components';
-import {useNow} from '../../hooks/useNow';
+import {useHistory} from '../../hooks/useHistory';
 import {useMe} from '../../hooks/useStore';
+import {useWorkdayNow} from '../../hooks/useWorkdayNow';
 import {formatDate, formatMinutes} from '../../i18n/format';
 import type {RootScreenProps} from '../../navigation/routes';
 import {space} from '../../theme';
 import {NothingToShow} from '../Timeline/components/NothingToShow';
+import {NotUpdatedBanner} from '../Timeline/components/NotUpdatedBanner';
 import {HoursChart} from './components/HoursChart';
-import {useSummary} from './useSummary';
 
 const PERIODS = ['week', 'month'] as const;
 
@@ -39,17 +41,15 @@ export function HoursScreen({
 }: RootScreenProps<'Hours'>): ReactElement {
   const {t} = useTranslation();
   const {profile, company} = useMe();
-  const now = useNow(MINUTE_MS);
+  const now = useWorkdayNow(MINUTE_MS);
   const today = dateIn(company.timezone, now);
   const {driver, date = today} = route.params ?? {};
   const [period, setPeriod] = useState<Period>('week');
-  const {days, sources} = useSummary(
-    driver?.driverId ?? profile.id,
-    period,
-    date,
-    now,
-  );
+  const driverId = driver?.driverId ?? profile.id;
+  const [firstDate] = datesOfPeriod(period, date);
+  const history = useHistory({driverId, date: firstDate, range: period}, now);
 
+  const days = history.totals;
   const lastDate = days[days.length - 1].date;
   const recorded = days.filter(day => day.workedMin + day.breakMin > 0);
   const total = (field: keyof Totals): string =>
@@ -84,14 +84,14 @@ export function HoursScreen({
           {period === 'month'
             ? formatDate(date, 'month')
             : t('history.hours.span', {
-                first: formatDate(days[0].date, 'dayAndMonth'),
+                first: formatDate(firstDate, 'dayAndMonth'),
                 last: formatDate(lastDate, 'dayAndMonth'),
               })}
         </AnnouncedText>
       </Stepper>
       {recorded.length === 0 ? (
         <NothingToShow
-          sources={sources}
+          history={history}
           notHeldTitle={t('history.hours.notHeldTitle')}>
           <EmptyState
             icon="stats-chart-outline"
@@ -101,13 +101,7 @@ export function HoursScreen({
         </NothingToShow>
       ) : (
         <>
-          {sources.error ? (
-            <Banner
-              tone="neutral"
-              icon="cloud-offline"
-              message={t('history.phoneOnly')}
-            />
-          ) : null}
+          <NotUpdatedBanner history={history} />
           <Card>
             <View
               accessible
@@ -128,8 +122,7 @@ export function HoursScreen({
               value={total('breakMin')}
             />
             <StatTile
-              icon="trending-up"
-              tone="green"
+              {...LOOKS.overtime}
               label={t('history.overtime')}
               value={total('overtimeMin')}
             />

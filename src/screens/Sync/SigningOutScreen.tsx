@@ -1,22 +1,22 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Button, Screen} from '../../components';
-import {useSession} from '../../context/SessionContext';
 import {useToast} from '../../context/ToastContext';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {describeError} from '../../i18n/describeError';
-import {selectOutboxStatus} from '../../redux/selectors';
+import {signOutLeavingRest, staySignedIn} from '../../redux/outboxThunks';
+import {selectOutbox} from '../../redux/selectors';
 import {OutboxList} from './components/OutboxList';
 
 export function SigningOutScreen(): ReactElement {
   const {t} = useTranslation();
-  const {outbox} = useSession();
+  const dispatch = useAppDispatch();
   const toast = useToast();
-  const {waiting, sendable} = useAppSelector(selectOutboxStatus);
+  const {status, entries} = useAppSelector(selectOutbox);
   const noneCanGo =
-    waiting > 0 &&
-    sendable === 0 &&
-    !outbox.entries().some(entry => entry.lastError?.kept);
+    status.waiting > 0 &&
+    status.sendable === 0 &&
+    ![...entries.all()].some(entry => entry.lastError?.kept);
   const report = (error: unknown): void => toast.error(describeError(error));
 
   return (
@@ -28,12 +28,12 @@ export function SigningOutScreen(): ReactElement {
             <Button
               variant="secondary"
               label={t('sync.signingOut.keep')}
-              onPress={() => outbox.signOutLeavingRest().catch(report)}
+              onPress={() => dispatch(signOutLeavingRest()).catch(report)}
             />
           )}
           <Button
             label={t('sync.signingOut.stay')}
-            onPress={() => outbox.staySignedIn().catch(report)}
+            onPress={() => dispatch(staySignedIn()).catch(report)}
           />
         </>
       }>

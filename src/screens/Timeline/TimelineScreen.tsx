@@ -4,23 +4,20 @@ import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  Banner,
-  EmptyState,
-  IconButton,
-  Screen,
-  StatTile,
-} from '../../components';
-import {useNow} from '../../hooks/useNow';
-import {useMe} from '../../hooks/useStore';
+import {EmptyState, IconButton, Screen, StatTile} from '../../components';
+import {useHistory} from '../../hooks/useHistory';
+import {useAppSelector, useMe} from '../../hooks/useStore';
+import {useWorkdayNow} from '../../hooks/useWorkdayNow';
 import {formatMinutes} from '../../i18n/format';
 import type {RootRoutes, RootScreenProps} from '../../navigation/routes';
+import {selectCurrentDate} from '../../redux/journeySelectors';
 import {space} from '../../theme';
 import {DateChooser} from './components/DateChooser';
 import {EntryRow} from './components/EntryRow';
 import {NothingToShow} from './components/NothingToShow';
+import {NotUpdatedBanner} from './components/NotUpdatedBanner';
 import {TypeFilter} from './components/TypeFilter';
-import {useTimeline} from './useTimeline';
+import {useEntries} from './useEntries';
 
 /** The timeline as opened from the board or from Hours. */
 export function DayTimelineScreen({
@@ -38,14 +35,19 @@ export function TimelineScreen({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {profile, company} = useMe();
-  const now = useNow(MINUTE_MS);
+  const now = useWorkdayNow(MINUTE_MS);
   const today = dateIn(company.timezone, now);
-  // With no date chosen, the screen follows today past midnight.
-  const [chosenDate, chooseDate] = useState(firstDate);
-  const date = chosenDate ?? today;
-  const [type, setType] = useState<EntryType | null>(null);
   const driverId = driver?.driverId ?? profile.id;
-  const {entries, totals, sources} = useTimeline(driverId, date, now);
+  const currentDate = useAppSelector(state =>
+    selectCurrentDate(state, driverId, now),
+  );
+  // With no date chosen, the screen follows the current one.
+  const [chosenDate, chooseDate] = useState(firstDate);
+  const date = chosenDate ?? currentDate;
+  const [type, setType] = useState<EntryType | null>(null);
+  const history = useHistory({driverId, date}, now);
+  const entries = useEntries({driverId, date}, history.reply, now);
+  const [totals] = history.totals;
   const shown = type ? entries.filter(entry => entry.type === type) : entries;
 
   const header = (
@@ -53,17 +55,13 @@ export function TimelineScreen({
       <DateChooser
         date={date}
         today={today}
-        onChoose={picked => chooseDate(picked === today ? undefined : picked)}
+        onChoose={picked =>
+          chooseDate(picked === currentDate ? undefined : picked)
+        }
       />
       {entries.length > 0 && (
         <>
-          {sources.error ? (
-            <Banner
-              tone="neutral"
-              icon="cloud-offline"
-              message={t('history.phoneOnly')}
-            />
-          ) : null}
+          <NotUpdatedBanner history={history} />
           <View style={styles.totals}>
             <StatTile
               label={t('history.worked')}
@@ -93,7 +91,7 @@ export function TimelineScreen({
       />
     ) : (
       <NothingToShow
-        sources={sources}
+        history={history}
         notHeldTitle={t('history.timeline.notHeldTitle')}>
         <EmptyState
           icon="calendar-clear-outline"

@@ -1,12 +1,20 @@
-import {dateIn, groupBy, MINUTE_MS, sitesToVisit} from '@dayhaul/core';
+import {
+  currentDate,
+  dateIn,
+  findCurrentJourney,
+  groupBy,
+  MINUTE_MS,
+  sitesToVisit,
+} from '@dayhaul/core';
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner, EmptyState, LOOKS, Screen} from '../../components';
 import {useDevice} from '../../context/DeviceContext';
-import {useNow} from '../../hooks/useNow';
 import {useAppSelector, useMe} from '../../hooks/useStore';
+import {useWorkdayNow} from '../../hooks/useWorkdayNow';
+import {formatDate} from '../../i18n/format';
 import {selectJourneys, selectOpenJourney} from '../../redux/selectors';
 import {radius, space, themedStyles, useTheme} from '../../theme';
 import {LocationBanner} from '../Home/components/LocationBanner';
@@ -22,21 +30,20 @@ export function VisitsScreen(): ReactElement {
   const me = useMe();
   const journey = useAppSelector(selectOpenJourney);
   const journeys = useAppSelector(selectJourneys);
-  const now = useNow(MINUTE_MS);
+  const now = useWorkdayNow(MINUTE_MS);
   const startDay = useStartDay();
 
   const dateOf = (time: number): string => dateIn(me.company.timezone, time);
+  const current = findCurrentJourney(journeys, now);
+  const date = currentDate(current, me.company.timezone, now);
+  const earlierShift = date === dateOf(now) ? null : current;
   const stays = groupBy(
-    staysOf(
-      journeys.filter(
-        each => each === journey || dateOf(each.startedAt) === dateOf(now),
-      ),
-    ),
+    staysOf(journeys.filter(each => dateOf(each.startedAt) === date)),
     stay => stay.siteId,
   );
   // A site that was visited stays on the list, even when it has since been taken off it.
   const siteIds = new Set([
-    ...sitesToVisit(me, journey, now).map(({id}) => id),
+    ...sitesToVisit(me, earlierShift, now).map(({id}) => id),
     ...stays.keys(),
   ]);
   const sites = me.sites.filter(({id}) => siteIds.has(id));
@@ -55,7 +62,8 @@ export function VisitsScreen(): ReactElement {
   return (
     <Screen
       title={t('tabs.visits')}
-      subtitle={t('visits.summary', {
+      subtitle={t(earlierShift ? 'visits.summaryOfShift' : 'visits.summary', {
+        date: formatDate(date, 'dayAndMonth'),
         visited: stays.size,
         total: siteIds.size,
       })}>

@@ -5,10 +5,12 @@ import {View} from 'react-native';
 import {Button, Icon, Tag, Text, type IconName} from '../../../components';
 import {Photo} from '../../../components/photos';
 import {useSession} from '../../../context/SessionContext';
-import {useAppSelector} from '../../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {i18n} from '../../../i18n';
 import {formatDate, formatMoment} from '../../../i18n/format';
 import {selectThread} from '../../../redux/chatSlice';
+import {resend} from '../../../redux/outboxThunks';
+import {selectOutboxEntry} from '../../../redux/selectors';
 import {readerOf, sideOf, type Line} from '../../../redux/thread';
 import {radius, space, themedStyles} from '../../../theme';
 
@@ -34,12 +36,15 @@ export const MessageRow = memo(function Row({
 }: MessageRowProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {outbox, userId} = useSession();
+  const {userId} = useSession();
+  const dispatch = useAppDispatch();
   const {id, driverId, senderId, photoId, body} = line;
   const own = senderId === userId;
   const outgoing = readerOf(line) !== sideOf(userId, driverId);
   const mark = useMark(line, own);
-  const problem = mark === 'failed' && outbox.entry(id)?.lastError;
+  const problem = useAppSelector(
+    state => mark === 'failed' && selectOutboxEntry(state, id)?.lastError,
+  );
 
   // Days follow the server's order. A message written on an earlier day says so in its time.
   const receivedAt = Date.parse(line.receivedAt);
@@ -114,7 +119,7 @@ export const MessageRow = memo(function Row({
               variant="secondary"
               icon="refresh"
               label={t('sync.resend')}
-              onPress={() => outbox.resend([id])}
+              onPress={() => dispatch(resend([id]))}
             />
           </>
         )}
@@ -124,9 +129,8 @@ export const MessageRow = memo(function Row({
 });
 
 function useMark(line: Line, own: boolean): keyof typeof MARK_ICONS {
-  const {outbox} = useSession();
   return useAppSelector(state => {
-    const entry = own ? outbox.entry(line.id) : undefined;
+    const entry = own ? selectOutboxEntry(state, line.id) : undefined;
     if (entry) {
       return entry.state === 'failed' ? 'failed' : 'pending';
     }

@@ -1,4 +1,4 @@
-import {dateIn, totalsOn, type Journey} from '@dayhaul/core';
+import {dateIn} from '@dayhaul/core';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,35 +6,27 @@ import {StyleSheet, View} from 'react-native';
 import {Card, Icon, LOOKS, Text} from '../../../components';
 import {useAppSelector, useMe} from '../../../hooks/useStore';
 import {formatDate, formatMinutes} from '../../../i18n/format';
-import {selectJourneys} from '../../../redux/selectors';
+import {
+  selectCurrentDate,
+  selectTotalsOf,
+} from '../../../redux/journeySelectors';
 import {space} from '../../../theme';
 
 /** A day that crosses midnight counts on the date that it started. */
-export function DayTotals({
-  journey,
-  now,
-}: {
-  journey: Journey | null;
-  now: number;
-}): ReactElement {
+export function DayTotals({now}: {now: number}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {
-    company: {timezone},
-    standardChanges,
-  } = useMe();
-  const journeys = useAppSelector(selectJourneys);
-  const date = dateIn(timezone, journey?.startedAt ?? now);
-  const {workedMin, overtimeMin} = totalsOn(date, journeys, {
-    timezone,
-    standardChanges,
-    now,
-  });
+  const {profile, company} = useMe();
+  const date = useAppSelector(state =>
+    selectCurrentDate(state, profile.id, now),
+  );
+  const totalsOf = useAppSelector(state => selectTotalsOf(state, profile.id));
+  const [{workedMin, overtimeMin}] = totalsOf([date], now);
 
   const tiles = [
     {
       label:
-        date === dateIn(timezone, now)
+        date === dateIn(company.timezone, now)
           ? t('home.worked')
           : t('home.workedOn', {date: formatDate(date, 'dayAndMonth')}),
       value: formatMinutes(workedMin),

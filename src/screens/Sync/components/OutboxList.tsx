@@ -3,10 +3,10 @@ import {useDeferredValue, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner, Button, SectionTitle} from '../../../components';
-import {useSession} from '../../../context/SessionContext';
-import {useAppSelector} from '../../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import type {Entry} from '../../../outbox';
-import {selectOutboxStatus} from '../../../redux/selectors';
+import {resend} from '../../../redux/outboxThunks';
+import {selectOutbox} from '../../../redux/selectors';
 import {space} from '../../../theme';
 import {OutboxRow} from './OutboxRow';
 import {SyncSummary} from './SyncSummary';
@@ -23,12 +23,13 @@ const renderRow = ({item}: {item: Entry}): ReactElement => (
 /** The state of the outbox, above everything in it. */
 export function OutboxList({intro, whenEmpty}: OutboxListProps): ReactElement {
   const {t} = useTranslation();
-  const {outbox} = useSession();
+  const dispatch = useAppDispatch();
   // Deferred, so that laying out a long list never holds up the sender.
-  const status = useDeferredValue(useAppSelector(selectOutboxStatus));
+  const view = useDeferredValue(useAppSelector(selectOutbox));
 
   return useMemo(() => {
-    const entries = outbox.entries();
+    const {status} = view;
+    const entries = [...view.entries.all()];
     return (
       <FlashList
         data={entries}
@@ -52,7 +53,7 @@ export function OutboxList({intro, whenEmpty}: OutboxListProps): ReactElement {
                 small
                 variant="secondary"
                 label={t('sync.resendAll', {count: status.failed})}
-                onPress={() => outbox.resend(entries.map(entry => entry.id))}
+                onPress={() => dispatch(resend(entries.map(({id}) => id)))}
               />
             )}
             {entries.length > 0 && (
@@ -62,7 +63,7 @@ export function OutboxList({intro, whenEmpty}: OutboxListProps): ReactElement {
         }
       />
     );
-  }, [outbox, status, intro, whenEmpty, t]);
+  }, [dispatch, view, intro, whenEmpty, t]);
 }
 
 const styles = StyleSheet.create({

@@ -13,10 +13,11 @@ import {
 } from '../../../components';
 import {useSession} from '../../../context/SessionContext';
 import {useNow} from '../../../hooks/useNow';
-import {useAppSelector} from '../../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {useWaitingOwners} from '../../../hooks/useWaitingOwners';
 import {formatMoment} from '../../../i18n/format';
 import type {OutboxStatus} from '../../../outbox';
+import {sendNow} from '../../../redux/outboxThunks';
 import {selectOutboxStatus, selectTimezone} from '../../../redux/selectors';
 import {space} from '../../../theme';
 import {syncLook} from '../SyncBadge';
@@ -26,7 +27,8 @@ type AllSent = 'allSent' | 'allOwnSent';
 
 export function SyncSummary(): ReactElement {
   const {t} = useTranslation();
-  const {outbox, userId} = useSession();
+  const {userId} = useSession();
+  const dispatch = useAppDispatch();
   const othersWait = useWaitingOwners().some(owner => owner.userId !== userId);
   const allSent = othersWait ? 'allOwnSent' : 'allSent';
   const status = useAppSelector(selectOutboxStatus);
@@ -72,7 +74,7 @@ export function SyncSummary(): ReactElement {
           variant="secondary"
           icon="refresh"
           label={t('sync.sendNow')}
-          onPress={() => outbox.sendNow()}
+          onPress={() => dispatch(sendNow())}
         />
       )}
     </Card>

@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconCircle, LOOKS, Tag, Text} from '../../../components';
-import {useSession} from '../../../context/SessionContext';
 import {useAppSelector, useMe} from '../../../hooks/useStore';
 import {formatDate, formatTime} from '../../../i18n/format';
+import {selectOutboxEntry} from '../../../redux/selectors';
 import {space, themedStyles} from '../../../theme';
 import {describeEntry} from '../describeEntry';
 import {ChecklistAnswers} from './ChecklistAnswers';
@@ -25,11 +25,11 @@ export function EntryRow({
 }: EntryRowProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {outbox} = useSession();
   const {timezone} = useMe().company;
-  // The store changes whenever an entry does, so this is read again in time.
-  const sendState = useAppSelector(() =>
-    entry.recordIds.map(id => outbox.entry(id)?.state).find(Boolean),
+  const sendState = useAppSelector(state =>
+    entry.recordIds
+      .map(id => selectOutboxEntry(state, id)?.state)
+      .find(Boolean),
   );
   const {title, summary, duration, facts} = describeEntry(entry, timezone);
   const ownDate = dateIn(timezone, Date.parse(entry.at));

@@ -1,33 +1,33 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {toErrorBody, UNREACHABLE} from '../../../api/http';
+import {isOffline} from '../../../api/http';
 import {ErrorState, SkeletonRows} from '../../../components';
-import type {Sources} from '../../../hooks/useHistory';
+import type {History} from '../../../hooks/useHistory';
 import {describeError} from '../../../i18n/describeError';
+import {isUnreadable} from '../../../redux/history';
 
 interface NothingToShowProps extends PropsWithChildren {
-  sources: Sources;
+  history: History;
   notHeldTitle: string;
 }
 
 /** Shows its children, the empty state, only when both the phone and the server have said so. */
 export function NothingToShow({
-  sources,
+  history: {known, error, retry},
   notHeldTitle,
   children,
 }: NothingToShowProps): ReactNode {
   const {t} = useTranslation();
-  const {loading, unreadable, error, retry} = sources;
-  if (unreadable) {
+  if (isUnreadable(error)) {
     return <ErrorState message={t('history.unreadable')} onRetry={retry} />;
   }
-  if (loading) {
-    return <SkeletonRows />;
-  }
-  if (!error) {
+  if (known) {
     return children;
   }
-  return toErrorBody(error).code === UNREACHABLE ? (
+  if (!error) {
+    return <SkeletonRows />;
+  }
+  return isOffline(error) ? (
     <ErrorState
       offline
       title={notHeldTitle}

@@ -1,0 +1,20 @@
+import {LIMITS} from '@dayhaul/core';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+/** The user's dates that the server has answered for, so that offline an empty one is known to be empty. */
+export const fetchedDatesSlice = createSlice({
+  name: 'fetchedDates',
+  initialState: {dates: [] as string[]},
+  reducers: {
+    datesFetched(state, {payload}: PayloadAction<string[]>) {
+      const added = payload.filter(date => !state.dates.includes(date));
+      if (added.length > 0) {
+        state.dates = [...state.dates, ...added]
+          .sort()
+          .slice(-(LIMITS.historyDays + 1));
+      }
+    },
+  },
+});
+
+export const {datesFetched} = fetchedDatesSlice.actions;
