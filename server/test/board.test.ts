@@ -45,6 +45,7 @@ test("the board follows a driver's day live, and a late upload of an older day d
     since: '2026-03-02T06:30:00.000Z',
     plate: vehicle.plate,
     updatedAt: receivedAt,
+    completeness: {upTo: null, waiting: 0},
     needsReview: (await rowOf(boss)).needsReview,
   };
   await eventually(() => socket.heard('driver:state').at(-1)).toEqual(state);

@@ -45,10 +45,11 @@ const invite = await boss.ok('POST', '/invites', {
 const photoId = randomUUID();
 const day = phone.day('2026-03-02T06:00:00Z');
 await driver.ok('PUT', `/photos/${photoId}`, Buffer.from(PRIVATE));
+const withPhoto = phone.message(PRIVATE, {photoId});
 await phone.deliver(
   day.start(),
   day.event('other', 5, {note: PRIVATE}),
-  phone.message(PRIVATE, {photoId}),
+  withPhoto,
 );
 
 const callers = {
@@ -102,6 +103,21 @@ const ROUTES = {
     ...members(200, 200, 200),
     id: photoId,
     body: Buffer.from('theirs'),
+  },
+  'POST /photos/:id/lost': {
+    ...members(200, 200, 200),
+    id: randomUUID(),
+    body: {recordId: withPhoto.id},
+  },
+  'POST /check': members(400, 400, 400),
+  'POST /check/ids': {
+    ...members(200, 200, 200),
+    body: {held: [], wanted: [day.journeyId, withPhoto.id]},
+  },
+  'GET /phones': {...members(403), query: `driverId=${driverId}`},
+  'DELETE /phones/:id': {
+    ...supervisors(404),
+    id: (await driver.ok('GET', '/phones')).phones[0].id,
   },
   'GET /photos/:id': {
     ...members(404),

@@ -12,6 +12,7 @@ import {ChecklistScreen} from '../screens/Checklist/ChecklistScreen';
 import {DriverChatScreen} from '../screens/Chat/DriverChatScreen';
 import {EarlierEndScreen} from '../screens/EarlierEnd/EarlierEndScreen';
 import {FirstProfileScreen} from '../screens/Opening/OpeningScreen';
+import {PhonesScreen} from '../screens/Phones/PhonesScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {InviteFormScreen} from '../screens/Setup/InviteFormScreen';
 import {PeopleScreen} from '../screens/Setup/PeopleScreen';
@@ -88,6 +89,7 @@ function SessionScreens(): ReactElement {
           <Stack.Group>
             <Stack.Screen name="SupervisorTabs" component={SupervisorTabs} />
             <Stack.Screen name="DriverChat" component={DriverChatScreen} />
+            <Stack.Screen name="Phones" component={PhonesScreen} />
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="Vehicle" component={VehicleScreen} />
             <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />

@@ -37,6 +37,7 @@ export type RootRoutes = SetupRoutes & {
 
   SupervisorTabs: NavigatorScreenParams<SupervisorTabRoutes> | undefined;
   DriverChat: WatchedDriver;
+  Phones: WatchedDriver;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = StackScreenProps<

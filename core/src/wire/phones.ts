@@ -1,4 +1,6 @@
-import {dateIn, toInstant} from '../calendar';
+import {dateIn, MINUTE_MS, toInstant} from '../calendar';
+
+const LATE_ARRIVAL_MS = 15 * MINUTE_MS;
 
 /** A phone that may hold records of a user: it has signed in, and its logout has not arrived. */
 export interface Phone {
@@ -49,4 +51,8 @@ export function mayBeIncomplete(
     (completeness.upTo === null ||
       date >= dateIn(timezone, Date.parse(completeness.upTo)))
   );
+}
+
+export function hasArrivedLate(madeAt: string, receivedAt: string): boolean {
+  return Date.parse(receivedAt) - Date.parse(madeAt) > LATE_ARRIVAL_MS;
 }

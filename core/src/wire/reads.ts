@@ -5,6 +5,7 @@ import {ENTRY_TYPES, type TimelineEntry} from '../workday/timeline';
 import type {Names} from './company';
 import {dateField, idField} from './fields';
 import type {Flag, WorkRecord} from './items';
+import type {Completeness} from './phones';
 
 /** The journeys that the caller holds already, each by its `fingerprintOf`. The reply leaves them out. */
 const heldField = z.string().transform(list => list.split(','));
@@ -27,6 +28,8 @@ export interface TimelineReply {
   neighbours: WorkRecord[];
   /** By record id, for the records that have any. */
   flags: Record<string, Flag[]>;
+  /** When each record arrived, by id, if that was over 15 minutes after it was made. */
+  arrivedLate: Record<string, string>;
   names: Names;
 }
 
@@ -54,6 +57,8 @@ export interface DriverState {
   /** When the server last received a record from the driver. */
   updatedAt: string | null;
   needsReview: number;
+  /** Null when no phone can hold more. */
+  completeness: Completeness | null;
 }
 
 export interface BoardDriver extends DriverState {

@@ -1,8 +1,10 @@
 import {
+  completenessOf,
   findNewestJourney,
   toInstant,
   type BoardDriver,
   type DriverState,
+  type Phone,
   type Progress,
 } from '@dayhaul/core';
 import {sql, type RawBuilder} from 'kysely';
@@ -15,6 +17,7 @@ interface StateRow extends Pick<
   'driverId' | 'updatedAt' | 'needsReview'
 > {
   readAt: string;
+  phones: Pick<Phone, 'completeUpTo' | 'waiting'>[];
   candidates: {progress: Progress; plate: string | null}[];
 }
 
@@ -69,6 +72,9 @@ function driversWhere(condition: RawBuilder<unknown>): RawBuilder<StateRow> {
         ) j
         left join vehicles v on v.company_id = u.company_id and v.id = j.vehicle_id
       ) as candidates,
+      (select coalesce(json_agg(json_build_object(
+          'completeUpTo', complete_up_to, 'waiting', waiting)), '[]')
+        from phones where user_id = u.id) as phones,
       (select received_at from ledger
         where user_id = u.id order by position desc limit 1) as "updatedAt",
       (select count(distinct card) from reviews
@@ -81,6 +87,7 @@ function toState({
   driverId,
   readAt,
   candidates,
+  phones,
   updatedAt,
   needsReview,
 }: StateRow): DriverState {
@@ -97,6 +104,7 @@ function toState({
     plate:
       state === 'off' ? null : (journey?.plate ?? journey?.bind?.plate ?? null),
     updatedAt,
+    completeness: completenessOf(phones),
     needsReview,
   };
 }

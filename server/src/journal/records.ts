@@ -20,6 +20,7 @@ export interface Flags {
 
 export interface StoredRecord extends Flags {
   item: WorkRecord;
+  receivedAt: string;
   /** The vehicle that a `start_day` meant when it arrived. */
   vehicleId: string | null;
 }
@@ -127,7 +128,7 @@ async function readRecords(
   const ids = journeys.map(({id}) => id);
   return db
     .selectFrom('ledger')
-    .select(['item', 'arrivalFlags', 'replayFlags', 'vehicleId'])
+    .select(['item', 'arrivalFlags', 'replayFlags', 'vehicleId', 'receivedAt'])
     .where(eb => eb('journeyId', '=', eb.fn.any(eb.val(ids))))
     .where('userId', '=', driverId)
     .orderBy('seq')

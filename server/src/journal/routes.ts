@@ -2,6 +2,7 @@ import {
   dateIn,
   datesOfPeriod,
   fingerprintOf,
+  hasArrivedLate,
   recordsOf,
   replayJourneys,
   startOfDate,
@@ -67,6 +68,13 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
       records: wanted.filter(counts).flatMap(recordsOf),
       neighbours: wanted.filter(each => !counts(each)).flatMap(recordsOf),
       flags,
+      arrivedLate: Object.fromEntries(
+        stored
+          .filter(({item, receivedAt}) =>
+            hasArrivedLate(item.createdAt, receivedAt),
+          )
+          .map(({item, receivedAt}) => [item.id, receivedAt]),
+      ),
       names,
     };
   });

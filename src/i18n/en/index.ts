@@ -11,6 +11,7 @@ export {history} from './history';
 export {home} from './home';
 export {notices} from './notices';
 export {opening} from './opening';
+export {phones} from './phones';
 export {photos} from './photos';
 export {review} from './review';
 export {settings} from './settings';

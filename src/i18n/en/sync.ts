@@ -29,13 +29,15 @@ export const sync = {
     '{{count}} stored record cannot be read. It stays on this phone; tell your supervisor.',
   unreadable_other:
     '{{count}} stored records cannot be read. They stay on this phone; tell your supervisor.',
-  serverSaid: 'The server said: {{message}}',
+  serverSaid: 'Reason: {{message}}',
   resend: 'Resend',
   resendAll: 'Resend all {{count}} failed',
   leave: 'Leave with my supervisor',
   leaveTitle: 'Leave it with your supervisor?',
   leaveMessage:
-    'Your company has a copy to review. This phone stops trying to send it.',
+    'Your supervisor has a copy to review, and this phone stops trying to send it. It does not count yet: settle it with them in the chat.',
+  leavePhotoMessage:
+    'The record counts. Your supervisor is told that its photo will not come.',
   leaveConfirm: 'Leave it',
   state: {
     pending: 'Waiting',
@@ -60,7 +62,8 @@ export const sync = {
     foreign_answer:
       'Something else answered. This Wi-Fi may want you to log in.',
     storage_trouble: "The phone's storage could not be read.",
-    refused: 'It was not accepted, and is still on this phone.',
+    refused:
+      'It was not accepted, so it does not count yet. It is still on this phone.',
     too_large: 'It is too large to send.',
     photo_refused: 'The record arrived, but its photo was not accepted.',
     photo_missing:

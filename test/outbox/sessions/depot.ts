@@ -15,12 +15,13 @@ export function dayOf(records: number) {
 }
 
 /** The real server with one company on it. */
-export async function openDepot() {
+export async function openDepot(options = {}) {
   /** The id in each `POST /outbox`. */
   const posted: string[] = [];
   /** Fields that replace an item's own on its way in, by its id. */
   const tampering = new Map<string, object>();
   const server = await startServer({
+    ...options,
     prepare: app =>
       app.addHook('preHandler', async request => {
         if (request.url === '/outbox') {

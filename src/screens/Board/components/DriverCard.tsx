@@ -16,6 +16,7 @@ import {useAppSelector} from '../../../hooks/useStore';
 import {formatMoment} from '../../../i18n/format';
 import {selectTimezone} from '../../../redux/selectors';
 import {radius, space, themedStyles} from '../../../theme';
+import {describeCompleteness} from '../../Phones/describeCompleteness';
 
 interface DriverCardProps {
   driver: BoardDriver;
@@ -48,6 +49,13 @@ export function DriverCard({driver: row, now}: DriverCardProps): ReactElement {
               ? t('board.updated', at(updatedAt))
               : t('board.noRecords')}
           </Text>
+          {row.completeness && (
+            <Text
+              variant="caption"
+              color={row.completeness.waiting > 0 ? 'amber' : 'muted'}>
+              {describeCompleteness(row.completeness, timezone, now)}
+            </Text>
+          )}
         </View>
       </View>
       <View style={styles.tags}>

@@ -78,7 +78,11 @@ function Failure({id, problem}: {id: string; problem: Problem}): ReactElement {
       await confirm({
         icon: 'people',
         title: t('sync.leaveTitle'),
-        message: t('sync.leaveMessage'),
+        message: t(
+          problem.code === 'refused'
+            ? 'sync.leaveMessage'
+            : 'sync.leavePhotoMessage',
+        ),
         confirmLabel: t('sync.leaveConfirm'),
       })
     ) {

@@ -1,0 +1,16 @@
+import type {Phone, PhonesReply} from '@dayhaul/core';
+import {api} from './api';
+
+export const {usePhonesQuery, useSignPhoneOutMutation} = api.injectEndpoints({
+  endpoints: build => ({
+    phones: build.query<Phone[], string>({
+      query: driverId => ({url: '/phones', params: {driverId}}),
+      transformResponse: ({phones}: PhonesReply) => phones,
+      providesTags: ['History'],
+    }),
+    signPhoneOut: build.mutation<unknown, string>({
+      query: id => ({url: `/phones/${id}`, method: 'DELETE'}),
+      invalidatesTags: ['History'],
+    }),
+  }),
+});

@@ -1,0 +1,25 @@
+export const phones = {
+  title: 'Phones',
+  completeUpTo: 'Complete up to {{time}}',
+  unknown: 'Not known to be complete',
+  waiting_one: '{{count}} record waiting on the phone',
+  waiting_other: '{{count, number}} records waiting on the phone',
+  mayBeIncomplete: 'May be incomplete',
+  mayHoldMore: 'A phone may hold more, so these hours may be incomplete.',
+  ownMayHoldMore: 'Another phone of yours may hold more.',
+  ownCompleteUpTo: 'Your company has everything up to {{time}}',
+  seePhones: 'See the phones',
+  arrived: 'Arrived {{time}}',
+  intro:
+    'A phone counts until its driver logs out on it. Sign out one that is lost or no longer used.',
+  unknownModel: 'Unknown phone',
+  heard: 'Last heard from {{time}}',
+  emptyTitle: 'No phone is signed in',
+  empty: 'Your company is waiting for nothing from this driver.',
+  signOut: 'Sign this phone out',
+  signOutTitle: 'Sign out {{model}}?',
+  signOutMessage:
+    'The hours then count as complete without it. Any records on it stay there, and come in when the driver next signs in on it.',
+  signOutConfirm: 'Sign out',
+  signedOut: 'Phone signed out',
+} as const;

@@ -1,0 +1,113 @@
+import {DAY_MS, HOUR_MS} from '@dayhaul/core';
+import {beforeEach, expect, test} from 'vitest';
+import {soundDisk} from '../fakes/device';
+import {ANA} from '../fakes/ids';
+import {END_DAY, LOGOUT, message, START_DAY} from '../fakes/taps';
+import {offline, portalJson} from '../fakes/wire';
+import {failing, Rig} from './rig';
+
+let rig: Rig;
+beforeEach(async () => {
+  rig = await Rig.signedIn();
+});
+
+/** The size of the bodies of each call that a check makes. */
+async function checkCalls(prompts = 1) {
+  const sizes = [];
+  rig.setNetwork(async call => {
+    const reply = await rig.server.answer(call);
+    if (call.id.startsWith('POST /check')) {
+      sizes.push(JSON.stringify(call.body).length + reply.body.length);
+    }
+    return reply;
+  });
+  for (let n = 0; n < prompts; n++) {
+    rig.outbox.sendNow();
+  }
+  await rig.clock.advance();
+  return sizes;
+}
+
+test('with 90 days of history, and older days pruned, a check that finds nothing is one call under 1 KB', async () => {
+  for (let day = 0; day < 95; day++) {
+    rig.clock.elapsed += DAY_MS - HOUR_MS;
+    await rig.startDay(3);
+    await rig.recordPhotos();
+    await rig.record(message(ANA, 'Loaded'));
+    rig.clock.elapsed += HOUR_MS;
+    await rig.record(END_DAY);
+  }
+  await rig.reconnect();
+  await rig.outbox.prune();
+  expect(rig.phone.storage.keysWith('/r/').length).toBeLessThan(
+    rig.storedIds.length,
+  );
+
+  const sizes = await checkCalls();
+  expect(sizes).toHaveLength(1);
+  expect(sizes[0]).toBeLessThan(1000);
+});
+
+test('checks that fall due together are one', async () => {
+  expect(await checkCalls(3)).toHaveLength(1);
+});
+
+test("another phone's messages are compared once, and not again after a restart", async () => {
+  await rig.record(message(ANA, 'From the truck'));
+  const other = await rig.anotherPhone();
+  await other.record(message(ANA, 'From home'));
+  await other.reconnect();
+  await rig.reconnect();
+
+  rig.setNetwork(offline);
+  await rig.restart();
+  expect(await checkCalls()).toHaveLength(1);
+});
+
+test("it takes another phone's day, and tries again if the disk was full", async () => {
+  const other = await rig.anotherPhone();
+  const theirs = await other.startDay(3);
+  await other.reconnect();
+
+  rig.disk = failing('write');
+  await rig.reconnect();
+  expect(rig.status.checking).toBe(false);
+  rig.disk = soundDisk;
+  await rig.reconnect();
+  expect(rig.shownIds).toEqual(theirs);
+  expect(rig.phone.storage.keysWith('/r/')).toHaveLength(3);
+});
+
+test('a logout waits for a check that our server has answered, and says why', async () => {
+  await rig.record(START_DAY, END_DAY, LOGOUT);
+  const passed = {lastSeq: null, lackingPhotos: [], difference: null};
+  await rig.reconnect(async call =>
+    call.id === 'POST /check'
+      ? portalJson(200, passed)
+      : rig.server.answer(call),
+  );
+  expect(rig.status).toMatchObject({
+    waiting: 0,
+    holdUp: {code: 'foreign_answer'},
+  });
+
+  rig.setNetwork();
+  await rig.clock.advance(HOUR_MS);
+  expect(rig.phone.lastSessionEnd).toBe('signed_out');
+});
+
+test("after a rollback with the clock set back, numbers stay above the server's", async () => {
+  await rig.startDay();
+  await rig.reconnect();
+  const counter = `u/${ANA}/counter`;
+  const before = rig.phone.storage.rows.get(counter);
+  await rig.clock.advance(HOUR_MS);
+  await rig.record(message(ANA, 'First'));
+
+  rig.phone.storage.rows.set(counter, before);
+  rig.clock.jump(-DAY_MS);
+  await rig.restart();
+  await rig.record(message(ANA, 'Second'));
+  const [, first, second] = rig.server.itemsOf(ANA);
+  expect(second.seq).toBeGreaterThan(first.seq);
+});

@@ -1,0 +1,271 @@
+import {DAY_MS, MINUTE_MS} from '@dayhaul/core';
+import {afterAll, beforeEach, expect, test} from 'vitest';
+import {backUp, signInAgain} from '../../../server/test/support';
+import {selectOpenJourney} from '../../../src/redux/selectors';
+import {
+  checklist,
+  END_ACTIVITY,
+  END_DAY,
+  LOGOUT,
+  message,
+  otherWork,
+  PAUSE,
+  START_DAY,
+} from '../../fakes/taps';
+import {jpegOf} from '../../fakes/wire';
+import {until} from './app';
+import {openDepot} from './depot';
+
+const MONDAY = Date.parse('2026-03-02T06:00:00Z');
+
+let app;
+let driver;
+const depot = await openDepot({now: () => app?.clock.now() ?? MONDAY});
+afterAll(depot.server.stop);
+beforeEach(async () => {
+  app = undefined;
+  ({app, driver} = await depot.newDriver());
+  app.clock.jump(MONDAY - app.clock.now());
+  await app.signIn(driver);
+  await settled();
+});
+
+const settled = () =>
+  until(
+    () =>
+      app.status.sendable === 0 && !app.status.sending && !app.status.checking,
+  );
+const journey = () => selectOpenJourney(app.state);
+const office = (path: string) =>
+  depot.supervisor.ok('GET', `${path}driverId=${driver.id}`);
+const timeline = () => office('/timeline?date=2026-03-02&');
+const flagsInReview = async () =>
+  (await office('/reviews?')).reviews.flatMap(review => review.flags ?? []);
+
+function moveTo(minute: number) {
+  app.clock.elapsed += MONDAY + minute * MINUTE_MS - app.clock.now();
+}
+
+/** Taps at so many minutes into Monday's shift, and waits until all is sent. */
+async function at(minute: number, tap) {
+  moveTo(minute);
+  const items = await app.session.record(tap);
+  await settled();
+  return items.at(-1)?.id;
+}
+
+async function returnToApp() {
+  app.setForeground(true);
+  await settled();
+}
+
+async function reconnect() {
+  app.reconnect();
+  await settled();
+}
+
+test('a database restored in mid-shift is refilled in order, ahead of the new records', async () => {
+  const made = [await at(0, START_DAY)];
+  const restore = await backUp(depot.server);
+  const photoId = app.takePhoto();
+  made.push(
+    await at(10, checklist(journey().journeyId, [photoId])),
+    await at(240, PAUSE),
+    await at(250, message(driver.id, 'At the border')),
+    await at(270, END_ACTIVITY),
+  );
+
+  await restore();
+  made.push(await at(510, END_DAY));
+  expect(await depot.ledgerOf(driver)).toEqual(made);
+  expect(await depot.photosOf(driver)).toEqual([jpegOf(photoId)]);
+  expect((await timeline()).totals).toMatchObject({
+    workedMin: 480,
+    breakMin: 30,
+  });
+  expect(await flagsInReview()).toEqual(['unverified_plate']);
+});
+
+test('a shift and a session that the backup lacks come back after a sign-in, a logout having cleared nothing', async () => {
+  const restore = await backUp(depot.server);
+  await app.signIn(await signInAgain(depot.server, driver));
+  await at(0, START_DAY);
+  await at(480, END_DAY);
+
+  await restore();
+  await app.session.record(LOGOUT);
+  await until(() => app.phase === 'signed_out');
+  expect((await timeline()).totals.workedMin).toBe(0);
+
+  await app.signIn(await signInAgain(depot.server, driver));
+  await settled();
+  expect((await timeline()).totals.workedMin).toBe(480);
+});
+
+test('a logout clears the history only when the server has it back', async () => {
+  const restore = await backUp(depot.server);
+  await at(0, START_DAY);
+  await at(480, END_DAY);
+
+  await restore();
+  await app.session.record(LOGOUT);
+  await until(() => app.storage.keysWith('/r/').length === 0);
+  expect((await timeline()).totals.workedMin).toBe(480);
+  expect((await office('/phones?')).phones).toEqual([]);
+});
+
+test('photos that the database has lost go again, and one whose file is gone too is reported', async () => {
+  await at(0, START_DAY);
+  const [kept, gone] = [app.takePhoto(), app.takePhoto()];
+  await at(10, checklist(journey().journeyId, [kept, gone]));
+  app.photoFiles.delete(gone);
+  await depot.server.rows('delete from photos');
+
+  await returnToApp();
+  expect(await depot.photosOf(driver)).toEqual([jpegOf(kept)]);
+  expect(await flagsInReview()).toContain('photo_lost');
+  expect(app.status.waiting).toBe(0);
+});
+
+test('a deactivated driver refills records and earlier messages, with no flag for that', async () => {
+  const restore = await backUp(depot.server);
+  const made = [
+    await at(0, START_DAY),
+    await at(5, message(driver.id, 'My last day')),
+    await at(480, END_DAY),
+  ];
+  await app.recordOffline();
+  await restore();
+  await depot.supervisor.ok('PATCH', `/users/${driver.id}`, {active: false});
+
+  await reconnect();
+  expect(await depot.ledgerOf(driver)).toEqual(made);
+  expect(await flagsInReview()).toEqual(['unverified_plate']);
+});
+
+test.each([
+  [1, 'online'],
+  [1, 'offline'],
+  [2, 'offline'],
+  [3, 'offline'],
+  [4, 'online'],
+])(
+  'a phone that loses its %i newest records and works on %s still counts 525 minutes',
+  async (lost, signal) => {
+    const copies = [];
+    for (const [minute, tap] of [
+      [0, START_DAY],
+      [120, PAUSE],
+      [135, END_ACTIVITY],
+      [240, PAUSE],
+      [270, END_ACTIVITY],
+    ]) {
+      await at(minute, tap);
+      copies.unshift(new Map(app.storage.rows));
+    }
+    await app.stop();
+    app.storage.rows.clear();
+    await app.storage.setMany(Object.fromEntries(copies[lost]));
+    app.signal.set(signal === 'online' ? 'good' : 'none');
+    app.clock.reboot();
+    await app.start();
+    await settled();
+
+    for (const [minute, tap] of [
+      [275, END_ACTIVITY],
+      [400, PAUSE],
+      [430, END_ACTIVITY],
+      [600, END_DAY],
+    ]) {
+      moveTo(minute);
+      await (signal === 'online' ? at(minute, tap) : app.recordOffline(tap));
+    }
+    await reconnect();
+
+    const {totals, records} = await timeline();
+    expect(totals).toMatchObject({workedMin: 525, breakMin: 75});
+    expect(journey()).toBeNull();
+    expect(app.storage.keysWith('/r/')).toHaveLength(records.length);
+    expect(new Set(records.map(({seq}) => seq)).size).toBe(records.length);
+  },
+);
+
+test('a deleted note stays deleted when either end goes back to before the deletion', async () => {
+  await at(0, START_DAY);
+  const eventId = await at(10, otherWork('Private errand'));
+  const [restore, rows] = [
+    await backUp(depot.server),
+    new Map(app.storage.rows),
+  ];
+  await at(11, {type: 'delete_note', eventId});
+
+  await restore();
+  await returnToApp();
+  expect(JSON.stringify(await timeline())).not.toContain('errand');
+
+  await app.stop();
+  app.storage.rows.clear();
+  await app.storage.setMany(Object.fromEntries(rows));
+  await app.start();
+  await settled();
+  expect([...app.storage.rows.values()].join()).not.toContain('errand');
+});
+
+test('the supervisor has the photo of a refused checklist, after it is left and the driver logs out', async () => {
+  await at(0, START_DAY);
+  const photoId = app.takePhoto();
+  const [id] = await app.recordOffline(
+    checklist(journey().journeyId, [photoId]),
+  );
+  depot.tampering.set(id, {journeyId: 'spoiled'});
+  await reconnect();
+  expect(app.status.failed).toBe(1);
+
+  await app.session.outbox.leaveWithSupervisor(id);
+  await settled();
+  await app.restart();
+  await at(480, END_DAY);
+  expect(app.status.waiting).toBe(0);
+  await app.session.record(LOGOUT);
+  await until(() => app.photoFiles.size === 0);
+  expect(await depot.supervisor.ok('GET', `/photos/${photoId}`)).toEqual(
+    jpegOf(photoId),
+  );
+});
+
+test.each([
+  ['is gone', id => app.photoFiles.delete(id)],
+  ['is refused', id => app.photoFiles.set(id, Buffer.alloc(0))],
+])(
+  'the office is told of a photo that %s, once its item is left with them',
+  async (_, spoil) => {
+    const photoId = app.takePhoto();
+    const [id] = await app.recordOffline(message(driver.id, 'A dent', photoId));
+    spoil(photoId);
+    await reconnect();
+    expect(await flagsInReview()).toEqual([]);
+
+    await app.session.outbox.leaveWithSupervisor(id);
+    await settled();
+    expect(await flagsInReview()).toEqual(['photo_lost']);
+    expect(app.status.waiting).toBe(0);
+  },
+);
+
+test('after two days offline, the office is complete only up to the last contact', async () => {
+  await at(0, START_DAY);
+  await at(600, END_DAY);
+  const lastContact = new Date(app.clock.now()).toISOString();
+  for (const day of [1, 2]) {
+    moveTo((day * DAY_MS) / MINUTE_MS);
+    await app.recordOffline(START_DAY, END_DAY);
+  }
+  expect((await office('/phones?')).phones).toMatchObject([
+    {completeUpTo: lastContact, heardAt: lastContact, waiting: 0},
+  ]);
+
+  await reconnect();
+  expect((await office('/phones?')).phones).toMatchObject([
+    {completeUpTo: new Date(app.clock.now()).toISOString()},
+  ]);
+});
