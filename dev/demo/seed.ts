@@ -10,6 +10,7 @@ import {
   VEHICLES,
 } from './company';
 import {seedHistory} from './history';
+import {postTaps} from './postTaps';
 
 /** Makes the demo company once, as its people would: through the API, with mailed codes. */
 export async function seedDemoCompany(api: TestServer): Promise<void> {
@@ -43,6 +44,8 @@ export async function seedDemoCompany(api: TestServer): Promise<void> {
         password: PASSWORD,
       });
       await seedHistory(index, driver, supervisor);
+      // Or the office would wait for more from the phone that this history came from.
+      await postTaps(driver, [{type: 'logout', time: Date.now()}]);
     }),
   );
   await api.rows('create table demo_seeded ()');

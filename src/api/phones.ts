@@ -1,12 +1,12 @@
 import type {Phone, PhonesReply} from '@dayhaul/core';
 import {api} from './api';
 
-export const {usePhonesQuery, useSignPhoneOutMutation} = api.injectEndpoints({
+export const phonesApi = api.injectEndpoints({
   endpoints: build => ({
     phones: build.query<Phone[], string>({
       query: driverId => ({url: '/phones', params: {driverId}}),
       transformResponse: ({phones}: PhonesReply) => phones,
-      providesTags: ['History'],
+      providesTags: (_phones, _error, id) => [{type: 'History', id}],
     }),
     signPhoneOut: build.mutation<unknown, string>({
       query: id => ({url: `/phones/${id}`, method: 'DELETE'}),

@@ -9,7 +9,7 @@ export const phones = {
   ownMayHoldMore: 'Another phone of yours may hold more.',
   ownCompleteUpTo: 'Your company has everything up to {{time}}',
   seePhones: 'See the phones',
-  arrived: 'Arrived {{time}}',
+  received: 'Received {{time}}',
   intro:
     'A phone counts until its driver logs out on it. Sign out one that is lost or no longer used.',
   unknownModel: 'Unknown phone',

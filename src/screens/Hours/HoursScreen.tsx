@@ -29,6 +29,8 @@ import {useWorkdayNow} from '../../hooks/useWorkdayNow';
 import {formatDate, formatMinutes} from '../../i18n/format';
 import type {RootScreenProps} from '../../navigation/routes';
 import {space} from '../../theme';
+import {CompletenessNote} from '../Phones/CompletenessNote';
+import {useCompleteness} from '../Phones/useCompleteness';
 import {NothingToShow} from '../Timeline/components/NothingToShow';
 import {NotUpdatedBanner} from '../Timeline/components/NotUpdatedBanner';
 import {HoursChart} from './components/HoursChart';
@@ -52,6 +54,10 @@ export function HoursScreen({
   const days = history.totals;
   const lastDate = days[days.length - 1].date;
   const recorded = days.filter(day => day.workedMin + day.breakMin > 0);
+  const {isInDoubt} = useCompleteness(driver, now);
+  const listed = days.filter(
+    day => recorded.includes(day) || isInDoubt(day.date),
+  );
   const total = (field: keyof Totals): string =>
     formatMinutes(days.reduce((sum, day) => sum + day[field], 0));
 
@@ -89,6 +95,11 @@ export function HoursScreen({
               })}
         </AnnouncedText>
       </Stepper>
+      <CompletenessNote
+        driver={driver}
+        dates={days.map(day => day.date)}
+        now={now}
+      />
       {recorded.length === 0 ? (
         <NothingToShow
           history={history}
@@ -134,11 +145,12 @@ export function HoursScreen({
           </View>
           <SectionTitle>{t('history.hours.byDay')}</SectionTitle>
           <RowGroup>
-            {recorded.map(day => (
+            {listed.map(day => (
               <ListRow
                 key={day.date}
                 title={formatDate(day.date)}
                 subtitle={[
+                  ...(isInDoubt(day.date) ? [t('phones.mayBeIncomplete')] : []),
                   t('history.hours.breaksOf', {
                     duration: formatMinutes(day.breakMin),
                   }),

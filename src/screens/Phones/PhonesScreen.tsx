@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isOffline} from '../../api/http';
-import {usePhonesQuery, useSignPhoneOutMutation} from '../../api/phones';
+import {phonesApi} from '../../api/phones';
 import {
   Button,
   Card,
@@ -29,7 +29,11 @@ export function PhonesScreen({
   navigation,
 }: RootScreenProps<'Phones'>): ReactElement {
   const {t} = useTranslation();
-  const {data: phones, error, refetch} = usePhonesQuery(driver.driverId);
+  const {
+    data: phones,
+    error,
+    refetch,
+  } = phonesApi.usePhonesQuery(driver.driverId);
   return (
     <Screen
       scroll
@@ -67,7 +71,7 @@ function PhoneCard({phone}: {phone: Phone}): ReactElement {
   const now = useNow(MINUTE_MS);
   const confirm = useConfirm();
   const toast = useToast();
-  const [signPhoneOut] = useSignPhoneOutMutation();
+  const [signPhoneOut] = phonesApi.useSignPhoneOutMutation();
   const model = phone.model || t('phones.unknownModel');
   const completeness = {upTo: phone.completeUpTo, waiting: phone.waiting};
 

@@ -4,7 +4,8 @@ import {
   mayBeIncomplete,
   type Completeness,
 } from '@dayhaul/core';
-import {usePhonesQuery} from '../../api/phones';
+import {useIsFocused} from '@react-navigation/native';
+import {phonesApi} from '../../api/phones';
 import {useMe} from '../../hooks/useStore';
 import type {WatchedDriver} from '../../navigation/routes';
 
@@ -23,9 +24,13 @@ export function useCompleteness(
   now: number,
 ): CompletenessView {
   const {profile, company} = useMe();
-  const {currentData: phones, error} = usePhonesQuery(
-    driver?.driverId ?? profile.id,
-  );
+  const driverId = driver?.driverId ?? profile.id;
+  const query = phonesApi.endpoints.phones;
+  query.useQuerySubscription(driverId, {
+    skip: !useIsFocused(),
+    refetchOnMountOrArgChange: true,
+  });
+  const {currentData: phones, error} = query.useQueryState(driverId);
   const ifUnanswered = driver && error ? UNKNOWN : null;
   const elsewhere = phones
     ? completenessOf(phones.filter(phone => !phone.isCaller))

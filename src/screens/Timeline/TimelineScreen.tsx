@@ -12,6 +12,7 @@ import {formatMinutes} from '../../i18n/format';
 import type {RootRoutes, RootScreenProps} from '../../navigation/routes';
 import {selectCurrentDate} from '../../redux/journeySelectors';
 import {space} from '../../theme';
+import {CompletenessNote} from '../Phones/CompletenessNote';
 import {DateChooser} from './components/DateChooser';
 import {EntryRow} from './components/EntryRow';
 import {NothingToShow} from './components/NothingToShow';
@@ -59,6 +60,7 @@ export function TimelineScreen({
           chooseDate(picked === currentDate ? undefined : picked)
         }
       />
+      <CompletenessNote driver={driver} dates={[date]} now={now} />
       {entries.length > 0 && (
         <>
           <NotUpdatedBanner history={history} />
@@ -124,6 +126,7 @@ export function TimelineScreen({
             entry={item}
             driverId={driverId}
             date={date}
+            arrivedAt={history.reply?.arrivedLate?.[item.recordIds[0]]}
             last={index === shown.length - 1}
           />
         )}

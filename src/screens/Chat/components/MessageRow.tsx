@@ -1,4 +1,4 @@
-import {dateIn, shiftDate} from '@dayhaul/core';
+import {dateIn, hasArrivedLate, shiftDate} from '@dayhaul/core';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,7 +7,7 @@ import {Photo} from '../../../components/photos';
 import {useSession} from '../../../context/SessionContext';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {i18n} from '../../../i18n';
-import {formatDate, formatMoment} from '../../../i18n/format';
+import {formatDate, formatMoment, formatTime} from '../../../i18n/format';
 import {selectThread} from '../../../redux/chatSlice';
 import {resend} from '../../../redux/outboxThunks';
 import {selectOutboxEntry} from '../../../redux/selectors';
@@ -84,6 +84,11 @@ export const MessageRow = memo(function Row({
                 variant="row"
                 color={outgoing ? 'white' : 'text'}>
                 {body}
+              </Text>
+            )}
+            {hasArrivedLate(line.sentAt, line.receivedAt) && (
+              <Text variant="caption" color={faint} align="right">
+                {t('phones.received', {time: formatTime(receivedAt, timezone)})}
               </Text>
             )}
             <View style={styles.stamp}>

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconCircle, LOOKS, Tag, Text} from '../../../components';
 import {useAppSelector, useMe} from '../../../hooks/useStore';
-import {formatDate, formatTime} from '../../../i18n/format';
+import {formatDate, formatMoment, formatTime} from '../../../i18n/format';
 import {selectOutboxEntry} from '../../../redux/selectors';
 import {space, themedStyles} from '../../../theme';
 import {describeEntry} from '../describeEntry';
@@ -14,6 +14,8 @@ interface EntryRowProps {
   entry: TimelineEntry;
   driverId: string;
   date: string;
+  /** Given when the record reached the company long after it was made. */
+  arrivedAt?: string;
   last: boolean;
 }
 
@@ -21,6 +23,7 @@ export function EntryRow({
   entry,
   driverId,
   date,
+  arrivedAt,
   last,
 }: EntryRowProps): ReactElement {
   const {t} = useTranslation();
@@ -63,6 +66,13 @@ export function EntryRow({
           )}
           {(duration ? ['', ...facts] : facts).join(' · ')}
         </Text>
+        {arrivedAt ? (
+          <Text variant="caption" color="muted">
+            {t('phones.received', {
+              time: formatMoment(arrivedAt, timezone, Date.parse(entry.at)),
+            })}
+          </Text>
+        ) : null}
         {(sendState || entry.flags.length > 0) && (
           <View style={styles.tags}>
             {sendState && (
