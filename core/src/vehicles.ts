@@ -96,16 +96,15 @@ export function startReading(
     listed && Date.parse(listed.odometerAt) >= listTrustedFrom
       ? [{km: listed.startOdometer, at: Date.parse(listed.odometerAt)}]
       : [];
+  const tripEnds = journeys
+    .filter(journey => journey.bind && identify(journey.bind) === wanted)
+    .flatMap(journey => journey.steps)
+    .filter(({record, undone}) => record.kind === 'trip_end' && !undone);
   // In the order made, or one dated ahead by a wrong clock would outrank all that follow.
-  const lastTrip = inOrderMade(
-    journeys
-      .filter(journey => journey.bind && identify(journey.bind) === wanted)
-      .flatMap(journey => journey.steps.map(step => step.record))
-      .filter(record => record.kind === 'trip_end'),
-  ).at(-1);
-  if (lastTrip?.kind === 'trip_end') {
-    const {endOdometer, at} = lastTrip.payload;
-    readings.push({km: endOdometer, at: Date.parse(at)});
+  const lastMade = inOrderMade(tripEnds.map(step => step.record)).at(-1);
+  const last = tripEnds.find(step => step.record === lastMade);
+  if (last?.record.kind === 'trip_end') {
+    readings.push({km: last.record.payload.endOdometer, at: last.at});
   }
   return readings.sort((a, b) => a.at - b.at).at(-1)?.km ?? null;
 }

@@ -10,7 +10,7 @@ export function forBrowserAt(origin: string): TestServerOptions {
       app.register(cors, {
         origin,
         methods: '*',
-        exposedHeaders: [SERVER_HEADER, 'etag'],
+        exposedHeaders: [SERVER_HEADER, 'date', 'etag'],
         maxAge: 7200,
       }),
   };

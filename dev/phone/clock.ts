@@ -3,7 +3,7 @@ import {clock as realClock} from '../../src/device/native/clock';
 import type {PhoneStore} from './state';
 
 export interface MovableClock extends Clock {
-  /** Forward is time passing, so timers fall due. Back only resets the clock. */
+  /** Forward is time passing, so timers fall due. Back is a phone that wakes up with an earlier time. */
   move(ms: number): void;
   /** Sets the phone's clock ahead or back. No time passes. */
   misset(ms: number): void;
@@ -69,7 +69,8 @@ export function createClock(store: PhoneStore): MovableClock {
     },
     move(ms) {
       if (ms < 0) {
-        return misset(ms);
+        misset(ms);
+        return reboot();
       }
       for (const timer of [...timers.keys()].sort((a, b) => a.due - b.due)) {
         disarm(timer);

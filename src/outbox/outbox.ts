@@ -1,4 +1,4 @@
-import type {Fix, Item, ItemOf, Tap} from '@dayhaul/core';
+import type {ClockReading, Fix, Item, ItemOf, Tap} from '@dayhaul/core';
 import type {KeyValueStorage, Logger} from '../device';
 import {OutboxClient, type OutboxClientParts} from './outboxClient';
 import {ignoreStorageFailure} from '../storage/disk';
@@ -8,6 +8,7 @@ import type {JournalItem} from '../storage/keys';
 import {StoredValues, removeCaches} from '../storage/storedValues';
 import {loadNamespace, type Namespace} from './namespace';
 import type {Entry} from './queue';
+import {readClock} from '../utils/readClock';
 import {saveTap} from './saveTap';
 import {Sender} from './sender';
 import {describeStatus, type OutboxView, type Successes} from './status';
@@ -86,9 +87,13 @@ export class Outbox {
    * The one way in. Resolves with the tap's records once they are on disk.
    * Rejects with `RuleBroken`, `ZodError` or `StorageFailed`, and then nothing was saved.
    */
-  async record(tap: Tap, lastFix: Fix | null = null): Promise<Item[]> {
+  async record(
+    tap: Tap,
+    lastFix: Fix | null = null,
+    agreedClock: ClockReading | null = null,
+  ): Promise<Item[]> {
     const circumstances = {
-      now: this.parts.clock.now(),
+      ...readClock(this.parts.clock, agreedClock),
       lastFix,
       newId: this.parts.newId,
     };

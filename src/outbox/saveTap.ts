@@ -13,7 +13,7 @@ import type {Namespace} from './namespace';
 import type {Numbering} from './numbering';
 import {entryFor} from './queue';
 
-type Circumstances = Pick<TapContext, 'now' | 'lastFix' | 'newId'>;
+type Circumstances = Pick<TapContext, 'now' | 'uptime' | 'lastFix' | 'newId'>;
 
 /**
  * Checks a tap, writes all of its rows in one transaction, and only then lets
@@ -75,7 +75,7 @@ function toItems(
   planned: PlannedItem[],
   formId: string | undefined,
   numbering: Numbering,
-  {now, newId}: Circumstances,
+  {now, uptime, newId}: Circumstances,
 ): Item[] {
   const firstSeq = numbering.take(planned.length, now);
   return planned.map((content, index) =>
@@ -85,6 +85,7 @@ function toItems(
       installId: numbering.installId,
       seq: firstSeq + index,
       createdAt: toInstant(now),
+      ...('journeyId' in content.payload && {uptime}),
       ...content,
     }),
   );

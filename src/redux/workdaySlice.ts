@@ -1,5 +1,5 @@
 import type {ClockReading} from '@dayhaul/core';
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 /** What the phone knows about the workday beyond its records. */
 interface WorkdayState {
@@ -39,3 +39,5 @@ export const workdaySlice = createSlice({
 
 export const {clockAgreed, countingKept, questionToggled} =
   workdaySlice.actions;
+
+export const clockWasSet = createAction('workday/clockWasSet');

@@ -4,6 +4,7 @@ import {cancelAll} from '../utils/cancelAll';
 import {followOwnThread} from './chat/followOwnThread';
 import {followBoard} from './followBoard';
 import {followCompany} from './followCompany';
+import {followPhoneClock} from './followPhoneClock';
 import {keepRunningWhileSending} from './keepRunningWhileSending';
 import {reportStorageLoss} from './reportStorageLoss';
 import {followHistory} from './followHistory';
@@ -19,6 +20,7 @@ type Service = (session: Session) => Cancel;
 /** What runs for as long as a session does, whichever screen shows, or none. */
 const SERVICES = {
   everyone: [
+    followPhoneClock,
     keepRunningWhileSending,
     syncOnReconnect,
     followHistory,

@@ -1,12 +1,14 @@
-import {planReminders, type Reminder} from '@dayhaul/core';
-import {createSelector} from '@reduxjs/toolkit';
+import {planReminders, timeIn, type Reminder} from '@dayhaul/core';
+import {addListener, createSelector} from '@reduxjs/toolkit';
 import type {Cancel} from '../device';
 import {describeNotice} from '../i18n/describeNotice';
 import {ignoreStorageFailure} from '../storage/disk';
 import type {StoredValueKey} from '../storage/storedValues';
-import {selectJourneys} from '../redux/selectors';
+import {selectJourneys, selectOpenJourney} from '../redux/selectors';
 import type {RootState} from '../redux/store';
+import {clockWasSet} from '../redux/workdaySlice';
 import type {Session} from '../session/session';
+import {readClock} from '../utils/readClock';
 import {afterMemo} from './afterMemo';
 import {watch} from './watch';
 
@@ -45,7 +47,7 @@ export function scheduleReminders(session: Session): Cancel {
     const fired = given.find(last => last.kind === kind && last.at <= now);
     if (!wanted) {
       void notifications.cancel(kind);
-    } else if (wanted.key !== fired?.key) {
+    } else if (wanted.at > now || wanted.key !== fired?.key) {
       void notifications.schedule(describeNotice(kind), wanted.at);
       return wanted;
     }
@@ -53,8 +55,15 @@ export function scheduleReminders(session: Session): Cancel {
   }
 
   function plan(): void {
-    const now = clock.now();
-    const planned = selectRemindersAt(store.getState())(now);
+    const state = store.getState();
+    const reading = readClock(clock, state.workday.agreedClock);
+    const {now} = reading;
+    const journeyNow = timeIn(selectOpenJourney(state), reading);
+    // The phone's alarms go by its clock, however that is set.
+    const planned = selectRemindersAt(state)(journeyNow).map(reminder => ({
+      ...reminder,
+      at: reminder.at - journeyNow + now,
+    }));
     const before = JSON.stringify(given);
     given = KINDS.flatMap(kind => give(kind, planned, now) ?? []);
     if (JSON.stringify(given) !== before) {
@@ -66,6 +75,7 @@ export function scheduleReminders(session: Session): Cancel {
     given = stored;
     return [
       watch(store, selectRemindersAt, plan),
+      store.dispatch(addListener({actionCreator: clockWasSet, effect: plan})),
       // The clock, or the permission for notifications and exact alarms, may have changed.
       lifecycle.subscribe(inForeground => inForeground && plan()),
       () => KINDS.forEach(kind => notifications.cancel(kind)),

@@ -13,30 +13,22 @@ interface Parts {
 
 /** Crossings that wait are saved first, so that no day ends without them. */
 export async function recordTap(parts: Parts, tap: Tap): Promise<Item[]> {
-  const {lastFix, unsavedCrossings} = parts.store.getState().location;
-  if (unsavedCrossings.length > 0) {
+  if (parts.store.getState().location.unsavedCrossings.length > 0) {
     await saveCrossings(parts);
   }
-  return parts.outbox.record(tap, lastFix);
+  return recordHere(parts, tap);
 }
 
 /** Rejects with `StorageFailed`. Two at once save each crossing once, since the rules drop a repeat. */
-export async function saveCrossings({
-  device,
-  outbox,
-  store,
-}: Parts): Promise<void> {
+export async function saveCrossings(parts: Parts): Promise<void> {
+  const {device, store} = parts;
   for (;;) {
-    const {lastFix, unsavedCrossings} = store.getState().location;
-    const [crossing] = unsavedCrossings;
+    const [crossing] = store.getState().location.unsavedCrossings;
     if (!crossing) {
       return;
     }
     try {
-      await outbox.record(
-        {type: 'visit', source: 'geofence', ...crossing},
-        lastFix,
-      );
+      await recordHere(parts, {type: 'visit', source: 'geofence', ...crossing});
     } catch (error) {
       if (error instanceof StorageFailed) {
         store.dispatch(crossingFailed());
@@ -47,4 +39,9 @@ export async function saveCrossings({
     }
     store.dispatch(crossingSettled(crossing));
   }
+}
+
+function recordHere({outbox, store}: Parts, tap: Tap): Promise<Item[]> {
+  const {location, workday} = store.getState();
+  return outbox.record(tap, location.lastFix, workday.agreedClock);
 }

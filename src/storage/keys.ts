@@ -101,6 +101,7 @@ function describe({
   kind,
   payload,
   createdAt,
+  uptime,
 }: JournalItem): Pick<RecordAddress, 'groupId' | 'mark' | 'at'> {
   if (kind === 'message') {
     return {
@@ -113,6 +114,6 @@ function describe({
   return {
     groupId: payload.journeyId,
     mark: endsDay ? MARKS.endOfDay : MARKS[kind],
-    at: Date.parse(payload.at),
+    at: Date.parse(payload.at) - (uptime?.aheadMs ?? 0),
   };
 }

@@ -87,10 +87,6 @@ export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
   }
 }
 
-export function canDeleteNote(eventAt: string, now: number): boolean {
-  return canTakeBack({now: Date.parse(eventAt)}, {now});
-}
-
 export function isFixFresh(fixAt: number, now: number): boolean {
   return Math.abs(now - fixAt) <= FRESH_FIX_MS;
 }

@@ -50,7 +50,7 @@ export function extendJourney(
   journey: Journey | null,
   record: WorkRecord,
 ): Journey {
-  const step = nextStep(journey?.steps.at(-1)?.progress ?? null, record);
+  const step = extendProgress(journey?.steps.at(-1)?.progress ?? null, record);
   return step
     ? withSteps(journey, [step])
     : replayJourney([
@@ -60,14 +60,21 @@ export function extendJourney(
 }
 
 /**
- * The same for one who keeps only a journey's progress. Null when the whole
- * journey has to be replayed, as it also has for the hours at its end.
+ * The same for one who keeps only a journey's progress. Null when the record belongs
+ * before the last one, or changes earlier ones, so that the whole journey has to be replayed.
  */
 export function extendProgress(
   before: Progress | null,
   record: WorkRecord,
 ): ReplayStep | null {
-  return endsDay(record) ? null : nextStep(before, record);
+  const follows =
+    before === null ||
+    (record.installId === before.lastInstallId && record.seq > before.lastSeq);
+  if (!follows || isUndo(record)) {
+    return null;
+  }
+  const timing = followClock(before?.clock ?? null, readingOf(record));
+  return timing.correctionMs === 0 ? advance(before, record, timing) : null;
 }
 
 /** Replays any mix of one driver's records, oldest journey first. */
@@ -93,21 +100,6 @@ export function findOpenJourney<Replayed extends Progress>(
       .sort(byStart)
       .at(-1) ?? null
   );
-}
-
-/** Null when the record belongs before the last one, or changes earlier ones. */
-function nextStep(
-  before: Progress | null,
-  record: WorkRecord,
-): ReplayStep | null {
-  const follows =
-    before === null ||
-    (record.installId === before.lastInstallId && record.seq > before.lastSeq);
-  if (!follows || isUndo(record)) {
-    return null;
-  }
-  const timing = followClock(before?.clock ?? null, readingOf(record));
-  return timing.correctionMs === 0 ? advance(before, record, timing) : null;
 }
 
 /** Follows one phone's clock through its records, each of which may correct those before it. */

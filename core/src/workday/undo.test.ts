@@ -112,6 +112,7 @@ test('a mistyped trip end is undone: the trip is open again, and its reading is 
     since: monday('09:00'),
     openTrip: {startOdometer: 1000},
   });
+  expect(startReading(BIND, [], book.journeys())).toBeNull();
   book.tap(monday('11:02'), {type: 'end_trip', endOdometer: 1150});
   expect(startReading(BIND, [], book.journeys())).toBe(1150);
 });

@@ -8,6 +8,7 @@ import * as reviews from './migrations/006-reviews';
 import * as photoParts from './migrations/007-photo-parts';
 import * as setupVersions from './migrations/008-setup-versions';
 import * as leaversAndPlates from './migrations/009-accounts';
+import * as workday from './migrations/010-workday';
 import type {Queries} from './open';
 
 /** A released migration is never edited: add the next one. */
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007-photo-parts': photoParts,
   '008-setup-versions': setupVersions,
   '009-accounts': leaversAndPlates,
+  '010-workday': workday,
 };
 
 /** Instances that start together take turns, under the migrator's lock. */

@@ -125,6 +125,17 @@ export interface Tables {
     item: JSONColumnType<Item>;
     arrivalFlags: Flag[];
     replayFlags: Flag[];
+    /** The truck's reading before this trip end, and when that was replaced, for an undo. */
+    replacedReading: JSONColumnType<
+      {
+        id: string;
+        startOdometer: number;
+        odometerAt: string;
+        replacedAt: string;
+      } | null,
+      undefined,
+      string | null
+    >;
     receivedAt: string;
   };
   pendingRebuilds: {userId: string};
@@ -145,8 +156,6 @@ export interface Tables {
     workedMin: Generated<number>;
     overtimeMin: Generated<number>;
     progress: JSONColumnType<Progress>;
-    lastInstallId: string;
-    lastSeq: number;
   };
   journeyEvents: JourneyPart &
     Pick<EventPayload, 'type' | 'at' | 'lat' | 'lng' | 'gpsWeak'> & {

@@ -1,5 +1,6 @@
 import {
   advance,
+  extendProgress,
   toInstant,
   type ReplayStep,
   type WorkRecord,
@@ -8,14 +9,7 @@ import type {Selectable} from 'kysely';
 import type {Tables} from '../database/tables';
 import type {Turn} from './arrival';
 
-const STANDING = [
-  'progress',
-  'vehicleId',
-  'overlapping',
-  'reachedAt',
-  'lastInstallId',
-  'lastSeq',
-] as const;
+const STANDING = ['progress', 'vehicleId', 'overlapping', 'reachedAt'] as const;
 
 /** Where a journey stands after its last record in the order made. */
 export type StoredJourney = Pick<
@@ -36,24 +30,25 @@ export function findJourney(
 }
 
 /**
- * A record that follows the journey's last is one step, however long the day.
- * Null for any other, and once the day has ended: then the whole journey is replayed.
+ * An ordinary record is one step, however long the day. Null for any other,
+ * and once the day has ended: then the whole journey is replayed.
  */
 export function nextStep(
   journey: StoredJourney | undefined,
   record: WorkRecord,
 ): ReplayStep | null {
-  const follows =
-    !journey ||
-    (record.installId === journey.lastInstallId &&
-      record.seq > journey.lastSeq);
-  const step = advance(journey?.progress ?? null, record);
-  return follows && step.progress.endedAt === null ? step : null;
+  const step = extendProgress(journey?.progress ?? null, record);
+  return step?.progress.endedAt === null ? step : null;
+}
+
+/** The record's time in its journey, which is not its stamp if the clock was changed. */
+export function timeOf(record: WorkRecord, journey?: StoredJourney): number {
+  return advance(journey?.progress ?? null, record).at;
 }
 
 export async function saveJourney(
   {tx, userId}: Turn,
-  {progress, record}: ReplayStep,
+  {progress}: ReplayStep,
   {vehicleId, overlapping}: Pick<StoredJourney, 'vehicleId' | 'overlapping'>,
 ): Promise<void> {
   const {bind, endedAt} = progress;
@@ -70,8 +65,6 @@ export async function saveJourney(
     endedAt: endedAt === null ? null : toInstant(endedAt),
     overlapping,
     progress: JSON.stringify(progress),
-    lastInstallId: record.installId,
-    lastSeq: record.seq,
   };
   await tx
     .insertInto('journeys')

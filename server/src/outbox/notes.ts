@@ -1,4 +1,4 @@
-import {canDeleteNote, withoutNote, type EventPayload} from '@dayhaul/core';
+import {canTakeBack, readingOf, withoutNote, type ItemOf} from '@dayhaul/core';
 import type {Finding, Turn} from './arrival';
 import {findInLedger} from './ledger';
 
@@ -25,8 +25,9 @@ export async function isNoteErased(
 
 export async function judgeNoteDeletion(
   turn: Turn,
-  {type, eventId, at}: EventPayload,
+  event: ItemOf<'event'>,
 ): Promise<Finding[]> {
+  const {type, eventId} = event.payload;
   if (type !== 'note_deleted' || !eventId) {
     return [];
   }
@@ -34,15 +35,16 @@ export async function judgeNoteDeletion(
   if (noted?.item.kind !== 'event') {
     return [{flag: 'unknown_reference'}];
   }
-  const inTime = canDeleteNote(noted.item.payload.at, Date.parse(at));
+  const inTime = canTakeBack(readingOf(noted.item), readingOf(event));
   return inTime ? [] : [{flag: 'out_of_sequence'}];
 }
 
 /** Erases a deleted note from every copy that the server holds. */
 export async function eraseNote(
   turn: Turn,
-  {type, eventId, at}: EventPayload,
+  event: ItemOf<'event'>,
 ): Promise<void> {
+  const {type, eventId} = event.payload;
   if (type !== 'note_deleted' || !eventId) {
     return;
   }
@@ -50,7 +52,7 @@ export async function eraseNote(
   const [noted] = await findInLedger(turn, [eventId]);
   if (noted?.item.kind !== 'event') {
     await eraseFromRefusal(turn, eventId);
-  } else if (canDeleteNote(noted.item.payload.at, Date.parse(at))) {
+  } else if (canTakeBack(readingOf(noted.item), readingOf(event))) {
     await tx
       .updateTable('ledger')
       .set({item: JSON.stringify(withoutNote(noted.item))})

@@ -94,8 +94,8 @@ export async function rebuildJourney(
       .where('journeyId', '=', journeyId)
       .execute();
   }
-  for (const {record} of steps) {
-    await kindOf(record).derive?.(turn, record);
+  for (const {record, undone} of steps) {
+    await kindOf(record)[undone ? 'undo' : 'derive']?.(turn, record);
   }
 
   await saveFlags(turn, steps, entries);

@@ -1,8 +1,6 @@
-import {MINUTE_MS, toMinutes} from '@dayhaul/core';
+import {CLOCK_TOLERANCE_MS, toMinutes} from '@dayhaul/core';
 import type {Arrival, Finding} from './arrival';
 import type {SoundDelivery} from './delivery';
-
-const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 /** What is amiss with the phone or the account, whatever the item says. */
 export function judgeSender(
@@ -14,8 +12,12 @@ export function judgeSender(
     return [];
   }
   const findings: Finding[] = [];
-  const aheadMs = Date.parse(sentAt) - now;
-  if (Math.abs(aheadMs) > CLOCK_TOLERANCE_MS) {
+  // A clock that was ahead and has been put right shows in a stamp that is yet to come.
+  const aheadMs = [
+    Date.parse(sentAt) - now,
+    Math.max(0, Date.parse(item.createdAt) - now),
+  ].find(ms => Math.abs(ms) > CLOCK_TOLERANCE_MS);
+  if (aheadMs) {
     findings.push({flag: 'clock_skew', amount: toMinutes(aheadMs)});
   }
   if (!caller.active) {

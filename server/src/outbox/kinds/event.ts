@@ -1,12 +1,13 @@
-import {withoutNote, type ItemOf} from '@dayhaul/core';
+import {toInstant, withoutNote, type ItemOf} from '@dayhaul/core';
 import type {Turn} from '../arrival';
+import {timeOf} from '../journeys';
 import {eraseNote, isNoteErased, judgeNoteDeletion} from '../notes';
 import {judgeBind, judgeOverlap, judgeStartReading} from './eventFindings';
 import type {Kind} from './kind';
 
 export const event: Kind<ItemOf<'event'>> = {
   async judge(arrival, record, journey) {
-    const {payload} = record;
+    const payload = {...record.payload, at: toInstant(timeOf(record, journey))};
     const {vehicleId, findings = []} = await judgeBind(arrival, payload);
     const erased = payload.note && (await isNoteErased(arrival, record.id));
     return {
@@ -14,7 +15,7 @@ export const event: Kind<ItemOf<'event'>> = {
       vehicleId,
       findings: [
         ...findings,
-        ...(await judgeNoteDeletion(arrival, payload)),
+        ...(await judgeNoteDeletion(arrival, record)),
         ...(await judgeOverlap(arrival, payload, journey)),
         ...(await judgeStartReading(arrival, payload, journey)),
       ],
@@ -43,7 +44,7 @@ export const event: Kind<ItemOf<'event'>> = {
     await openTrip(turn, record);
   },
 
-  apply: (arrival, {payload}) => eraseNote(arrival, payload),
+  apply: eraseNote,
 };
 
 /** The first start stands, but a reading that the trip's end corrected stays corrected. */

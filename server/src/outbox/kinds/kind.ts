@@ -14,4 +14,6 @@ export interface Kind<Own extends Item> {
   derive?(turn: Turn, item: Own): Promise<void>;
   /** Does what must happen once, when the item arrives. */
   apply?(arrival: Arrival, item: Own, journey?: StoredJourney): Promise<void>;
+  /** Takes back what `apply` did. A rebuild calls it again, in place of `derive`. */
+  undo?(turn: Turn, item: Own): Promise<void>;
 }

@@ -1,4 +1,6 @@
 import {toInstant, type ItemOf} from '@dayhaul/core';
+import type {Turn} from '../arrival';
+import {timeOf} from '../journeys';
 import type {Kind} from './kind';
 
 export const tripEnd: Kind<ItemOf<'trip_end'>> = {
@@ -28,18 +30,71 @@ export const tripEnd: Kind<ItemOf<'trip_end'>> = {
   },
 
   /** Gives the truck its new reading, unless it has a later one. */
-  async apply({tx, companyId, now}, {payload}, journey) {
-    if (!journey?.vehicleId) {
+  async apply(arrival, record, journey) {
+    const {tx, userId, companyId, now} = arrival;
+    const {tripId, endOdometer} = record.payload;
+    if (!journey?.vehicleId || !(await hasEnded(arrival, tripId))) {
       return;
     }
     // A clock set ahead must not make one reading outrank all that follow.
-    const odometerAt = toInstant(Math.min(Date.parse(payload.at), now));
-    await tx
-      .updateTable('vehicles')
-      .set({startOdometer: payload.endOdometer, odometerAt})
-      .where('companyId', '=', companyId)
-      .where('id', '=', journey.vehicleId)
+    const odometerAt = toInstant(Math.min(timeOf(record, journey), now));
+    const truck = {companyId, id: journey.vehicleId};
+    const replaced = await tx
+      .selectFrom('vehicles')
+      .select(['id', 'startOdometer', 'odometerAt'])
+      .where(eb => eb.and(truck))
       .where('odometerAt', '<=', odometerAt)
-      .execute();
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (replaced) {
+      await tx
+        .updateTable('vehicles')
+        .set({startOdometer: endOdometer, odometerAt})
+        .where(eb => eb.and(truck))
+        .execute();
+      await tx
+        .updateTable('ledger')
+        .set({
+          replacedReading: JSON.stringify({
+            ...replaced,
+            replacedAt: odometerAt,
+          }),
+        })
+        .where(eb => eb.and({userId, id: record.id}))
+        .execute();
+    }
+  },
+
+  /** Gives the truck its reading back, unless it has had another since. */
+  async undo({tx, userId, companyId}, record) {
+    const own = {userId, id: record.id};
+    const {replacedReading} = await tx
+      .selectFrom('ledger')
+      .select('replacedReading')
+      .where(eb => eb.and(own))
+      .executeTakeFirstOrThrow();
+    if (replacedReading) {
+      const {id, replacedAt, ...reading} = replacedReading;
+      await tx
+        .updateTable('vehicles')
+        .set(reading)
+        .where(eb => eb.and({companyId, id, odometerAt: replacedAt}))
+        .execute();
+      await tx
+        .updateTable('ledger')
+        .set({replacedReading: null})
+        .where(eb => eb.and(own))
+        .execute();
+    }
   },
 };
+
+/** It has not if its end was undone before it arrived, as when it was refused at first. */
+async function hasEnded({tx, userId}: Turn, tripId: string): Promise<boolean> {
+  const trip = await tx
+    .selectFrom('trips')
+    .select('endedAt')
+    .where(eb => eb.and({driverId: userId, id: tripId}))
+    .executeTakeFirst();
+  return Boolean(trip?.endedAt);
+}
