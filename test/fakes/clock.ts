@@ -17,12 +17,17 @@ export class FakeClock implements Clock {
   private readonly timers: Timer[] = [];
   private readonly realWork: Promise<unknown>[] = [];
 
-  constructor(startTime = START_TIME) {
+  constructor(private readonly startTime = START_TIME) {
     this.offset = startTime;
   }
 
   now(): number {
     return this.offset + this.elapsed;
+  }
+
+  /** The time that it really is, whatever the phone's clock is set to. */
+  trueNow(): number {
+    return this.startTime + this.elapsed;
   }
 
   uptime(): ReturnType<Clock['uptime']> {

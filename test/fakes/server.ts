@@ -10,9 +10,10 @@ import {
   type Item,
 } from '@dayhaul/core';
 import type {Clock} from '../../src/device';
-import {START_TIME, withTimeout, type FakeClock} from './clock';
+import {withTimeout, type FakeClock} from './clock';
 import {answerCheck, answerCheckIds} from './serverCheck';
 import {DEFAULT_SETUP, READS} from './serverReads';
+import {replaceContents} from './replaceContents';
 import {json, UNAVAILABLE, type Call, type Reply, type Request} from './wire';
 
 const HOLD_MS = 2_000;
@@ -21,7 +22,7 @@ export const TOO_EARLY = json(503, {code: PREDECESSOR_MISSING, message: ''});
 
 /** Lets a call wait for the item that it names in `after`. */
 export class Arrivals {
-  private readonly stored = new Set<string>();
+  private stored = new Set<string>();
   private readonly news = new EventEmitter().setMaxListeners(0);
 
   constructor(private readonly clock: Clock) {}
@@ -29,6 +30,10 @@ export class Arrivals {
   noteStored(id: string): void {
     this.stored.add(id);
     this.news.emit(id);
+  }
+
+  reset(storedIds: string[]): void {
+    this.stored = new Set(storedIds);
   }
 
   /** False when the hold runs out first. */
@@ -51,10 +56,12 @@ export class FakeServer {
   readonly lostPhotos = new Map<string, string>();
   /** The user of each kept refusal. */
   private readonly refusals = new Map<string, string>();
-  private readonly commits: {userId: string; item: Item}[] = [];
+  /** By token. */
+  private readonly completeUpTo = new Map<string, number>();
+  /** By the user's id and the item's, in the order committed. */
   private readonly ledger = new Map<string, Item>();
   private readonly arrivals: Arrivals;
-  private readonly tokens = new Set<string>();
+  private tokens = new Set<string>();
   private tokensIssued = 0;
 
   constructor(private readonly clock: FakeClock) {
@@ -77,9 +84,27 @@ export class FakeServer {
 
   /** In the order committed. */
   itemsOf(userId: string): Item[] {
-    return this.commits
-      .filter(commit => commit.userId === userId)
-      .map(({item}) => item);
+    return [...this.ledger]
+      .filter(([key]) => key.startsWith(userId))
+      .map(([, item]) => item);
+  }
+
+  refusalsOf(userId: string): string[] {
+    return [...this.refusals.keys()].filter(
+      id => this.refusals.get(id) === userId,
+    );
+  }
+
+  /** Copies the tokens and every Map. What it gives restores that copy. */
+  backUp(): () => void {
+    const tables = Object.values(this).filter(field => field instanceof Map);
+    const copies = tables.map(table => new Map(table));
+    const tokens = [...this.tokens];
+    return () => {
+      tables.forEach((table, index) => replaceContents(table, copies[index]));
+      this.tokens = new Set(tokens);
+      this.arrivals.reset(Array.from(this.ledger.values(), ({id}) => id));
+    };
   }
 
   answer = async (call: Call): Promise<Reply> => {
@@ -115,11 +140,11 @@ export class FakeServer {
     }[id];
     const reply = answer?.(body, {
       items: this.itemsOf(userId),
-      refusedIds: [...this.refusals.keys()].filter(
-        it => this.refusals.get(it) === userId,
-      ),
+      refusedIds: this.refusalsOf(userId),
+      completeUpTo: this.completeUpTo.get(token),
+      noteCompleteUpTo: time => this.completeUpTo.set(token, time),
       isSettled: it => this.photos.has(it) || this.lostPhotos.has(it),
-      now: START_TIME + this.clock.elapsed,
+      now: this.clock.trueNow(),
     });
     return reply && json(200, reply);
   }
@@ -128,10 +153,14 @@ export class FakeServer {
     const {setup, clock} = this;
     const userId = subjectOf(request.token);
     const items = this.itemsOf(userId);
-    const now = START_TIME + clock.elapsed;
+    const now = clock.trueNow();
     try {
       const read = READS[request.id];
-      return json(200, read({...request, userId, items, setup, now}));
+      const completeUpTo = this.completeUpTo.get(request.token);
+      return json(
+        200,
+        read({...request, userId, items, setup, now, completeUpTo}),
+      );
     } catch (cause) {
       // The phone would take a throw for a bad network, and the test would pass.
       void Promise.reject(
@@ -157,7 +186,6 @@ export class FakeServer {
     if (!this.ledger.has(key)) {
       this.ledger.set(key, item);
       this.refusals.delete(item.id);
-      this.commits.push({userId, item});
       this.arrivals.noteStored(item.id);
     }
     if (item.kind === 'logout') {

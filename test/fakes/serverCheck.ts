@@ -3,6 +3,7 @@ import {
   checkIdsSchema,
   checkSchema,
   DAY_MS,
+  deliveredUpTo,
   digestOfIds,
   groupBy,
   isWorkRecord,
@@ -11,6 +12,7 @@ import {
   replayJourneys,
   type CheckIdsReply,
   type CheckReply,
+  type CheckRequest,
   type Item,
 } from '@dayhaul/core';
 
@@ -21,11 +23,25 @@ export interface Held {
   /** Whether a photo has arrived or been reported lost. */
   isSettled(photoId: string): boolean;
   now: number;
+  completeUpTo: number | undefined;
+  noteCompleteUpTo(time: number): void;
 }
 
 export function answerCheck(body: unknown, held: Held): CheckReply {
-  const {installId, journeysFrom, messagesFrom, digest} =
-    checkSchema.parse(body);
+  const report = checkSchema.parse(body);
+  const reply = compare(report, held);
+  const upTo = deliveredUpTo(report, held.now);
+  const foundNothing =
+    !reply.difference &&
+    (reply.lackingPhotos.length === 0 || report.waiting > 0);
+  if (foundNothing || upTo < (held.completeUpTo ?? 0)) {
+    held.noteCompleteUpTo(upTo);
+  }
+  return reply;
+}
+
+function compare(report: CheckRequest, held: Held): CheckReply {
+  const {installId, journeysFrom, messagesFrom, digest} = report;
   const journeys = replayJourneys(held.items.filter(isWorkRecord));
   const since = (time: number) =>
     journeys.filter(

@@ -9,6 +9,7 @@ import {
   summarise,
   summaryQuery,
   timelineOn,
+  toInstant,
   totalsOn,
   type BoardReply,
   type HoursContext,
@@ -16,6 +17,7 @@ import {
   type Journey,
   type MeReply,
   type MessagesReply,
+  type PhonesReply,
   type SummaryReply,
   type TimelineReply,
   type WorkRecord,
@@ -47,6 +49,7 @@ export interface Asked extends Request {
   items: Item[];
   setup: Setup;
   now: number;
+  completeUpTo: number | undefined;
 }
 
 /** The fake server's answer to each call that changes nothing, by method and path. */
@@ -55,6 +58,7 @@ export const READS: Record<string, (asked: Asked) => object> = {
   'GET /timeline': readTimeline,
   'GET /summary': readSummary,
   'GET /messages': readMessages,
+  'GET /phones': readPhones,
   'GET /board': (): BoardReply => ({drivers: []}),
 };
 
@@ -118,6 +122,18 @@ function readMessages({query, items, userId}: Asked): MessagesReply {
     }))
     .filter(({position}) => position < Number(before));
   return {messages: messages.slice(-limit), unread: 0};
+}
+
+function readPhones({completeUpTo, now, token}: Asked): PhonesReply {
+  const caller = {
+    id: token,
+    model: 'Test phone',
+    isCaller: true,
+    heardAt: toInstant(now),
+    completeUpTo: completeUpTo === undefined ? null : toInstant(completeUpTo),
+    waiting: 0,
+  };
+  return {phones: [caller]};
 }
 
 function contextOf({setup, now}: Asked): HoursContext {

@@ -28,13 +28,17 @@ export function message(driverId: string, body: string, photoId?: string): Tap {
   return {type: 'message', driverId, body, photoId};
 }
 
-export function checklist(journeyId: string, photoIds: string[] = []): Tap {
+export function checklist(
+  journeyId: string,
+  photoIds: string[] = [],
+  label = 'Lights work',
+): Tap {
   return {
     type: 'checklist',
     journeyId,
     templateId: TEMPLATE,
     answers: [
-      {key: 'lights', label: 'Lights work', kind: 'yes_no', value: true},
+      {key: 'lights', label, kind: 'yes_no', value: true},
       ...photoIds.map((value, index) => ({
         key: `photo${index}`,
         label: 'The load',

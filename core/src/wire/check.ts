@@ -63,6 +63,19 @@ export type CheckIdsReply = z.infer<typeof checkIdsReplySchema>;
 /** `POST /photos/:id/lost` */
 export const lostPhotoSchema = z.object({recordId: idField});
 
+/** By the phone's clock, less whatever that is ahead: it must never promise too much. */
+export function deliveredUpTo(
+  {sentAt, waitingSince}: CheckRequest,
+  now: number,
+): number {
+  const sent = Date.parse(sentAt);
+  const aheadMs = Math.max(0, sent - now);
+  return Math.max(
+    0,
+    Math.min(sent, Date.parse(waitingSince ?? sentAt)) - aheadMs,
+  );
+}
+
 export function messageGroupOf(createdAt: number): string {
   return `messages/${Math.floor(createdAt / DAY_MS)}`;
 }

@@ -1,4 +1,5 @@
 import {
+  deliveredUpTo,
   idField,
   toInstant,
   type CheckRequest,
@@ -44,19 +45,6 @@ export async function noteCheck(
     where user_id = ${userId} and earlier.id <> phone.id and (install_id = ${installId}
       or install_id is null and earlier.device_id = phone.device_id)`.execute(
     db,
-  );
-}
-
-/** By the phone's clock, less whatever that is ahead: it must never promise too much. */
-function deliveredUpTo(
-  {sentAt, waitingSince}: CheckRequest,
-  now: number,
-): number {
-  const sent = Date.parse(sentAt);
-  const aheadMs = Math.max(0, sent - now);
-  return Math.max(
-    0,
-    Math.min(sent, Date.parse(waitingSince ?? sentAt)) - aheadMs,
   );
 }
 
