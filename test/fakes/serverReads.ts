@@ -91,6 +91,7 @@ function readTimeline(asked: Asked): TimelineReply {
   const labels = {names: {vehicles, sites, templates}, flags: {}};
   return {
     ...labels,
+    arrivedLate: {},
     date,
     entries: timelineOn(date, journeys, {...context, ...labels}),
     totals: totalsOn(date, journeys, context),
@@ -102,7 +103,11 @@ function readTimeline(asked: Asked): TimelineReply {
 function readSummary(asked: Asked): SummaryReply {
   const {range, date} = summaryQuery.required({date: true}).parse(asked.query);
   const dates = datesOfPeriod(range, date);
-  return {days: summarise(dates, journeysOf(asked), contextOf(asked))};
+  const journeys = journeysOf(asked);
+  return {
+    days: summarise(dates, journeys, contextOf(asked)),
+    records: recordsOf(journeys),
+  };
 }
 
 function readMessages({query, items, userId}: Asked): MessagesReply {

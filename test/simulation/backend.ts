@@ -1,21 +1,66 @@
+import {
+  findCurrentJourney,
+  isWorkRecord,
+  replayJourneys,
+  type Item,
+  type PhonesReply,
+  type WorkState,
+} from '@dayhaul/core';
 import type {FakeClock} from '../fakes/clock';
 import {ANA, BEN} from '../fakes/ids';
 import {FakeServer} from '../fakes/server';
 import type {Answerer} from '../fakes/wire';
 
-/** What a run needs of a server, be it the one in memory or the real one. */
+/** What the server holds of one user. */
+export interface Holdings {
+  /** Each stored record, once for each copy, in the order committed. */
+  items: Item[];
+  refusedIds: string[];
+  photos: Map<string, Buffer>;
+  lostPhotoIds: string[];
+}
+
+/** What a run needs of a server, be it the one in memory or the real one. Its company keeps UTC. */
 export interface Backend {
   /** Two drivers who share the phone. */
   userIds: string[];
   answer: Answerer;
   issueToken(userId: string): Promise<string>;
   revokeTokens(): Promise<void>;
-  /** The id of each stored record, once for each copy, in the order committed. */
-  recordsOf(userId: string): Promise<string[]>;
-  readPhoto(photoId: string): Promise<Buffer | undefined>;
+  holdingsOf(userId: string): Promise<Holdings>;
+  /** As the board shows it. */
+  stateOf(userId: string): Promise<WorkState>;
+  /** Gives the way to restore that backup. */
+  backUp(): Promise<() => Promise<void>>;
 }
 
 export type OpenBackend = (clock: FakeClock) => Promise<Backend>;
+
+/** A read that meets no fault and takes no time. */
+export async function ask<Reply>(
+  {answer}: Backend,
+  token: string,
+  id: string,
+  query = {},
+): Promise<Reply> {
+  const headers = {authorization: `Bearer ${token}`};
+  const {body} = await answer({route: 'http', token, id, query, headers});
+  return JSON.parse(body);
+}
+
+/** Up to when the office is told that it has everything from the phone with this token. */
+export async function readCompleteUpTo(
+  backend: Backend,
+  token: string,
+): Promise<number> {
+  const {phones} = await ask<Partial<PhonesReply>>(
+    backend,
+    token,
+    'GET /phones',
+  );
+  const time = phones?.find(phone => phone.isCaller)?.completeUpTo;
+  return time ? Date.parse(time) : -Infinity;
+}
 
 export const inMemory: OpenBackend = async clock => {
   const server = new FakeServer(clock);
@@ -24,11 +69,20 @@ export const inMemory: OpenBackend = async clock => {
     answer: server.answer,
     issueToken: async userId => server.issueToken(userId),
     revokeTokens: async () => server.revokeTokens(),
-    recordsOf: async userId =>
-      server
-        .itemsOf(userId)
-        .filter(item => item.kind !== 'logout')
-        .map(item => item.id),
-    readPhoto: async photoId => server.photos.get(photoId),
+    holdingsOf: async userId => ({
+      items: server.itemsOf(userId).filter(item => item.kind !== 'logout'),
+      refusedIds: server.refusalsOf(userId),
+      photos: server.photos,
+      lostPhotoIds: [...server.lostPhotos.keys()],
+    }),
+    async stateOf(userId) {
+      const records = server.itemsOf(userId).filter(isWorkRecord);
+      const day = findCurrentJourney(replayJourneys(records), clock.trueNow());
+      return day?.state ?? 'off';
+    },
+    async backUp() {
+      const restore = server.backUp();
+      return async () => restore();
+    },
   };
 };

@@ -1,11 +1,13 @@
 import {photoIdsOf, type Item, type ItemKind} from '@dayhaul/core';
-import type {HttpReply} from '../../src/device';
-import type {Call} from '../fakes/wire';
+import {envelopeOf, type Call, type Reply} from '../fakes/wire';
 
 export interface Made {
   id: string;
   userId: string;
-  /** Its place among all the run's records, by when it reached the disk. */
+  item: Item;
+  /** When it really reached the disk. */
+  madeAt: number;
+  /** Its place among all the run's records, in that order. */
   place: number;
   recordKey: string;
   entryKey: string;
@@ -15,41 +17,52 @@ export interface Made {
 /** What really happened, seen at the disk and at the server, never through the outbox. */
 export class Facts {
   readonly made = new Map<string, Made>();
-  /** Items and photos that the server has said it holds. */
-  readonly stored = new Set<string>();
+  /** Items and photos that the server holds. */
+  stored = new Set<string>();
+  /** Refused items that the server has a copy of. */
+  keptRefusals = new Set<string>();
   readonly kindsStored = new Set<ItemKind>();
   /** Items and photos refused at least once. */
   readonly refused = new Set<string>();
+  /** Photos whose file a fault took from the phone. */
   readonly lostPhotos = new Set<string>();
+  /** Records and photos that, through no fault of the app's, neither end held at some time. */
+  readonly beyondRecovery = new Set<string>();
   readonly handedOver = new Set<string>();
   readonly endedTokens = new Set<string>();
-  private readonly keptForSupervisor = new Set<string>();
+  private readonly unsettled = new Set<string>();
 
-  noteWrite(rows: Record<string, string>): void {
+  noteWrite(rows: Record<string, string>, madeAt: number): void {
     for (const [recordKey, value] of Object.entries(rows)) {
       const [, userId, section] = recordKey.split('/');
-      const item: Item | null = section === 'r' ? JSON.parse(value) : null;
-      if (item) {
-        const {id} = item;
-        const earlier = this.made.get(id);
-        this.made.set(id, {
-          id,
-          userId,
-          place: earlier?.place ?? this.made.size,
-          recordKey,
-          entryKey: `u/${userId}/o/${id}`,
-          photoIds: photoIdsOf(item),
-        });
+      if (section !== 'r') {
+        continue;
       }
+      const item: Item = JSON.parse(value);
+      const {id} = item;
+      if (!this.made.has(id)) {
+        this.unsettled.add(id);
+      }
+      this.made.set(id, {
+        id,
+        userId,
+        madeAt,
+        place: this.made.size,
+        entryKey: `u/${userId}/o/${id}`,
+        photoIds: photoIdsOf(item),
+        ...this.made.get(id),
+        item,
+        recordKey,
+      });
     }
   }
 
-  noteAnswer(call: Call, reply: HttpReply): void {
+  noteAnswer(call: Call, reply: Reply): void {
     if (call.route === 'http') {
       return;
     }
     const {status, kept} = JSON.parse(reply.body);
-    const kind = call.route === 'photo' ? null : call.envelope.kind;
+    const kind = envelopeOf(call)?.kind;
     if (status === 'stored' && kind === 'logout') {
       this.endedTokens.add(call.token);
     }
@@ -61,7 +74,7 @@ export class Facts {
     } else if (status === 'refused') {
       this.refused.add(call.id);
       if (kept) {
-        this.keptForSupervisor.add(call.id);
+        this.keptRefusals.add(call.id);
       }
     }
   }
@@ -70,19 +83,33 @@ export class Facts {
     return [...this.made.values()].filter(made => made.userId === userId);
   }
 
-  /** The records that the phone is still answerable for. */
+  /** The records that have to be in the outbox. */
   owed(): Made[] {
-    return [...this.made.values()].filter(
+    const owed = Array.from(this.unsettled, id => this.made.get(id)!).filter(
       ({id, photoIds}) =>
         !this.isWithSupervisor(id) &&
         !(this.stored.has(id) && photoIds.every(it => this.stored.has(it))),
     );
+    if (owed.length < this.unsettled.size) {
+      this.oweOnly(owed);
+    }
+    return owed;
+  }
+
+  owedBy(userId: string): Made[] {
+    return this.owed().filter(made => made.userId === userId);
+  }
+
+  /** From now on the others are the check's to look after, not the outbox's. */
+  oweOnly(owed: Made[]): void {
+    this.unsettled.clear();
+    owed.forEach(({id}) => this.unsettled.add(id));
   }
 
   isWithSupervisor(id: string): boolean {
     return (
       this.handedOver.has(id) &&
-      (this.keptForSupervisor.has(id) || this.stored.has(id))
+      (this.keptRefusals.has(id) || this.stored.has(id))
     );
   }
 

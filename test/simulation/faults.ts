@@ -14,9 +14,12 @@ import {
 } from '../fakes/wire';
 import type {World} from './world';
 
+export const LONGEST_DELAY_MS = 200_000;
+
 /** A disk that is slow, fails, and may take the app down before or after any call. */
 export function faultyDisk({
   clock,
+  losses,
   luck,
   phone,
   referee,
@@ -31,6 +34,7 @@ export function faultyDisk({
     }
     const result = await perform();
     referee.sawDiskCall(call);
+    losses.sawDiskCall(call);
     if (luck.strikes('crash', `after a ${call.action}`)) {
       phone.kill();
     }
@@ -58,14 +62,14 @@ export class FaultyNetwork {
   constructor(private readonly world: World) {}
 
   carry = async (call: Call): Promise<Reply> => {
-    const {luck, phone, referee} = this.world;
+    const {facts, luck, phone, referee} = this.world;
     const socket = phone.session?.socket;
     referee.sawCall(call);
     if (!this.hasSignal) {
       luck.count('no_signal');
       return offline(call);
     }
-    luck.log(`> ${call.route} ${call.id}`);
+    luck.log(`> ${call.route} ${call.id} ${envelopeOf(call)?.after ?? ''}`);
     const reply = await this.roundTrip(call, ++this.callsMade);
     if (luck.strikes('crash', 'before an answer')) {
       phone.kill();
@@ -74,16 +78,17 @@ export class FaultyNetwork {
       luck.count('dropped_acknowledgement', call.id);
     }
     if (reply.body.includes(SESSION_ENDED)) {
-      referee.facts.endedTokens.add(call.token);
+      facts.endedTokens.add(call.token);
     }
     luck.log(`< ${reply.status} ${call.id}`);
     return reply;
   };
 
   private async roundTrip(call: Call, number: number): Promise<Reply> {
-    const {clock, luck, phone} = this.world;
+    const {clock, losses, luck, phone} = this.world;
+    const {restores} = losses;
     if (luck.strikes('repeated_request', call.id)) {
-      clock.schedule(this.longDelay(), () => this.reachServer(call));
+      clock.schedule(this.longDelay(), () => this.reachServer(call, restores));
     }
     if (luck.strikes('lost_request', call.id)) {
       return never();
@@ -98,12 +103,15 @@ export class FaultyNetwork {
       this.intercept(call) ??
       (await this.reachServer(
         luck.strikes('refusal', call.id) ? spoiled(call) : call,
+        restores,
       ));
 
     if (!this.hasSignal || luck.strikes('lost_answer', call.id)) {
       return never();
     }
+    const answeredAt = clock.elapsed;
     await this.travel('delayed_answer', call);
+    losses.sawAnswer(call, answeredAt);
     this.noteOrder('reordered_answers', number);
     // A gateway can give up on a call that the server went on to commit.
     return luck.strikes('server_error', call.id) ? UNAVAILABLE : reply;
@@ -111,7 +119,7 @@ export class FaultyNetwork {
 
   /** An answer from something on the way, so that the server never sees the call. */
   private intercept({route, id}: Call): Reply | null {
-    const {luck, referee} = this.world;
+    const {facts, luck} = this.world;
     if (luck.strikes('server_error', id)) {
       return json(luck.oneOf([500, 502, 503]), {code: 'error', message: ''});
     }
@@ -126,24 +134,33 @@ export class FaultyNetwork {
       return luck.oneOf(FOREIGN_ANSWERS);
     }
     if (route !== 'socket' && luck.strikes('too_large', id)) {
-      referee.facts.refused.add(id);
+      facts.refused.add(id);
       return portalPage(413);
     }
     return null;
   }
 
-  private async reachServer(call: Call): Promise<Reply> {
-    const {backend, luck, referee} = this.world;
+  private async reachServer(
+    call: Call,
+    restoresBefore: number,
+  ): Promise<Reply> {
+    const {backend, facts, losses, luck, referee} = this.world;
+    // A restore takes longer than any call stays under way.
+    if (losses.restores > restoresBefore) {
+      return never();
+    }
     const after = envelopeOf(call)?.after;
-    if (after && !referee.facts.stored.has(after)) {
+    if (after && !facts.stored.has(after)) {
       luck.count('held_call', call.id);
     }
     const reply = await backend.answer(call);
-    luck.log(`  server says ${reply.status} to ${call.id}`);
+    const finding = call.id.startsWith('POST /check') ? reply.body : '';
+    luck.log(`  server says ${reply.status} to ${call.id} ${finding}`);
     if (reply.status === 401) {
       luck.count('session_ended');
     }
-    referee.facts.noteAnswer(call, reply);
+    facts.noteAnswer(call, reply);
+    referee.sawAnswer(call);
     if (call.route !== 'http') {
       this.lastAnswer = reply;
     }
@@ -163,7 +180,7 @@ export class FaultyNetwork {
   /** Either side of the server's hold and of each of the phone's timeouts. */
   private longDelay(): number {
     const {luck} = this.world;
-    return luck.between(0, luck.oneOf([300, 3_000, 30_000, 200_000]));
+    return luck.between(0, luck.oneOf([300, 3_000, 30_000, LONGEST_DELAY_MS]));
   }
 
   private noteOrder(fault: keyof typeof this.newest, number: number): void {

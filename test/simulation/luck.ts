@@ -18,6 +18,10 @@ export class Luck {
     private readonly clock: FakeClock,
   ) {}
 
+  get clockWasSet(): boolean {
+    return this.reached.has('clock_forward') || this.reached.has('clock_back');
+  }
+
   between(min: number, max: number): number {
     return min + Math.floor(this.roll() * (max - min + 1));
   }

@@ -1,21 +1,16 @@
 import {beforeAll, expect, test} from 'vitest';
-import {createCompany, startServer} from '../../server/test/support';
-import {START_TIME} from '../fakes/clock';
-import {inRealTime} from '../fakes/globalTimers';
-import {onPostgres} from './realBackend';
+import {startOnPostgres} from './realBackend';
 import {replaySeed, runSeeds} from './runSeeds';
 import {FAULTS_AND_KINDS} from './scenario';
 
 const {SEED} = process.env;
 let backend;
 
-beforeAll(() =>
-  inRealTime(async () => {
-    const server = await startServer({now: () => START_TIME});
-    backend = onPostgres(server, await createCompany(server));
-    return server.stop;
-  }),
-);
+beforeAll(async () => {
+  const {openBackend, stop} = await startOnPostgres();
+  backend = openBackend;
+  return stop;
+});
 
 if (SEED) {
   test(`seed ${SEED}`, () => replaySeed(Number(SEED), backend));

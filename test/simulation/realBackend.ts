@@ -1,28 +1,30 @@
-import {SESSION_ENDED, type Envelope} from '@dayhaul/core';
+import {SESSION_ENDED, type BoardReply, type Envelope} from '@dayhaul/core';
 import type {InjectOptions} from 'fastify';
 import {io} from 'socket.io-client';
 import {startSession} from '../../server/src/accounts/sessions';
 import {
   addUser,
+  backUp,
+  createCompany,
+  startServer,
   type Account,
   type TestServer,
 } from '../../server/test/support';
-import {START_TIME} from '../fakes/clock';
+import {FakeClock} from '../fakes/clock';
 import {inRealTime} from '../fakes/globalTimers';
-import {Arrivals} from '../fakes/server';
+import {Arrivals, TOO_EARLY} from '../fakes/server';
 import {
   envelopeOf,
   json,
-  UNAVAILABLE,
   type Call,
   type Headers,
   type Reply,
 } from '../fakes/wire';
-import type {OpenBackend} from './backend';
+import {ask, type Backend, type OpenBackend} from './backend';
 
 /** Each record once for each row that it has in its kind's own table. */
 const RECORDS_BY_COMMIT = `
-  select l.id from ledger l, lateral (
+  select l.item from ledger l, lateral (
     select from journey_events t where t.driver_id = l.user_id and t.id = l.id
     union all
     select from checklist_responses t where t.driver_id = l.user_id and t.id = l.id
@@ -37,54 +39,95 @@ const RECORDS_BY_COMMIT = `
       and case l.item #>> '{payload,step}' when 'left' then t.left_at else t.arrived_at end is not null
   ) own
   where l.user_id = $1 order by l.position`;
+const KEPT_REFUSALS =
+  "select item_id from reviews where user_id = $1 and outcome = 'refused'";
+const PHOTOS = 'select id, bytes from photos where owner_id = $1';
+const LOST_PHOTOS =
+  'select photo_id from record_photos where owner_id = $1 and lost';
 
-/** The real server on PostgreSQL, with two new drivers for each run. */
-export function onPostgres(
+/** The real server on PostgreSQL and on each run's clock, with two new drivers for each run. */
+export function startOnPostgres(): Promise<{
+  openBackend: OpenBackend;
+  stop(): Promise<void>;
+}> {
+  let runClock = new FakeClock();
+  return inRealTime(async () => {
+    const server = await startServer({now: () => runClock.trueNow()});
+    const supervisor = await createCompany(server, {timezone: 'UTC'});
+    return {
+      stop: server.stop,
+      openBackend(clock) {
+        runClock = clock;
+        return inRealTime(() => openRun(server, supervisor, clock));
+      },
+    };
+  });
+}
+
+async function openRun(
   server: TestServer,
   supervisor: Account,
-): OpenBackend {
-  const rows: TestServer['rows'] = (...query) =>
-    inRealTime(() => server.rows(...query));
-  const addDriver = () => inRealTime(() => addUser(server, supervisor));
+  clock: FakeClock,
+): Promise<Backend> {
+  const userIds = [
+    (await addUser(server, supervisor)).id,
+    (await addUser(server, supervisor)).id,
+  ];
+  const arrivals = new Arrivals(clock);
+  const calls: Promise<unknown>[] = [];
+  const rows = (sql: string, value: unknown) =>
+    inRealTime(() => server.rows(sql, [value]));
+  const column = async (sql: string, value: unknown) =>
+    (await rows(sql, value)).flatMap(Object.values);
 
-  return async clock => {
-    const userIds = [(await addDriver()).id, (await addDriver()).id];
-    const arrivals = new Arrivals(clock);
-
-    return {
-      userIds,
-      async answer(call) {
-        const sent = inRealTime(() => send(server, call));
-        // Time has to go on while the server holds a call, or its predecessor could never arrive.
-        const after = envelopeOf(call)?.after;
-        if (after && !(await arrivals.awaitStored(after))) {
-          return UNAVAILABLE;
-        }
-        const reply = await clock.standStillFor(sent);
+  const backend: Backend = {
+    userIds,
+    async answer(call) {
+      const sent = inRealTime(() => send(server, call)).then(reply => {
         if (reply.status === 200) {
           arrivals.noteStored(call.id);
         }
         return reply;
-      },
-      issueToken: async userId =>
-        (
-          await inRealTime(() =>
-            startSession(server.db, userId, undefined, START_TIME),
-          )
-        ).token,
-      async revokeTokens() {
-        const sql = 'delete from sessions where user_id = any($1)';
-        await rows(sql, [userIds]);
-      },
-      recordsOf: async userId =>
-        (await rows(RECORDS_BY_COMMIT, [userId])).map(row => row.id),
-      async readPhoto(photoId) {
-        const sql =
-          'select bytes from photos where owner_id = any($1) and id = $2';
-        return (await rows(sql, [userIds, photoId]))[0]?.bytes;
-      },
-    };
+      });
+      calls.push(sent);
+      // Time has to go on while the server holds a call, or its predecessor could never arrive.
+      const after = envelopeOf(call)?.after;
+      return !after || (await arrivals.awaitStored(after))
+        ? clock.standStillFor(sent)
+        : TOO_EARLY;
+    },
+    issueToken: userId =>
+      inRealTime(() =>
+        startSession(server.db, userId, undefined, clock.trueNow()),
+      ).then(({token}) => token),
+    async revokeTokens() {
+      await rows('delete from sessions where user_id = any($1)', userIds);
+    },
+    async holdingsOf(userId) {
+      const photos = await rows(PHOTOS, userId);
+      return {
+        items: await column(RECORDS_BY_COMMIT, userId),
+        refusedIds: await column(KEPT_REFUSALS, userId),
+        photos: new Map(photos.map(({id, bytes}) => [id, bytes])),
+        lostPhotoIds: await column(LOST_PHOTOS, userId),
+      };
+    },
+    async stateOf(userId) {
+      const {token} = supervisor;
+      const {drivers} = await ask<BoardReply>(backend, token, 'GET /board');
+      return drivers.find(({driverId}) => driverId === userId)!.state;
+    },
+    async backUp() {
+      const restore = await inRealTime(() => backUp(server));
+      return async () => {
+        await Promise.all(calls);
+        await inRealTime(restore);
+        const stored = 'select id from ledger where user_id = any($1)';
+        arrivals.reset(await column(stored, userIds));
+      };
+    },
   };
+  return backend;
 }
 
 async function send({app, url}: TestServer, call: Call): Promise<Reply> {

@@ -1,5 +1,6 @@
 import {itemSchema} from '@dayhaul/core';
 import fc from 'fast-check';
+import {ACTIONS} from './actions';
 
 /** Faults that strike single calls, each with its chance in a run of middling luck. */
 export const CALL_FAULTS = {
@@ -32,6 +33,9 @@ const STEP_FAULTS = [
   'clock_forward',
   'clock_back',
   'change_of_user',
+  'phone_lost_sent_record',
+  'offline_after_rollback',
+  'server_lost_record',
 ] as const;
 
 export type Fault = CallFault | (typeof STEP_FAULTS)[number];
@@ -43,33 +47,9 @@ export const FAULTS_AND_KINDS = [
   ...itemSchema.options.map(item => item.shape.kind.value),
 ];
 
-/** How often each thing happens, relative to the others. */
-const ACTION_WEIGHTS = {
-  work: 36,
-  checklist: 8,
-  message: 14,
-  submit_again: 4,
-  delete_note: 3,
-  log_out: 3,
-  stay_signed_in: 2,
-  leave_rest: 2,
-  resend: 3,
-  hand_over: 2,
-  send_now: 4,
-  location_fix: 2,
-  toggle_foreground: 2,
-  toggle_signal: 5,
-  toggle_socket: 3,
-  toggle_acknowledgements: 2,
-  jump_clock: 3,
-  lose_photo: 1,
-  expire_token: 1,
-  kill: 1,
-};
-export type Action = keyof typeof ACTION_WEIGHTS;
-
 export interface ScenarioStep {
-  action: Action;
+  /** A name in `ACTIONS`. */
+  action: string;
   /** Picks among the action's variants. */
   choice: number;
   thenWaitMs: number;
@@ -77,6 +57,8 @@ export interface ScenarioStep {
 
 export interface Scenario {
   faults: CallFault[];
+  /** The optional actions whose steps are skipped. */
+  without: string[];
   /** Multiplies each fault's chance. */
   badLuck: number;
   startsOffline: boolean;
@@ -87,12 +69,11 @@ export interface Scenario {
 
 export const DIE_SIDES = 1_000_000;
 
+const ACTION_NAMES = Object.keys(ACTIONS);
+
 const step = fc.record({
-  action: fc.oneof(
-    ...Object.entries(ACTION_WEIGHTS).map(([action, weight]) => ({
-      arbitrary: fc.constant(action as Action),
-      weight,
-    })),
+  action: fc.constantFrom(
+    ...ACTION_NAMES.flatMap(name => Array(ACTIONS[name].weight).fill(name)),
   ),
   choice: fc.nat(839),
   // Mostly short, so that steps land in the middle of writes and calls.
@@ -103,6 +84,7 @@ export const scenarios: fc.Arbitrary<Scenario> = fc.noBias(
   fc.record({
     // A few faults at a time reach deeper than all at once, which lets little through.
     faults: fc.subarray(Object.keys(CALL_FAULTS) as CallFault[]),
+    without: fc.subarray(ACTION_NAMES.filter(name => ACTIONS[name].optional)),
     badLuck: fc.constantFrom(0.5, 1, 3),
     startsOffline: fc.boolean(),
     steps: fc.array(step, {maxLength: 150, size: 'max'}),

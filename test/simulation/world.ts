@@ -1,7 +1,11 @@
 import type {FakeClock} from '../fakes/clock';
 import {FakePhone} from '../fakes/phone';
+import {noCounts} from './audit';
 import type {Backend} from './backend';
+import {Driver} from './driver';
+import {Facts} from './facts';
 import {faultyDisk, FaultyNetwork} from './faults';
+import {Losses} from './losses';
 import {Luck} from './luck';
 import {Referee} from './referee';
 import type {Scenario} from './scenario';
@@ -9,9 +13,13 @@ import type {Scenario} from './scenario';
 /** One phone, one server, and all that can go wrong between them. */
 export class World {
   readonly luck: Luck;
+  readonly counts = noCounts();
+  readonly driver = new Driver(this);
+  readonly facts = new Facts();
+  readonly losses = new Losses(this);
   readonly network = new FaultyNetwork(this);
   readonly phone: FakePhone;
-  readonly referee: Referee;
+  readonly referee = new Referee(this);
 
   constructor(
     scenario: Scenario,
@@ -20,7 +28,6 @@ export class World {
   ) {
     this.luck = new Luck(scenario, clock);
     this.phone = new FakePhone(clock, this.network.carry);
-    this.referee = new Referee(this.phone, this.luck);
     this.network.hasSignal = !scenario.startsOffline;
     this.phone.granted.add('location');
     this.phone.socketCanConnect = () => this.network.hasSignal;
@@ -34,5 +41,22 @@ export class World {
       this.referee.checkAtRest();
       return until();
     });
+  }
+
+  /** Lets time pass until the work is done. False when it fails, or a crash means that it never ends. */
+  async attempt(work: Promise<unknown>): Promise<boolean> {
+    let succeeded: boolean | undefined;
+    work.then(
+      () => (succeeded = true),
+      () => (succeeded = false),
+    );
+    await this.pass(5_000, () => succeeded !== undefined);
+    return succeeded ?? false;
+  }
+
+  async signIn(userId: string): Promise<boolean> {
+    this.luck.log(`sign in as ${userId}`);
+    const token = await this.backend.issueToken(userId);
+    return this.attempt(this.phone.signIn(token));
   }
 }

@@ -1,0 +1,97 @@
+import type {Item, Tap} from '@dayhaul/core';
+import type {FakeClock} from '../fakes/clock';
+
+export interface Minutes {
+  workedMin: number;
+  breakMin: number;
+}
+
+interface Note {
+  tap: Tap;
+  /** When it really was. */
+  at: number;
+}
+
+type Doing = 'start' | 'work' | 'break' | 'end';
+
+interface Change {
+  at: number;
+  doing: Doing;
+  journeyId: string;
+}
+
+const BREAKS = ['pause', 'meal', 'rest'];
+
+function meaningOf(tap: Tap): Doing | null {
+  switch (tap.type) {
+    case 'start_day':
+      return 'start';
+    case 'start_activity':
+      return BREAKS.includes(tap.activity) ? 'break' : 'work';
+    case 'end_activity':
+      return 'work';
+    case 'end_day':
+      return 'end';
+    default:
+      return null;
+  }
+}
+
+/** The hours as the drivers would add them up on paper. It uses no rule of `core`'s. */
+export class Timesheet {
+  /** By what the phone's clock read. */
+  private readonly notes = new Map<number, Note[]>();
+
+  note(tap: Tap, clock: FakeClock): void {
+    const earlier = this.notes.get(clock.now()) ?? [];
+    this.notes.set(clock.now(), [...earlier, {tap, at: clock.trueNow()}]);
+  }
+
+  /**
+   * One driver's, by UTC date, from the taps whose records survive. Null when the driver was
+   * in two days at once or worked on in one that had ended, as a phone that is
+   * offline and lacks part of the history allows: that is the office's to settle.
+   */
+  minutesOf(surviving: Item[]): Map<string, Minutes> | null {
+    const sums = new Map<string, {work: number; break: number}>();
+    let sum = {work: 0, break: 0};
+    let last: Change | null = null;
+    for (const change of this.changesOf(surviving)) {
+      const open: Change | null = last?.doing === 'end' ? null : last;
+      if (change.doing === 'start' && !open) {
+        const date = new Date(change.at).toISOString().slice(0, 10);
+        sum = sums.get(date) ?? {work: 0, break: 0};
+        sums.set(date, sum);
+      } else if (open?.journeyId === change.journeyId) {
+        sum[open.doing === 'break' ? 'break' : 'work'] += change.at - open.at;
+      } else {
+        return null;
+      }
+      last = change;
+    }
+    return new Map(
+      Array.from(sums, ([date, ms]) => [
+        date,
+        {
+          workedMin: Math.round(ms.work / 60_000),
+          breakMin: Math.round(ms.break / 60_000),
+        },
+      ]),
+    );
+  }
+
+  private changesOf(surviving: Item[]): Change[] {
+    const events = surviving.filter(item => item.kind === 'event');
+    return events
+      .flatMap(({id, seq, createdAt, payload}) => {
+        const notes = this.notes.get(Date.parse(createdAt)) ?? [];
+        const own = notes.find(({tap}) => tap.id === id);
+        // A switch of activity first ends the one that runs, in a record that may survive alone.
+        const unasked = payload.type === 'working' ? 'work' : null;
+        const doing = own ? meaningOf(own.tap) : unasked;
+        const {journeyId} = payload;
+        return doing ? [{at: (own ?? notes[0]).at, seq, doing, journeyId}] : [];
+      })
+      .sort((a, b) => a.at - b.at || a.seq - b.seq);
+  }
+}
