@@ -73,7 +73,7 @@ export async function openStore(
       outbox: persistOutbox(outbox, reducers.outbox),
       profile: await slices.persist(PROFILE_KEY, reducers.profile),
       settings: await slices.persist(SETTINGS_KEY, reducers.settings),
-      workday: await slices.persist('state/workday', reducers.workday),
+      workday: await slices.persist('cache/workday', reducers.workday),
       fetchedDates: await slices.persist(
         'cache/fetchedDates',
         reducers.fetchedDates,

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {DateTotals, Totals} from '../workday/hours';
+import type {DateTotals, MarkedTotals} from '../workday/hours';
 import type {WorkState} from '../workday/states';
 import {ENTRY_TYPES, type TimelineEntry} from '../workday/timeline';
 import type {Names} from './company';
@@ -21,7 +21,7 @@ export type TimelineQuery = z.infer<typeof timelineQuery>;
 export interface TimelineReply {
   date: string;
   entries: TimelineEntry[];
-  totals: Totals;
+  totals: MarkedTotals;
   /** Every record of the journeys that count on this date, whatever the filter. */
   records: WorkRecord[];
   /** Records of other dates' journeys that bear on the totals: see `tallyDates`. */

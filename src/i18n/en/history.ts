@@ -2,6 +2,12 @@ export const history = {
   worked: 'Worked',
   breaks: 'Breaks',
   overtime: 'Overtime',
+  open: {counting: 'Still open', stopped: 'Left open'},
+  openNote: {
+    counting: '{{date}} is still open, and counting',
+    stopped:
+      '{{date}} was left open. It has stopped counting, and its hours are not final',
+  },
   phoneOnly: 'Offline: showing what is on this phone.',
   serverFailed: 'The server could not answer. Showing what is on this phone.',
   unreadable: "The phone's storage could not be read. Nothing was changed.",
@@ -22,6 +28,8 @@ export const history = {
     notHeld: 'Connect to load it from your company.',
     notSent: 'Not sent yet',
     failed: 'Failed to send',
+    undone: 'Undone',
+    notFilledIn: 'Not filled in',
     soFar: '{{duration}} so far',
     thenWorking: 'Then working {{duration}}',
     noGps: 'No GPS fix',

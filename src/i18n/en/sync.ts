@@ -52,6 +52,7 @@ export const sync = {
     other: 'Other work started',
     note_deleted: 'Note deleted',
     undo: 'Undo',
+    twoRecords: '2 records',
     arrived: 'Arrived',
     left: 'Left',
     photo: 'Photo',

@@ -33,6 +33,7 @@ import {CompletenessNote} from '../Phones/CompletenessNote';
 import {useCompleteness} from '../Phones/useCompleteness';
 import {NothingToShow} from '../Timeline/components/NothingToShow';
 import {NotUpdatedBanner} from '../Timeline/components/NotUpdatedBanner';
+import {OpenDayNote} from '../Timeline/components/OpenDayNote';
 import {HoursChart} from './components/HoursChart';
 
 const PERIODS = ['week', 'month'] as const;
@@ -53,7 +54,9 @@ export function HoursScreen({
 
   const days = history.totals;
   const lastDate = days[days.length - 1].date;
-  const recorded = days.filter(day => day.workedMin + day.breakMin > 0);
+  const recorded = days.filter(
+    day => day.workedMin + day.breakMin > 0 || day.open,
+  );
   const {isInDoubt} = useCompleteness(driver, now);
   const listed = days.filter(
     day => recorded.includes(day) || isInDoubt(day.date),
@@ -123,6 +126,7 @@ export function HoursScreen({
               </Text>
               <Text variant="total">{total('workedMin')}</Text>
             </View>
+            <OpenDayNote days={days} />
             <HoursChart days={days} period={period} />
           </Card>
           <View style={styles.tiles}>
@@ -150,6 +154,7 @@ export function HoursScreen({
                 key={day.date}
                 title={formatDate(day.date)}
                 subtitle={[
+                  ...(day.open ? [t(`history.open.${day.open}`)] : []),
                   ...(isInDoubt(day.date) ? [t('phones.mayBeIncomplete')] : []),
                   t('history.hours.breaksOf', {
                     duration: formatMinutes(day.breakMin),

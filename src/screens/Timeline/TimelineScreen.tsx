@@ -17,6 +17,7 @@ import {DateChooser} from './components/DateChooser';
 import {EntryRow} from './components/EntryRow';
 import {NothingToShow} from './components/NothingToShow';
 import {NotUpdatedBanner} from './components/NotUpdatedBanner';
+import {OpenDayNote} from './components/OpenDayNote';
 import {TypeFilter} from './components/TypeFilter';
 import {useEntries} from './useEntries';
 
@@ -78,6 +79,7 @@ export function TimelineScreen({
               value={formatMinutes(totals.overtimeMin)}
             />
           </View>
+          <OpenDayNote days={history.totals} />
           <TypeFilter entries={entries} type={type} onChange={setType} />
         </>
       )}

@@ -82,6 +82,11 @@ export class Phone {
     return this.page.evaluate(by => window.phone.clock.move(by), ms);
   }
 
+  /** Sets the phone's clock ahead or back. No time passes. */
+  missetClock(ms: number) {
+    return this.page.evaluate(by => window.phone.clock.misset(by), ms);
+  }
+
   /** Waits until the app takes fixes, and gives it exactly one. A site will do as the position. */
   async sendFix({
     lat,

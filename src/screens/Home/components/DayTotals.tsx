@@ -11,6 +11,7 @@ import {
   selectTotalsOf,
 } from '../../../redux/journeySelectors';
 import {space} from '../../../theme';
+import {OpenDayNote} from '../../Timeline/components/OpenDayNote';
 
 /** A day that crosses midnight counts on the date that it started. */
 export function DayTotals({now}: {now: number}): ReactElement {
@@ -21,7 +22,8 @@ export function DayTotals({now}: {now: number}): ReactElement {
     selectCurrentDate(state, profile.id, now),
   );
   const totalsOf = useAppSelector(state => selectTotalsOf(state, profile.id));
-  const [{workedMin, overtimeMin}] = totalsOf([date], now);
+  const days = totalsOf([date], now);
+  const [{workedMin, overtimeMin, open}] = days;
 
   const tiles = [
     {
@@ -40,30 +42,34 @@ export function DayTotals({now}: {now: number}): ReactElement {
   ] as const;
 
   return (
-    <View style={styles.row}>
-      {tiles.map(({label, value, color}) => (
-        <Card
-          key={label}
-          aria-label={t('home.total', {label, value})}
-          style={styles.tile}
-          onPress={() => navigation.navigate('Hours', {date})}>
-          <View style={styles.heading}>
-            <Text variant="caption" color="muted" style={styles.label}>
-              {label}
+    <>
+      <View style={styles.row}>
+        {tiles.map(({label, value, color}) => (
+          <Card
+            key={label}
+            aria-label={t('home.total', {label, value})}
+            style={styles.tile}
+            onPress={() => navigation.navigate('Hours', {date})}>
+            <View style={styles.heading}>
+              <Text variant="caption" color="muted" style={styles.label}>
+                {label}
+              </Text>
+              <Icon name="chevron-forward" size={14} color="muted" />
+            </View>
+            <Text
+              variant="title"
+              weight="extraBold"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit>
+              {value}
             </Text>
-            <Icon name="chevron-forward" size={14} color="muted" />
-          </View>
-          <Text
-            variant="title"
-            weight="extraBold"
-            color={color}
-            numberOfLines={1}
-            adjustsFontSizeToFit>
-            {value}
-          </Text>
-        </Card>
-      ))}
-    </View>
+          </Card>
+        ))}
+      </View>
+      {/* A day that counts on shows that by its timer. */}
+      {open === 'stopped' && <OpenDayNote days={days} />}
+    </>
   );
 }
 

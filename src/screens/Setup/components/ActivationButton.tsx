@@ -1,10 +1,12 @@
 import type {Profile} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {selectBoard} from '../../../api/board';
 import {useChangePersonMutation} from '../../../api/setup';
 import {Button} from '../../../components';
 import {useConfirm} from '../../../context/DialogContext';
 import {useToast} from '../../../context/ToastContext';
+import {useAppSelector} from '../../../hooks/useStore';
 import {useTask} from '../../../hooks/useTask';
 
 interface ActivationButtonProps {
@@ -20,13 +22,22 @@ export function ActivationButton({
   const confirm = useConfirm();
   const toast = useToast();
   const [changePerson] = useChangePersonMutation();
+  const dayOpen = useAppSelector(state =>
+    selectBoard(state).data?.some(
+      driver => driver.driverId === id && driver.state !== 'off',
+    ),
+  );
 
   const {run, busy} = useTask(async () => {
     const sure =
       !active ||
       (await confirm({
         title: t('setup.people.deactivateTitle', {name}),
-        message: t('setup.people.deactivateMessage'),
+        message: t(
+          dayOpen
+            ? 'setup.people.deactivateWithOpenDay'
+            : 'setup.people.deactivateMessage',
+        ),
         confirmLabel: t('setup.people.deactivate'),
         icon: 'person-remove',
         destructive: true,

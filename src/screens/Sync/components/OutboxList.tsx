@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner, Button, SectionTitle} from '../../../components';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
-import type {Entry} from '../../../outbox';
 import {resend} from '../../../redux/outboxThunks';
 import {selectOutbox} from '../../../redux/selectors';
 import {space} from '../../../theme';
@@ -15,10 +14,6 @@ interface OutboxListProps {
   intro?: ReactElement;
   whenEmpty?: ReactElement;
 }
-
-const renderRow = ({item}: {item: Entry}): ReactElement => (
-  <OutboxRow entry={item} />
-);
 
 /** The state of the outbox, above everything in it. */
 export function OutboxList({intro, whenEmpty}: OutboxListProps): ReactElement {
@@ -34,7 +29,13 @@ export function OutboxList({intro, whenEmpty}: OutboxListProps): ReactElement {
       <FlashList
         data={entries}
         keyExtractor={entry => entry.id}
-        renderItem={renderRow}
+        renderItem={({item, index}) => (
+          <OutboxRow
+            entry={item}
+            previous={entries[index - 1]}
+            next={entries[index + 1]}
+          />
+        )}
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.content}
         ListEmptyComponent={whenEmpty}

@@ -1,16 +1,28 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {leadsInto} from '@dayhaul/core';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Card, IconCircle, LOOKS, Tag, Text} from '../../../components';
 import {useConfirm} from '../../../context/DialogContext';
 import {useSession} from '../../../context/SessionContext';
 import {useToast} from '../../../context/ToastContext';
-import {useAppSelector} from '../../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {describeError} from '../../../i18n/describeError';
 import {describeItem} from '../../../i18n/describeItem';
 import {formatMoment} from '../../../i18n/format';
 import type {Entry, JournalItem, Problem} from '../../../outbox';
 import {ignoreStorageFailure} from '../../../storage/disk';
+import {
+  leaveWithSupervisor,
+  readRecord,
+  resend,
+} from '../../../redux/outboxThunks';
 import {selectTimezone} from '../../../redux/selectors';
 import {space, type Tone} from '../../../theme';
 
@@ -21,12 +33,28 @@ const TONES: Record<Entry['state'], Tone> = {
   unreadable: 'red',
 };
 
-export function OutboxRow({entry}: {entry: Entry}): ReactElement {
+interface OutboxRowProps {
+  entry: Entry;
+  previous?: Entry;
+  next?: Entry;
+}
+
+/** A tap that ends an activity and begins something else is two records, and shows as the second. */
+export function OutboxRow({entry, previous, next}: OutboxRowProps): ReactNode {
   const {t} = useTranslation();
   const {device} = useSession();
   const me = useAppSelector(state => state.profile.me);
   const timezone = useAppSelector(selectTimezone);
-  const item = useStoredItem(entry.id);
+  const [before, item, after] = useStoredItems(
+    previous?.id,
+    entry.id,
+    next?.id,
+  );
+  if (entry.state === 'pending' && item && leadsInto(item, after)) {
+    return null;
+  }
+  const ofTwo =
+    previous?.state === 'pending' && before && leadsInto(before, item);
   const words = item && describeItem(item, me);
   const kindName = entry.kind
     ? t(`common.itemKind.${entry.kind}`)
@@ -47,6 +75,7 @@ export function OutboxRow({entry}: {entry: Entry}): ReactElement {
             {item
               ? [
                   formatMoment(item.createdAt, timezone, device.clock.now()),
+                  ofTwo && t('sync.item.twoRecords'),
                   words?.detail,
                 ]
                   .filter(Boolean)
@@ -69,7 +98,7 @@ export function OutboxRow({entry}: {entry: Entry}): ReactElement {
 
 function Failure({id, problem}: {id: string; problem: Problem}): ReactElement {
   const {t} = useTranslation();
-  const {outbox} = useSession();
+  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const toast = useToast();
 
@@ -86,9 +115,9 @@ function Failure({id, problem}: {id: string; problem: Problem}): ReactElement {
         confirmLabel: t('sync.leaveConfirm'),
       })
     ) {
-      await outbox
-        .leaveWithSupervisor(id)
-        .catch((error: unknown) => toast.error(describeError(error)));
+      await dispatch(leaveWithSupervisor(id)).catch((error: unknown) =>
+        toast.error(describeError(error)),
+      );
     }
   }
 
@@ -105,7 +134,7 @@ function Failure({id, problem}: {id: string; problem: Problem}): ReactElement {
           small
           label={t('sync.resend')}
           style={styles.action}
-          onPress={() => outbox.resend([id])}
+          onPress={() => dispatch(resend([id]))}
         />
         {problem.kept && (
           <Button
@@ -122,15 +151,19 @@ function Failure({id, problem}: {id: string; problem: Problem}): ReactElement {
 }
 
 /** Only the rows in view read their record, so a long backlog opens as fast as a short one. */
-function useStoredItem(id: string): JournalItem | undefined {
-  const {outbox} = useSession();
-  const [item, setItem] = useState<JournalItem>();
+function useStoredItems(
+  previousId: string | undefined,
+  id: string,
+  nextId: string | undefined,
+): (JournalItem | undefined)[] {
+  const dispatch = useAppDispatch();
+  const ids = useMemo(() => [previousId, id, nextId], [previousId, id, nextId]);
+  const [items, setItems] = useState<(JournalItem | undefined)[]>([]);
   useEffect(() => {
-    outbox
-      .readRecords([id])
-      .then(([stored]) => setItem(stored), ignoreStorageFailure);
-  }, [outbox, id]);
-  return item?.id === id ? item : undefined;
+    const reads = ids.flatMap(each => (each ? dispatch(readRecord(each)) : []));
+    Promise.all(reads).then(setItems, ignoreStorageFailure);
+  }, [dispatch, ids]);
+  return ids.map(each => items.find(item => item?.id === each));
 }
 
 const styles = StyleSheet.create({

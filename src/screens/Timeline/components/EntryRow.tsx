@@ -37,24 +37,30 @@ export function EntryRow({
   const {title, summary, duration, facts} = describeEntry(entry, timezone);
   const ownDate = dateIn(timezone, Date.parse(entry.at));
   const stuck = sendState === 'failed' || sendState === 'unreadable';
+  const {undone} = entry;
+  const skipped = entry.checklist?.skipped;
+  const struck = undone && styles.struck;
 
   return (
     <View role="group" aria-label={title} style={styles.row}>
       <View style={styles.rail}>
-        <IconCircle {...LOOKS[entry.type]} />
+        <IconCircle
+          {...LOOKS[entry.type]}
+          {...((undone || skipped) && {tone: 'neutral'})}
+        />
         {!last && <View style={styles.line} />}
       </View>
       <View style={styles.body}>
         <View style={styles.heading}>
-          <Text variant="row" weight="bold" style={styles.title}>
+          <Text variant="row" weight="bold" style={[styles.title, struck]}>
             {title}
           </Text>
-          <Text weight="semiBold">
+          <Text weight="semiBold" style={struck}>
             {ownDate !== date && `${formatDate(ownDate, 'weekday')} `}
             {formatTime(entry.at, timezone)}
           </Text>
         </View>
-        {summary ? <Text>{summary}</Text> : null}
+        {summary ? <Text style={struck}>{summary}</Text> : null}
         <Text variant="caption" color="muted">
           {duration && (
             <Text
@@ -73,8 +79,18 @@ export function EntryRow({
             })}
           </Text>
         ) : null}
-        {(sendState || entry.flags.length > 0) && (
+        {(sendState || undone || skipped || entry.flags.length > 0) && (
           <View style={styles.tags}>
+            {undone && (
+              <Tag icon="arrow-undo" label={t('history.timeline.undone')} />
+            )}
+            {skipped && (
+              <Tag
+                icon="alert-circle"
+                tone="amber"
+                label={t('history.timeline.notFilledIn')}
+              />
+            )}
             {sendState && (
               <Tag
                 icon={stuck ? 'alert-circle' : 'cloud-upload'}
@@ -96,7 +112,7 @@ export function EntryRow({
             ))}
           </View>
         )}
-        {entry.checklist && (
+        {entry.checklist && !skipped && (
           <ChecklistAnswers
             entryId={entry.id}
             driverId={driverId}
@@ -115,6 +131,7 @@ const useStyles = themedStyles(({colors}) => ({
   body: {flex: 1, gap: 2, paddingBottom: space.xl},
   heading: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},
   title: {flex: 1},
+  struck: {color: colors.muted, textDecorationLine: 'line-through'},
   tags: {
     flexDirection: 'row',
     flexWrap: 'wrap',
