@@ -1,8 +1,10 @@
 import type {Item, Tap} from '@dayhaul/core';
 import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useSession} from '../context/SessionContext';
 import {useToast} from '../context/ToastContext';
 import {describeError} from '../i18n/describeError';
+import {selectOutboxStatus} from '../redux/selectors';
 import {useMayWork} from './useMayWork';
 
 /** The taps that would add to a day, or confirm its time up to now. */
@@ -24,7 +26,8 @@ export function useRecord(): (
   tap: Tap,
   savedMessage?: string,
 ) => Promise<Item[] | null> {
-  const {record, device} = useSession();
+  const {t} = useTranslation();
+  const {record, device, store} = useSession();
   const toast = useToast();
   const mayWork = useMayWork();
   return useCallback(
@@ -34,8 +37,11 @@ export function useRecord(): (
       }
       try {
         const items = await record(tap);
-        device.haptics.play('success');
-        if (savedMessage) {
+        const {unflushed} = selectOutboxStatus(store.getState());
+        device.haptics.play(unflushed ? 'error' : 'success');
+        if (unflushed) {
+          toast.error(t('storage.unflushed'));
+        } else if (savedMessage) {
           toast.success(savedMessage);
         }
         return items;
@@ -45,6 +51,6 @@ export function useRecord(): (
         return null;
       }
     },
-    [record, device, toast, mayWork],
+    [record, device, store, t, toast, mayWork],
   );
 }

@@ -67,7 +67,7 @@ export async function adoptRecords(
  * goes whole or not at all, since a part of one would replay wrongly.
  */
 export async function removeHistory(
-  {journal, queue}: Namespace,
+  {disk, journal, queue}: Namespace,
   photos: Pick<Photos, 'remove'>,
   cutoff: number,
 ): Promise<void> {
@@ -86,6 +86,10 @@ export async function removeHistory(
   });
   const photoIds = (await journal.read(ids)).flatMap(photoIdsOf);
   await queue.sweep();
+  if (photoIds.length > 0) {
+    // Or a power cut could bring back an entry without its photos.
+    await disk.flush();
+  }
   // A file that will not go only takes up room, so it does not stop the rest.
   await Promise.allSettled(photoIds.map(photoId => photos.remove(photoId)));
   await journal.remove(ids);

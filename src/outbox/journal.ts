@@ -38,7 +38,7 @@ export class Journal {
     return [...this.groupsById.values()];
   }
 
-  /** Writes the records and `alongside` in one transaction. */
+  /** Writes the records and `alongside` in one transaction, and flushes it. */
   async write(
     items: JournalItem[],
     alongside: Record<string, string> = {},
@@ -50,6 +50,7 @@ export class Journal {
       return address;
     });
     await this.disk.write(rows);
+    await this.disk.flush();
     addresses.forEach(address => this.index(address));
   }
 

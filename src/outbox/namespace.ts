@@ -31,6 +31,10 @@ export async function loadNamespace(
   const numbering = new Numbering(disk, rows[keys.counter], newId);
   numbering.stayAbove([...queue.all()].at(-1)?.seq ?? 0);
   const logout = new QueuedLogout(disk, rows[keys.logout]);
+  if (queue.size > 0) {
+    // The last run may have been killed between a write and its flush.
+    await disk.flush();
+  }
   return {
     disk,
     journal,

@@ -52,6 +52,7 @@ export class Numbering {
   async saveInstallId(): Promise<void> {
     if (!this.installIdSaved) {
       await this.disk.inTurn(() => this.disk.write(this.row()));
+      await this.disk.flush();
       this.installIdSaved = true;
     }
   }

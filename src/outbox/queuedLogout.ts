@@ -42,6 +42,7 @@ export class QueuedLogout {
       ...alongside,
       [this.disk.keys.logout]: encodeRow({item, leavesRest}),
     });
+    await this.disk.flush();
     this.item = item;
     this.leavesRest = leavesRest;
     this.checked = false;
@@ -60,6 +61,7 @@ export class QueuedLogout {
 
   async cancel(): Promise<void> {
     await this.disk.remove([this.disk.keys.logout]);
+    await this.disk.flush();
     this.item = null;
   }
 }

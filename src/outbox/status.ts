@@ -25,6 +25,8 @@ export interface OutboxStatus extends Successes {
   holdUp: Problem | null;
   nextTryAt: number | null;
   logoutQueued: boolean;
+  /** A flush failed, so a power cut could take records that wait. */
+  unflushed: boolean;
 }
 
 /** What the screens show. `status` is a new object after every change to any entry. */
@@ -36,7 +38,7 @@ export interface OutboxView {
 }
 
 export function describeStatus(
-  {queue, journal, logout}: Namespace,
+  {disk, queue, journal, logout}: Namespace,
   sender: Sender,
   {lastSuccessAt, sentOfBacklog}: Successes,
 ): OutboxStatus {
@@ -61,5 +63,6 @@ export function describeStatus(
     holdUp: stalled?.holdUp ?? null,
     nextTryAt: stalled?.loop.nextTryAt ?? null,
     logoutQueued: logout.item !== null,
+    unflushed: disk.flushFailure !== null && queue.size > 0,
   };
 }

@@ -17,7 +17,7 @@ export async function runBackgroundJob(
   const {device, outbox, store} = session;
   const status = (): OutboxStatus => selectOutboxStatus(store.getState());
   outbox.sendNow();
-  while (status().sending) {
+  while (status().sending || status().checking) {
     await nextChange(store);
   }
   device.log.info('background job ran', {waiting: status().waiting});

@@ -33,6 +33,8 @@ export async function saveToken(
 ): Promise<void> {
   await secrets.writeToken(token);
   await storage.setMany({[SESSION_KEY]: encodeRow({userId: subjectOf(token)})});
+  // After a power cut there may be no signal to sign in with. The first record flushes again.
+  await Promise.allSettled([storage.flush()]);
 }
 
 /** Either half's going ends the session, so it says whether one did. */

@@ -8,6 +8,8 @@ export class StorageFailed extends Error {}
 /** One user's part of the storage, and the queue that all their writes pass through. */
 export class Disk {
   readonly keys: Keys;
+  /** Why the last flush failed, or null. */
+  flushFailure: unknown = null;
   private readonly storage: KeyValueStorage;
   private readonly turns = pLimit(1);
   private closed = false;
@@ -27,6 +29,11 @@ export class Disk {
   /** Lets the queued changes finish and takes no more, so a successor is the only writer. */
   close(): Promise<void> {
     this.closed = true;
+    return this.whenIdle();
+  }
+
+  /** Resolves once the changes that are queued now have finished. */
+  whenIdle(): Promise<void> {
     return this.turns(() => {});
   }
 
@@ -40,6 +47,18 @@ export class Disk {
 
   write(rows: Record<string, string>): Promise<void> {
     return this.storage.setMany(rows).catch(fail);
+  }
+
+  /**
+   * Says whether every earlier change would now outlast a power cut. It never
+   * rejects: those changes are committed, so a retry would make them twice.
+   */
+  async flush(): Promise<boolean> {
+    this.flushFailure = await this.storage.flush().then(
+      () => null,
+      (error: unknown) => error,
+    );
+    return this.flushFailure === null;
   }
 
   async remove(keys: string[]): Promise<void> {

@@ -110,6 +110,14 @@ test('checklists name what is missing, and outlive a restart and a full disk', a
   await expect(page.getByText('3 of 4 answered')).toBeVisible();
 
   await phone.setDisk('full');
+  await press(page, /Remove photo/);
+  await press(page, 'Back');
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  await phone.inspect('checklist-not-kept');
+  await answerDialog(page, 'Discard');
+  // The older draft returns, and its photo arrives below.
+  await press(page, 'Open checklist');
+  await expect(page.getByText('3 of 4 answered')).toBeVisible();
   await press(page, 'Submit');
   await expect(page.getByText('Not saved')).toBeVisible();
   expect((await phone.read('haptics')).at(-1)).toBe('error');

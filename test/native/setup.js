@@ -19,7 +19,14 @@ Object.defineProperty(Platform, 'Version', {
 });
 
 Object.assign(NativeModules, {
-  NotifeeApiModule: native(['createChannel'], {ANDROID_API_LEVEL: 36}),
+  NotifeeApiModule: native(
+    [
+      'cancelAllNotificationsWithIds',
+      'cancelDisplayedNotification',
+      'createChannel',
+    ],
+    {ANDROID_API_LEVEL: 36, getTriggerNotificationIds: async () => []},
+  ),
   Passkey: native(['create', 'get']),
   ReactNativeFs: native(['mkdir', 'stopUpload', 'uploadFiles'], {
     getConstants: () => ({

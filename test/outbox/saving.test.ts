@@ -21,12 +21,12 @@ beforeEach(async () => {
 
 const bytesOf = rows => Buffer.byteLength([...rows].flat().join(''));
 
-test('nothing shows and nothing is sent until the write is confirmed', async () => {
+test('nothing shows and nothing is sent until the write and its flush are confirmed', async () => {
   rig.disk = (_, perform) => rig.clock.sleep(1_000).then(perform);
   const saved = vi.fn();
   rig.outbox.record(START_DAY).then(saved);
 
-  await rig.clock.advance(999);
+  await rig.clock.advance(1_999);
   expect(saved).not.toHaveBeenCalled();
   expect(rig.outbox.view()).toMatchObject({journeys: [], status: {waiting: 0}});
   expect(rig.calls).toEqual([]);

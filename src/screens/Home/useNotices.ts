@@ -6,7 +6,7 @@ import {useMayWork} from '../../hooks/useMayWork';
 import {usePermission} from '../../hooks/usePermission';
 import {useAppSelector} from '../../hooks/useStore';
 import {describeNotice} from '../../i18n/describeNotice';
-import {selectOpenJourney} from '../../redux/selectors';
+import {selectOpenJourney, selectOutboxStatus} from '../../redux/selectors';
 import {selectDueChecklists} from '../../redux/workdaySelectors';
 import {selectRemindersAt} from '../../services/scheduleReminders';
 import {nameChecklists} from '../Checklist/nameChecklists';
@@ -20,12 +20,14 @@ export function useNotices(now: number): Notice[] {
   const onDuty = useAppSelector(state => selectOpenJourney(state) !== null);
   const deactivated = useAppSelector(state => state.profile.deactivated);
   const {takeBreak, overtime} = useReminders(now);
+  const storage = useStorageTrouble();
   const checklists = useDueChecklists();
   const location = useLocationOff();
   const notifications = useNotificationsOff();
 
   const notices: (Notice | false)[] = [
     takeBreak,
+    storage,
     deactivated && {tone: 'red', message: t('sync.deactivated.dayOpen')},
     checklists,
     overtime,
@@ -62,6 +64,21 @@ function useReminders(
       },
     },
   };
+}
+
+function useStorageTrouble(): Notice | false {
+  const {t} = useTranslation();
+  const unflushed = useAppSelector(
+    state => selectOutboxStatus(state).unflushed,
+  );
+  const crossingRefused = useAppSelector(
+    state => state.location.crossingRefused,
+  );
+  if (crossingRefused) {
+    const {title, body} = describeNotice('crossingUnsaved');
+    return {tone: 'red', title, message: body};
+  }
+  return unflushed && {tone: 'red', message: t('storage.unflushed')};
 }
 
 /** The way back to a checklist that was left, or cut short by a restart. */

@@ -55,7 +55,7 @@ export function TripEndForm({
       note: '',
     },
   });
-  useKeepTyping(subscribe, draft.keep);
+  const allowLeaving = useKeepTyping(subscribe, draft.keep);
   const soFar = tripEndForm.safeParse({...useWatch({control}), note: ''}).data;
 
   const submit = handleSubmit(async reading => {
@@ -70,6 +70,7 @@ export function TripEndForm({
       ))
     ) {
       draft.discard();
+      allowLeaving();
       onSaved();
     }
   });

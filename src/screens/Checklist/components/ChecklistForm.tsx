@@ -64,7 +64,7 @@ export function ChecklistForm({
     },
     shouldFocusError: false,
   });
-  useKeepTyping(subscribe, ({answers}) =>
+  const allowLeaving = useKeepTyping(subscribe, ({answers}) =>
     draft.keep(
       Object.fromEntries(
         items.map((item, index) => [slotOf(item), answers[index]]),
@@ -84,6 +84,7 @@ export function ChecklistForm({
       } as const;
       if (await record(tap, t('checklist.saved'))) {
         draft.discard();
+        allowLeaving();
         onSaved();
       }
     },
@@ -115,7 +116,12 @@ export function ChecklistForm({
           onLayout={({nativeEvent}) => {
             tops.current[index] = nativeEvent.layout.y;
           }}>
-          <ItemCard control={control} index={index} item={item} />
+          <ItemCard
+            control={control}
+            index={index}
+            item={item}
+            onDropPhoto={draft.dropPhoto}
+          />
         </View>
       ))}
     </Screen>

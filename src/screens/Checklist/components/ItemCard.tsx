@@ -44,12 +44,14 @@ interface ItemCardProps {
   control: ChecklistControl;
   index: number;
   item: ChecklistItem;
+  onDropPhoto(photoId: string): void;
 }
 
 export function ItemCard({
   control,
   index,
   item: {label, kind, required},
+  onDropPhoto,
 }: ItemCardProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -86,6 +88,7 @@ export function ItemCard({
           photoId={text}
           submitted={isSubmitting || isSubmitSuccessful}
           onChange={onChange}
+          onDropPhoto={onDropPhoto}
         />
       )}
       {kind === 'number' || kind === 'text' ? (

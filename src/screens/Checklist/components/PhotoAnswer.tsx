@@ -12,6 +12,7 @@ interface PhotoAnswerProps {
   /** The photo may be part of a record by now, so its file must stay. */
   submitted: boolean;
   onChange(photoId: string | null): void;
+  onDropPhoto(photoId: string): void;
 }
 
 export function PhotoAnswer({
@@ -19,17 +20,18 @@ export function PhotoAnswer({
   photoId,
   submitted,
   onChange,
+  onDropPhoto,
 }: PhotoAnswerProps): ReactElement {
   const {t} = useTranslation();
-  const {userId, device} = useSession();
+  const {userId} = useSession();
   const [picking, setPicking] = useState(false);
   const answer = t(photoId ? 'checklist.replacePhoto' : 'photos.add');
 
   function replaceWith(next: string | null): void {
-    onChange(next);
     if (photoId && !submitted) {
-      void device.photos.remove(photoId);
+      onDropPhoto(photoId);
     }
+    onChange(next);
   }
 
   return (
