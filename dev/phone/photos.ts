@@ -1,4 +1,5 @@
-import {createStore, del, get, set} from 'idb-keyval';
+import {createStore, del, entries, get, set} from 'idb-keyval';
+import {z} from 'zod';
 import type {Photos} from '../../src/device';
 import {drawScaled} from './canvas';
 import {onDisk} from './disk';
@@ -29,29 +30,45 @@ export function createPhotos(store: PhoneStore, databaseName: string): Photos {
   const folder = createStore(databaseName, 'photos');
   const read = (photoId: string): Promise<Blob | undefined> =>
     onDisk(store, 'read', () => get<Blob>(photoId, folder));
+  const save = (photoId: string, bytes: BlobPart): Promise<void> =>
+    onDisk(store, 'write', () =>
+      set(photoId, new File([bytes], photoId, {type: 'image/jpeg'}), folder),
+    );
 
   return {
     pickFromGallery,
-    keep: (temporaryImage, photoId) =>
-      onDisk(store, 'write', async () =>
-        set(photoId, await toJpeg(temporaryImage), folder),
-      ),
+    keep: async (temporaryImage, photoId) =>
+      save(photoId, await toJpeg(temporaryImage)),
     async locate(photoId) {
       const jpeg = await read(photoId);
       return jpeg ? URL.createObjectURL(jpeg) : null;
     },
-    async upload(photoId, {url, headers, timeoutMs}) {
-      const body = await read(photoId);
-      if (!body) {
+    async describe(photoId) {
+      const bytes = await (await read(photoId))?.arrayBuffer();
+      if (!bytes) {
+        return null;
+      }
+      const digest = await crypto.subtle.digest('SHA-256', bytes);
+      const sha256 = z.util.uint8ArrayToBase64(new Uint8Array(digest));
+      return {size: bytes.byteLength, sha256};
+    },
+    async readPart(photoId, start, length) {
+      const jpeg = await read(photoId);
+      if (!jpeg) {
         throw new Error(`No file for photo ${photoId}`);
       }
-      const reply = await fetch(url, {
-        method: 'PUT',
-        headers,
-        body,
-        signal: AbortSignal.timeout(timeoutMs),
-      });
-      return {status: reply.status, body: await reply.text()};
+      return jpeg.slice(start, start + length).arrayBuffer();
+    },
+    write: (photoId, base64) =>
+      save(photoId, z.util.base64ToUint8Array(base64)),
+    async list() {
+      const files = await onDisk(store, 'read', () =>
+        entries<string, File>(folder),
+      );
+      return files.map(([photoId, file]) => ({
+        photoId,
+        savedAt: file.lastModified,
+      }));
     },
     remove: photoId => onDisk(store, 'remove', () => del(photoId, folder)),
   };

@@ -1,34 +1,45 @@
-import type {AxiosInstance} from 'axios';
+import type {AxiosInstance, AxiosRequestConfig} from 'axios';
+import type {HttpReply} from '../device';
 import type {Transport} from '../outbox';
 import type {MessageChannel} from '../socket/chatSocket';
-import {bearerHeader, ForeignAnswer} from './http';
+import {ForeignAnswer} from './http';
 
 export function createTransport(
   http: AxiosInstance,
   socket: MessageChannel,
-  token: string,
 ): Transport {
+  async function call(request: AxiosRequestConfig): Promise<HttpReply> {
+    try {
+      const {status, data} = await http.request<string>({
+        ...request,
+        responseType: 'text',
+        validateStatus: null,
+      });
+      return {status, body: data};
+    } catch (error) {
+      // Its status still tells Sync what stands in the way.
+      if (error instanceof ForeignAnswer) {
+        return {status: error.foreignStatus, body: ''};
+      }
+      throw error;
+    }
+  }
+
   return {
     socket,
-    async post(path, body, timeout) {
-      try {
-        const {status, data} = await http.post<string>(path, body, {
-          timeout,
-          responseType: 'text',
-          validateStatus: null,
-        });
-        return {status, body: data};
-      } catch (error) {
-        // Its status still tells Sync what stands in the way.
-        if (error instanceof ForeignAnswer) {
-          return {status: error.foreignStatus, body: ''};
-        }
-        throw error;
-      }
+    post: (url, data, signal) => call({method: 'POST', url, data, signal}),
+    putPhoto(photoId, {size, sha256, start, bytes}) {
+      const range = bytes ? `${start}-${start + bytes.byteLength - 1}` : '*';
+      return call({
+        method: 'PUT',
+        url: `/photos/${photoId}`,
+        data: bytes,
+        headers: {
+          'Content-Type': 'image/jpeg',
+          'Content-Range': `bytes ${range}/${size}`,
+          'Repr-Digest': `sha-256=:${sha256}:`,
+        },
+      });
     },
-    photoTarget: photoId => ({
-      url: http.getUri({url: `/photos/${photoId}`}),
-      headers: bearerHeader(token),
-    }),
   };
 }

@@ -1,7 +1,7 @@
-export interface UploadRequest {
-  url: string;
-  headers: Record<string, string>;
-  timeoutMs: number;
+export interface PhotoFile {
+  size: number;
+  /** In base64. */
+  sha256: string;
 }
 
 /** Whatever answered an HTTP call, be it our server or a Wi-Fi portal. */
@@ -18,8 +18,16 @@ export interface Photos {
   keep(temporaryImage: string, photoId: string): Promise<void>;
   /** An address for `Image`, or null when the file is not on this phone. */
   locate(photoId: string): Promise<string | null>;
-  /** PUTs the bytes as image/jpeg. Resolves with any status; rejects when nothing answered. */
-  upload(photoId: string, request: UploadRequest): Promise<HttpReply>;
+  /** Null when the file is not on this phone. */
+  describe(photoId: string): Promise<PhotoFile | null>;
+  readPart(
+    photoId: string,
+    start: number,
+    length: number,
+  ): Promise<ArrayBuffer>;
+  /** Saves a downloaded image as it is. */
+  write(photoId: string, base64: string): Promise<void>;
+  list(): Promise<{photoId: string; savedAt: number}[]>;
   /** Removing a missing file succeeds. */
   remove(photoId: string): Promise<void>;
 }

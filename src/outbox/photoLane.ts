@@ -1,35 +1,44 @@
 import {photoIdsOf} from '@dayhaul/core';
 import type {TryResult} from '../utils/retryLoop';
-import type {Answer} from './answers';
+import type {Answer, Setback} from './answers';
 import {handOver} from './handOver';
 import {asSetback, Lane, type LaneParts} from './lane';
 import type {Entry} from './queue';
 
 type Result = Answer | {verdict: 'unreadable'};
 
-/** Sends the photos of records that the server holds, so that they delay no later record. */
+export interface PhotoLaneEvents {
+  untilRecordsRest(): Promise<void>;
+  onEmptied(): void;
+}
+
+/** Sends the photos of records that the server holds, whenever no record is being sent. */
 export class PhotoLane extends Lane {
-  private readonly onEmptied: () => void;
+  private readonly events: PhotoLaneEvents;
   private readonly uploaded = new Set<string>();
 
-  constructor(parts: LaneParts, onEmptied: () => void) {
+  constructor(parts: LaneParts, events: PhotoLaneEvents) {
     super(parts);
-    this.onEmptied = onEmptied;
+    this.events = events;
   }
 
+  /** Every photo has its turn in every try, so a stuck one holds up no other. */
   protected async run(): Promise<TryResult> {
     const {queue} = this.parts;
     while (queue.counts.photos > 0) {
+      const outcomes: TryResult[] = [];
       for (const entry of queue.inState('photos')) {
-        const outcome = await this.uploadAll(entry)
-          .then(result => this.settle(entry, result))
-          .catch(error => this.stall(asSetback(error)));
-        if (outcome === 'stalled') {
-          return 'stalled';
-        }
+        outcomes.push(
+          await this.uploadAll(entry)
+            .then(result => this.settle(entry, result))
+            .catch(error => this.stall(asSetback(error))),
+        );
+      }
+      if (outcomes.includes('stalled')) {
+        return 'stalled';
       }
     }
-    this.onEmptied();
+    this.events.onEmptied();
     return 'done';
   }
 
@@ -40,29 +49,50 @@ export class PhotoLane extends Lane {
       return {verdict: 'unreadable'};
     }
     const photoIds = photoIdsOf(item);
+    let setback: Setback | undefined;
     let overall: Answer = {verdict: 'acknowledged'};
     for (const photoId of photoIds.filter(id => !this.uploaded.has(id))) {
-      const answer = await this.upload(entry, photoId);
+      const answer = await this.upload(entry, photoId, share =>
+        this.noteProgress(entry, photoIds, share),
+      );
       if (answer.verdict === 'acknowledged') {
         this.uploaded.add(photoId);
-        this.loop.resetBackoff();
+        this.noteProgress(entry, photoIds, 0);
       } else if (answer.verdict === 'refused') {
         overall = {...answer, problem: {...answer.problem, kept: true}};
+      } else if (answer.verdict === 'undelivered') {
+        setback ??= answer;
       } else {
         return answer;
       }
     }
-    photoIds.forEach(id => this.uploaded.delete(id));
-    return overall;
+    if (!setback) {
+      photoIds.forEach(id => this.uploaded.delete(id));
+    }
+    return setback ?? overall;
   }
 
   /** Where the driver has nothing more to decide, the office is told of a photo that cannot go. */
-  private async upload(entry: Entry, photoId: string): Promise<Answer> {
+  private async upload(
+    entry: Entry,
+    photoId: string,
+    onProgress: (share: number) => void,
+  ): Promise<Answer> {
     const {client} = this.parts;
-    const answer = await client.upload(photoId);
+    const answer = await client.photos.upload(photoId, {
+      onProgress,
+      mayGoOn: () => this.events.untilRecordsRest().then(() => !this.stopped),
+    });
     return answer.verdict === 'refused' && (entry.left || entry.refill)
       ? client.reportLostPhoto(photoId, entry.id)
       : answer;
+  }
+
+  private noteProgress({id}: Entry, photoIds: string[], share: number): void {
+    const whole = photoIds.filter(photoId => this.uploaded.has(photoId));
+    this.parts.queue.update(id, {photosSent: whole.length + share});
+    this.loop.resetBackoff();
+    this.parts.onChange();
   }
 
   private async settle(entry: Entry, result: Result): Promise<TryResult> {

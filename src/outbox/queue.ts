@@ -19,6 +19,8 @@ const entryRow = versionedRow.extend({
   left: z.literal(true).optional(),
   /** The server has lost it since it was acknowledged. */
   refill: z.literal(true).optional(),
+  /** How many of its photos the server holds, with one under way as a fraction. */
+  photosSent: z.number().optional(),
 });
 
 type StoredEntry = Omit<z.infer<typeof entryRow>, 'v'>;
@@ -150,7 +152,12 @@ export class Queue {
   /** Makes a failed item pending again. */
   resend(id: string): void {
     if (this.entries.get(id)?.state === 'failed') {
-      this.update(id, {state: 'pending', lastError: null, refusal: undefined});
+      this.update(id, {
+        state: 'pending',
+        lastError: null,
+        refusal: undefined,
+        photosSent: undefined,
+      });
     }
   }
 
@@ -227,10 +234,10 @@ function hasHistory({state, attempts, refill}: StoredEntry | Entry): boolean {
 }
 
 function encodeEntry(entry: Entry): string {
-  const {state, attempts, lastError, refusal, left, refill} = entry;
+  const {state, attempts, lastError, refusal, left, refill, photosSent} = entry;
   return encodeRow(
     hasHistory(entry)
-      ? {state, attempts, lastError, refusal, left, refill}
+      ? {state, attempts, lastError, refusal, left, refill, photosSent}
       : {},
   );
 }

@@ -4,14 +4,15 @@ import type {Answer} from './answers';
 import {asSetback, Lane, type LaneParts} from './lane';
 import {findPredecessor} from './predecessor';
 import type {Entry} from './queue';
-
-const MAX_IN_FLIGHT = 4;
+import {SendWindow} from './sendWindow';
 
 type Result = (Answer | {verdict: 'unreadable'}) & {hasPhotos?: boolean};
 
 interface Flight {
   entry: Entry;
   result: Promise<Result>;
+  controller: AbortController;
+  noteAcknowledged(): void;
 }
 
 export interface RecordLaneEvents {
@@ -35,8 +36,9 @@ export class RecordLane extends Lane {
   }
 
   protected async run(): Promise<TryResult> {
+    const window = new SendWindow(this.parts.clock);
     while (this.parts.queue.counts.pending > 0) {
-      if ((await this.sendRun()) === 'stalled') {
+      if ((await this.sendRun(window)) === 'stalled') {
         return 'stalled';
       }
     }
@@ -45,16 +47,25 @@ export class RecordLane extends Lane {
   }
 
   /** Sends from the lowest pending `seq` for as long as every answer is an acknowledgement. */
-  private async sendRun(): Promise<TryResult> {
+  private async sendRun(window: SendWindow): Promise<TryResult> {
     const pending = this.parts.queue.inState('pending');
     const flights: Flight[] = [];
     let next = pending.next().value;
     let previous: Entry | undefined;
-    for (let window = 1; ; window = Math.min(window + 1, MAX_IN_FLIGHT)) {
-      while (next && flights.length < window && mayFollow(previous, next)) {
+    for (;;) {
+      while (
+        next &&
+        flights.length < window.size &&
+        mayFollow(previous, next)
+      ) {
+        const controller = new AbortController();
         flights.push({
           entry: next,
-          result: this.deliver(next, previous).catch(asSetback),
+          controller,
+          noteAcknowledged: window.track(flights.length + 1),
+          result: this.deliver(next, previous, controller.signal).catch(
+            asSetback,
+          ),
         });
         previous = next;
         next = pending.next().value;
@@ -67,20 +78,31 @@ export class RecordLane extends Lane {
       const outcome = await this.settle(oldest.entry, result);
       if (outcome === 'stalled' || result.verdict !== 'acknowledged') {
         // The calls behind it wait on the server for this item, so their answers are of no use.
+        flights.forEach(flight => flight.controller.abort());
+        window.close();
         return outcome;
       }
+      oldest.noteAcknowledged();
     }
   }
 
   /** Reads the record afresh for each try, so a note deleted meanwhile is not sent. */
-  private async deliver(entry: Entry, previous?: Entry): Promise<Result> {
+  private async deliver(
+    entry: Entry,
+    previous: Entry | undefined,
+    signal: AbortSignal,
+  ): Promise<Result> {
     const [item] = await this.parts.journal.read([entry.id]);
     const after = item && (previous?.id ?? (await this.predecessorOf(item)));
     if (!item || this.stopped) {
       return {verdict: 'unreadable'};
     }
     return {
-      ...(await this.parts.client.deliver(item, {after, refill: entry.refill})),
+      ...(await this.parts.client.deliver(
+        item,
+        {after, refill: entry.refill},
+        signal,
+      )),
       hasPhotos: photoIdsOf(item).length > 0,
     };
   }
@@ -120,6 +142,10 @@ export class RecordLane extends Lane {
           this.predecessor.id
         ) {
           return this.lookFor(this.predecessor.id);
+        }
+        if (result.predecessorMissing && this.predecessor?.of !== id) {
+          // It tired of waiting behind calls that have since been acknowledged.
+          return 'done';
         }
         queue.update(id, {attempts, lastError: result.problem});
         return this.stall(result);

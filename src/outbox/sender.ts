@@ -17,7 +17,10 @@ export class Sender {
       onEmptied: () => this.check.request(),
       onLossFound: () => this.check.request({lossFound: true}),
     });
-    this.photos = new PhotoLane(parts, () => this.check.request());
+    this.photos = new PhotoLane(parts, {
+      untilRecordsRest: () => this.records.loop.untilAtRest(),
+      onEmptied: () => this.check.request(),
+    });
     this.check = new CheckLane(parts, () => this.sendWaiting());
   }
 

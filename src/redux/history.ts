@@ -9,7 +9,7 @@ import {
   type SummaryReply,
   type TimelineReply,
 } from '@dayhaul/core';
-import {api} from '../api/api';
+import {api, isRefetch} from '../api/api';
 import {toErrorBody} from '../api/http';
 import {StorageFailed} from '../storage/disk';
 import {datesFetched} from './fetchedDatesSlice';
@@ -42,6 +42,7 @@ export function datesOf({date, range}: HistoryRequest): string[] {
 /** Completes a driver's journeys for some dates: from the phone first, then with what only the server has. */
 export function loadHistory(
   request: HistoryRequest,
+  waitsForOutbox = false,
 ): AppThunk<Promise<HistoryReply>> {
   return async (dispatch, getState, {http, outbox, log}) => {
     const {driverId, range} = request;
@@ -58,7 +59,7 @@ export function loadHistory(
     const held = fingerprintsBetween(getState(), driverId, from, to);
     const {data} = await http.get<Partial<TimelineReply & SummaryReply>>(
       range ? '/summary' : '/timeline',
-      {params: {...request, held: held.join() || 'none'}},
+      {params: {...request, held: held.join() || 'none'}, waitsForOutbox},
     );
     const {records: ofDates = [], neighbours = [], ...reply} = data;
     const records = [...ofDates, ...neighbours];
@@ -100,8 +101,10 @@ export function isUnreadable(error: unknown): boolean {
 export const historyQuery = api.injectEndpoints({
   endpoints: build => ({
     history: build.query<HistoryReply, HistoryRequest>({
-      queryFn: (request, {dispatch}) =>
-        (dispatch as AppDispatch)(loadHistory(request)).then(
+      queryFn: (request, query) =>
+        (query.dispatch as AppDispatch)(
+          loadHistory(request, isRefetch(query)),
+        ).then(
           data => ({data}),
           (error: unknown) => ({
             error:

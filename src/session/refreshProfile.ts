@@ -17,6 +17,8 @@ export async function refreshProfile({
     const followedVehicleId = selectVehicleIdToFollow(state);
     const include = [followedVehicleId ?? [], selectNamelessIds(state)].flat();
     const {data: reply} = await http.get<MeReply | MeChangesReply>('/me', {
+      // A new phone can show nothing without it.
+      waitsForOutbox: state.profile.me !== null,
       params: {
         since: state.profile.me?.setupVersion,
         include: include.slice(0, MOST_INCLUDED).join() || undefined,

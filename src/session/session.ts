@@ -1,12 +1,14 @@
 import {subjectOf, type Item, type Tap} from '@dayhaul/core';
 import type {AxiosInstance} from 'axios';
 import {createTransport} from '../api/outboxTransport';
+import {limitSilence} from '../api/silenceLimit';
 import type {Device} from '../device';
 import {Outbox, type OutboxParts} from '../outbox';
 import {RetryLoop} from '../utils/retryLoop';
 import {openStore, type AppStore} from '../redux/store';
 import type {ChatSocket} from '../socket/chatSocket';
 import {DEFAULT_FACTORIES} from './factories';
+import {putOutboxFirst} from './outboxFirst';
 import {recordTap} from './recordTap';
 import {refreshProfile} from './refreshProfile';
 
@@ -42,7 +44,7 @@ export async function openSession(
     clock,
     onSessionEnded,
   });
-  const transport = createTransport(http, socket, token);
+  const transport = createTransport(http, socket);
   const outbox = await Outbox.open({
     userId,
     storage,
@@ -54,6 +56,8 @@ export async function openSession(
     endSession,
   });
   const store = await openStore(outbox, http, log);
+  const stopWatchingSignal = limitSilence(http, device);
+  putOutboxFirst(http, store, clock);
   const refresher = new RetryLoop(clock, () => refreshProfile(session));
 
   const session: Session = {
@@ -67,6 +71,7 @@ export async function openSession(
     refresh: () => refresher.tryNow(),
     close() {
       refresher.stop();
+      stopWatchingSignal();
       socket.close();
       return outbox.close();
     },

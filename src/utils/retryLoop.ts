@@ -11,6 +11,7 @@ export class RetryLoop {
   private readonly clock: Clock;
   private readonly job: () => Promise<TryResult>;
   private readonly onChange: () => void;
+  private readonly awaitingRest: (() => void)[] = [];
   private retry: {setAt: number; dueAt: number; cancel: Cancel} | null = null;
   private stalls = 0;
   private wanted = false;
@@ -51,6 +52,13 @@ export class RetryLoop {
     }
   }
 
+  /** Resolves when no try is under way, however the last one ended. */
+  async untilAtRest(): Promise<void> {
+    if (this.running) {
+      await new Promise<void>(resolve => this.awaitingRest.push(resolve));
+    }
+  }
+
   resetBackoff(): void {
     if (this.stalled) {
       this.stalls = 0;
@@ -81,6 +89,7 @@ export class RetryLoop {
       throw bug;
     } finally {
       this.running = false;
+      this.awaitingRest.splice(0).forEach(resolve => resolve());
       this.onChange();
     }
   }

@@ -10,8 +10,8 @@ import type {
   StorageLoss,
 } from '../../src/device';
 import {createRecentLog} from '../../src/device/recentLog';
-import {never, withTimeout} from './clock';
-import {inLowerCase, tokenIn} from './http';
+import {never} from './clock';
+import {readingFrom} from './photoFiles';
 import {MemorySecrets, MemoryStorage} from './storage';
 import type {Answerer} from './wire';
 
@@ -61,6 +61,7 @@ export class FakeDevice {
   serverUrl = 'https://dayhaul.test';
   disk = soundDisk;
   protected process = new Process();
+  private readonly photoTimes = new Map<string, number>();
   private readonly alarms = new Map<string, Cancel>();
 
   constructor(
@@ -160,7 +161,7 @@ export class FakeDevice {
   }
 
   private photosOf(process: Process, clock: Clock): Device['photos'] {
-    const {photoFiles} = this;
+    const {photoFiles, photoTimes} = this;
     const onDisk = this.diskOf(process);
     return {
       pickFromGallery: never,
@@ -173,18 +174,21 @@ export class FakeDevice {
         onDisk('remove', [id], async () => {
           photoFiles.delete(id);
         }),
-      upload: async (id, request) => {
-        const bytes = photoFiles.get(id);
-        if (!bytes) {
-          throw new Error('No such file');
-        }
-        const headers = inLowerCase(request.headers);
-        const token = tokenIn(headers);
-        const reply = process.run(() =>
-          this.network({route: 'photo', token, id, bytes, headers}),
-        );
-        return withTimeout(clock, request.timeoutMs, reply);
-      },
+      ...readingFrom(id =>
+        onDisk('read', [id], async () => photoFiles.get(id)),
+      ),
+      write: (id, base64) =>
+        onDisk('write', [id], async () => {
+          photoFiles.set(id, Buffer.from(base64, 'base64'));
+          photoTimes.set(id, clock.now());
+        }),
+      list: () =>
+        onDisk('read', [], async () =>
+          Array.from(photoFiles.keys(), photoId => ({
+            photoId,
+            savedAt: photoTimes.get(photoId) ?? 0,
+          })),
+        ),
     };
   }
 

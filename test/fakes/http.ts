@@ -3,13 +3,13 @@ import type {Clock} from '../../src/device';
 import {withTimeout} from './clock';
 import type {Answerer, Call, Headers, Reply} from './wire';
 
-export function inLowerCase(headers: object): Headers {
+function inLowerCase(headers: object): Headers {
   return Object.fromEntries(
     Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]),
   );
 }
 
-export function tokenIn({authorization = ''}: Headers): string {
+function tokenIn({authorization = ''}: Headers): string {
   return authorization.replace('Bearer ', '');
 }
 
@@ -44,6 +44,11 @@ function toCall(config: Parameters<AxiosAdapter>[0]): Call {
   const headers = inLowerCase(config.headers.toJSON());
   const token = tokenIn(headers);
   const id = `${config.method!.toUpperCase()} ${config.url}`;
+  const [, photoId] = id.split('PUT /photos/');
+  if (photoId) {
+    const bytes = Buffer.from(config.data ?? '');
+    return {route: 'photo', token, id: photoId, bytes, headers};
+  }
   const body = config.data && JSON.parse(config.data);
   return id === 'POST /outbox'
     ? {route: 'post', token, id: body.id, envelope: body}

@@ -1,0 +1,15 @@
+import type {HttpReply, PhotoFile} from '../device';
+import type {MessageChannel} from '../socket/chatSocket';
+
+/** Without `bytes` it only asks how much of the photo the server holds. */
+interface PhotoPart extends PhotoFile {
+  start: number;
+  bytes?: ArrayBuffer;
+}
+
+/** The ways to the server, under one user's token. A call resolves with any status, and rejects when it falls silent. */
+export interface Transport {
+  post(path: string, body: object, signal?: AbortSignal): Promise<HttpReply>;
+  putPhoto(photoId: string, part: PhotoPart): Promise<HttpReply>;
+  socket: MessageChannel;
+}
