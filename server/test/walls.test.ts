@@ -131,6 +131,7 @@ const ROUTES = {
   'GET /summary': {...members(403), query: `range=week&driverId=${driverId}`},
   'GET /messages': {...members(403), query: `driverId=${driverId}`},
   'POST /messages/read': {...members(403), body: mark},
+  'GET /odometers': supervisors(200),
   'GET /people': supervisors(200),
   'PATCH /users/:id': {
     ...supervisors(404),

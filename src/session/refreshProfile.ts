@@ -17,8 +17,10 @@ export async function refreshProfile({
     const followedVehicleId = selectVehicleIdToFollow(state);
     const include = [followedVehicleId ?? [], selectNamelessIds(state)].flat();
     const {data: reply} = await http.get<MeReply | MeChangesReply>('/me', {
-      // A new phone can show nothing without it.
-      waitsForOutbox: state.profile.me !== null,
+      // A new phone can show nothing without it, and a trip is about to start from a new truck's reading.
+      waitsForOutbox:
+        state.profile.me !== null &&
+        state.profile.followedVehicleId === followedVehicleId,
       params: {
         since: state.profile.me?.setupVersion,
         include: include.slice(0, MOST_INCLUDED).join() || undefined,

@@ -13,7 +13,7 @@ export const visits = {
   left: 'Left',
   arrivedAt: 'Arrived at {{site}}',
   leftAt: 'Left {{site}}',
-  removedSite: 'Removed site',
+  unknownSite: 'Site not loaded yet',
   offDuty: 'Visits are recorded while your day is open.',
   summaryOfShift: 'Shift of {{date}} · $t(visits.summary)',
   emptyTitle: 'No sites today',

@@ -15,6 +15,7 @@ import {useDevice} from '../../context/DeviceContext';
 import {useAppSelector, useMe} from '../../hooks/useStore';
 import {useWorkdayNow} from '../../hooks/useWorkdayNow';
 import {formatDate} from '../../i18n/format';
+import {selectNames} from '../../redux/names';
 import {selectJourneys, selectOpenJourney} from '../../redux/selectors';
 import {radius, space, themedStyles, useTheme} from '../../theme';
 import {LocationBanner} from '../Home/components/LocationBanner';
@@ -28,6 +29,7 @@ export function VisitsScreen(): ReactElement {
   const {colors} = useTheme();
   const {SiteMap} = useDevice();
   const me = useMe();
+  const names = useAppSelector(selectNames);
   const journey = useAppSelector(selectOpenJourney);
   const journeys = useAppSelector(selectJourneys);
   const now = useWorkdayNow(MINUTE_MS);
@@ -46,7 +48,7 @@ export function VisitsScreen(): ReactElement {
     ...sitesToVisit(me, earlierShift, now).map(({id}) => id),
     ...stays.keys(),
   ]);
-  const sites = me.sites.filter(({id}) => siteIds.has(id));
+  const sites = names.sites.filter(({id}) => siteIds.has(id));
 
   if (siteIds.size === 0) {
     return (

@@ -18,6 +18,7 @@ import {describeItem} from '../../../i18n/describeItem';
 import {formatMoment} from '../../../i18n/format';
 import type {Entry, JournalItem, Problem} from '../../../outbox';
 import {ignoreStorageFailure} from '../../../storage/disk';
+import {selectNames} from '../../../redux/names';
 import {
   leaveWithSupervisor,
   readRecord,
@@ -43,7 +44,7 @@ interface OutboxRowProps {
 export function OutboxRow({entry, previous, next}: OutboxRowProps): ReactNode {
   const {t} = useTranslation();
   const {device} = useSession();
-  const me = useAppSelector(state => state.profile.me);
+  const names = useAppSelector(selectNames);
   const timezone = useAppSelector(selectTimezone);
   const [before, item, after] = useStoredItems(
     previous?.id,
@@ -55,7 +56,7 @@ export function OutboxRow({entry, previous, next}: OutboxRowProps): ReactNode {
   }
   const ofTwo =
     previous?.state === 'pending' && before && leadsInto(before, item);
-  const words = item && describeItem(item, me);
+  const words = item && describeItem(item, names);
   const kindName = entry.kind
     ? t(`common.itemKind.${entry.kind}`)
     : t('sync.item.unknown');

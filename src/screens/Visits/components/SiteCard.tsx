@@ -1,4 +1,4 @@
-import {distanceM, isFixFresh, type Progress, type Site} from '@dayhaul/core';
+import {distanceM, isFixFresh, type Names, type Progress} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -24,9 +24,11 @@ const STANDINGS = {
   visited: {icon: 'checkmark', tone: 'green'},
 } satisfies Record<string, Look>;
 
+type Site = Names['sites'][number];
+
 interface SiteCardProps {
   siteId: string;
-  /** Undefined once the company has deleted it. */
+  /** Undefined for another phone's visit, until its site has been fetched. */
   site: Site | undefined;
   stays: Stay[];
   journey: Progress | null;
@@ -45,7 +47,7 @@ export function SiteCard({
   const record = useRecord();
   const last = stays.at(-1);
   const settled = useSettled(last ? Date.parse(last.leftAt ?? last.at) : 0);
-  const name = site?.name ?? t('visits.removedSite');
+  const name = site?.name ?? t('visits.unknownSite');
   const onSite = journey?.openVisits.some(visit => visit.siteId === siteId);
   const whenAway = last ? 'visited' : 'toVisit';
   const standing = onSite ? 'onSite' : whenAway;
