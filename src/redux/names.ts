@@ -1,5 +1,5 @@
-import {idNamedBy, idsIn, type Names} from '@dayhaul/core';
-import {createSelector} from '@reduxjs/toolkit';
+import {idNamedBy, idsIn, type Journey, type Names} from '@dayhaul/core';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {selectJourneys} from './selectors';
 import {NO_NAMES} from './setupLists';
 import type {RootState} from './store';
@@ -15,18 +15,14 @@ export const selectNames = createSelector(
   }),
 );
 
+const idsNamedIn = weakMapMemoize(({steps}: Journey): string[] =>
+  [...new Set(steps.map(step => idNamedBy(step.record)))].filter(id => id !== undefined),
+);
+
 /** What recent records refer to and the phone has no name for, as when another phone made them. */
 export const selectNamelessIds = createSelector(
   selectJourneys,
   createSelector(selectNames, idsIn),
-  (journeys, named): string[] => {
-    const nameless = new Set<string>();
-    for (const {record} of journeys.flatMap(journey => journey.steps)) {
-      const id = idNamedBy(record);
-      if (id && !named.has(id)) {
-        nameless.add(id);
-      }
-    }
-    return [...nameless];
-  },
+  (journeys, named): string[] =>
+    [...new Set(journeys.flatMap(idsNamedIn))].filter(id => !named.has(id)),
 );

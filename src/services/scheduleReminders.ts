@@ -31,6 +31,13 @@ export const selectRemindersAt = createSelector(
         : [],
 );
 
+/** A checklist or a visit leaves the stints as they are, so it plans nothing again. */
+const selectPlanInputs = (state: RootState): unknown[] => [
+  state.profile.me,
+  state.settings.remindersOn,
+  ...selectJourneys(state).map(journey => journey.stints),
+];
+
 /** Hands reminders to the phone ahead of time, so that they fire with the app closed. */
 export function scheduleReminders(session: Session): Cancel {
   const {device, outbox, store} = session;
@@ -74,7 +81,7 @@ export function scheduleReminders(session: Session): Cancel {
   return afterMemo<Reminder[]>(session, CACHE_KEY, (stored = []) => {
     given = stored;
     return [
-      watch(store, selectRemindersAt, plan),
+      watch(store, selectPlanInputs, plan),
       store.dispatch(addListener({actionCreator: clockWasSet, effect: plan})),
       // The clock, or the permission for notifications and exact alarms, may have changed.
       lifecycle.subscribe(inForeground => inForeground && plan()),
