@@ -106,6 +106,17 @@ module.exports = [
     },
   },
   restrict(['dev/**'], []),
+  {
+    files: ['src/{screens,components,navigation}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {property: 'outbox', message: 'Use a selector or a thunk.'},
+        {property: 'storage', message: 'Use the store, or a draft.'},
+        {property: 'storedValues', message: 'Use the store, or a draft.'},
+      ],
+    },
+  },
   restrict(['App.tsx', 'src/**'], noPhone),
   restrict(
     ['src/{components,hooks,context}/**'],

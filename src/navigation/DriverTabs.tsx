@@ -12,7 +12,7 @@ import {ChatScreen} from '../screens/Chat/ChatScreen';
 import {HomeScreen} from '../screens/Home/HomeScreen';
 import {TimelineScreen} from '../screens/Timeline/TimelineScreen';
 import {VisitsScreen} from '../screens/Visits/VisitsScreen';
-import type {DriverTabRoutes} from './routes';
+import type {DriverTabRoutes} from '../screens/routes';
 import {TabBar, tabOptions} from './TabBar';
 
 const Tabs = createBottomTabNavigator<DriverTabRoutes>();

@@ -28,11 +28,11 @@ import {WorkRulesScreen} from '../screens/Setup/WorkRulesScreen';
 import {DeactivatedScreen} from '../screens/Sync/DeactivatedScreen';
 import {SigningOutScreen} from '../screens/Sync/SigningOutScreen';
 import {SyncScreen} from '../screens/Sync/SyncScreen';
-import {DayTimelineScreen} from '../screens/Timeline/TimelineScreen';
+import {DateTimelineScreen} from '../screens/Timeline/TimelineScreen';
 import {TripEndScreen} from '../screens/TripEnd/TripEndScreen';
 import {VehicleBindScreen} from '../screens/VehicleBind/VehicleBindScreen';
 import {DriverTabs} from './DriverTabs';
-import type {RootRoutes} from './routes';
+import type {RootRoutes} from '../screens/routes';
 import {SupervisorTabs} from './SupervisorTabs';
 import {STACK_OPTIONS, ThemedNavigation} from './ThemedNavigation';
 
@@ -104,7 +104,7 @@ function SessionScreens(): ReactElement {
           </Stack.Group>
         )}
         <Stack.Screen name="Sync" component={SyncScreen} />
-        <Stack.Screen name="DayTimeline" component={DayTimelineScreen} />
+        <Stack.Screen name="DateTimeline" component={DateTimelineScreen} />
         <Stack.Screen name="Hours" component={HoursScreen} />
       </Stack.Navigator>
     </ThemedNavigation>

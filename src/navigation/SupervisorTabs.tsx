@@ -10,7 +10,7 @@ import {BoardScreen} from '../screens/Board/BoardScreen';
 import {ReviewScreen} from '../screens/Review/ReviewScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {SetupScreen} from '../screens/Setup/SetupScreen';
-import type {SupervisorTabRoutes} from './routes';
+import type {SupervisorTabRoutes} from '../screens/routes';
 import {TabBar, tabOptions} from './TabBar';
 
 const Tabs = createBottomTabNavigator<SupervisorTabRoutes>();

@@ -16,7 +16,9 @@ export const selectNames = createSelector(
 );
 
 const idsNamedIn = weakMapMemoize(({steps}: Journey): string[] =>
-  [...new Set(steps.map(step => idNamedBy(step.record)))].filter(id => id !== undefined),
+  [...new Set(steps.map(step => idNamedBy(step.record)))].filter(
+    id => id !== undefined,
+  ),
 );
 
 /** What recent records refer to and the phone has no name for, as when another phone made them. */

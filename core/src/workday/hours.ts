@@ -1,7 +1,7 @@
 import {dateIn, MINUTE_MS} from '../calendar';
 import {groupBy} from '../groupBy';
 import {DEFAULT_WORK_RULE, type StandardChange} from '../wire/company';
-import {isLeftOpen} from './openDay';
+import {isLeftOpen} from './leftOpen';
 import {deductOverlaps, endedBefore} from './overlaps';
 import {byStart, type Journey} from './replay';
 import {timeSpent} from './stints';

@@ -1,7 +1,7 @@
 import {dateIn, DAY_MS, MINUTE_MS} from '../calendar';
 import type {WorkRule} from '../wire/company';
 import {tallyDates, type HoursContext} from './hours';
-import {isLeftOpen} from './openDay';
+import {isLeftOpen} from './leftOpen';
 import {byStart, findOpenJourney, type Journey} from './replay';
 import {isBreak} from './states';
 import type {Stint} from './stints';

@@ -3,7 +3,7 @@ import type {WorkRecord} from '../wire/items';
 import {clockChange, followClock, readingOf} from './clock';
 import {compareText, inOrderMade} from './order';
 import {advance, type Progress, type ReplayStep, type Timing} from './progress';
-import {isLongDay, stintsAfter, type Stint} from './stints';
+import {isLongJourney, stintsAfter, type Stint} from './stints';
 import {isUndo, undoneBy} from './undo';
 
 export interface Journey extends Progress {
@@ -138,7 +138,7 @@ function withSteps(journey: Journey | null, added: ReplayStep[]): Journey {
     const {startedAt, endedAt} = step.progress;
     stints = stintsAfter(stints, before, step);
     const ends = endedAt !== null && before?.endedAt === null;
-    if (ends && isLongDay({startedAt, stints}, endedAt)) {
+    if (ends && isLongJourney({startedAt, stints}, endedAt)) {
       step.flags.push('long_day');
     }
     steps.push(step);

@@ -59,7 +59,7 @@ export function timeSpent(
 }
 
 /** A day that ends like this was more likely left open than worked, so it is flagged. */
-export function isLongDay(
+export function isLongJourney(
   {startedAt, stints}: {startedAt: number; stints: readonly Stint[]},
   endedAt: number,
 ): boolean {

@@ -5,7 +5,7 @@ import {useDevice} from '../../context/DeviceContext';
 import type {Shutter} from '../../device';
 import {radius, space, themedStyles, useTheme} from '../../theme';
 import {Touchable} from '../Touchable';
-import {DarkRoom} from './DarkRoom';
+import {BlackScreen} from './BlackScreen';
 import {TorchButton} from './TorchButton';
 
 interface CaptureViewProps {
@@ -29,7 +29,7 @@ export function CaptureView({
   const [torch, setTorch] = useState(false);
 
   return (
-    <DarkRoom
+    <BlackScreen
       label={t('photos.useCamera')}
       onClose={onClose}
       corner={<TorchButton lit={torch} onChange={setTorch} />}
@@ -50,7 +50,7 @@ export function CaptureView({
         torch={torch}
         onUnavailable={onUnavailable}
       />
-    </DarkRoom>
+    </BlackScreen>
   );
 }
 

@@ -12,7 +12,7 @@ import {radius, space, themedStyles} from '../../theme';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
-import {DarkRoom} from './DarkRoom';
+import {BlackScreen} from './BlackScreen';
 import {usePhotoSource} from './usePhotoSource';
 
 interface PhotoProps extends PhotoAddress {
@@ -77,7 +77,7 @@ function OnePhoto({
         />
       </Touchable>
       {open && (
-        <DarkRoom label={name} onClose={() => setOpen(false)}>
+        <BlackScreen label={name} onClose={() => setOpen(false)}>
           <Image
             accessible
             aria-label={name}
@@ -85,7 +85,7 @@ function OnePhoto({
             resizeMode="contain"
             style={StyleSheet.absoluteFill}
           />
-        </DarkRoom>
+        </BlackScreen>
       )}
     </>
   );

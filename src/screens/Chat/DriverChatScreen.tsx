@@ -4,7 +4,7 @@ import {selectBoard} from '../../api/board';
 import {IconButton, Screen} from '../../components';
 import {useSession} from '../../context/SessionContext';
 import {useAppSelector} from '../../hooks/useStore';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {followThread} from '../../services/chat/followThread';
 import {Conversation} from './components/Conversation';
 
@@ -41,7 +41,7 @@ export function DriverChatScreen({
           icon="time-outline"
           variant="outlined"
           label={t('board.timelineOf', {name: fullName})}
-          onPress={() => navigation.navigate('DayTimeline', {driver})}
+          onPress={() => navigation.navigate('DateTimeline', {driver})}
         />
       }>
       <Conversation key={driverId} driverId={driverId} />

@@ -6,7 +6,7 @@ import {Banner, Screen, SkeletonRows} from '../../components';
 import {useDraft} from '../../hooks/useDraft';
 import {useAppSelector, useMe} from '../../hooks/useStore';
 import {formatTime} from '../../i18n/format';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {selectOpenJourney} from '../../redux/selectors';
 import {selectDueChecklists} from '../../redux/workdaySelectors';
 import {ChangeVehicleButton} from '../VehicleBind/ChangeVehicleButton';

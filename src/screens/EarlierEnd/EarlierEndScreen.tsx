@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Screen} from '../../components';
 import {useAppSelector} from '../../hooks/useStore';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {selectOpenJourney} from '../../redux/selectors';
 import {EarlierEndForm} from './EarlierEndForm';
 

@@ -11,11 +11,11 @@ import {looksForgotten} from '../../redux/workdaySelectors';
 import {ActionSheet} from '../Actions/ActionSheet';
 import {useActivities} from '../Actions/useActivities';
 import {SyncBadge} from '../Sync/SyncBadge';
-import {DayControls} from './components/DayControls';
-import {DayTotals} from './components/DayTotals';
+import {JourneyControls} from './components/JourneyControls';
+import {HoursTiles} from './components/HoursTiles';
 import {FoldedNotices} from './components/FoldedNotices';
-import {ForgottenDay} from './components/ForgottenDay';
-import {FreshNotes} from './components/FreshNotes';
+import {ForgottenJourney} from './components/ForgottenJourney';
+import {RecentNotes} from './components/RecentNotes';
 import {OffDutyCard, OnDutyCard} from './components/StateCard';
 import {VehicleRow} from './components/VehicleRow';
 import {useNotices} from './useNotices';
@@ -45,7 +45,9 @@ export function HomeScreen(): ReactElement {
       );
     }
     return (
-      !forgotten && <DayControls journey={journey} activities={activities} />
+      !forgotten && (
+        <JourneyControls journey={journey} activities={activities} />
+      )
     );
   }
 
@@ -66,7 +68,7 @@ export function HomeScreen(): ReactElement {
         </>
       }
       footer={dock()}>
-      {journey && forgotten && <ForgottenDay journey={journey} now={now} />}
+      {journey && forgotten && <ForgottenJourney journey={journey} now={now} />}
       {mostUrgent && <Banner {...mostUrgent} />}
       <FoldedNotices notices={otherNotices} />
       {journey ? (
@@ -76,8 +78,8 @@ export function HomeScreen(): ReactElement {
       ) : (
         <OffDutyCard now={now} />
       )}
-      <FreshNotes />
-      <DayTotals now={now} />
+      <RecentNotes />
+      <HoursTiles now={now} />
       <ActionSheet activities={activities} />
     </Screen>
   );

@@ -27,13 +27,13 @@ import {useHistory} from '../../hooks/useHistory';
 import {useMe} from '../../hooks/useStore';
 import {useWorkdayNow} from '../../hooks/useWorkdayNow';
 import {formatDate, formatMinutes} from '../../i18n/format';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {space} from '../../theme';
 import {CompletenessNote} from '../Phones/CompletenessNote';
 import {useCompleteness} from '../Phones/useCompleteness';
 import {NothingToShow} from '../Timeline/components/NothingToShow';
 import {NotUpdatedBanner} from '../Timeline/components/NotUpdatedBanner';
-import {OpenDayNote} from '../Timeline/components/OpenDayNote';
+import {OpenJourneyNote} from '../Timeline/components/OpenJourneyNote';
 import {HoursChart} from './components/HoursChart';
 
 const PERIODS = ['week', 'month'] as const;
@@ -52,17 +52,17 @@ export function HoursScreen({
   const [firstDate] = datesOfPeriod(period, date);
   const history = useHistory({driverId, date: firstDate, range: period}, now);
 
-  const days = history.totals;
-  const lastDate = days[days.length - 1].date;
-  const recorded = days.filter(
-    day => day.workedMin + day.breakMin > 0 || day.open,
+  const byDate = history.totals;
+  const lastDate = byDate[byDate.length - 1].date;
+  const recorded = byDate.filter(
+    ofDate => ofDate.workedMin + ofDate.breakMin > 0 || ofDate.open,
   );
   const {isInDoubt} = useCompleteness(driver, now);
-  const listed = days.filter(
-    day => recorded.includes(day) || isInDoubt(day.date),
+  const listed = byDate.filter(
+    ofDate => recorded.includes(ofDate) || isInDoubt(ofDate.date),
   );
   const total = (field: keyof Totals): string =>
-    formatMinutes(days.reduce((sum, day) => sum + day[field], 0));
+    formatMinutes(byDate.reduce((sum, ofDate) => sum + ofDate[field], 0));
 
   function step(by: number): void {
     const next = shiftDate(date, by, period);
@@ -100,7 +100,7 @@ export function HoursScreen({
       </Stepper>
       <CompletenessNote
         driver={driver}
-        dates={days.map(day => day.date)}
+        dates={byDate.map(ofDate => ofDate.date)}
         now={now}
       />
       {recorded.length === 0 ? (
@@ -126,8 +126,8 @@ export function HoursScreen({
               </Text>
               <Text variant="total">{total('workedMin')}</Text>
             </View>
-            <OpenDayNote days={days} />
-            <HoursChart days={days} period={period} />
+            <OpenJourneyNote byDate={byDate} />
+            <HoursChart byDate={byDate} period={period} />
           </Card>
           <View style={styles.tiles}>
             <StatTile
@@ -149,31 +149,33 @@ export function HoursScreen({
           </View>
           <SectionTitle>{t('history.hours.byDay')}</SectionTitle>
           <RowGroup>
-            {listed.map(day => (
+            {listed.map(ofDate => (
               <ListRow
-                key={day.date}
-                title={formatDate(day.date)}
+                key={ofDate.date}
+                title={formatDate(ofDate.date)}
                 subtitle={[
-                  ...(day.open ? [t(`history.open.${day.open}`)] : []),
-                  ...(isInDoubt(day.date) ? [t('phones.mayBeIncomplete')] : []),
+                  ...(ofDate.open ? [t(`history.open.${ofDate.open}`)] : []),
+                  ...(isInDoubt(ofDate.date)
+                    ? [t('phones.mayBeIncomplete')]
+                    : []),
                   t('history.hours.breaksOf', {
-                    duration: formatMinutes(day.breakMin),
+                    duration: formatMinutes(ofDate.breakMin),
                   }),
-                  ...(day.overtimeMin > 0
+                  ...(ofDate.overtimeMin > 0
                     ? [
                         t('history.hours.overtimeOf', {
-                          duration: formatMinutes(day.overtimeMin),
+                          duration: formatMinutes(ofDate.overtimeMin),
                         }),
                       ]
                     : []),
                 ].join(' · ')}
                 right={
                   <Text variant="row" weight="extraBold">
-                    {formatMinutes(day.workedMin)}
+                    {formatMinutes(ofDate.workedMin)}
                   </Text>
                 }
                 onPress={() =>
-                  navigation.push('DayTimeline', {driver, date: day.date})
+                  navigation.push('DateTimeline', {driver, date: ofDate.date})
                 }
               />
             ))}

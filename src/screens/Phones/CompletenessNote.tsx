@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner, Text} from '../../components';
 import {useMe} from '../../hooks/useStore';
 import {formatMoment} from '../../i18n/format';
-import type {WatchedDriver} from '../../navigation/routes';
+import type {WatchedDriver} from '../routes';
 import {describeCompleteness} from './describeCompleteness';
 import {useCompleteness} from './useCompleteness';
 

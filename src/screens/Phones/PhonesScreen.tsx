@@ -20,7 +20,7 @@ import {useNow} from '../../hooks/useNow';
 import {useMe} from '../../hooks/useStore';
 import {describeError} from '../../i18n/describeError';
 import {formatMoment} from '../../i18n/format';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {space} from '../../theme';
 import {describeCompleteness} from './describeCompleteness';
 

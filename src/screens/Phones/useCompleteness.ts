@@ -7,7 +7,7 @@ import {
 import {useIsFocused} from '@react-navigation/native';
 import {phonesApi} from '../../api/phones';
 import {useMe} from '../../hooks/useStore';
-import type {WatchedDriver} from '../../navigation/routes';
+import type {WatchedDriver} from '../routes';
 
 const UNKNOWN: Completeness = {upTo: null, waiting: 0};
 

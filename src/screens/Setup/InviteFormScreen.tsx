@@ -12,7 +12,7 @@ import {
   FormScreen,
   SegmentedControl,
 } from '../../components';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {DeleteButton} from './components/DeleteButton';
 import {OfflineNotice} from './components/OfflineNotice';
 import {useSetupForm} from './useSetupForm';

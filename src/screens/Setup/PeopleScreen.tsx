@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {usePeopleQuery} from '../../api/setup';
 import {Button, RowGroup, Sheet} from '../../components';
 import {useMe} from '../../hooks/useStore';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {ActivationButton} from './components/ActivationButton';
 import {ListScreen} from './components/ListScreen';
 import {PeoplePlaceholder} from './components/PeoplePlaceholder';

@@ -7,7 +7,7 @@ import {
 } from '../../api/setup';
 import {FormField, FormScreen} from '../../components';
 import {useSession} from '../../context/SessionContext';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {OfflineNotice} from './components/OfflineNotice';
 import {useSetupForm} from './useSetupForm';
 

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSaveSiteMutation} from '../../api/setup';
 import {FormField} from '../../components';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {Assignments} from './components/Assignments';
 import {EntryFormScreen} from './components/EntryFormScreen';
 import {DEFAULT_RADIUS_M, PlaceFields} from './components/PlaceFields';

@@ -6,7 +6,7 @@ import {selectBoard} from '../../api/board';
 import {ListRow, Tag} from '../../components';
 import {useNow} from '../../hooks/useNow';
 import {useAppSelector, useMe} from '../../hooks/useStore';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {ListScreen} from './components/ListScreen';
 
 export function SitesScreen({

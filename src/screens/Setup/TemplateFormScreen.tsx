@@ -4,7 +4,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useSaveTemplateMutation} from '../../api/setup';
 import {FormField, SegmentedControl} from '../../components';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {EntryFormScreen} from './components/EntryFormScreen';
 import {blankItem, TemplateItems} from './components/TemplateItems';
 import {useListEntry} from './useListEntry';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, LOOKS} from '../../components';
 import {useMe} from '../../hooks/useStore';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {ListScreen} from './components/ListScreen';
 
 export function TemplatesScreen({

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSaveVehicleMutation} from '../../api/setup';
 import {FormField} from '../../components';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {EntryFormScreen} from './components/EntryFormScreen';
 import {useConfirmPlate} from './useConfirmPlate';
 import {useListEntry} from './useListEntry';

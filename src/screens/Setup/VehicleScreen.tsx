@@ -6,7 +6,7 @@ import {Button, IconButton, Screen, Text} from '../../components';
 import {useSession} from '../../context/SessionContext';
 import {useTask} from '../../hooks/useTask';
 import {formatKm} from '../../i18n/format';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {toPng, VehicleLabel} from './components/VehicleLabel';
 import {useCurrentVehicles} from './useCurrentVehicles';
 

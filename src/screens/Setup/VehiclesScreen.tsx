@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ListRow} from '../../components';
 import {formatKm} from '../../i18n/format';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {ListScreen} from './components/ListScreen';
 import {useCurrentVehicles} from './useCurrentVehicles';
 

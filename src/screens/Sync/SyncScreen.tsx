@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, Screen} from '../../components';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {OutboxList} from './components/OutboxList';
 import {ShareLogButton} from './components/ShareLogButton';
 

@@ -9,7 +9,7 @@ import {useHistory} from '../../hooks/useHistory';
 import {useAppSelector, useMe} from '../../hooks/useStore';
 import {useWorkdayNow} from '../../hooks/useWorkdayNow';
 import {formatMinutes} from '../../i18n/format';
-import type {RootRoutes, RootScreenProps} from '../../navigation/routes';
+import type {RootRoutes, RootScreenProps} from '../routes';
 import {selectCurrentDate} from '../../redux/journeySelectors';
 import {space} from '../../theme';
 import {CompletenessNote} from '../Phones/CompletenessNote';
@@ -17,15 +17,15 @@ import {DateChooser} from './components/DateChooser';
 import {EntryRow} from './components/EntryRow';
 import {NothingToShow} from './components/NothingToShow';
 import {NotUpdatedBanner} from './components/NotUpdatedBanner';
-import {OpenDayNote} from './components/OpenDayNote';
+import {OpenJourneyNote} from './components/OpenJourneyNote';
 import {TypeFilter} from './components/TypeFilter';
 import {useEntries} from './useEntries';
 
 /** The timeline as opened from the board or from Hours. */
-export function DayTimelineScreen({
+export function DateTimelineScreen({
   route,
   navigation,
-}: RootScreenProps<'DayTimeline'>): ReactElement {
+}: RootScreenProps<'DateTimeline'>): ReactElement {
   return <TimelineScreen {...route.params} onBack={navigation.goBack} />;
 }
 
@@ -33,7 +33,7 @@ export function TimelineScreen({
   driver,
   date: firstDate,
   onBack,
-}: RootRoutes['DayTimeline'] & {onBack?(): void}): ReactElement {
+}: RootRoutes['DateTimeline'] & {onBack?(): void}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {profile, company} = useMe();
@@ -79,7 +79,7 @@ export function TimelineScreen({
               value={formatMinutes(totals.overtimeMin)}
             />
           </View>
-          <OpenDayNote days={history.totals} />
+          <OpenJourneyNote byDate={history.totals} />
           <TypeFilter entries={entries} type={type} onChange={setType} />
         </>
       )}

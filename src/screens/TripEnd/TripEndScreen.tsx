@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner, Screen, SkeletonRows} from '../../components';
 import {useDraft} from '../../hooks/useDraft';
 import {useAppSelector} from '../../hooks/useStore';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {selectOpenJourney} from '../../redux/selectors';
 import {useChecklistNext} from '../Checklist/useChecklistNext';
 import {TripEndForm, type TypedTripEnd} from './TripEndForm';

@@ -13,7 +13,7 @@ import {useToast} from '../../context/ToastContext';
 import {usePermission} from '../../hooks/usePermission';
 import {useRecord} from '../../hooks/useRecord';
 import {useAppDispatch, useAppSelector, useMe} from '../../hooks/useStore';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps} from '../routes';
 import {startingDayChanged} from '../../redux/locationSlice';
 import {selectOpenJourney} from '../../redux/selectors';
 import {selectDeletedPlate} from '../../redux/vehicleSelectors';

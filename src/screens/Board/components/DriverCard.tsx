@@ -103,7 +103,7 @@ export function DriverCard({driver: row, now}: DriverCardProps): ReactElement {
           label={t('board.timeline')}
           aria-label={t('board.timelineOf', name)}
           style={styles.action}
-          onPress={() => navigation.navigate('DayTimeline', {driver})}
+          onPress={() => navigation.navigate('DateTimeline', {driver})}
         />
         <Button
           variant="quiet"

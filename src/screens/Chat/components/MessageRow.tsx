@@ -56,7 +56,7 @@ export const MessageRow = memo(function Row({
 
   return (
     <View style={[styles.row, opensTurn && styles.turn]}>
-      {opensDay && <Tag label={nameOfDay(date, today)} style={styles.day} />}
+      {opensDay && <Tag label={nameOfDate(date, today)} style={styles.day} />}
       <View role="article" style={outgoing ? styles.right : styles.left}>
         {opensTurn && !own && senderId !== driverId && (
           <Text
@@ -146,7 +146,7 @@ function useMark(line: Line, own: boolean): keyof typeof MARK_ICONS {
   });
 }
 
-function nameOfDay(date: string, today: string): string {
+function nameOfDate(date: string, today: string): string {
   const year = date.slice(0, 4);
   if (date === today) {
     return i18n.t('chat.today');

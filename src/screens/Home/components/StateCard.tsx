@@ -24,8 +24,8 @@ import {
   type Tone,
 } from '../../../theme';
 import {syncLook} from '../../Sync/SyncBadge';
-import {Dial} from './Dial';
-import {Horizon} from './Horizon';
+import {StopwatchFace} from './StopwatchFace';
+import {ParkedTruck} from './ParkedTruck';
 import {Timer} from './Timer';
 import {UndoButton} from './UndoButton';
 
@@ -47,7 +47,7 @@ export function OnDutyCard({
   return (
     <View style={styles.card}>
       <View style={styles.centre}>
-        <Dial elapsedMs={elapsedMs} tone={LOOKS[journey.state].tone} />
+        <StopwatchFace elapsedMs={elapsedMs} tone={LOOKS[journey.state].tone} />
         <StateBadge state={journey.state} />
         <Timer elapsedMs={elapsedMs} />
         <View style={styles.since}>
@@ -121,7 +121,7 @@ export function OffDutyCard({now}: {now: number}): ReactElement {
     <View style={styles.card}>
       <View style={[styles.centre, styles.offDuty]}>
         <StateBadge state="off" />
-        <Horizon dusk={endedToday !== null} />
+        <ParkedTruck dusk={endedToday !== null} />
         <Text variant="headline" align="center" color={tone}>
           {headline}
         </Text>

@@ -23,36 +23,37 @@ const PARTS = [
   {
     name: 'worked',
     color: 'activeTab',
-    minutes: (day: DateTotals): number => day.workedMin - day.overtimeMin,
+    minutes: (ofDate: DateTotals): number =>
+      ofDate.workedMin - ofDate.overtimeMin,
   },
   {
     name: 'overtime',
     color: LOOKS.overtime.tone,
-    minutes: (day: DateTotals): number => day.overtimeMin,
+    minutes: (ofDate: DateTotals): number => ofDate.overtimeMin,
   },
   {
     name: 'breaks',
     color: 'sun',
-    minutes: (day: DateTotals): number => day.breakMin,
+    minutes: (ofDate: DateTotals): number => ofDate.breakMin,
   },
 ] as const;
 
 export function HoursChart({
-  days,
+  byDate,
   period,
 }: {
-  days: DateTotals[];
+  byDate: DateTotals[];
   period: Period;
 }): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const slot = width / days.length;
+  const slot = width / byDate.length;
   const tallestHours =
-    Math.max(...days.map(day => day.workedMin + day.breakMin)) / 60;
+    Math.max(...byDate.map(ofDate => ofDate.workedMin + ofDate.breakMin)) / 60;
   const weekly = period === 'week';
-  const daysPerLabel = weekly ? 1 : 7;
+  const datesPerLabel = weekly ? 1 : 7;
 
   return (
     <View
@@ -65,9 +66,9 @@ export function HoursChart({
       <View style={styles.plot}>
         {width > 0 && (
           <BarChart
-            stackData={days.map(day => ({
+            stackData={byDate.map(ofDate => ({
               stacks: PARTS.map(part => ({
-                value: part.minutes(day) / 60,
+                value: part.minutes(ofDate) / 60,
                 color: colors[part.color],
               })),
             }))}
@@ -97,8 +98,8 @@ export function HoursChart({
       </View>
       {/* The chart's own labels are cut to a bar's width, which in a month holds no digit. */}
       <View style={styles.labels}>
-        {days
-          .filter((_, index) => index % daysPerLabel === 0)
+        {byDate
+          .filter((_, index) => index % datesPerLabel === 0)
           .map(({date}, index) => (
             <Text
               key={date}
@@ -108,8 +109,8 @@ export function HoursChart({
               maxFontSizeMultiplier={1}
               style={{
                 flex: Math.min(
-                  daysPerLabel,
-                  days.length - index * daysPerLabel,
+                  datesPerLabel,
+                  byDate.length - index * datesPerLabel,
                 ),
                 minWidth: space.lg,
               }}>

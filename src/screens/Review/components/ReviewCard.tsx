@@ -73,7 +73,7 @@ export function ReviewCard({
             label={t('review.openDay')}
             style={styles.action}
             onPress={() =>
-              navigation.navigate('DayTimeline', {
+              navigation.navigate('DateTimeline', {
                 driver: {driverId, fullName},
                 date,
               })

@@ -12,7 +12,7 @@ export function LogOutRow(): ReactElement {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const record = useRecord();
-  const dayIsOpen = useAppSelector(selectOpenJourney) !== null;
+  const journeyIsOpen = useAppSelector(selectOpenJourney) !== null;
   const {waiting} = useAppSelector(selectOutboxStatus);
 
   async function pointToHome(): Promise<void> {
@@ -48,7 +48,7 @@ export function LogOutRow(): ReactElement {
       icon="log-out"
       tone="red"
       title={t('settings.logOut')}
-      onPress={dayIsOpen ? pointToHome : logOut}
+      onPress={journeyIsOpen ? pointToHome : logOut}
     />
   );
 }

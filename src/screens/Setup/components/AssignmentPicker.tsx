@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../../components';
 import {matchesSearch} from '../../../i18n/matchesSearch';
-import {DayChoice} from './DayChoice';
+import {DateChoice} from './DateChoice';
 import {PeoplePlaceholder} from './PeoplePlaceholder';
 import {nameAndAddress} from './PersonRow';
 import {MOST_WITHOUT_SEARCH, SearchField} from './SearchField';
@@ -42,7 +42,7 @@ export function AssignmentPicker({
 
   return (
     <>
-      <DayChoice date={date} onChange={setDate} />
+      <DateChoice date={date} onChange={setDate} />
       {drivers.length > MOST_WITHOUT_SEARCH && (
         <SearchField value={search} onChange={setSearch} />
       )}

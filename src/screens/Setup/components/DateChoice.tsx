@@ -9,13 +9,13 @@ import {ChipGroup} from './ChipGroup';
 
 const MONTHS_AHEAD = 12;
 
-interface DayChoiceProps {
+interface DateChoiceProps {
   /** Null is every day. */
   date: string | null;
   onChange(date: string | null): void;
 }
 
-export function DayChoice({date, onChange}: DayChoiceProps): ReactElement {
+export function DateChoice({date, onChange}: DateChoiceProps): ReactElement {
   const {t} = useTranslation();
   const {clock, DatePicker} = useDevice();
   const {timezone} = useMe().company;

@@ -15,7 +15,7 @@ const TICKS = Array.from({length: 60}, (_, minute) => {
 });
 
 /** A stopwatch's face behind the timer, on phones that have the room for it. */
-export function Dial({
+export function StopwatchFace({
   elapsedMs,
   tone,
 }: {

@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
-import type {SetupRoutes} from '../screens/Setup/routes';
+import type {SetupRoutes} from './Setup/routes';
 
 /** A driver whom a supervisor has opened from the board. */
 export interface WatchedDriver {
@@ -33,7 +33,7 @@ export type RootRoutes = SetupRoutes & {
   Settings: undefined;
   Sync: undefined;
   Hours: {driver?: WatchedDriver; date?: string} | undefined;
-  DayTimeline: {driver?: WatchedDriver; date?: string};
+  DateTimeline: {driver?: WatchedDriver; date?: string};
 
   SupervisorTabs: NavigatorScreenParams<SupervisorTabRoutes> | undefined;
   DriverChat: WatchedDriver;

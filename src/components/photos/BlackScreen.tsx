@@ -5,7 +5,7 @@ import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {space, themedStyles} from '../../theme';
 import {IconButton} from '../IconButton';
 
-interface DarkRoomProps extends PropsWithChildren {
+interface BlackScreenProps extends PropsWithChildren {
   label: string;
   /** Sits opposite the close button. */
   corner?: ReactNode;
@@ -14,13 +14,13 @@ interface DarkRoomProps extends PropsWithChildren {
 }
 
 /** A black screen over the whole app, which its children fill from edge to edge. */
-export function DarkRoom({
+export function BlackScreen({
   label,
   corner,
   footer,
   onClose,
   children,
-}: DarkRoomProps): ReactElement {
+}: BlackScreenProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   return (

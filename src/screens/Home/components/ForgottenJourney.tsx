@@ -19,7 +19,7 @@ import {useTotalsIfEnded} from '../../EarlierEnd/useTotalsIfEnded';
  * Takes the place of the day's controls, so that no tap books a night as work unasked.
  * Controls elsewhere bring the same question up in a sheet.
  */
-export function ForgottenDay({
+export function ForgottenJourney({
   journey,
   now,
 }: {

@@ -22,7 +22,7 @@ interface Move {
 }
 
 /** The two likeliest moves from the present state, each in the colour of where it leads. */
-export function DayControls({
+export function JourneyControls({
   journey,
   activities: {pick, end},
 }: {

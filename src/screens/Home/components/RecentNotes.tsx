@@ -21,7 +21,7 @@ const selectNotes = createSelector(selectJourneys, journeys =>
 );
 
 /** The note of the work in hand, and any other that can still be deleted. */
-export function FreshNotes(): ReactNode {
+export function RecentNotes(): ReactNode {
   const {t} = useTranslation();
   const now = readClock(useDevice().clock);
   const confirm = useConfirm();

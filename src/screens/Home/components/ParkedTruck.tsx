@@ -4,7 +4,7 @@ import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import {space, useTheme} from '../../../theme';
 
 /** A parked truck under the morning sun, or under the moon once the day is done. */
-export function Horizon({dusk}: {dusk: boolean}): ReactElement {
+export function ParkedTruck({dusk}: {dusk: boolean}): ReactElement {
   const {colors, tints} = useTheme();
   return (
     <View aria-hidden style={styles.frame}>

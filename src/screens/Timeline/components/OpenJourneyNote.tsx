@@ -5,9 +5,9 @@ import {Tag} from '../../../components';
 import {formatDate} from '../../../i18n/format';
 
 /** Says that hours are not final, for each of these dates whose day is open. */
-export function OpenDayNote({days}: {days: DateTotals[]}): ReactNode {
+export function OpenJourneyNote({byDate}: {byDate: DateTotals[]}): ReactNode {
   const {t} = useTranslation();
-  return days.map(
+  return byDate.map(
     ({date, open}) =>
       open && (
         <Tag

@@ -11,10 +11,10 @@ import {
   selectTotalsOf,
 } from '../../../redux/journeySelectors';
 import {space} from '../../../theme';
-import {OpenDayNote} from '../../Timeline/components/OpenDayNote';
+import {OpenJourneyNote} from '../../Timeline/components/OpenJourneyNote';
 
 /** A day that crosses midnight counts on the date that it started. */
-export function DayTotals({now}: {now: number}): ReactElement {
+export function HoursTiles({now}: {now: number}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {profile, company} = useMe();
@@ -68,7 +68,7 @@ export function DayTotals({now}: {now: number}): ReactElement {
         ))}
       </View>
       {/* A day that counts on shows that by its timer. */}
-      {open === 'stopped' && <OpenDayNote days={days} />}
+      {open === 'stopped' && <OpenJourneyNote byDate={days} />}
     </>
   );
 }
