@@ -1,4 +1,4 @@
-import {dateIn, HOUR_MS, shiftDate, startOfDate} from '@dayhaul/core';
+import {HOUR_MS, shiftDate, startOfDate} from '@dayhaul/core';
 import type {Page} from '@playwright/test';
 import {expect, postTaps, test} from './support';
 import {
@@ -112,6 +112,55 @@ test("check 8: yesterday shows only yesterday's events, and an empty date says s
   await openTimeline(page);
   await press(page, 'Previous day');
   await expect(shown(page, 'Loading')).toBeVisible();
+  await press(page, 'Previous day');
+  await expect(page.getByText('No records for this date')).toBeVisible();
+
+  await page.route('**/timeline*', route =>
+    route.fulfill({status: 500, body: 'Internal Server Error'}),
+  );
+  await phone.goOnline();
+  await press(page, 'Next day');
+  await expect(page.getByText('The server could not answer')).toBeVisible();
+  await phone.inspect('timeline-server-failed');
+});
+
+test('a night shift shows on Home, Visits and Timeline, at 02:00 and after it ends', async ({
+  company,
+  openPhone,
+}) => {
+  const site = await company.addSite();
+  const visit = {type: 'visit', siteId: site.id, source: 'manual'};
+  await postTaps(company.driver, [
+    {
+      type: 'start_day',
+      time: at(1, 22),
+      bind: {method: 'qr', vehicleId: company.vehicle.id},
+    },
+    {...visit, time: at(1, 23), step: 'arrived'},
+    {...visit, time: at(1, 23.5), step: 'left'},
+  ]);
+  const phone = await openPhone({as: company.driver, time: at(0, 2)});
+  const {page} = phone;
+
+  async function expectShift(hours: number) {
+    const name = new RegExp(`^Worked.* 14 Oct: ${hours} h`);
+    await expect(page.getByRole('button', {name})).toBeVisible();
+    await phone.inspect(`night-home-${hours}`);
+    await page.getByRole('tab', {name: 'Visits'}).click();
+    await expect(page.getByText(/Shift of 14 Oct · 1 of 1/)).toBeVisible();
+    await phone.inspect(`night-visits-${hours}`);
+    await openTimeline(page);
+    await expect(page.getByText('Yesterday, 14 Oct')).toBeVisible();
+    await expect(
+      page.getByRole('group', {name: `Worked: ${hours} h`}),
+    ).toBeVisible();
+    await page.getByRole('tab', {name: 'Home'}).click();
+  }
+
+  await expectShift(4);
+  await phone.moveClock(at(0, 7) - (await phone.now()));
+  await endDay(phone);
+  await expectShift(9);
 });
 
 test("the timeline merges the server's records with the phone's, and marks what is not sent", async ({
@@ -120,7 +169,7 @@ test("the timeline merges the server's records with the phone's, and marks what 
 }) => {
   const {driver} = company;
   const site = await company.addSite();
-  await company.addTemplate({
+  const template = await company.addTemplate({
     name: 'After the trip',
     moment: 'end_trip',
     items: [
@@ -147,9 +196,6 @@ test("the timeline merges the server's records with the phone's, and marks what 
   await endTrip(phone, 620, '<b>Gate 4</b> 🚚');
   await fillChecklist(phone, {'Trailer sealed': false, Load: PHOTO});
   await openTimeline(page);
-  if (dateIn(TIMEZONE, await phone.now()) !== dateIn(TIMEZONE, time)) {
-    await press(page, 'Previous day');
-  }
   await expect(page.getByText('Not sent yet')).toHaveCount(2);
   await expect(shown(page, 'Trip ended')).toContainText('<b>Gate 4</b> 🚚');
   await phone.inspect('timeline-offline');
@@ -159,12 +205,22 @@ test("the timeline merges the server's records with the phone's, and marks what 
   await expect(shown(page, 'Trip ended')).toHaveCount(1);
   await expect(shown(page, 'Day started')).toContainText('Unverified plate');
   await expect(shown(page, 'Day started')).toContainText(site.name);
+  await expect(shown(page, 'Checklist')).toContainText('Trailer sealed: No');
   await press(page, 'Show answers');
   await expect(shown(page, 'Checklist')).toContainText(/Trailer sealed\s*No/);
   await expect(
     page.getByRole('button', {name: 'Load, open full size'}),
   ).toBeVisible();
   await phone.inspect('timeline');
+
+  const refreshed = page.waitForResponse(/\/me\b/);
+  await company.supervisor.ok('DELETE', `/templates/${template.id}`);
+  await (await refreshed).finished();
+  await phone.goOffline();
+  await phone.restart();
+  await openTimeline(page);
+  await expect(shown(page, 'Day started')).toContainText(site.name);
+  await expect(shown(page, 'Checklist')).toContainText(template.name);
 });
 
 test('hours show by week and month, count unsent records, and open a day', async ({
