@@ -4,6 +4,7 @@ export const phones = {
   unknown: 'Not known to be complete',
   waiting_one: '{{count}} record waiting on the phone',
   waiting_other: '{{count, number}} records waiting on the phone',
+  notKnown: 'Not known',
   mayBeIncomplete: 'May be incomplete',
   mayHoldMore: 'A phone may hold more, so these hours may be incomplete.',
   ownMayHoldMore: 'Another phone of yours may hold more.',

@@ -158,9 +158,13 @@ export function HoursScreen({
                   ...(isInDoubt(ofDate.date)
                     ? [t('phones.mayBeIncomplete')]
                     : []),
-                  t('history.hours.breaksOf', {
-                    duration: formatMinutes(ofDate.breakMin),
-                  }),
+                  ...(recorded.includes(ofDate)
+                    ? [
+                        t('history.hours.breaksOf', {
+                          duration: formatMinutes(ofDate.breakMin),
+                        }),
+                      ]
+                    : []),
                   ...(ofDate.overtimeMin > 0
                     ? [
                         t('history.hours.overtimeOf', {
@@ -171,7 +175,9 @@ export function HoursScreen({
                 ].join(' · ')}
                 right={
                   <Text variant="row" weight="extraBold">
-                    {formatMinutes(ofDate.workedMin)}
+                    {recorded.includes(ofDate)
+                      ? formatMinutes(ofDate.workedMin)
+                      : t('phones.notKnown')}
                   </Text>
                 }
                 onPress={() =>
