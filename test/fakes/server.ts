@@ -108,6 +108,12 @@ export class FakeServer {
   }
 
   answer = async (call: Call): Promise<Reply> => {
+    const reply = await this.route(call);
+    const date = new Date(this.clock.trueNow()).toUTCString();
+    return {...reply, headers: {...reply.headers, date}};
+  };
+
+  private async route(call: Call): Promise<Reply> {
     if (!this.accepts(call.token)) {
       return json(401, {code: SESSION_ENDED, message: 'Sign in again'});
     }
@@ -122,7 +128,7 @@ export class FakeServer {
     }
     this.photos.set(call.id, call.bytes);
     return json(200, {id: call.id, status: 'stored'});
-  };
+  }
 
   private check({id, token, body}: Request): Reply | undefined {
     const userId = subjectOf(token);

@@ -94,6 +94,16 @@ export const ACTIONS: Record<string, Action> = {
       }
     },
   },
+  undo: {
+    weight: 5,
+    run({driver, luck, phone}, session) {
+      const lastTap = selectOpenJourney(phone.state)?.lastTap;
+      if (lastTap) {
+        luck.count('undo', lastTap.type);
+        driver.tap(session, {type: 'undo', recordId: lastTap.recordIds[0]});
+      }
+    },
+  },
   log_out: {weight: 3, run: ({driver}, session) => driver.logOut(session)},
   stay_signed_in: {
     weight: 2,
@@ -192,6 +202,16 @@ export const ACTIONS: Record<string, Action> = {
       clock.jump(ms);
       // The driver comes back from the phone's settings.
       phone.setForeground(true);
+    },
+  },
+  reboot: {
+    weight: 1,
+    optional: true,
+    run({clock, luck, phone}) {
+      luck.count('reboot');
+      phone.kill();
+      clock.reboot();
+      return MINUTE_MS;
     },
   },
   roll_back_phone: {

@@ -77,7 +77,17 @@ export async function compareMinutes(
     return;
   }
   const {items} = await backend.holdingsOf(driverId);
-  const worked = luck.clockWasSet ? null : driver.timesheet.minutesOf(items);
+  const dates = new Map(
+    replayJourneys(items.filter(isWorkRecord)).map(({journeyId, startedAt}) => [
+      journeyId,
+      dateIn('UTC', startedAt),
+    ]),
+  );
+  // A clock that is set may move a day to another date, but only a reboot can hide time that passed.
+  const worked =
+    luck.clockWasSet && luck.reached.has('reboot')
+      ? null
+      : driver.timesheet.minutesOf(items, luck.clockWasSet ? dates : undefined);
 
   const shown = (date: string): Totals =>
     selectTotalsOf(phone.state, driverId)([date], clock.now())[0];
@@ -90,9 +100,7 @@ export async function compareMinutes(
   const onHome = shown(homeDate);
 
   for (const date of new Set([
-    ...replayJourneys(items.filter(isWorkRecord)).map(({startedAt}) =>
-      dateIn('UTC', startedAt),
-    ),
+    ...dates.values(),
     ...(worked?.keys() ?? []),
     ...(onHome.workedMin + onHome.breakMin > 0 ? [homeDate] : []),
   ])) {

@@ -22,7 +22,7 @@ import {
 } from '../fakes/wire';
 import {ask, type Backend, type OpenBackend} from './backend';
 
-/** Each record once for each row that it has in its kind's own table. */
+/** Each record once for each row that it has in its kind's own table. An undone trip end has none. */
 const RECORDS_BY_COMMIT = `
   select l.item from ledger l, lateral (
     select from journey_events t where t.driver_id = l.user_id and t.id = l.id
@@ -31,8 +31,10 @@ const RECORDS_BY_COMMIT = `
     union all
     select from messages t where t.sender_id = l.user_id and t.id = l.id
     union all
-    select from trips t where t.driver_id = l.user_id
-      and t.id = (l.item #>> '{payload,tripId}')::uuid and t.ended_at is not null
+    select where exists (select from trips t where t.driver_id = l.user_id
+        and t.id = (l.item #>> '{payload,tripId}')::uuid and t.ended_at is not null)
+      or l.kind = 'trip_end' and exists (select from ledger undo where undo.user_id = l.user_id
+        and undo.item #>> '{payload,undoes,0}' = l.id::text)
     union all
     select from visits t where t.driver_id = l.user_id
       and t.id = (l.item #>> '{payload,visitId}')::uuid

@@ -32,6 +32,8 @@ const STEP_FAULTS = [
   'lost_photo',
   'clock_forward',
   'clock_back',
+  'reboot',
+  'undo',
   'change_of_user',
   'phone_lost_sent_record',
   'offline_after_rollback',

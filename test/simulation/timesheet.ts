@@ -52,14 +52,23 @@ export class Timesheet {
    * in two days at once or worked on in one that had ended, as a phone that is
    * offline and lacks part of the history allows: that is the office's to settle.
    */
-  minutesOf(surviving: Item[]): Map<string, Minutes> | null {
+  minutesOf(
+    surviving: Item[],
+    datesByJourney?: Map<string, string>,
+  ): Map<string, Minutes> | null {
     const sums = new Map<string, {work: number; break: number}>();
     let sum = {work: 0, break: 0};
     let last: Change | null = null;
-    for (const change of this.changesOf(surviving)) {
+    const standing = this.withoutUndone(surviving);
+    if (!standing) {
+      return null;
+    }
+    for (const change of this.changesOf(standing)) {
       const open: Change | null = last?.doing === 'end' ? null : last;
       if (change.doing === 'start' && !open) {
-        const date = new Date(change.at).toISOString().slice(0, 10);
+        const date =
+          datesByJourney?.get(change.journeyId) ??
+          new Date(change.at).toISOString().slice(0, 10);
         sum = sums.get(date) ?? {work: 0, break: 0};
         sums.set(date, sum);
       } else if (open?.journeyId === change.journeyId) {
@@ -78,6 +87,34 @@ export class Timesheet {
         },
       ]),
     );
+  }
+
+  /** Null when a phone that had lost its newest taps undid an earlier one. */
+  private withoutUndone(surviving: Item[]): Item[] | null {
+    const standing: Item[] = [];
+    const madeAt = ({createdAt}: Item): number =>
+      this.notes.get(Date.parse(createdAt))![0].at;
+    const taps = surviving
+      .filter(({kind, payload}) =>
+        kind === 'event'
+          ? !['note_deleted', 'clock_set'].includes(payload.type)
+          : kind === 'trip_end',
+      )
+      .sort((a, b) => madeAt(a) - madeAt(b) || a.seq - b.seq);
+    for (const item of taps) {
+      const undoes = item.kind === 'event' && item.payload.undoes;
+      if (!undoes) {
+        standing.push(item);
+        continue;
+      }
+      while (undoes.includes(standing.at(-1)?.id ?? '')) {
+        standing.pop();
+      }
+      if (standing.some(({id}) => undoes.includes(id))) {
+        return null;
+      }
+    }
+    return standing;
   }
 
   private changesOf(surviving: Item[]): Change[] {
