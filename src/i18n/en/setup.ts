@@ -117,7 +117,7 @@ export const setup = {
     deactivateMessage:
       'They can no longer use the app. Their history stays, and for 30 days their phone can still hand in what it recorded.',
     deactivateWithOpenDay:
-      'Their day is still open, so its hours are not final. It shows in Review until they end it on their phone, which they can do for 30 days. Apart from that, they can no longer use the app.',
+      'Their day is still open, so its hours are not final. It goes to Review, and for 30 days they can still end it on their phone. Apart from that, they can no longer use the app.',
     deactivated: '{{name}} deactivated',
     reactivate: 'Reactivate',
     reactivated: '{{name}} can sign in again',
