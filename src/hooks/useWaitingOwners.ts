@@ -4,14 +4,14 @@ import {findWaitingOwners, type WaitingOwner} from '../session/waitingOwners';
 
 /** The users whose records were waiting on this phone when the screen opened. */
 export function useWaitingOwners(): WaitingOwner[] {
-  const {storage, log} = useDevice();
+  const device = useDevice();
   const [owners, setOwners] = useState<WaitingOwner[]>([]);
 
   useEffect(() => {
-    findWaitingOwners(storage).then(setOwners, error =>
-      log.warn('waiting owners not read', error),
+    findWaitingOwners(device).then(setOwners, error =>
+      device.log.warn('waiting owners not read', error),
     );
-  }, [storage, log]);
+  }, [device]);
 
   return owners;
 }

@@ -1,5 +1,11 @@
 import {photoIdsOf} from '@dayhaul/core';
+import type {Disk} from '../storage/disk';
+import {encodeRow} from '../storage/rows';
 import type {Namespace} from './namespace';
+
+/** Marks a record whose photos the server may lack, although it has left the outbox. */
+export const leftWithSupervisorKey = ({keys}: Disk, id: string): string =>
+  keys.storedValue(`cache/left/${id}`);
 
 /**
  * Lets go of a failed item that the server has a copy of. Its photos get a last
@@ -9,7 +15,7 @@ export async function leaveWithSupervisor(
   namespace: Namespace,
   id: string,
 ): Promise<void> {
-  const {journal, queue} = namespace;
+  const {disk, journal, queue} = namespace;
   const [item] = await journal.read([id]);
   const {state, lastError} = queue.get(id) ?? {};
   if (state !== 'failed' || !lastError?.kept) {
@@ -17,6 +23,7 @@ export async function leaveWithSupervisor(
   }
   const refusal = lastError.code === 'refused' ? lastError : undefined;
   if (item && photoIdsOf(item).length > 0) {
+    await disk.write({[leftWithSupervisorKey(disk, id)]: encodeRow({})});
     queue.update(id, {refusal, state: 'photos', left: true, lastError: null});
   } else {
     queue.update(id, {refusal});

@@ -1,5 +1,4 @@
-import type {KeyValueStorage} from '../device';
-import {Disk} from '../storage/disk';
+import {Disk, type DiskParts} from '../storage/disk';
 import {Journal} from './journal';
 import {Numbering} from './numbering';
 import {OwnJourneys} from './ownJourneys';
@@ -18,11 +17,11 @@ export interface Namespace {
 
 /** Reads the keys and the outbox entries. It writes nothing, and rejects when storage fails. */
 export async function loadNamespace(
-  storage: KeyValueStorage,
+  parts: DiskParts,
   userId: string,
   newId: () => string,
 ): Promise<Namespace> {
-  const disk = new Disk(storage, userId);
+  const disk = new Disk(parts, userId);
   const {keys} = disk;
   const allKeys = await disk.listKeys();
   const rows = await disk.read([keys.counter, keys.logout]);

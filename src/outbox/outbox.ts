@@ -6,6 +6,7 @@ import {adoptRecords, KEPT_MS, readOwnMessages, removeHistory} from './history';
 import {leaveWithSupervisor} from './handOver';
 import type {JournalItem} from '../storage/keys';
 import {StoredValues, removeCaches} from '../storage/storedValues';
+import {makeRoom} from './makeRoom';
 import {loadNamespace, type Namespace} from './namespace';
 import type {Entry} from './queue';
 import {readClock} from '../utils/readClock';
@@ -59,11 +60,7 @@ export class Outbox {
 
   /** Rejects when storage cannot be read, having written nothing. Sending starts with `sendNow`. */
   static async open(parts: OutboxParts): Promise<Outbox> {
-    const namespace = await loadNamespace(
-      parts.storage,
-      parts.userId,
-      parts.newId,
-    );
+    const namespace = await loadNamespace(parts, parts.userId, parts.newId);
     await namespace.journeys.loadRecent(parts.clock.now());
     const outbox = new Outbox(parts, namespace);
     outbox.successes.lastSuccessAt =
@@ -97,11 +94,26 @@ export class Outbox {
       lastFix,
       newId: this.parts.newId,
     };
+    const save = (): Promise<Item[]> =>
+      saveTap(this.namespace, tap, circumstances);
+    // Both tries in one turn, so that no later tap gets between them.
     const items = await this.change(() =>
-      saveTap(this.namespace, tap, circumstances),
+      save().catch(async error => {
+        ignoreStorageFailure(error);
+        await makeRoom(this.namespace, this.parts);
+        return save();
+      }),
     );
     this.sender.tryNow();
     return items;
+  }
+
+  /** For a write outside the outbox: if it fails, makes room and tries once more. */
+  withRoom(write: () => Promise<void>): Promise<void> {
+    return write().catch(async () => {
+      await this.change(() => makeRoom(this.namespace, this.parts));
+      await write();
+    });
   }
 
   /** Sends what waits, and checks that the server holds the rest. */
@@ -196,6 +208,11 @@ export class Outbox {
       })
       .catch(ignoreStorageFailure);
     void this.close();
+  }
+
+  /** Resolves when the writes that are under way have finished, also after `close`. */
+  whenWritten(): Promise<void> {
+    return this.namespace.disk.whenIdle();
   }
 
   /** Stops sending, and resolves when the last write has finished. */

@@ -1,6 +1,6 @@
 import {itemSchema, type Item} from '@dayhaul/core';
 import {z} from 'zod';
-import type {Disk} from '../storage/disk';
+import {ignoreStorageFailure, type Disk} from '../storage/disk';
 import type {Queue} from './queue';
 import {decode, encodeRow, versionedRow} from '../storage/rows';
 
@@ -15,6 +15,8 @@ export class QueuedLogout {
   item: Item | null;
   /** A check has passed since the last record, so the history may be cleared. */
   checked: boolean;
+  /** Its write failed, so a kill would undo it. */
+  unsaved = false;
   /** The user chose to sign out with unsendable items kept on the phone. */
   private leavesRest: boolean;
   private readonly disk: Disk;
@@ -33,16 +35,23 @@ export class QueuedLogout {
     return ahead === 0 ? this.item : null;
   }
 
+  /** It counts even if the write fails, so that a full disk keeps nobody signed in. */
   async save(
     item: Item,
     leavesRest: boolean,
     alongside: Record<string, string> = {},
   ): Promise<void> {
-    await this.disk.write({
-      ...alongside,
-      [this.disk.keys.logout]: encodeRow({item, leavesRest}),
-    });
-    await this.disk.flush();
+    try {
+      await this.disk.write({
+        ...alongside,
+        [this.disk.keys.logout]: encodeRow({item, leavesRest}),
+      });
+      await this.disk.flush();
+      this.unsaved = false;
+    } catch (error) {
+      ignoreStorageFailure(error);
+      this.unsaved = true;
+    }
     this.item = item;
     this.leavesRest = leavesRest;
     this.checked = false;

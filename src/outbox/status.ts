@@ -25,6 +25,8 @@ export interface OutboxStatus extends Successes {
   holdUp: Problem | null;
   nextTryAt: number | null;
   logoutQueued: boolean;
+  /** The logout is only in memory, since the disk is full. */
+  logoutUnsaved: boolean;
   /** A flush failed, so a power cut could take records that wait. */
   unflushed: boolean;
 }
@@ -63,6 +65,7 @@ export function describeStatus(
     holdUp: stalled?.holdUp ?? null,
     nextTryAt: stalled?.loop.nextTryAt ?? null,
     logoutQueued: logout.item !== null,
-    unflushed: disk.flushFailure !== null && queue.size > 0,
+    logoutUnsaved: logout.item !== null && logout.unsaved,
+    unflushed: disk.flushFailed && queue.size > 0,
   };
 }

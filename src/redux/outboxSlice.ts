@@ -18,6 +18,7 @@ const EMPTY: OutboxView = {
     lastSuccessAt: null,
     sentOfBacklog: 0,
     logoutQueued: false,
+    logoutUnsaved: false,
     unflushed: false,
   },
 };

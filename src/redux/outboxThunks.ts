@@ -18,6 +18,10 @@ export const leaveWithSupervisor = thunkOf((outbox, id: string) =>
   outbox.leaveWithSupervisor(id),
 );
 
+export const withRoom = thunkOf((outbox, write: () => Promise<void>) =>
+  outbox.withRoom(write),
+);
+
 export const staySignedIn = thunkOf(outbox => outbox.staySignedIn());
 
 export const signOutLeavingRest = thunkOf(outbox =>

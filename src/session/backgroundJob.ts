@@ -20,6 +20,8 @@ export async function runBackgroundJob(
   while (status().sending || status().checking) {
     await nextChange(store);
   }
+  // A logout that has just gone still has the phone to clear.
+  await outbox.whenWritten();
   device.log.info('background job ran', {waiting: status().waiting});
 }
 

@@ -101,9 +101,11 @@ export class SessionManager {
       const session = await this.open(token);
       // Before the token is saved, or a kill here would have an old logout revoke it.
       await session.outbox.staySignedIn();
-      await saveToken(this.device, token).catch((cause: unknown) => {
-        throw new StorageFailed('The session could not be saved', {cause});
-      });
+      await session.outbox
+        .withRoom(() => saveToken(this.device, token))
+        .catch((cause: unknown) => {
+          throw new StorageFailed('The session could not be saved', {cause});
+        });
       this.enter(session);
     });
   }
@@ -114,7 +116,7 @@ export class SessionManager {
   }
 
   private async waitingUserIds(): Promise<string[]> {
-    const owners = await findWaitingOwners(this.device.storage);
+    const owners = await findWaitingOwners(this.device);
     return owners
       .map(owner => owner.userId)
       .filter(userId => !this.loggedOutUserIds.has(userId));

@@ -1,5 +1,4 @@
-import type {KeyValueStorage} from '../device';
-import {Disk} from '../storage/disk';
+import {Disk, type DiskParts} from '../storage/disk';
 import {countWaitingByUser} from '../storage/keys';
 import {StoredValues} from '../storage/storedValues';
 import {PROFILE_KEY} from '../redux/persistence';
@@ -13,13 +12,13 @@ export interface WaitingOwner {
 
 /** The users whose records wait on this phone for them to sign in again. */
 export async function findWaitingOwners(
-  storage: KeyValueStorage,
+  device: DiskParts,
 ): Promise<WaitingOwner[]> {
-  const counts = countWaitingByUser(await storage.getAllKeys());
+  const counts = countWaitingByUser(await device.storage.getAllKeys());
   return Promise.all(
     Array.from(counts, async ([userId, count]) => {
       const cached = await new StoredValues(
-        new Disk(storage, userId),
+        new Disk(device, userId),
       ).read<ProfileState>(PROFILE_KEY);
       return {userId, count, fullName: cached?.me?.profile.fullName ?? null};
     }),

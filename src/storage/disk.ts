@@ -1,21 +1,27 @@
 import pLimit from 'p-limit';
-import type {KeyValueStorage} from '../device';
+import type {KeyValueStorage, Logger} from '../device';
 import {Keys} from './keys';
 
 /** Nothing of the attempted change was saved. */
 export class StorageFailed extends Error {}
 
+export interface DiskParts {
+  storage: KeyValueStorage;
+  log: Logger;
+}
+
 /** One user's part of the storage, and the queue that all their writes pass through. */
 export class Disk {
   readonly keys: Keys;
-  /** Why the last flush failed, or null. */
-  flushFailure: unknown = null;
+  flushFailed = false;
+  private readonly log: Logger;
   private readonly storage: KeyValueStorage;
   private readonly turns = pLimit(1);
   private closed = false;
 
-  constructor(storage: KeyValueStorage, userId: string) {
+  constructor({storage, log}: DiskParts, userId: string) {
     this.storage = storage;
+    this.log = log;
     this.keys = new Keys(userId);
   }
 
@@ -38,15 +44,15 @@ export class Disk {
   }
 
   listKeys(): Promise<string[]> {
-    return this.storage.getAllKeys().catch(fail);
+    return this.storage.getAllKeys().catch(this.fail);
   }
 
   async read(keys: string[]): Promise<Record<string, string | null>> {
-    return keys.length > 0 ? this.storage.getMany(keys).catch(fail) : {};
+    return keys.length > 0 ? this.storage.getMany(keys).catch(this.fail) : {};
   }
 
   write(rows: Record<string, string>): Promise<void> {
-    return this.storage.setMany(rows).catch(fail);
+    return this.storage.setMany(rows).catch(this.fail);
   }
 
   /**
@@ -54,18 +60,26 @@ export class Disk {
    * rejects: those changes are committed, so a retry would make them twice.
    */
   async flush(): Promise<boolean> {
-    this.flushFailure = await this.storage.flush().then(
-      () => null,
-      (error: unknown) => error,
-    );
-    return this.flushFailure === null;
+    try {
+      await this.storage.flush();
+      this.flushFailed = false;
+    } catch (error) {
+      this.log.warn('flush failed', error);
+      this.flushFailed = true;
+    }
+    return !this.flushFailed;
   }
 
   async remove(keys: string[]): Promise<void> {
     if (keys.length > 0) {
-      await this.storage.removeMany(keys).catch(fail);
+      await this.storage.removeMany(keys).catch(this.fail);
     }
   }
+
+  private readonly fail = (cause: unknown): never => {
+    this.log.warn('storage failed', cause);
+    throw new StorageFailed('Storage failed', {cause});
+  };
 }
 
 /** For a change that is safe to lose. Any other error is a bug and still surfaces. */
@@ -73,8 +87,4 @@ export function ignoreStorageFailure(error: unknown): void {
   if (!(error instanceof StorageFailed)) {
     throw error;
   }
-}
-
-function fail(cause: unknown): never {
-  throw new StorageFailed('Storage failed', {cause});
 }

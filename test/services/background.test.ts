@@ -33,6 +33,16 @@ describe('the background job', () => {
     expect([...cab.server.ledger.keys()]).toEqual(ids.map(id => ANA + id));
     expect([...cab.server.photos.keys()]).toEqual([photoId]);
   });
+
+  test('completes a queued logout, and then has nothing to do', async () => {
+    const cab = await onDuty();
+    await cab.tap(END_DAY, {type: 'logout'});
+    cab.phone.kill();
+    cab.online = true;
+    await runJob(cab);
+    expect(cab.phone.secrets.token).toBeNull();
+    await runJob(cab);
+  });
 });
 
 test('background time is held for exactly as long as records wait', async () => {

@@ -61,14 +61,18 @@ export class Driver {
     outbox.leaveWithSupervisor(id).catch(expectFailure);
   }
 
-  tap({record, userId}: PhoneSession, tap: Tap): void {
+  tap({outbox, record, userId}: PhoneSession, tap: Tap): void {
     const {clock, luck, phone, referee} = this.world;
     this.timesheet.note(tap, clock);
     record(tap).then(items => {
       luck.log(`saved ${tap.type} ${items.map(({id}) => id).join(' ')}`);
       if (tap.type === 'logout') {
         const written = phone.storage.rows.has(`u/${userId}/logout`);
-        referee.demand(written, 'saved means on disk', 'no logout row');
+        referee.demand(
+          written || outbox.view().status.logoutUnsaved,
+          'saved means on disk',
+          'no logout row',
+        );
       } else {
         referee.sawSaved(items);
       }

@@ -2,6 +2,8 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
 import {useDevice} from '../../context/DeviceContext';
+import {useAppDispatch} from '../../hooks/useStore';
+import {withRoom} from '../../redux/outboxThunks';
 import {Banner} from '../Banner';
 import {RowGroup} from '../Card';
 import {ListRow} from '../ListRow';
@@ -26,6 +28,7 @@ export function PhotoPicker({
 }: PhotoPickerProps): ReactElement {
   const {t} = useTranslation();
   const {photos, permissions, haptics} = useDevice();
+  const dispatch = useAppDispatch();
   const [capturing, setCapturing] = useState(false);
   const [busy, setBusy] = useState(false);
   const [trouble, setTrouble] = useState<Trouble | null>(null);
@@ -46,6 +49,12 @@ export function PhotoPicker({
     setTrouble(granted ? null : 'denied');
   }
 
+  async function save(image: string): Promise<string> {
+    const photoId = newId();
+    await dispatch(withRoom(() => photos.keep(image, photoId)));
+    return photoId;
+  }
+
   async function keep(
     taking: Promise<string | null>,
     ifNotTaken: Trouble,
@@ -55,9 +64,7 @@ export function PhotoPicker({
     try {
       image = await taking;
       if (image) {
-        const photoId = newId();
-        await photos.keep(image, photoId);
-        onPicked(photoId);
+        onPicked(await save(image));
         close();
       }
     } catch {

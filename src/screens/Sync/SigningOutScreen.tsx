@@ -41,7 +41,11 @@ export function SigningOutScreen(): ReactElement {
         intro={
           <Banner
             icon="shield-checkmark"
-            message={t('sync.signingOut.message')}
+            message={t(
+              status.logoutUnsaved
+                ? 'storage.logoutUnsaved'
+                : 'sync.signingOut.message',
+            )}
           />
         }
       />

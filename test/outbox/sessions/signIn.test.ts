@@ -34,7 +34,7 @@ test('a token that expires with 30 items waiting opens sign-in, and afterwards a
 
 test("another driver neither sees nor sends the first one's items, which go when that one returns", async () => {
   const ids = await expireWith(...dayOf(3));
-  expect(await findWaitingOwners(app.storage)).toEqual([
+  expect(await findWaitingOwners({storage: app.storage})).toEqual([
     {userId: driver.id, fullName: 'Ana Silva', count: 3},
   ]);
 
@@ -70,9 +70,9 @@ test('a late 401 to an earlier token does not end the new session', async () => 
 
 test('a sign-in that the phone cannot save is reported, and works the next time', async () => {
   const ids = await expireWith(START_DAY);
-  vi.spyOn(app.secrets, 'writeToken').mockRejectedValueOnce(
-    new Error('Locked'),
-  );
+  vi.spyOn(app.secrets, 'writeToken')
+    .mockRejectedValueOnce(new Error('Locked'))
+    .mockRejectedValueOnce(new Error('Still locked'));
   await expect(comeBack()).rejects.toThrow(StorageFailed);
   expect(app.phase).toBe('signed_out');
 
