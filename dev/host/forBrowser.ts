@@ -10,7 +10,7 @@ export function forBrowserAt(origin: string): TestServerOptions {
       app.register(cors, {
         origin,
         methods: '*',
-        exposedHeaders: [SERVER_HEADER, 'date', 'etag'],
+        exposedHeaders: [SERVER_HEADER, 'date', 'etag', 'content-range'],
         maxAge: 7200,
       }),
   };

@@ -177,6 +177,19 @@ test('parts are forgotten three days after the last of them came', async () => {
   expect((await slow.send(2000, 3000)).status).toBe('stored');
 });
 
+test('a photo that was reported lost says so, to those who may see it', async () => {
+  const {id, fetched} = newPhoto();
+  const message = phone.message('', {photoId: id});
+  await phone.deliver(message);
+  await driver.ok('POST', `/photos/${id}/lost`, {recordId: message.id});
+  expect(await fetched()).toMatchObject({
+    status: 410,
+    body: {code: 'photo_lost'},
+  });
+  const colleague = await addUser(server, boss);
+  expect((await colleague.call('GET', `/photos/${id}`)).status).toBe(404);
+});
+
 test('a photo can be fetched in ranges', async () => {
   const {id, bytes, send} = newPhoto(200_000);
   await send(0, 200_000);

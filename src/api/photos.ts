@@ -1,6 +1,6 @@
-import {isAxiosError} from 'axios';
-import {api, type ApiExtra} from './api';
-import {toErrorBody} from './http';
+import type {AxiosInstance} from 'axios';
+import type {Clock} from '../device';
+import {PartSizer} from '../utils/partSizer';
 
 export interface PhotoAddress {
   photoId: string;
@@ -8,40 +8,58 @@ export interface PhotoAddress {
   ownerId: string;
 }
 
-const NOT_FOUND = 404;
-const DOWNLOAD_TIMEOUT_MS = 60_000;
+interface Download {
+  bytes: Uint8Array;
+  received: number;
+}
 
-export const {usePhotoQuery} = api.injectEndpoints({
-  endpoints: build => ({
-    /** A data address for `Image`, or null while the server lacks the photo. */
-    photo: build.query<string | null, PhotoAddress>({
-      async queryFn({photoId, ownerId}, {extra, signal}) {
-        try {
-          const {data} = await (extra as ApiExtra).http.get<Blob>(
-            `/photos/${photoId}`,
-            {
-              params: {ownerId},
-              responseType: 'blob',
-              timeout: DOWNLOAD_TIMEOUT_MS,
-              signal,
-            },
-          );
-          return {data: await toDataAddress(data)};
-        } catch (error) {
-          return isAxiosError(error) && error.status === NOT_FOUND
-            ? {data: null}
-            : {error: toErrorBody(error)};
-        }
-      },
-    }),
-  }),
-});
+/** Fetches photos in ranges, so that a cut loses little and the outbox can go in between. */
+export class PhotoDownloader {
+  private readonly http: AxiosInstance;
+  private readonly sizer: PartSizer;
+  private readonly unfinished = new Map<string, Download>();
 
-function toDataAddress(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
+  constructor(http: AxiosInstance, clock: Clock) {
+    this.http = http;
+    this.sizer = new PartSizer(clock);
+  }
+
+  /** After a rejection, the next call for that photo goes on where this one stopped. */
+  async download(
+    address: PhotoAddress,
+    signal: AbortSignal,
+  ): Promise<Uint8Array> {
+    const key = address.ownerId + address.photoId;
+    let download = this.unfinished.get(key);
+    do {
+      download = await this.extend(download, address, signal);
+      this.unfinished.set(key, download);
+    } while (download.received < download.bytes.length);
+    this.unfinished.delete(key);
+    return download.bytes;
+  }
+
+  private async extend(
+    download: Download | undefined,
+    {photoId, ownerId}: PhotoAddress,
+    signal: AbortSignal,
+  ): Promise<Download> {
+    const {http, sizer} = this;
+    const wanted = download?.received ?? 0;
+    const {data, headers} = await sizer.time(sizer.bytes, () =>
+      http.get<ArrayBuffer>(`/photos/${photoId}`, {
+        params: {ownerId},
+        headers: {Range: `bytes=${wanted}-${wanted + sizer.bytes - 1}`},
+        responseType: 'arraybuffer',
+        waitsForOutbox: true,
+        signal,
+      }),
+    );
+    // A proxy may drop the range, and then the whole photo comes.
+    const [, start = 0, size = data.byteLength] =
+      /(\d+)-\d+\/(\d+)/.exec(String(headers['content-range'])) ?? [];
+    const bytes = download?.bytes ?? new Uint8Array(Number(size));
+    bytes.set(new Uint8Array(data), Number(start));
+    return {bytes, received: Number(start) + data.byteLength};
+  }
 }

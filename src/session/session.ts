@@ -8,6 +8,7 @@ import {RetryLoop} from '../utils/retryLoop';
 import {openStore, type AppStore} from '../redux/store';
 import type {ChatSocket} from '../socket/chatSocket';
 import {DEFAULT_FACTORIES} from './factories';
+import {createFindPhoto, type FindPhoto} from './findPhoto';
 import {putOutboxFirst} from './outboxFirst';
 import {recordTap} from './recordTap';
 import {refreshProfile} from './refreshProfile';
@@ -20,6 +21,7 @@ export interface Session {
   socket: ChatSocket;
   outbox: Outbox;
   store: AppStore;
+  findPhoto: FindPhoto;
   /** Saves a tap with the last GPS fix: see `Outbox.record`. */
   record(tap: Tap): Promise<Item[]>;
   /** Fetches the profile and the open day again, retrying until it works. */
@@ -67,6 +69,7 @@ export async function openSession(
     socket,
     outbox,
     store,
+    findPhoto: createFindPhoto(device, http, userId),
     record: tap => recordTap(session, tap),
     refresh: () => refresher.tryNow(),
     close() {

@@ -73,38 +73,50 @@ export function downloadRoute(
   }
 }
 
-function findPhoto(
+async function findPhoto(
   db: Queries,
   caller: Caller,
   id: string,
   ownerId: string | undefined,
 ): Promise<Photo> {
-  return (
-    db
-      .selectFrom('photos')
-      .innerJoin('users as owner', 'owner.id', 'ownerId')
-      .select(['photos.id', 'ownerId', 'contentType'])
-      .select(sql<number>`length(bytes)`.as('size'))
-      .where(eb => eb.and({'photos.id': id, ownerId}))
-      .where('owner.companyId', '=', caller.companyId)
-      // A driver sees their own photos and those that were sent to them.
-      .$if(caller.role === 'driver', query =>
-        query.where(eb =>
-          eb('ownerId', '=', caller.id).or(
-            eb.exists(
-              eb
-                .selectFrom('messages')
-                .select('position')
-                .whereRef('photoId', '=', 'photos.id')
-                .whereRef('senderId', '=', 'ownerId')
-                .where('driverId', '=', caller.id),
-            ),
-          ),
+  const ownersInReach = db
+    .selectFrom('users')
+    .select('id')
+    .where(eb => eb.and({id: ownerId, companyId: caller.companyId}))
+    // A driver sees their own photos and those that were sent to them.
+    .$if(caller.role === 'driver', query =>
+      query.where(eb =>
+        eb('id', '=', caller.id).or(
+          'id',
+          'in',
+          db
+            .selectFrom('messages')
+            .select('senderId')
+            .where('photoId', '=', id)
+            .where('driverId', '=', caller.id),
         ),
-      )
-      .orderBy(eb => eb('ownerId', '=', caller.id), 'desc')
-      .orderBy('photos.receivedAt')
-      .limit(1)
-      .executeTakeFirstOrThrow(() => notFound('photo'))
-  );
+      ),
+    );
+  const photo = await db
+    .selectFrom('photos')
+    .select(['id', 'ownerId', 'contentType'])
+    .select(sql<number>`length(bytes)`.as('size'))
+    .where('id', '=', id)
+    .where('ownerId', 'in', ownersInReach)
+    .orderBy(eb => eb('ownerId', '=', caller.id), 'desc')
+    .orderBy('receivedAt')
+    .limit(1)
+    .executeTakeFirst();
+  if (photo) {
+    return photo;
+  }
+  const lost = await db
+    .selectFrom('recordPhotos')
+    .select('photoId')
+    .where(eb => eb.and({photoId: id, lost: true}))
+    .where('ownerId', 'in', ownersInReach)
+    .executeTakeFirst();
+  throw lost
+    ? new ApiError(410, 'photo_lost', 'This photo could not be sent.')
+    : notFound('photo');
 }

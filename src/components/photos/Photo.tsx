@@ -26,6 +26,7 @@ interface PhotoProps extends PhotoAddress {
 const ICONS = {
   loading: 'image-outline',
   onItsWay: 'cloud-upload-outline',
+  lost: 'close-circle-outline',
   unreachable: 'cloud-offline-outline',
   damaged: 'alert-circle-outline',
 } satisfies Record<string, IconName>;

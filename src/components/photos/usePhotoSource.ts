@@ -1,46 +1,46 @@
-import {useEffect, useRef, useState} from 'react';
-import {usePhotoQuery, type PhotoAddress} from '../../api/photos';
-import {useDevice} from '../../context/DeviceContext';
+import {useEffect, useState} from 'react';
+import type {PhotoAddress} from '../../api/photos';
+import {useSession} from '../../context/SessionContext';
+import type {Cancel} from '../../device';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectOnline} from '../../redux/selectors';
+import type {FoundPhoto} from '../../session/findPhoto';
 
-export type PhotoSource =
-  | {state: 'ready'; uri: string}
-  | {state: 'loading' | 'onItsWay' | 'unreachable'};
+export type PhotoSource = FoundPhoto | {state: 'loading'};
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 30_000;
 
-/** The phone's own file, or else the server's copy, which is asked for until it comes. */
-export function usePhotoSource(address: PhotoAddress): PhotoSource {
-  const {photos, clock} = useDevice();
-  const [file, setFile] = useState<string | null>();
-  const {currentData, error, isFetching, refetch} = usePhotoQuery(address, {
-    skip: file !== null,
-    // A photo never changes.
-    refetchOnFocus: false,
-    refetchOnReconnect: false,
-  });
-  const waitMs = useRef(FIRST_WAIT_MS);
-  const missing = !isFetching && (currentData === null || error !== undefined);
+/** The phone's copy, or else the server's, which is asked for until it comes. */
+export function usePhotoSource({photoId, ownerId}: PhotoAddress): PhotoSource {
+  const {findPhoto, device} = useSession();
+  const online = useAppSelector(selectOnline);
+  const [source, setSource] = useState<PhotoSource>({state: 'loading'});
+  const settled = source.state === 'ready' || source.state === 'lost';
 
   useEffect(() => {
-    photos.locate(address.photoId).then(setFile, () => setFile(null));
-  }, [photos, address.photoId]);
+    const controller = new AbortController();
+    let cancelWait: Cancel = () => {};
 
-  useEffect(() => {
-    if (missing) {
-      return clock.schedule(waitMs.current, () => {
-        waitMs.current = Math.min(waitMs.current * 2, LONGEST_WAIT_MS);
-        void refetch();
-      });
+    async function ask(waitMs: number): Promise<void> {
+      const found = await findPhoto({photoId, ownerId}, controller.signal);
+      if (!controller.signal.aborted) {
+        setSource(found);
+        cancelWait = device.clock.schedule(waitMs, () =>
+          ask(Math.min(waitMs * 2, LONGEST_WAIT_MS)),
+        );
+      }
     }
-  }, [missing, clock, refetch]);
 
-  const uri = file ?? currentData;
-  if (uri) {
-    return {state: 'ready', uri};
-  }
-  if (error) {
-    return {state: 'unreachable'};
-  }
-  return {state: currentData === null ? 'onItsWay' : 'loading'};
+    if (!settled) {
+      void ask(FIRST_WAIT_MS);
+    }
+    return () => {
+      controller.abort();
+      cancelWait();
+    };
+    // With `online`, so that it asks as soon as the signal is back.
+  }, [findPhoto, device, photoId, ownerId, settled, online]);
+
+  return source;
 }

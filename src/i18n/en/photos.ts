@@ -20,6 +20,7 @@ export const photos = {
   open: '{{label}}, open full size',
   loading: 'Loading photo',
   onItsWay: 'Photo on its way',
+  lost: 'Photo could not be sent',
   unreachable: 'Photo needs a connection',
   damaged: 'Photo cannot be shown',
 } as const;

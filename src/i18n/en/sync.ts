@@ -17,6 +17,8 @@ export const sync = {
   safe: 'Everything is saved on this phone and goes by itself.',
   needHelp: 'What is left cannot go by itself. See below.',
   progress: '{{sent, number}} of {{total, number}} sent',
+  photoProgress_one: 'Photo: {{percent}}% sent',
+  photoProgress_other: 'Photo {{number}} of {{count}}: {{percent}}% sent',
   nextTry: 'Next try',
   tryingNow: 'Now',
   inSeconds: 'In {{seconds}} s',
@@ -68,7 +70,7 @@ export const sync = {
     too_large: 'It is too large to send.',
     photo_refused: 'The record arrived, but its photo was not accepted.',
     photo_missing:
-      'The record arrived, but its photo is no longer on this phone.',
+      'The record arrived, but its photo is no longer on this phone or cannot be read.',
   } satisfies Record<Problem['code'], string>,
   badge: {
     sent: 'All sent',

@@ -1,4 +1,4 @@
-import {leadsInto} from '@dayhaul/core';
+import {leadsInto, photoIdsOf} from '@dayhaul/core';
 import {
   useEffect,
   useMemo,
@@ -26,6 +26,7 @@ import {
 } from '../../../redux/outboxThunks';
 import {selectTimezone} from '../../../redux/selectors';
 import {space, type Tone} from '../../../theme';
+import {PhotoProgress} from './PhotoProgress';
 
 const TONES: Record<Entry['state'], Tone> = {
   pending: 'amber',
@@ -90,6 +91,12 @@ export function OutboxRow({entry, previous, next}: OutboxRowProps): ReactNode {
           style={styles.tag}
         />
       </View>
+      {entry.state === 'photos' && item && (
+        <PhotoProgress
+          sent={entry.photosSent ?? 0}
+          count={photoIdsOf(item).length}
+        />
+      )}
       {entry.state === 'failed' && entry.lastError && (
         <Failure id={entry.id} problem={entry.lastError} />
       )}
