@@ -21,6 +21,7 @@ export type PhoneSession = Session & {socket: MemorySocket};
 /** The app without its screens, on the fake device: its own session manager, store, services and axios. */
 export class FakePhone extends FakeDevice {
   newId = idMaker();
+  camera = jpegOf;
   /** Null while the app is not running. */
   sessions: SessionManager | null = null;
   /** Called whenever the screens would draw again. */
@@ -54,7 +55,7 @@ export class FakePhone extends FakeDevice {
 
   takePhoto(): string {
     const photoId = this.newId();
-    this.photoFiles.set(photoId, jpegOf(photoId));
+    this.photoFiles.set(photoId, this.camera(photoId));
     return photoId;
   }
 

@@ -12,6 +12,7 @@ import {
 import type {Clock} from '../../src/device';
 import {withTimeout, type FakeClock} from './clock';
 import {answerCheck, answerCheckIds} from './serverCheck';
+import {receivePart} from './serverPhotos';
 import {DEFAULT_SETUP, READS} from './serverReads';
 import {replaceContents} from './replaceContents';
 import {json, UNAVAILABLE, type Call, type Reply, type Request} from './wire';
@@ -54,6 +55,7 @@ export class FakeServer {
   readonly photos = new Map<string, Buffer>();
   /** The id of each one's record. */
   readonly lostPhotos = new Map<string, string>();
+  private readonly unfinishedPhotos = new Map<string, Buffer>();
   /** The user of each kept refusal. */
   private readonly refusals = new Map<string, string>();
   /** By token. */
@@ -123,11 +125,7 @@ export class FakeServer {
     if (call.route !== 'photo') {
       return this.ingest(call.token, call.envelope);
     }
-    if (call.bytes.length === 0) {
-      return refusal(call.id, 'The photo is empty', false);
-    }
-    this.photos.set(call.id, call.bytes);
-    return json(200, {id: call.id, status: 'stored'});
+    return receivePart(call, this.unfinishedPhotos, this.photos);
   }
 
   private check({id, token, body}: Request): Reply | undefined {

@@ -68,6 +68,11 @@ export function jpegOf(photoId: string): Buffer {
   return Buffer.concat([JPEG_START, Buffer.from(photoId)]);
 }
 
+/** Too large for one part, until a phone has found its link fast. */
+export function largeJpegOf(photoId: string): Buffer {
+  return Buffer.concat([JPEG_START, Buffer.alloc(20_000, photoId)]);
+}
+
 /** The same call with content that the server has to refuse. */
 export function spoiled(call: Call): Call {
   switch (call.route) {

@@ -1,6 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {withoutNote, type Item} from '@dayhaul/core';
-import {jpegOf} from '../fakes/wire';
+import {largeJpegOf} from '../fakes/wire';
 import type {Holdings} from './backend';
 import {textOf} from './driver';
 import type {Made} from './facts';
@@ -120,7 +120,7 @@ function isPhotoAccountedFor(
 ): boolean {
   const {lostPhotos, refused, beyondRecovery} = facts;
   return (
-    photos.get(id)?.equals(jpegOf(id)) ??
+    photos.get(id)?.equals(largeJpegOf(id)) ??
     (lostPhotoIds.includes(id) &&
       [lostPhotos, refused, beyondRecovery].some(ids => ids.has(id)))
   );

@@ -1,6 +1,7 @@
 import {SESSION_ENDED} from '@dayhaul/core';
 import {never} from '../fakes/clock';
 import type {DiskBehaviour} from '../fakes/phone';
+import {cutShort} from '../fakes/serverPhotos';
 import {
   envelopeOf,
   json,
@@ -19,6 +20,7 @@ export const LONGEST_DELAY_MS = 200_000;
 /** A disk that is slow, fails, and may take the app down before or after any call. */
 export function faultyDisk({
   clock,
+  facts,
   losses,
   luck,
   phone,
@@ -30,6 +32,10 @@ export function faultyDisk({
       phone.kill();
     }
     if (luck.strikes(call.action === 'read' ? 'failed_read' : 'failed_write')) {
+      // A photo that cannot be read may fail its item.
+      call.keys
+        .filter(key => call.action === 'read' && phone.photoFiles.has(key))
+        .forEach(photoId => facts.refused.add(photoId));
       throw new Error('Disk error');
     }
     const result = await perform();
@@ -97,6 +103,14 @@ export class FaultyNetwork {
     this.noteOrder('reordered_requests', number);
     if (luck.strikes('crash', 'during a call')) {
       phone.kill();
+    }
+    if (
+      call.route === 'photo' &&
+      call.bytes.length > 1 &&
+      luck.strikes('cut_part', call.id)
+    ) {
+      const arrived = cutShort(call, luck.between(1, call.bytes.length - 1));
+      return this.reachServer(arrived, restores).then(() => offline(call));
     }
 
     const reply =

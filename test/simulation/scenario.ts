@@ -17,6 +17,7 @@ export const CALL_FAULTS = {
   server_error: 0.04,
   refusal: 0.04,
   too_large: 0.01,
+  cut_part: 0.1,
 };
 export type CallFault = keyof typeof CALL_FAULTS;
 

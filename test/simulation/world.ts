@@ -1,5 +1,6 @@
 import type {FakeClock} from '../fakes/clock';
 import {FakePhone} from '../fakes/phone';
+import {largeJpegOf} from '../fakes/wire';
 import {noCounts} from './audit';
 import type {Backend} from './backend';
 import {Driver} from './driver';
@@ -31,6 +32,7 @@ export class World {
     this.network.hasSignal = !scenario.startsOffline;
     this.phone.granted.add('location');
     this.phone.socketCanConnect = () => this.network.hasSignal;
+    this.phone.camera = largeJpegOf;
     this.phone.disk = faultyDisk(this);
     this.phone.onShow = session => this.referee.sawScreen(session);
   }
