@@ -1,6 +1,7 @@
 export * from './calendar';
 export * from './geofence';
 export * from './groupBy';
+export * from './input/adjustmentForm';
 export * from './input/driverForms';
 export * from './input/earlierEnd';
 export * from './input/email';
@@ -21,6 +22,7 @@ export * from './wire/payloads';
 export * from './wire/phones';
 export * from './wire/photos';
 export * from './wire/reads';
+export * from './workday/adjustments';
 export * from './workday/clock';
 export * from './workday/currentJourney';
 export * from './workday/dueChecklists';

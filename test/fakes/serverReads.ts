@@ -91,6 +91,7 @@ function readTimeline(asked: Asked): TimelineReply {
   const labels = {names: {vehicles, sites, templates}, flags: {}};
   return {
     ...labels,
+    adjustments: [],
     arrivedLate: {},
     date,
     entries: timelineOn(date, journeys, {...context, ...labels}),
@@ -106,6 +107,7 @@ function readSummary(asked: Asked): SummaryReply {
   const journeys = journeysOf(asked);
   return {
     days: summarise(dates, journeys, contextOf(asked)),
+    adjustments: [],
     records: recordsOf(journeys),
   };
 }

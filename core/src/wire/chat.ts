@@ -1,6 +1,7 @@
 import {z} from 'zod';
-import {idField, LIMITS} from './fields';
+import {idField, instantField, LIMITS} from './fields';
 import type {Envelope, ErrorBody, RefusedReply, StoredReply} from './items';
+import type {Adjustment} from './payloads';
 import type {DriverState} from './reads';
 
 export interface Message {
@@ -13,10 +14,20 @@ export interface Message {
   senderName: string;
   body: string;
   photoId: string | null;
+  /** Only a supervisor's message has one. */
+  adjustment?: Adjustment | null;
   /** When it was written, by the sender's clock. */
   sentAt: string;
   receivedAt: string;
   readAt: string | null;
+}
+
+export type AdjustingMessage = Message & {adjustment: Adjustment};
+
+export function hasAdjustment<Sent extends Pick<Message, 'adjustment'>>(
+  message: Sent,
+): message is Sent & {adjustment: Adjustment} {
+  return Boolean(message.adjustment);
 }
 
 export const messagesQuery = z.object({
@@ -36,10 +47,12 @@ export interface MessagesReply {
 export const markReadSchema = z.object({
   driverId: idField,
   position: z.int32().min(0),
+  /** Of the message at that position. A restore gives positions out again, and then nothing is marked. */
+  receivedAt: instantField.optional(),
 });
 export type MarkRead = z.infer<typeof markReadSchema>;
 
-export interface ReadReceipt extends MarkRead {
+export interface ReadReceipt extends Omit<MarkRead, 'receivedAt'> {
   readBy: 'driver' | 'company';
   readAt: string;
   /** What the reading side still has unread. */

@@ -16,6 +16,7 @@ export const LIMITS = {
   checklistItems: 50,
   odometerKm: 9_999_999,
   historyDays: 90,
+  adjustmentMin: 99_999,
 } as const;
 
 /** Counts as people and PostgreSQL do: an emoji is one character, not two. */

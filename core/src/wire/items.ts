@@ -80,6 +80,7 @@ export type Flag =
   | 'long_day'
   | 'photo_lost'
   | 'hours_changed'
+  | 'adjustment_outdated'
   | 'account_inactive';
 
 export interface ErrorBody {

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {ACTIVITIES} from '../workday/states';
 import {
+  dateField,
   idField,
   instantField,
   latitudeField,
@@ -162,11 +163,31 @@ export const visitPayload = openObject({
 });
 export type VisitPayload = z.infer<typeof visitPayload>;
 
+/** A change to one date's worked time. Its message's text is the reason. */
+export const adjustmentSchema = openObject({
+  date: dateField,
+  /** Negative to take away. */
+  minutes: z
+    .int()
+    .min(-LIMITS.adjustmentMin)
+    .max(LIMITS.adjustmentMin)
+    .refine(minutes => minutes !== 0, 'Add or take away at least a minute'),
+  /** The date's worked time as the author saw it, before this change. */
+  seenWorkedMin: z.int32().min(0),
+});
+export type Adjustment = z.infer<typeof adjustmentSchema>;
+
 export const messagePayload = openObject({
   driverId: idField,
   body: textField(LIMITS.messageChars),
   photoId: idField.nullish(),
-}).refine(message => message.body.trim() !== '' || message.photoId, {
-  path: ['body'],
-  error: 'Write a message or add a photo',
-});
+  adjustment: omissible(adjustmentSchema),
+})
+  .refine(message => message.body.trim() !== '' || message.photoId, {
+    path: ['body'],
+    error: 'Write a message or add a photo',
+  })
+  .refine(message => message.body.trim() !== '' || !message.adjustment, {
+    path: ['body'],
+    error: 'Give the reason for the adjustment',
+  });

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import type {DateTotals, MarkedTotals} from '../workday/hours';
 import type {WorkState} from '../workday/states';
 import {ENTRY_TYPES, type TimelineEntry} from '../workday/timeline';
+import type {AdjustingMessage} from './chat';
 import type {Names} from './company';
 import {dateField, idField} from './fields';
 import type {Flag, WorkRecord} from './items';
@@ -26,7 +27,9 @@ export interface TimelineReply {
   records: WorkRecord[];
   /** Records of other dates' journeys that bear on the totals: see `tallyDates`. */
   neighbours: WorkRecord[];
-  /** By record id, for the records that have any. */
+  /** The messages that adjust this date, in the order written. */
+  adjustments: AdjustingMessage[];
+  /** By id, for the records and adjustments that have any. */
   flags: Record<string, Flag[]>;
   /** When each record arrived, by id, if that was over 15 minutes after it was made. */
   arrivedLate: Record<string, string>;
@@ -44,6 +47,7 @@ export type SummaryQuery = z.infer<typeof summaryQuery>;
 export interface SummaryReply {
   /** Every date of the period, in order. */
   days: DateTotals[];
+  adjustments: AdjustingMessage[];
   /** With `held`, the records of the other journeys that bear on those dates. */
   records?: WorkRecord[];
 }

@@ -1,6 +1,7 @@
-import {dateIn, MINUTE_MS} from '../calendar';
+import {dateIn, MINUTE_MS, startOfDate} from '../calendar';
 import {groupBy} from '../groupBy';
 import {DEFAULT_WORK_RULE, type StandardChange} from '../wire/company';
+import type {Adjustment} from '../wire/payloads';
 import {isLeftOpen} from './leftOpen';
 import {deductOverlaps, endedBefore} from './overlaps';
 import {byStart, type Journey} from './replay';
@@ -15,13 +16,15 @@ export interface Totals {
 export interface MarkedTotals extends Totals {
   /** Set while a journey of the date is open. One left open has `stopped` at its last record. */
   open?: 'counting' | 'stopped';
+  /** The sum of the date's adjustments, if it has any. The other figures include it. */
+  adjustedMin?: number;
 }
 
 export interface DateTotals extends MarkedTotals {
   date: string;
 }
 
-/** A journey's part of its date's minutes. The parts add up to the date's totals. */
+/** A journey's part of its date's minutes. The parts add up to the date's totals before any adjustment. */
 export interface JourneyShare {
   journeyId: string;
   workedMin: number;
@@ -38,6 +41,8 @@ export interface DateTally {
 export interface HoursContext {
   timezone: string;
   standardChanges: readonly StandardChange[];
+  /** The messages that adjust this driver's dates. Without them, the hours are as recorded. */
+  adjustments?: readonly {adjustment: Adjustment}[];
   now: number;
 }
 
@@ -62,22 +67,13 @@ export function tallyDates(
 
   const tallies = new Map<string, DateTally>();
   for (const [date, ofDate] of groupBy(counted, part => part.date)) {
-    const standardMin = standardAt(
-      context.standardChanges,
-      ofDate[0].journey.startedAt,
-    );
-    const tally: DateTally = {
-      totals: NO_HOURS,
-      workedMs: 0,
-      standardMin,
-      shares: [],
-    };
+    const tally = emptyTally(context, ofDate[0].journey.startedAt);
     let breakMs = 0;
     for (const part of ofDate) {
       const before = tally.totals;
       tally.workedMs += part.workedMs;
       breakMs += part.breakMs;
-      tally.totals = roundTotals(tally.workedMs, breakMs, standardMin);
+      tally.totals = roundTotals(tally.workedMs, breakMs, tally.standardMin);
       tally.shares.push({
         journeyId: part.journey.journeyId,
         workedMin: tally.totals.workedMin - before.workedMin,
@@ -91,7 +87,30 @@ export function tallyDates(
     }
     tallies.set(date, tally);
   }
+  addAdjustments(tallies, context);
   return tallies;
+}
+
+/** They are summed before the floor at zero, so that one takes back another exactly, in any order. */
+function addAdjustments(
+  tallies: Map<string, DateTally>,
+  context: HoursContext,
+): void {
+  const adjustments = context.adjustments?.map(each => each.adjustment) ?? [];
+  for (const [date, ofDate] of groupBy(adjustments, each => each.date)) {
+    const tally =
+      tallies.get(date) ??
+      emptyTally(context, startOfDate(context.timezone, date));
+    const adjustedMin = ofDate.reduce((sum, {minutes}) => sum + minutes, 0);
+    const workedMs = Math.max(0, tally.workedMs + adjustedMin * MINUTE_MS);
+    const breakMs = tally.totals.breakMin * MINUTE_MS;
+    const totals = roundTotals(workedMs, breakMs, tally.standardMin);
+    tallies.set(date, {
+      ...tally,
+      workedMs,
+      totals: {...tally.totals, ...totals, adjustedMin},
+    });
+  }
 }
 
 export function totalsOn(
@@ -140,11 +159,16 @@ export function toMinutes(durationMs: number): number {
   return Math.round(durationMs / MINUTE_MS);
 }
 
-function standardAt(changes: readonly StandardChange[], time: number): number {
-  const inForce = changes
-    .filter(change => Date.parse(change.from) <= time)
+/** With the standard in force when the date's work started. */
+function emptyTally(
+  {standardChanges}: HoursContext,
+  startedAt: number,
+): DateTally {
+  const inForce = standardChanges
+    .filter(change => Date.parse(change.from) <= startedAt)
     .at(-1);
-  return (inForce ?? DEFAULT_WORK_RULE).dailyStandardMin;
+  const standardMin = (inForce ?? DEFAULT_WORK_RULE).dailyStandardMin;
+  return {totals: NO_HOURS, workedMs: 0, standardMin, shares: []};
 }
 
 function roundTotals(

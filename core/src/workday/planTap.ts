@@ -35,6 +35,7 @@ export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
             driverId: tap.driverId,
             body: tap.body,
             photoId: tap.photoId,
+            adjustment: tap.adjustment,
           },
         },
       ];

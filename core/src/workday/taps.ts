@@ -1,6 +1,7 @@
 import type {Fix} from '../geofence';
 import type {ItemKind, ItemOf} from '../wire/items';
 import type {
+  Adjustment,
   Bind,
   ChecklistAnswer,
   SkippedChecklist,
@@ -57,7 +58,13 @@ export type Tap = {id?: string} & (
       VisitPayload,
       'siteId' | 'step' | 'source'
     >)
-  | {type: 'message'; driverId: string; body: string; photoId?: string}
+  | {
+      type: 'message';
+      driverId: string;
+      body: string;
+      photoId?: string;
+      adjustment?: Adjustment;
+    }
   | {type: 'logout'}
 );
 

@@ -1,5 +1,6 @@
 import {toInstant, type MarkRead, type ReadReceipt} from '@dayhaul/core';
 import type {Caller} from '../accounts/sessions';
+import type {Queries} from '../database/open';
 import {driverInReach} from '../http/access';
 import type {Services} from '../services';
 
@@ -29,7 +30,9 @@ export async function markRead(
       .where('driverId', '=', driverId)
       .forUpdate()
       .executeTakeFirst();
-    const position = Math.min(mark.position, thread?.lastPosition ?? 0);
+    const position = (await namesLostMessage(tx, mark))
+      ? 0
+      : Math.min(mark.position, thread?.lastPosition ?? 0);
     const {numUpdatedRows} = await tx
       .updateTable('messages')
       .set({readAt})
@@ -54,4 +57,19 @@ export async function markRead(
     announce.messagesRead(caller.companyId, receipt);
   }
   return receipt;
+}
+
+async function namesLostMessage(
+  db: Queries,
+  {driverId, position, receivedAt}: MarkRead,
+): Promise<boolean> {
+  if (!receivedAt) {
+    return false;
+  }
+  const message = await db
+    .selectFrom('messages')
+    .select('receivedAt')
+    .where(eb => eb.and({driverId, position}))
+    .executeTakeFirst();
+  return !message || Date.parse(message.receivedAt) !== Date.parse(receivedAt);
 }

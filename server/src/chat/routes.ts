@@ -5,6 +5,7 @@ import {allow, driverInReach, queryOf} from '../http/access';
 import {notFound} from '../http/errors';
 import type {Services} from '../services';
 import {markRead, SIDES} from './markRead';
+import {messagesOf} from './messages';
 
 export function chatRoutes(app: FastifyInstance, services: Services): void {
   const {db} = services;
@@ -24,22 +25,7 @@ export function chatRoutes(app: FastifyInstance, services: Services): void {
       await positionOf(db, driverId, query.before),
     );
     // Positions have no gaps, so a page is a range of them.
-    const messages = await db
-      .selectFrom('messages')
-      .innerJoin('users', 'users.id', 'senderId')
-      .select([
-        'messages.id',
-        'position',
-        'driverId',
-        'senderId',
-        'fullName as senderName',
-        'body',
-        'photoId',
-        'sentAt',
-        'receivedAt',
-        'readAt',
-      ])
-      .where('driverId', '=', driverId)
+    const messages = await messagesOf(db, driverId)
       .where('position', '>=', end - query.limit)
       .where('position', '<', end)
       .orderBy('position')

@@ -9,6 +9,7 @@ import * as photoParts from './migrations/007-photo-parts';
 import * as setupVersions from './migrations/008-setup-versions';
 import * as leaversAndPlates from './migrations/009-accounts';
 import * as workday from './migrations/010-workday';
+import * as adjustments from './migrations/011-adjustments';
 import type {Queries} from './open';
 
 /** A released migration is never edited: add the next one. */
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-setup-versions': setupVersions,
   '009-accounts': leaversAndPlates,
   '010-workday': workday,
+  '011-adjustments': adjustments,
 };
 
 /** Instances that start together take turns, under the migrator's lock. */

@@ -186,7 +186,10 @@ export interface Tables {
     unreadByDriver: number;
     unreadByCompany: number;
   };
-  messages: Omit<Message, 'senderName'> & {companyId: string};
+  messages: Omit<Message, 'senderName'> & {
+    companyId: string;
+    adjustedDate: string | null;
+  };
   photos: {
     ownerId: string;
     id: string;
@@ -217,6 +220,8 @@ export interface Tables {
     companyId: string;
     userId: string;
     itemId: string;
+    /** Who made the item, if not that user: an adjustment is reviewed under its driver. */
+    authorId: string | null;
     outcome: Review['outcome'];
     /** These three are null for a refusal. */
     cause: ReviewCause | null;

@@ -3,6 +3,7 @@ import {
   datesOfPeriod,
   fingerprintOf,
   hasArrivedLate,
+  minutesUnseenBy,
   recordsOf,
   replayJourneys,
   startOfDate,
@@ -16,6 +17,7 @@ import {
   type TimelineReply,
 } from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
+import {readAdjustments} from '../chat/messages';
 import {allow, driverInReach, queryOf} from '../http/access';
 import type {Services} from '../services';
 import {readNames} from './names';
@@ -43,6 +45,8 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
     // A night shift runs into today even when it has no record after midnight.
     const open = date === today ? await readOpenJourney(db, driverId) : [];
     const journeys = replayJourneys([...stored.map(({item}) => item), ...open]);
+    const adjustments = await readAdjustments(db, driverId, [date]);
+    const adjusted = {...context, adjustments};
     const wanted = notAmong(held, journeys);
     const counts = (journey: Journey): boolean =>
       dateIn(timezone, journey.startedAt) === date;
@@ -57,6 +61,11 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
         .map(record => [record.item.id, allFlags(record)] as const)
         .filter(([, found]) => found.length > 0),
     );
+    for (const message of adjustments) {
+      if (minutesUnseenBy(message, journeys, adjusted)) {
+        flags[message.id] = ['adjustment_outdated'];
+      }
+    }
     return {
       date,
       entries: timelineOn(date, journeys, {...context, names, flags}).filter(
@@ -64,9 +73,10 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
           (!type || entry.type === type) &&
           wanted.some(({journeyId}) => journeyId === entry.journeyId),
       ),
-      totals: totalsOn(date, journeys, context),
+      totals: totalsOn(date, journeys, adjusted),
       records: wanted.filter(counts).flatMap(recordsOf),
       neighbours: wanted.filter(each => !counts(each)).flatMap(recordsOf),
+      adjustments,
       flags,
       arrivedLate: Object.fromEntries(
         stored
@@ -81,7 +91,8 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
 
   app.get('/summary', member, async (request): Promise<SummaryReply> => {
     const {caller} = request;
-    const {range, date, driverId, held} = summaryQuery.parse(queryOf(request));
+    const {range, date, held, ...query} = summaryQuery.parse(queryOf(request));
+    const driverId = await driverInReach(db, caller, query.driverId);
     const context = await readHoursContext(services, caller.companyId);
     const dates = datesOfPeriod(
       range,
@@ -89,14 +100,16 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
     );
     const stored = await readDates(
       db,
-      await driverInReach(db, caller, driverId),
+      driverId,
       context.timezone,
       dates[0],
       dates[dates.length - 1],
     );
     const journeys = replayJourneys(stored.map(record => record.item));
+    const adjustments = await readAdjustments(db, driverId, dates);
     return {
-      days: summarise(dates, journeys, context),
+      days: summarise(dates, journeys, {...context, adjustments}),
+      adjustments,
       records: held && notAmong(held, journeys).flatMap(recordsOf),
     };
   });

@@ -6,6 +6,7 @@ import {ApiError, unavailable} from '../http/errors';
 import {allFlags} from '../journal/records';
 import type {Announcer} from '../live/announcer';
 import {awaitPhotos} from '../photos/recordPhotos';
+import {reviewAdjustmentsAround} from '../reviews/adjustments';
 import {requestReviews} from '../reviews/flagged';
 import {withdrawOpenDay} from '../reviews/openDays';
 import type {Services} from '../services';
@@ -186,6 +187,7 @@ async function replayWith(
   const progress = await rebuildJourney(arrival, journeyId);
   const changes = await saveHours(arrival, progress);
   await withdrawOpenDay(arrival, before?.progress, progress);
+  await reviewAdjustmentsAround(arrival, progress, before?.progress);
   const findings = judgeChanges(changes, journeyId, before?.progress);
   return flagItem(arrival, id, worthRaising(arrival, findings));
 }

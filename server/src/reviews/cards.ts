@@ -56,7 +56,7 @@ export async function readCards(
     .innerJoin('users', 'users.id', 'r.userId')
     .leftJoin('ledger', join =>
       join
-        .onRef('ledger.userId', '=', 'r.userId')
+        .on('ledger.userId', '=', ({fn}) => fn.coalesce('authorId', 'r.userId'))
         .onRef('ledger.id', '=', 'itemId'),
     )
     .select(['r.id', 'r.userId', 'fullName', 'r.receivedAt'])

@@ -64,6 +64,7 @@ export const common = {
     long_day: 'Very long day',
     photo_lost: 'Photo lost',
     hours_changed: 'Hours changed afterwards',
+    adjustment_outdated: 'Adjusted hours have changed',
     account_inactive: 'Deactivated account',
     left_open: 'Day left open',
     open_when_deactivated: 'Left with the day open',

@@ -37,6 +37,8 @@ export const review = {
     photo_lost: 'One of its photos could not be sent, and will not come.',
     hours_changed:
       'This came in after the day had ended, and changed its hours. Check what you have already paid.',
+    adjustment_outdated:
+      'Records or another adjustment have changed the total that this adjustment was made for. Check that nothing is paid twice, and answer it with another if it is wrong now.',
     account_inactive: 'It came in after the account was deactivated.',
     left_open:
       'The driver has recorded nothing for 24 hours. Until they end this day, it counts only up to their last record.',
@@ -60,6 +62,8 @@ export const review = {
     plus_long_day: '{{amount}} from start to end',
     plus_hours_changed: '{{amount}} more worked',
     minus_hours_changed: '{{amount}} less worked',
+    plus_adjustment_outdated: '{{amount}} more worked than its author saw',
+    minus_adjustment_outdated: '{{amount}} less worked than its author saw',
   },
   bindReason: {
     damaged: 'Not scanned: the code is damaged',
@@ -104,6 +108,9 @@ export const review = {
       lng: 'Longitude',
       startOdometer: 'Start odometer',
       endOdometer: 'End odometer',
+      date: 'Date',
+      minutes: 'Minutes',
+      seenWorkedMin: 'Minutes worked before',
     },
   },
 } as const;

@@ -1,6 +1,7 @@
 import {toInstant, type ItemOf} from '@dayhaul/core';
 import {accountInactive, forbidden} from '../../http/errors';
-import type {Arrival} from '../arrival';
+import {reviewAdjustments} from '../../reviews/adjustments';
+import {takeTurn, type Arrival} from '../arrival';
 import type {Kind} from './kind';
 
 export const message: Kind<ItemOf<'message'>> = {
@@ -19,6 +20,12 @@ export const message: Kind<ItemOf<'message'>> = {
 
   async apply(arrival, {id, createdAt, payload}) {
     const {tx, caller, companyId, now, afterCommit} = arrival;
+    const adjustment = caller.role === 'supervisor' ? payload.adjustment : null;
+    const driversTurn = {...arrival, userId: payload.driverId};
+    if (adjustment) {
+      // Or it and a record that arrive together would miss each other. Before the thread's lock, as for the driver.
+      await takeTurn(driversTurn);
+    }
     const stored = {
       id,
       position: await extendThread(arrival, payload.driverId),
@@ -26,14 +33,18 @@ export const message: Kind<ItemOf<'message'>> = {
       senderId: caller.id,
       body: payload.body,
       photoId: payload.photoId ?? null,
+      adjustment: adjustment ?? null,
       sentAt: createdAt,
       receivedAt: toInstant(now),
       readAt: null,
     };
     await tx
       .insertInto('messages')
-      .values({...stored, companyId})
+      .values({...stored, companyId, adjustedDate: adjustment?.date})
       .execute();
+    if (adjustment) {
+      await reviewAdjustments(driversTurn, [adjustment.date]);
+    }
     afterCommit(announce =>
       announce.messageStored(companyId, {
         ...stored,
