@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
 import {DAY_MS} from '@dayhaul/core';
 import {expect, test} from 'vitest';
 import {
@@ -10,6 +11,7 @@ import {
 } from '../../../server/test/harness';
 import {addUser, backUp, createPhone} from '../../../server/test/support';
 import {selectBoard} from '../../../src/api/board';
+import {createHttp} from '../../../src/api/http';
 import {selectNames} from '../../../src/redux/names';
 import {selectStartReading} from '../../../src/redux/vehicleSelectors';
 import {HeadlessApp, until} from './app';
@@ -54,6 +56,16 @@ async function driveTo(endOdometer: number, {boss, truck}) {
     day.record('trip_end', 0, {tripId: trip.id, endOdometer}),
   );
 }
+
+test('a read gives the answer that it holds when nothing has changed, and otherwise the new one', async () => {
+  const {driver, add} = await createTeam(server);
+  const http = createHttp(server.url, {token: driver.token});
+  const {data} = await http.get('/me');
+  expect(await http.get('/me')).toMatchObject({status: 304, data});
+
+  await add('sites', SITE);
+  expect((await http.get('/me')).data.sites).toMatchObject([SITE]);
+});
 
 test("a colleague's trip sends nothing again, until the driver binds that truck and gets its reading", async () => {
   const team = await createTeam(server);
@@ -146,6 +158,24 @@ test('a new phone learns the name of a deleted site that the open day visited', 
     SITE.name,
   ]);
   expect(app.state.profile.me.sites).toEqual([]);
+});
+
+test('a profile that 1.0.0 cached is replaced whole, and its names are kept', async () => {
+  const {driver, vehicle} = await createTeam(server);
+  const text = await readFile(
+    new URL('../../fixtures/phone-1.0.0.json', import.meta.url),
+    'utf8',
+  );
+  const {rows} = JSON.parse(
+    text.replaceAll(JSON.parse(text).userId, driver.id),
+  );
+  const key = `u/${driver.id}/m/cache/profile`;
+  const app = await HeadlessApp.install(server.url);
+  await app.storage.setMany({[key]: rows[key]});
+
+  await app.signIn(driver);
+  expect(app.state.profile.me.vehicles).toEqual([vehicle]);
+  expect(namesIn(selectNames(app.state).vehicles)).toContain('B-DH 204');
 });
 
 test('after a restore and as many edits as it lost, the phone holds what the server does', async () => {
