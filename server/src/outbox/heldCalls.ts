@@ -62,23 +62,27 @@ export class HeldCalls {
 
   private async watch(): Promise<void> {
     this.watching = true;
-    await sleep(LOOK_EVERY_MS);
+    await this.releaseStored();
     while (this.awaited.size > 0) {
-      // If the database is away, the held calls find that out when their time is up.
-      await this.releaseStored().catch(() => {});
       await sleep(LOOK_EVERY_MS);
+      await this.releaseStored();
     }
     this.watching = false;
   }
 
   private async releaseStored(): Promise<void> {
     const awaited = [...this.awaited.values()];
-    const stored = await this.db.prepared(sql<Omit<Awaited, 'calls'>>`
+    const stored = await this.db
+      .prepared(
+        sql<Omit<Awaited, 'calls'>>`
       select awaited.* from unnest(
         ${awaited.map(({userId}) => userId)}::uuid[],
         ${awaited.map(({itemId}) => itemId)}::uuid[]
       ) as awaited ("userId", "itemId"),
-      lateral (select from ledger where user_id = "userId" and id = "itemId" limit 1) found`);
+      lateral (select from ledger where user_id = "userId" and id = "itemId" limit 1) found`,
+      )
+      // If the database is away, the held calls find that out when their time is up.
+      .catch(() => []);
     stored.forEach(({userId, itemId}) => this.release(userId, itemId));
   }
 }
