@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {replayJourneys} from '@dayhaul/core';
 import pg from 'pg';
 import {expect, onTestFinished, test} from 'vitest';
 import {
@@ -98,4 +99,34 @@ test('plates and addresses that release 1.0.0 stored are found as they are typed
   expect(await flagsFor('kae1234')).not.toContain('unverified_plate');
   expect(await flagsFor('M-ÜX 202')).not.toContain('unverified_plate');
   expect(await flagsFor('mux202')).toContain('unverified_plate');
+});
+
+test('the upgrade rebuilds the journeys of release 1.0.0, and the ended one keeps its minutes', async () => {
+  const server = await serveDump(`
+    update public.ledger set arrival_flags = '{unverified_plate,clock_skew}'
+    where 'unverified_plate' = any(arrival_flags)`);
+  const records = await server.rows(
+    'select item from ledger where journey_id is not null',
+  );
+  const [truck] = await server.rows('select id from vehicles');
+  const journeys = await server.rows(
+    'select * from journeys order by started_at',
+  );
+
+  expect(journeys).toMatchObject([
+    {worked_min: 540, overtime_min: 90, vehicle_id: truck.id},
+    {ended_at: null, vehicle_id: null, manual_plate: 'XX-999'},
+  ]);
+  expect(journeys.map(({progress}) => progress)).toEqual(
+    replayJourneys(records.map(({item}) => item)).map(
+      ({steps}) => steps.at(-1).progress,
+    ),
+  );
+  expect(
+    await server.rows('select cause, date from reviews order by id'),
+  ).toEqual([
+    {cause: 'unverified_plate', date: '2026-03-03'},
+    {cause: null, date: null},
+    {cause: 'clock_skew', date: '2026-03-03'},
+  ]);
 });

@@ -164,7 +164,7 @@ test('flagged and refused records come in live, and leave once seen', async ({
   );
   const flagged = cards(page).filter({hasText: 'Unverified plate'});
   const refused = cards(page).filter({hasText: 'Refused'});
-  await expect(flagged).toContainText(/XX-999.*not among your vehicles/);
+  await expect(flagged).toContainText(/not among your vehicles.*XX-999/);
   await expect(refused).toContainText(
     /End odometer: -5.*Note: <b>Cut off<\/b>/,
   );
@@ -191,7 +191,7 @@ test('flagged and refused records come in live, and leave once seen', async ({
   ).toEqual([{outcome: 'refused'}]);
 });
 
-test('the review list pages, and what has been listed can be marked at once', async ({
+test('the review list pages, a double tap marks one card, and Mark all marks them all', async ({
   company,
   openPhone,
 }) => {
@@ -203,9 +203,27 @@ test('the review list pages, and what has been listed can be marked at once', as
   await reviewTab(page).click();
   await expect(page.getByText('Number 60.')).toBeInViewport();
 
+  // The second tap comes as the next card takes the first one's place, with no time between.
+  await page
+    .getByRole('button', {name: 'Mark as seen'})
+    .first()
+    .evaluate(async button => {
+      const {x, y} = button.getBoundingClientRect();
+      const tap = () =>
+        (document.elementFromPoint(x + 40, y + 20) as HTMLElement).click();
+      const {now} = Date;
+      const stopped = now();
+      Date.now = () => stopped;
+      tap();
+      while (document.body.innerText.includes('Number 60.')) {
+        await new Promise(requestAnimationFrame);
+      }
+      tap();
+      Date.now = now;
+    });
   await scrollUntil(page.getByText('Number 1.'), 20_000);
   await press(page, 'Mark all as seen');
-  await expect(page.getByText('Mark all 60 as seen?')).toBeVisible();
+  await expect(page.getByText('Mark all 59 as seen?')).toBeVisible();
   await answerDialog(page, 'Mark as seen');
   await expect(page.getByText('Nothing to review')).toBeInViewport();
   await expect(reviewTab(page)).toHaveAccessibleName('Review');

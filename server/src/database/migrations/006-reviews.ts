@@ -16,7 +16,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     alter table reviews
       drop constraint reviews_item_id_user_id_outcome_key,
       add cause text,
-      add amount integer,
+      add amount double precision,
       add date text,
       add card text not null
         generated always as (coalesce(cause || ' ' || date, item_id::text)) stored;
