@@ -61,6 +61,23 @@ const event = inJourney({
   lateEnd: maybe(fc.boolean()),
 });
 
+/** Fields that one kind knows and the others do not, with anything in them. */
+const strayFields = fc.dictionary(
+  oneof(
+    constantFrom('type', 'bind', 'trip', 'tripId', 'note', 'lateEnd', 'undoes'),
+    constantFrom('answers', 'photoId', 'journeyId', 'at', 'source', 'skipped'),
+    text,
+  ),
+  oneof(fc.jsonValue({stringUnit: 'binary', maxDepth: 2}), text),
+  {maxKeys: 1},
+);
+
+const uptime = record({
+  bootId: constantFrom('first', 'second'),
+  ms: oneof(fc.nat(), fc.maxSafeNat()),
+  aheadMs: maybe(fc.maxSafeInteger()),
+});
+
 /** Items at the edges of what the schema allows, most of them inside it. They lack only an id. */
 export function arbitraryItem(driverId: string) {
   const payloads = [
@@ -111,7 +128,10 @@ export function arbitraryItem(driverId: string) {
         seq: oneof(fc.nat(5), fc.maxSafeNat()),
         createdAt: instant,
         kind: constant(kind),
-        payload,
+        uptime: maybe(uptime),
+        payload: fc
+          .tuple(strayFields, payload)
+          .map(([stray, own]) => ({...stray, ...own})),
       }),
     ),
   );

@@ -16,7 +16,7 @@ const CLOCK_LEAP_MS = 12 * HOUR_MS;
 
 // No uptime may take a time out of the years that a stamp can have.
 const EARLIEST = Date.UTC(1900, 0);
-const LATEST = Date.UTC(3000, 0);
+const LATEST = Date.UTC(3000, 0) - 1;
 
 export interface OpenTrip {
   id: string;
