@@ -76,5 +76,3 @@ export interface BoardDriver extends DriverState {
 export interface BoardReply {
   drivers: BoardDriver[];
 }
-
-export * from './reviews';

@@ -47,6 +47,7 @@ export const review = {
   } satisfies Record<ReviewCause, string>,
   plateAdded:
     'The driver typed a plate that was not among your vehicles then. It has been added since.',
+  openFor: 'Open for {{amount}}',
   amount: {
     plus: '{{amount}} more',
     minus: '{{amount}} less',

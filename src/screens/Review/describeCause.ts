@@ -1,5 +1,7 @@
 import {
   boundVehicle,
+  OPEN_DAY_CAUSES,
+  toMinutes,
   type FlaggedReview,
   type Item,
   type Names,
@@ -18,6 +20,7 @@ interface CauseWords {
 export function describeCause(
   review: FlaggedReview,
   vehicles: Names['vehicles'],
+  now: number,
 ): CauseWords {
   const [cause] = review.flags;
   const isKnown = ({kind, payload}: Item): boolean =>
@@ -29,11 +32,21 @@ export function describeCause(
     [review.item, ...review.earlier].every(isKnown);
   return {
     label: i18n.t(`common.flag.${cause}`),
-    amount: describeAmount(review),
+    amount: describeOpenDay(review, now) ?? describeAmount(review),
     why: addedSince
       ? i18n.t('review.plateAdded')
       : i18n.t(`review.why.${cause}`),
   };
+}
+
+function describeOpenDay(
+  {flags, item}: FlaggedReview,
+  now: number,
+): string | null {
+  const minutes = toMinutes(now - Date.parse(item.createdAt));
+  return minutes > 0 && OPEN_DAY_CAUSES.some(cause => flags.includes(cause))
+    ? i18n.t('review.openFor', {amount: formatMinutes(minutes)})
+    : null;
 }
 
 function describeAmount({

@@ -17,12 +17,13 @@ import {RecordBox} from './RecordBox';
 interface FlaggedProps {
   review: FlaggedReview;
   names: Names;
+  now: number;
   formatTime(time: string): string;
 }
 
-export function Flagged({review, ...shown}: FlaggedProps): ReactElement {
+export function Flagged({review, now, ...shown}: FlaggedProps): ReactElement {
   const {t} = useTranslation();
-  const {label, amount, why} = describeCause(review, useMe().vehicles);
+  const {label, amount, why} = describeCause(review, useMe().vehicles, now);
   const items = [review.item, ...review.earlier];
   return (
     <>
@@ -51,7 +52,7 @@ function RecordLines({
   item,
   names,
   formatTime,
-}: Omit<FlaggedProps, 'review'> & {item: Item}): ReactElement {
+}: Omit<FlaggedProps, 'review' | 'now'> & {item: Item}): ReactElement {
   const {t} = useTranslation();
   const {title, detail} = describeItem(item, names);
   const at = formatTime(isWorkRecord(item) ? item.payload.at : item.createdAt);

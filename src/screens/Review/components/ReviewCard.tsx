@@ -56,7 +56,12 @@ export function ReviewCard({
         {date && <Text weight="semiBold">{formatDate(date)}</Text>}
       </View>
       {review.outcome === 'flagged' ? (
-        <Flagged review={review} names={names} formatTime={formatTime} />
+        <Flagged
+          now={now}
+          review={review}
+          names={names}
+          formatTime={formatTime}
+        />
       ) : (
         <Refused
           key={id}
