@@ -20,7 +20,7 @@ import {
   OpeningScreen,
   StorageUnreadableScreen,
 } from './src/screens/Opening/OpeningScreen';
-import type {SessionManager} from './src/session/sessionManager';
+import type {SessionManager} from './src/app/sessionManager';
 import {ThemeProvider} from './src/theme';
 
 interface AppProps {

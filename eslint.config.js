@@ -123,28 +123,31 @@ module.exports = [
     [...noPhone, upward(['screens'])],
   ),
   restrict(
-    ['src/{session,services}/**'],
+    ['src/{app,session,services}/**'],
     [...noPhone, noReact, upward(VIEW_LAYERS)],
   ),
   restrict(
     ['src/redux/**'],
-    [...noPhone, upward([...VIEW_LAYERS, 'session', 'services'])],
+    [...noPhone, upward([...VIEW_LAYERS, 'app', 'session', 'services'])],
   ),
   restrict(
     ['src/{api,socket,device}/**'],
-    [...noPhone, upward([...VIEW_LAYERS, 'session', 'services', 'redux'])],
+    [
+      ...noPhone,
+      upward([...VIEW_LAYERS, 'app', 'session', 'services', 'redux']),
+    ],
   ),
   restrict(
     ['src/outbox/**'],
     [
       ...noPhone,
       noReact,
-      upward([...VIEW_LAYERS, 'session', 'services', 'redux']),
+      upward([...VIEW_LAYERS, 'app', 'session', 'services', 'redux']),
     ],
   ),
   restrict(
     ['src/device/native/**'],
-    [upward([...VIEW_LAYERS, 'session', 'services', 'redux'])],
+    [upward([...VIEW_LAYERS, 'app', 'session', 'services', 'redux'])],
   ),
   restrict(
     ['core/**'],

@@ -5,8 +5,8 @@ import App from './App';
 import {name} from './app.json';
 import {createNativeDevice} from './src/device/native';
 import {registerBackgroundJob} from './src/device/native/backgroundJob';
-import {runBackgroundJob} from './src/session/backgroundJob';
-import {SessionManager} from './src/session/sessionManager';
+import {runBackgroundJob} from './src/app/backgroundJob';
+import {SessionManager} from './src/app/sessionManager';
 
 const device = createNativeDevice();
 const sessions = new SessionManager(device);

@@ -2,7 +2,7 @@ import {AppRegistry} from 'react-native';
 import App from '../../App';
 import type {Device} from '../../src/device';
 import {saveToken} from '../../src/session/savedSession';
-import {SessionManager} from '../../src/session/sessionManager';
+import {SessionManager} from '../../src/app/sessionManager';
 import type {PhoneStore} from './state';
 
 /** Shows the app as soon as it is not closed. The result starts it without its screens. */

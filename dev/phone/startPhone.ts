@@ -4,7 +4,7 @@ import type {Device} from '../../src/device';
 import {createNetwork} from '../../src/device/native/network';
 import {inOrder} from '../../src/device/orderedStorage';
 import {createRecentLog} from '../../src/device/recentLog';
-import {runBackgroundJob} from '../../src/session/backgroundJob';
+import {runBackgroundJob} from '../../src/app/backgroundJob';
 import {createCamera, readQrImage} from './camera';
 import {createClock, type MovableClock} from './clock';
 import {DateInput} from './DateInput';

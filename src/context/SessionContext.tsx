@@ -1,6 +1,6 @@
 import {createContext, type PropsWithChildren, type ReactElement} from 'react';
 import {Provider} from 'react-redux';
-import type {SessionManager} from '../session/sessionManager';
+import type {SessionManager} from '../app/sessionManager';
 import type {Session} from '../session/session';
 import {useProvided} from './useProvided';
 

@@ -1,8 +1,11 @@
+import {idField} from '@dayhaul/core';
 import {useEffect, useState} from 'react';
 import {v4 as newId} from 'uuid';
+import {z} from 'zod';
 import {useSession} from '../context/SessionContext';
 import type {Device} from '../device';
-import type {Outbox} from '../outbox';
+import {readRecord} from '../redux/outboxThunks';
+import type {Session} from '../session/session';
 import {ignoreStorageFailure} from '../storage/disk';
 import type {StoredValueKey} from '../storage/storedValues';
 
@@ -23,13 +26,17 @@ export interface FormDraft<Values> extends StoredDraft<Values> {
 }
 
 /** A form's id and typed values, which outlive a restart. Null while they load. */
-export function useDraft<Values>(name: string): FormDraft<Values> | null {
-  const {device, outbox} = useSession();
+export function useDraft<Values>(
+  name: string,
+  schema: z.ZodType<Values>,
+): FormDraft<Values> | null {
+  const session = useSession();
   const [draft, setDraft] = useState<
     (FormDraft<Values> & {name: string}) | null
   >(null);
 
   useEffect(() => {
+    const {device, storedValues} = session;
     const storageKey: StoredValueKey = `draft/${name}`;
     let current = true;
 
@@ -43,7 +50,7 @@ export function useDraft<Values>(name: string): FormDraft<Values> | null {
         }
         const unused = replacedPhotos.splice(0);
         try {
-          await outbox.storedValues.write(storageKey, {id, values: typed});
+          await storedValues.write(storageKey, {id, values: typed});
         } catch (error) {
           ignoreStorageFailure(error);
           replacedPhotos.push(...unused);
@@ -55,7 +62,7 @@ export function useDraft<Values>(name: string): FormDraft<Values> | null {
 
       function discard(): void {
         discarded = true;
-        outbox.storedValues.remove(storageKey).catch(ignoreStorageFailure);
+        storedValues.remove(storageKey).catch(ignoreStorageFailure);
         removePhotos(device, replacedPhotos);
         open({id: newId()}, true);
       }
@@ -70,26 +77,29 @@ export function useDraft<Values>(name: string): FormDraft<Values> | null {
     }
 
     // A draft that cannot be read is not written over, and the form still works.
-    readDraft<Values>(outbox, storageKey).then(
+    readDraft(session, storageKey, schema).then(
       stored => open(stored, true),
       () => open({id: newId()}, false),
     );
     return () => {
       current = false;
     };
-  }, [device, outbox, name]);
+  }, [session, name, schema]);
 
   return draft?.name === name ? draft : null;
 }
 
 async function readDraft<Values>(
-  outbox: Outbox,
+  {store, storedValues}: Session,
   storageKey: StoredValueKey,
+  schema: z.ZodType<Values>,
 ): Promise<StoredDraft<Values>> {
-  const stored =
-    await outbox.storedValues.read<StoredDraft<Values>>(storageKey);
+  const stored = await storedValues.read(
+    storageKey,
+    z.object({id: idField, values: schema.optional()}),
+  );
   // After a kill between recording and discarding, its spent id would swallow the next record.
-  const spent = stored && (await outbox.readRecords([stored.id])).length > 0;
+  const spent = stored && (await store.dispatch(readRecord(stored.id)));
   return stored && !spent ? stored : {id: newId()};
 }
 

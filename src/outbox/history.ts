@@ -7,7 +7,7 @@ import {
   photoIdsOf,
   type ItemOf,
 } from '@dayhaul/core';
-import type {Photos} from '../device';
+import type {Logger, Photos} from '../device';
 import type {JournalItem} from '../storage/keys';
 import type {Namespace} from './namespace';
 
@@ -68,7 +68,7 @@ export async function adoptRecords(
  */
 export async function removeHistory(
   {disk, journal, queue}: Namespace,
-  photos: Pick<Photos, 'remove'>,
+  {photos, log}: {photos: Pick<Photos, 'remove'>; log: Logger},
   cutoff: number,
 ): Promise<void> {
   const ids = journal.groups().flatMap(group => {
@@ -91,6 +91,10 @@ export async function removeHistory(
     await disk.flush();
   }
   // A file that will not go only takes up room, so it does not stop the rest.
-  await Promise.allSettled(photoIds.map(photoId => photos.remove(photoId)));
+  await Promise.all(
+    photoIds.map(id =>
+      photos.remove(id).catch(error => log.warn('photo not removed', error)),
+    ),
+  );
   await journal.remove(ids);
 }

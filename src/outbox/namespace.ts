@@ -1,4 +1,4 @@
-import {Disk, type DiskParts} from '../storage/disk';
+import type {Disk} from '../storage/disk';
 import {Journal} from './journal';
 import {Numbering} from './numbering';
 import {OwnJourneys} from './ownJourneys';
@@ -17,11 +17,9 @@ export interface Namespace {
 
 /** Reads the keys and the outbox entries. It writes nothing, and rejects when storage fails. */
 export async function loadNamespace(
-  parts: DiskParts,
-  userId: string,
+  disk: Disk,
   newId: () => string,
 ): Promise<Namespace> {
-  const disk = new Disk(parts, userId);
   const {keys} = disk;
   const allKeys = await disk.listKeys();
   const rows = await disk.read([keys.counter, keys.logout]);

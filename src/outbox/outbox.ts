@@ -1,7 +1,8 @@
 import type {ClockReading, Fix, Item, ItemOf, Tap} from '@dayhaul/core';
-import type {KeyValueStorage, Logger} from '../device';
+import {z} from 'zod';
+import type {Logger} from '../device';
 import {OutboxClient, type OutboxClientParts} from './outboxClient';
-import {ignoreStorageFailure} from '../storage/disk';
+import {ignoreStorageFailure, type Disk} from '../storage/disk';
 import {adoptRecords, KEPT_MS, readOwnMessages, removeHistory} from './history';
 import {leaveWithSupervisor} from './handOver';
 import type {JournalItem} from '../storage/keys';
@@ -17,8 +18,7 @@ import {describeStatus, type OutboxView, type Successes} from './status';
 export type SessionEnd = 'signed_out' | 'expired';
 
 export interface OutboxParts extends OutboxClientParts {
-  userId: string;
-  storage: KeyValueStorage;
+  disk: Disk;
   log: Logger;
   newId(): string;
   /**
@@ -32,7 +32,7 @@ const LAST_SUCCESS = 'state/lastSuccess';
 
 /** One user's records under one token: saved first, then sent in order until acknowledged. */
 export class Outbox {
-  readonly storedValues: StoredValues;
+  private readonly storedValues: StoredValues;
   private readonly parts: OutboxParts;
   private readonly namespace: Namespace;
   private readonly sender: Sender;
@@ -60,11 +60,11 @@ export class Outbox {
 
   /** Rejects when storage cannot be read, having written nothing. Sending starts with `sendNow`. */
   static async open(parts: OutboxParts): Promise<Outbox> {
-    const namespace = await loadNamespace(parts, parts.userId, parts.newId);
+    const namespace = await loadNamespace(parts.disk, parts.newId);
     await namespace.journeys.loadRecent(parts.clock.now());
     const outbox = new Outbox(parts, namespace);
     outbox.successes.lastSuccessAt =
-      (await outbox.storedValues.read<number>(LAST_SUCCESS)) ?? null;
+      (await outbox.storedValues.read(LAST_SUCCESS, z.number())) ?? null;
     return outbox;
   }
 
@@ -104,6 +104,7 @@ export class Outbox {
         return save();
       }),
     );
+    items.forEach(({id, kind}) => this.parts.log.info('saved', {id, kind}));
     this.sender.tryNow();
     return items;
   }
@@ -127,6 +128,7 @@ export class Outbox {
   }
 
   resend(ids: string[]): void {
+    this.parts.log.info('resend asked for', {count: ids.length});
     ids.forEach(id => this.namespace.queue.resend(id));
     this.publish();
     this.sender.tryNow();
@@ -135,6 +137,7 @@ export class Outbox {
   /** Takes a failed item out of the outbox, if the server holds a copy of it. */
   async leaveWithSupervisor(id: string): Promise<void> {
     await this.change(() => leaveWithSupervisor(this.namespace, id));
+    this.parts.log.info('left with the supervisor', {id});
     this.sendNow();
   }
 
@@ -181,9 +184,9 @@ export class Outbox {
   }
 
   prune(): Promise<void> {
-    const {photos, clock} = this.parts;
+    const cutoff = this.parts.clock.now() - KEPT_MS;
     return this.change(() =>
-      removeHistory(this.namespace, photos, clock.now() - KEPT_MS),
+      removeHistory(this.namespace, this.parts, cutoff),
     ).catch(ignoreStorageFailure);
   }
 
@@ -197,8 +200,9 @@ export class Outbox {
       .inTurn(async () => {
         const how =
           logout.due(queue) && logout.checked ? 'signed_out' : 'expired';
+        this.parts.log.info('token rejected', {how, waiting: queue.size});
         if ((await this.parts.endSession(how)) && how === 'signed_out') {
-          await removeHistory(this.namespace, this.parts.photos, Infinity);
+          await removeHistory(this.namespace, this.parts, Infinity);
           // Items left behind keep the profile, which says whose they are.
           if (queue.size === 0) {
             await removeCaches(disk);
@@ -231,9 +235,7 @@ export class Outbox {
     const {successes, namespace} = this;
     successes.lastSuccessAt = this.parts.clock.now();
     if (namespace.queue.sendable === 0 || successes.sentOfBacklog === 0) {
-      this.storedValues
-        .write(LAST_SUCCESS, successes.lastSuccessAt)
-        .catch(ignoreStorageFailure);
+      this.storedValues.tryToWrite(LAST_SUCCESS, successes.lastSuccessAt);
     }
     successes.sentOfBacklog++;
     if (namespace.logout.checked) {

@@ -1,5 +1,8 @@
 import {LIMITS} from '@dayhaul/core';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {z} from 'zod';
+
+export const fetchedDatesSchema = z.object({dates: z.array(z.string())});
 
 /** The user's dates that the server has answered for, so that offline an empty one is known to be empty. */
 export const fetchedDatesSlice = createSlice({

@@ -1,5 +1,6 @@
 import type {Reducer} from '@reduxjs/toolkit';
 import {persistReducer, type PersistConfig, type Storage} from 'redux-persist';
+import type {z} from 'zod';
 import type {Outbox, OutboxView} from '../outbox';
 import {ignoreStorageFailure} from '../storage/disk';
 import type {StoredValueKey, StoredValues} from '../storage/storedValues';
@@ -20,9 +21,10 @@ export class StoredSlices {
   /** Reads first, and rejects when that fails: redux-persist would write empty state over the row. */
   async persist<State>(
     key: StoredValueKey,
+    schema: z.ZodType<State>,
     reducer: Reducer<State>,
   ): Promise<Reducer<State>> {
-    const stored = await this.storedValues.read(key);
+    const stored = await this.storedValues.read(key, schema);
     const engine: Storage = {
       getItem: async () => stored,
       setItem: (_, state) => this.write(key, state),

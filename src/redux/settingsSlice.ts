@@ -1,4 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {z} from 'zod';
+
+export const settingsSchema = z.object({
+  remindersOn: z.boolean(),
+  locationExplained: z.boolean(),
+});
 
 export const settingsSlice = createSlice({
   name: 'settings',

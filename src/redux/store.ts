@@ -13,8 +13,9 @@ import {persistStore} from 'redux-persist';
 import {api, type ApiExtra} from '../api/api';
 import type {Cancel, Logger} from '../device';
 import type {Outbox} from '../outbox';
+import type {StoredValues} from '../storage/storedValues';
 import {chatSlice} from './chatSlice';
-import {fetchedDatesSlice} from './fetchedDatesSlice';
+import {fetchedDatesSchema, fetchedDatesSlice} from './fetchedDatesSlice';
 import {locationSlice} from './locationSlice';
 import {otherDriversReducer} from './otherDrivers';
 import {outboxChanged, outboxReducer} from './outboxSlice';
@@ -24,9 +25,10 @@ import {
   SETTINGS_KEY,
   StoredSlices,
 } from './persistence';
+import {storedProfileSchema} from './profileSchema';
 import {profileSlice} from './profileSlice';
-import {settingsSlice} from './settingsSlice';
-import {workdaySlice} from './workdaySlice';
+import {settingsSchema, settingsSlice} from './settingsSlice';
+import {workdaySchema, workdaySlice} from './workdaySlice';
 
 const reducers = {
   api: api.reducer,
@@ -58,30 +60,43 @@ export type AppStore = {dispatch: AppDispatch} & EnhancedStore<RootState>;
 
 /** Each session has a store of its own, so nothing of one user reaches the next. */
 export async function openStore(
-  outbox: Outbox,
-  http: ApiExtra['http'],
-  log: Logger,
+  parts: ThunkParts,
+  storedValues: StoredValues,
 ): Promise<AppStore> {
+  const {outbox, log} = parts;
   // A service that throws must not fail the save that prompted it.
   const listeners = createListenerMiddleware({
     onError: error => log.warn('a service failed', error),
   });
-  const slices = new StoredSlices(outbox.storedValues);
+  const slices = new StoredSlices(storedValues);
   const store = configureStore({
     reducer: combineReducers({
       ...reducers,
       outbox: persistOutbox(outbox, reducers.outbox),
-      profile: await slices.persist(PROFILE_KEY, reducers.profile),
-      settings: await slices.persist(SETTINGS_KEY, reducers.settings),
-      workday: await slices.persist('cache/workday', reducers.workday),
+      profile: await slices.persist(
+        PROFILE_KEY,
+        storedProfileSchema,
+        reducers.profile,
+      ),
+      settings: await slices.persist(
+        SETTINGS_KEY,
+        settingsSchema,
+        reducers.settings,
+      ),
+      workday: await slices.persist(
+        'cache/workday',
+        workdaySchema,
+        reducers.workday,
+      ),
       fetchedDates: await slices.persist(
         'cache/fetchedDates',
+        fetchedDatesSchema,
         reducers.fetchedDates,
       ),
     }),
     middleware: defaults =>
       defaults({
-        thunk: {extraArgument: {http, outbox, log}},
+        thunk: {extraArgument: parts},
         // Both checks walk the whole state on every action.
         immutableCheck: false,
         serializableCheck: false,

@@ -1,15 +1,19 @@
-import type {ClockReading} from '@dayhaul/core';
+import {uptimeSchema, type ClockReading} from '@dayhaul/core';
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {z} from 'zod';
 
 /** What the phone knows about the workday beyond its records. */
-interface WorkdayState {
+export const workdaySchema = z.object({
   /** When the clock was last seen to match the server's. */
-  agreedClock: ClockReading | null;
+  agreedClock: z
+    .object({now: z.number(), uptime: uptimeSchema.optional()})
+    .nullable(),
   /** When the driver last said that a day which looked forgotten goes on. */
-  keptCounting: {journeyId: string; at: number} | null;
+  keptCounting: z.object({journeyId: z.string(), at: z.number()}).nullable(),
   /** Whether a control has led to that question. */
-  questionRaised: boolean;
-}
+  questionRaised: z.boolean(),
+});
+type WorkdayState = z.infer<typeof workdaySchema>;
 
 const initialState: WorkdayState = {
   agreedClock: null,

@@ -1,22 +1,40 @@
-import type {BoardDriver, Message} from '@dayhaul/core';
+import {ACTIVITIES, type BoardDriver, type Message} from '@dayhaul/core';
+import {z} from 'zod';
 import {boardApi, selectBoard} from '../api/board';
 import type {Cancel} from '../device';
-import {ignoreStorageFailure} from '../storage/disk';
 import {selectUnreadCount} from '../redux/boardSelectors';
 import {readerOf} from '../redux/thread';
 import type {Session} from '../session/session';
-import {afterMemo} from './afterMemo';
 import {announce} from './chat/announce';
 import {pollWithoutSocket} from './pollWithoutSocket';
+import {startFromCache} from './startFromCache';
 import {watch} from './watch';
 
 const CACHE_KEY = 'cache/board';
+const cacheSchema: z.ZodType<BoardDriver[]> = z.array(
+  z.looseObject({
+    driverId: z.string(),
+    fullName: z.string(),
+    active: z.boolean(),
+    state: z.enum(['off', 'working', ...ACTIVITIES]),
+    since: z.string().nullable(),
+    plate: z.string().nullable(),
+    updatedAt: z.string().nullable(),
+    unread: z.number(),
+    lastUnread: z.object({position: z.number(), body: z.string()}).nullable(),
+    needsReview: z.number(),
+    completeness: z
+      .object({upTo: z.string().nullable(), waiting: z.number()})
+      .nullable()
+      .default({upTo: null, waiting: 0}),
+  }),
+);
 const {endpoints, util} = boardApi;
 
 /** Keeps the board live, and a copy on disk so that chats open without signal. */
 export function followBoard(session: Session): Cancel {
-  const {store} = session;
-  return afterMemo<BoardDriver[]>(session, CACHE_KEY, value => {
+  const {store, storedValues} = session;
+  return startFromCache(storedValues.read(CACHE_KEY, cacheSchema), value => {
     if (value) {
       store.dispatch(
         util.upsertQueryEntries([
@@ -35,13 +53,13 @@ export function followBoard(session: Session): Cancel {
 }
 
 /** States change too often to write each, so the copy is made when it may be the last. */
-function keepCopy({device, outbox, socket, store}: Session): Cancel[] {
+function keepCopy({device, socket, store, storedValues}: Session): Cancel[] {
   let written: BoardDriver[] | undefined;
   function write(): void {
     const {data} = selectBoard(store.getState());
     if (data && data !== written) {
       written = data;
-      outbox.storedValues.write(CACHE_KEY, data).catch(ignoreStorageFailure);
+      storedValues.tryToWrite(CACHE_KEY, data);
     }
   }
   return [

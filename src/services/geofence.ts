@@ -9,6 +9,7 @@ import {
   type Progress,
 } from '@dayhaul/core';
 import pLimit from 'p-limit';
+import {z} from 'zod';
 import {ignoreStorageFailure} from '../storage/disk';
 import type {StoredValueKey} from '../storage/storedValues';
 import {crossingFound} from '../redux/locationSlice';
@@ -30,6 +31,30 @@ interface Tracking {
 interface WithCrossings extends Tracking {
   unsaved: Crossing[];
 }
+
+const crossingsSchema = z.array(
+  z.looseObject({
+    siteId: z.string(),
+    step: z.enum(['arrived', 'left']),
+    at: z.number(),
+  }),
+);
+const cacheSchema: z.ZodType<WithCrossings> = z.object({
+  journeyId: z.string(),
+  state: z.looseObject({
+    inside: z.array(z.string()),
+    unconfirmed: crossingsSchema,
+  }),
+  visited: z.array(
+    z.object({
+      id: z.string(),
+      lat: z.number(),
+      lng: z.number(),
+      radiusM: z.number(),
+    }),
+  ),
+  unsaved: crossingsSchema,
+});
 
 /** Turns fixes into visits of the open day. */
 export class Geofence {
@@ -60,8 +85,8 @@ export class Geofence {
 
   private async trackingOf(journeyId: string): Promise<Tracking> {
     if (!this.tracking) {
-      const stored = await this.session.outbox.storedValues
-        .read<WithCrossings>(CACHE_KEY)
+      const stored = await this.session.storedValues
+        .read(CACHE_KEY, cacheSchema)
         .catch(ignoreStorageFailure);
       if (stored?.journeyId === journeyId) {
         this.take(stored);
@@ -80,14 +105,14 @@ export class Geofence {
   }
 
   private async remember(): Promise<void> {
-    const {outbox, store} = this.session;
+    const {store, storedValues} = this.session;
     const value = {
       ...this.tracking,
       unsaved: store.getState().location.unsavedCrossings,
     };
     const text = JSON.stringify(value);
     if (this.tracking && text !== this.written) {
-      await outbox.storedValues.write(CACHE_KEY, value);
+      await storedValues.write(CACHE_KEY, value);
       this.written = text;
     }
   }

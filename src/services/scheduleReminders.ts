@@ -1,19 +1,22 @@
 import {planReminders, timeIn, type Reminder} from '@dayhaul/core';
 import {addListener, createSelector} from '@reduxjs/toolkit';
+import {z} from 'zod';
 import type {Cancel} from '../device';
 import {describeNotice} from '../i18n/describeNotice';
-import {ignoreStorageFailure} from '../storage/disk';
 import type {StoredValueKey} from '../storage/storedValues';
 import {selectJourneys, selectOpenJourney} from '../redux/selectors';
 import type {RootState} from '../redux/store';
 import {clockWasSet} from '../redux/workdaySlice';
 import type {Session} from '../session/session';
 import {readClock} from '../utils/readClock';
-import {afterMemo} from './afterMemo';
+import {startFromCache} from './startFromCache';
 import {watch} from './watch';
 
 const CACHE_KEY: StoredValueKey = 'cache/reminders';
 const KINDS: Reminder['kind'][] = ['take_break', 'overtime'];
+const cacheSchema = z.array(
+  z.object({kind: z.enum(KINDS), key: z.string(), at: z.number()}),
+);
 
 /** The reminders that the driver wants, whether still to come or already due. */
 export const selectRemindersAt = createSelector(
@@ -40,7 +43,7 @@ const selectPlanInputs = (state: RootState): unknown[] => [
 
 /** Hands reminders to the phone ahead of time, so that they fire with the app closed. */
 export function scheduleReminders(session: Session): Cancel {
-  const {device, outbox, store} = session;
+  const {device, store, storedValues} = session;
   const {clock, lifecycle, notifications} = device;
   /** The last of each kind that the phone was given. One whose time has passed has fired. */
   let given: Reminder[] = [];
@@ -74,12 +77,12 @@ export function scheduleReminders(session: Session): Cancel {
     const before = JSON.stringify(given);
     given = KINDS.flatMap(kind => give(kind, planned, now) ?? []);
     if (JSON.stringify(given) !== before) {
-      outbox.storedValues.write(CACHE_KEY, given).catch(ignoreStorageFailure);
+      storedValues.tryToWrite(CACHE_KEY, given);
     }
   }
 
-  return afterMemo<Reminder[]>(session, CACHE_KEY, (stored = []) => {
-    given = stored;
+  return startFromCache(storedValues.read(CACHE_KEY, cacheSchema), stored => {
+    given = stored ?? [];
     return [
       watch(store, selectPlanInputs, plan),
       store.dispatch(addListener({actionCreator: clockWasSet, effect: plan})),

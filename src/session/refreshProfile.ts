@@ -1,17 +1,27 @@
 import {MOST_INCLUDED, type MeChangesReply, type MeReply} from '@dayhaul/core';
+import type {AxiosInstance} from 'axios';
 import {toErrorBody} from '../api/http';
+import type {Device} from '../device';
+import type {Outbox} from '../outbox';
 import type {TryResult} from '../utils/retryLoop';
 import {selectNamelessIds} from '../redux/names';
 import {accountDeactivated, profileAnswered} from '../redux/profileSlice';
+import type {AppStore} from '../redux/store';
 import {selectVehicleIdToFollow} from '../redux/vehicleSelectors';
-import type {Session} from './session';
+
+interface Parts {
+  device: Device;
+  http: AxiosInstance;
+  outbox: Outbox;
+  store: AppStore;
+}
 
 export async function refreshProfile({
   device,
   http,
   outbox,
   store,
-}: Session): Promise<TryResult> {
+}: Parts): Promise<TryResult> {
   try {
     const state = store.getState();
     const followedVehicleId = selectVehicleIdToFollow(state);

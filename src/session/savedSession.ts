@@ -6,7 +6,7 @@ import {decode, encodeRow, versionedRow} from '../storage/rows';
 const SESSION_KEY = 'session';
 const sessionRow = versionedRow.extend({userId: z.string()});
 
-type Vaults = Pick<Device, 'secrets' | 'storage'>;
+type Vaults = Pick<Device, 'secrets' | 'storage' | 'log'>;
 
 /** The keychain would not give up the token. The records are not affected. */
 export class KeychainFailed extends Error {}
@@ -28,23 +28,26 @@ export async function readSavedToken({
 }
 
 export async function saveToken(
-  {secrets, storage}: Vaults,
+  {secrets, storage, log}: Vaults,
   token: string,
 ): Promise<void> {
   await secrets.writeToken(token);
   await storage.setMany({[SESSION_KEY]: encodeRow({userId: subjectOf(token)})});
   // After a power cut there may be no signal to sign in with. The first record flushes again.
-  await Promise.allSettled([storage.flush()]);
+  await storage.flush().catch(error => log.warn('flush failed', error));
 }
 
 /** Either half's going ends the session, so it says whether one did. */
 export async function forgetToken({
   secrets,
   storage,
+  log,
 }: Vaults): Promise<boolean> {
   const results = await Promise.allSettled([
     storage.removeMany([SESSION_KEY]),
     secrets.clearToken(),
   ]);
-  return results.some(result => result.status === 'fulfilled');
+  const failed = results.filter(result => result.status === 'rejected');
+  failed.forEach(({reason}) => log.warn('token not forgotten', reason));
+  return failed.length < results.length;
 }

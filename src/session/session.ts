@@ -1,5 +1,6 @@
 import {subjectOf, type Item, type Tap} from '@dayhaul/core';
 import type {AxiosInstance} from 'axios';
+import {logFailedCalls} from '../api/logFailedCalls';
 import {createTransport} from '../api/outboxTransport';
 import {limitSilence} from '../api/silenceLimit';
 import type {Device} from '../device';
@@ -7,6 +8,8 @@ import {Outbox, type OutboxParts} from '../outbox';
 import {RetryLoop} from '../utils/retryLoop';
 import {openStore, type AppStore} from '../redux/store';
 import type {ChatSocket} from '../socket/chatSocket';
+import {Disk} from '../storage/disk';
+import {StoredValues} from '../storage/storedValues';
 import {DEFAULT_FACTORIES} from './factories';
 import {createFindPhoto, type FindPhoto} from './findPhoto';
 import {putOutboxFirst} from './outboxFirst';
@@ -20,6 +23,8 @@ export interface Session {
   http: AxiosInstance;
   socket: ChatSocket;
   outbox: Outbox;
+  /** Drafts, settings and caches. */
+  storedValues: StoredValues;
   store: AppStore;
   findPhoto: FindPhoto;
   /** Saves a tap with the last GPS fix: see `Outbox.record`. */
@@ -36,7 +41,7 @@ export async function openSession(
   endSession: OutboxParts['endSession'],
   {createHttp, createSocket, newId} = DEFAULT_FACTORIES,
 ): Promise<Session> {
-  const {serverUrl, clock, storage, photos, log} = device;
+  const {serverUrl, clock, photos, log} = device;
   const userId = subjectOf(token);
   const onSessionEnded = (): void => outbox.tokenRejected();
   const http = createHttp(serverUrl, {token, onSessionEnded});
@@ -47,9 +52,10 @@ export async function openSession(
     onSessionEnded,
   });
   const transport = createTransport(http, socket);
+  const disk = new Disk(device, userId);
+  const storedValues = new StoredValues(disk);
   const outbox = await Outbox.open({
-    userId,
-    storage,
+    disk,
     clock,
     photos,
     log,
@@ -57,9 +63,10 @@ export async function openSession(
     newId,
     endSession,
   });
-  const store = await openStore(outbox, http, log);
+  const store = await openStore({outbox, http, log}, storedValues);
   const stopWatchingSignal = limitSilence(http, device);
   putOutboxFirst(http, store, clock);
+  logFailedCalls(http, log);
   const refresher = new RetryLoop(clock, () => refreshProfile(session));
 
   const session: Session = {
@@ -68,6 +75,7 @@ export async function openSession(
     http,
     socket,
     outbox,
+    storedValues,
     store,
     findPhoto: createFindPhoto(device, http, userId),
     record: tap => recordTap(session, tap),

@@ -4,10 +4,10 @@ import type {Session} from './session';
 
 /** Written first, since redux-persist would not say that it failed. Rejects with `StorageFailed`. */
 export async function switchReminders(
-  {outbox, store}: Session,
+  {store, storedValues}: Session,
   remindersOn: boolean,
 ): Promise<void> {
   const {settings} = store.getState();
-  await outbox.storedValues.write(SETTINGS_KEY, {...settings, remindersOn});
+  await storedValues.write(SETTINGS_KEY, {...settings, remindersOn});
   store.dispatch(remindersSwitched(remindersOn));
 }

@@ -2,7 +2,7 @@ import {Disk, type DiskParts} from '../storage/disk';
 import {countWaitingByUser} from '../storage/keys';
 import {StoredValues} from '../storage/storedValues';
 import {PROFILE_KEY} from '../redux/persistence';
-import type {ProfileState} from '../redux/profileSlice';
+import {storedProfileSchema} from '../redux/profileSchema';
 
 export interface WaitingOwner {
   userId: string;
@@ -17,9 +17,10 @@ export async function findWaitingOwners(
   const counts = countWaitingByUser(await device.storage.getAllKeys());
   return Promise.all(
     Array.from(counts, async ([userId, count]) => {
-      const cached = await new StoredValues(
-        new Disk(device, userId),
-      ).read<ProfileState>(PROFILE_KEY);
+      const cached = await new StoredValues(new Disk(device, userId)).read(
+        PROFILE_KEY,
+        storedProfileSchema,
+      );
       return {userId, count, fullName: cached?.me?.profile.fullName ?? null};
     }),
   );

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {Disk} from './disk';
+import {ignoreStorageFailure, type Disk} from './disk';
 import {decode, encodeRow, versionedRow} from './rows';
 
 const valueRow = versionedRow.extend({value: z.unknown()});
@@ -15,12 +15,15 @@ export class StoredValues {
     this.disk = disk;
   }
 
-  /** Undefined when missing or damaged. It waits for earlier writes, and rejects when storage fails. */
-  read<Value>(name: StoredValueKey): Promise<Value | undefined> {
+  /** Undefined when missing or not as `schema` says. It waits for earlier writes, and rejects when storage fails. */
+  read<Value>(
+    name: StoredValueKey,
+    schema: z.ZodType<Value>,
+  ): Promise<Value | undefined> {
     const key = this.disk.keys.storedValue(name);
     return this.disk.inTurn(async () => {
       const rows = await this.disk.read([key]);
-      return decode(rows[key], valueRow)?.value as Value | undefined;
+      return schema.safeParse(decode(rows[key], valueRow)?.value).data;
     });
   }
 
@@ -28,6 +31,11 @@ export class StoredValues {
     // Encoded at once, because the caller may go on to change the value.
     const rows = {[this.disk.keys.storedValue(name)]: encodeRow({value})};
     return this.disk.inTurn(() => this.disk.write(rows));
+  }
+
+  /** For a value that is safe to lose. */
+  tryToWrite(name: StoredValueKey, value: unknown): void {
+    this.write(name, value).catch(ignoreStorageFailure);
   }
 
   remove(name: StoredValueKey): Promise<void> {

@@ -7,7 +7,7 @@ import {
   type SessionFactories,
 } from '../../src/session/factories';
 import type {Session} from '../../src/session/session';
-import {SessionManager} from '../../src/session/sessionManager';
+import {SessionManager} from '../../src/app/sessionManager';
 import {FakeDevice} from './device';
 import {adapterOver} from './http';
 import {idMaker} from './ids';

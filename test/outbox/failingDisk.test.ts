@@ -32,7 +32,7 @@ describe('a nearly full phone', () => {
     const newer = await rig.recordPhotos();
     await rig.reconnect();
     rig.setNetwork(offline);
-    await rig.outbox.storedValues.write('cache/thread/ana', []);
+    await rig.phone.session.storedValues.write('cache/thread/ana', []);
     fillDisk();
 
     const [id] = await rig.record(PAUSE);

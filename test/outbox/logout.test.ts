@@ -41,8 +41,8 @@ test('a logout outlives a restart and goes last, behind later records too', asyn
 test("it clears the session and that user's sent history, and nothing else", async () => {
   rig.phone.storage.rows.set(`u/${BEN}/counter`, 'his');
   const bensPhoto = rig.phone.takePhoto();
-  await rig.outbox.storedValues.write('cache/profile', 'Ana');
-  await rig.outbox.storedValues.write('draft/message', 'Half typed');
+  await rig.phone.session.storedValues.write('cache/profile', 'Ana');
+  await rig.phone.session.storedValues.write('draft/message', 'Half typed');
   await rig.startDay();
   await rig.recordPhotos();
   await rig.record(END_DAY, LOGOUT);

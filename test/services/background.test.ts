@@ -1,6 +1,6 @@
 import {HOUR_MS, MINUTE_MS} from '@dayhaul/core';
 import {describe, expect, test} from 'vitest';
-import {runBackgroundJob} from '../../src/session/backgroundJob';
+import {runBackgroundJob} from '../../src/app/backgroundJob';
 import {ANA, BEN} from '../fakes/ids';
 import {END_DAY, START_DAY} from '../fakes/taps';
 import {openCab} from './cab';

@@ -7,6 +7,7 @@ import {openCab} from './cab';
 
 const YARD = {
   id: randomUUID(),
+  name: 'Yard',
   lat: 52,
   lng: 13,
   radiusM: 100,

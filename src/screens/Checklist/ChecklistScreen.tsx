@@ -1,6 +1,7 @@
 import {plateOf} from '@dayhaul/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
 import {StyleSheet, View} from 'react-native';
 import {Banner, Screen, SkeletonRows} from '../../components';
 import {useDraft} from '../../hooks/useDraft';
@@ -12,6 +13,11 @@ import {selectDueChecklists} from '../../redux/workdaySelectors';
 import {ChangeVehicleButton} from '../VehicleBind/ChangeVehicleButton';
 import {Plate} from '../VehicleBind/Plate';
 import {ChecklistForm, type KeptAnswers} from './components/ChecklistForm';
+
+const draftSchema = z.record(
+  z.string(),
+  z.union([z.string(), z.boolean(), z.null()]),
+);
 
 /** Goes through the checklists that are due, one after another. */
 export function ChecklistScreen({
@@ -30,7 +36,7 @@ export function ChecklistScreen({
   const [index, setIndex] = useState(0);
   const {template, occasionId, at = 0} = due.at(index) ?? {};
   const draftName = `checklist/${occasionId}/${template?.id}`;
-  const draft = useDraft<KeptAnswers>(draftName);
+  const draft = useDraft<KeptAnswers>(draftName, draftSchema);
 
   const momentName =
     template &&

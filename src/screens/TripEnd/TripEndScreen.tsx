@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
 import {Banner, Screen, SkeletonRows} from '../../components';
 import {useDraft} from '../../hooks/useDraft';
 import {useAppSelector} from '../../hooks/useStore';
@@ -8,13 +9,19 @@ import {selectOpenJourney} from '../../redux/selectors';
 import {useChecklistNext} from '../Checklist/useChecklistNext';
 import {TripEndForm, type TypedTripEnd} from './TripEndForm';
 
+const draftSchema = z.object({
+  startOdometer: z.string(),
+  endOdometer: z.string(),
+  note: z.string(),
+});
+
 export function TripEndScreen({
   navigation,
 }: RootScreenProps<'TripEnd'>): ReactElement {
   const {t} = useTranslation();
   // The trip as it was on opening, so that the form stays while the screen slides away.
   const [trip] = useState(useAppSelector(selectOpenJourney)?.openTrip);
-  const draft = useDraft<TypedTripEnd>(`tripEnd/${trip?.id}`);
+  const draft = useDraft<TypedTripEnd>(`tripEnd/${trip?.id}`, draftSchema);
   const goOn = useChecklistNext('end_trip');
 
   return trip && draft ? (

@@ -3,24 +3,25 @@ import {addListener, isAnyOf} from '@reduxjs/toolkit';
 import {api} from '../../api/api';
 import {sendReadMark} from '../../api/chat';
 import type {Cancel} from '../../device';
-import {ignoreStorageFailure} from '../../storage/disk';
 import type {StoredValueKey} from '../../storage/storedValues';
 import {RetryLoop, type TryResult} from '../../utils/retryLoop';
 import {selectThread, threadActions} from '../../redux/chatSlice';
-import {lastPosition, sideOf, toStored, type Thread} from '../../redux/thread';
+import {lastPosition, sideOf, toStored} from '../../redux/thread';
 import type {Session} from '../../session/session';
-import {afterMemo} from '../afterMemo';
 import {pollWithoutSocket} from '../pollWithoutSocket';
+import {startFromCache} from '../startFromCache';
 import {watch} from '../watch';
 import {catchUp} from './pages';
+import {threadSchema} from './threadSchema';
 
 /** Keeps a thread in the store, up to date and on disk, until cancelled. */
 export function followThread(session: Session, driverId: string): Cancel {
-  const {outbox, store, userId} = session;
+  const {store, storedValues, userId} = session;
   const storageKey: StoredValueKey = `cache/thread/${driverId}`;
 
   store.dispatch(threadActions.opened(driverId));
-  const stop = afterMemo<Thread>(session, storageKey, stored => {
+  const reading = storedValues.read(storageKey, threadSchema);
+  const stop = startFromCache(reading, stored => {
     if (stored) {
       store.dispatch(threadActions.restored({driverId, stored}));
     }
@@ -33,9 +34,7 @@ export function followThread(session: Session, driverId: string): Cancel {
         },
         thread => {
           if (thread && thread !== stored) {
-            outbox.storedValues
-              .write(storageKey, toStored(thread, userId))
-              .catch(ignoreStorageFailure);
+            storedValues.tryToWrite(storageKey, toStored(thread, userId));
           }
         },
       ),

@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {recordsOf} from '@dayhaul/core';
 import {beforeAll, expect, test} from 'vitest';
+import {z} from 'zod';
 import {jpegOf} from '../../fakes/wire';
 import {until} from './app';
 import {openDepot} from './depot';
@@ -35,7 +36,7 @@ test('after an update that moves its folder, the app opens what 1.0.0 stored and
   });
   expect(app.state.settings.remindersOn).toBe(false);
   expect(
-    await outbox.storedValues.read(`draft/chat/${driver.id}`),
+    await app.session.storedValues.read(`draft/chat/${driver.id}`, z.unknown()),
   ).toMatchObject({
     values: {text: 'Back at'},
   });

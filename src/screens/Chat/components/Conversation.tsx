@@ -2,6 +2,7 @@ import type {FlashListRef} from '@shopify/flash-list';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {z} from 'zod';
 import {UNREACHABLE} from '../../../api/http';
 import {EmptyState, ErrorState, Skeleton} from '../../../components';
 import {useSession} from '../../../context/SessionContext';
@@ -15,6 +16,11 @@ import {useLines} from '../useLines';
 import {useMarkSeen} from '../useMarkSeen';
 import {Composer, type Writing} from './Composer';
 import {MessageList} from './MessageList';
+
+const draftSchema = z.object({
+  text: z.string(),
+  photoId: z.string().optional(),
+});
 
 interface ConversationProps {
   driverId: string;
@@ -32,7 +38,7 @@ export function Conversation({
     selectThread(state, driverId),
   );
   const lines = useLines(driverId, thread);
-  const draft = useDraft<Writing>(`chat/${driverId}`);
+  const draft = useDraft<Writing>(`chat/${driverId}`, draftSchema);
   const list = useRef<FlashListRef<Line>>(null);
   const side = sideOf(session.userId, driverId);
   useMarkSeen(driverId, thread);

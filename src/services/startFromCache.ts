@@ -1,16 +1,12 @@
 import type {Cancel} from '../device';
-import type {StoredValueKey} from '../storage/storedValues';
-import type {Session} from '../session/session';
 
 /** Starts work once its cache has been read, so that a slow read never replaces a fresh answer. */
-export function afterMemo<Value>(
-  {outbox}: Session,
-  name: StoredValueKey,
+export function startFromCache<Value>(
+  reading: Promise<Value | undefined>,
   start: (cached: Value | undefined) => Cancel[],
 ): Cancel {
   let stops: Cancel[] | null = [];
-  void outbox.storedValues
-    .read<Value>(name)
+  void reading
     .catch(() => undefined)
     .then(cached => {
       stops &&= start(cached);

@@ -2,19 +2,20 @@ import {subjectOf} from '@dayhaul/core';
 import type {AxiosInstance} from 'axios';
 import pLimit from 'p-limit';
 import {fetchToken, mailResetCode, type Proofs} from '../api/accounts';
+import {logFailedCalls} from '../api/logFailedCalls';
 import type {Cancel, Device} from '../device';
 import type {SessionEnd} from '../outbox';
 import {StorageFailed} from '../storage/disk';
 import {startServices} from '../services';
-import {DEFAULT_FACTORIES, type SessionFactories} from './factories';
+import {DEFAULT_FACTORIES, type SessionFactories} from '../session/factories';
 import {
   forgetToken,
   KeychainFailed,
   readSavedToken,
   saveToken,
-} from './savedSession';
-import {openSession, type Session} from './session';
-import {findWaitingOwners} from './waitingOwners';
+} from '../session/savedSession';
+import {openSession, type Session} from '../session/session';
+import {findWaitingOwners} from '../session/waitingOwners';
 
 export type SessionState =
   | {phase: 'opening'}
@@ -39,6 +40,7 @@ export class SessionManager {
     this.device = device;
     this.factories = factories;
     this.http = factories.createHttp(device.serverUrl);
+    logFailedCalls(this.http, device.log);
   }
 
   getState = (): SessionState => this.state;
@@ -68,6 +70,7 @@ export class SessionManager {
           this.show({phase: 'signed_out', expired: false});
         }
       } catch (error) {
+        this.device.log.warn('session not opened', error);
         // A keychain item can be lost for good, and signing in replaces it.
         this.show(
           retrying && error instanceof KeychainFailed
@@ -159,6 +162,7 @@ export class SessionManager {
   }
 
   private show(state: SessionState): void {
+    this.device.log.info('session', {phase: state.phase});
     this.state = state;
     this.listeners.forEach(listener => listener());
   }
