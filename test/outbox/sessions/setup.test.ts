@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
-import {DAY_MS} from '@dayhaul/core';
 import {expect, test} from 'vitest';
 import {
   createTeam,
@@ -98,9 +97,12 @@ test("a colleague's trip sends nothing again, until the driver binds that truck 
 
 test('a truck bound offline with an old reading asks for one, until the signal brings it', async () => {
   const team = await createTeam(server);
+  await server.rows(
+    "update vehicles set odometer_at = now() - interval '3 days' where id = $1",
+    [team.vehicle.id],
+  );
   const app = await phoneOf(team.driver);
   await driveTo(120_700, team);
-  app.clock.jump(3 * DAY_MS);
 
   await app.recordOffline({type: 'start_day', bind: team.truck});
   expect(selectStartReading(app.state)).toBeNull();
