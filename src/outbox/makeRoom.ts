@@ -1,6 +1,7 @@
 import {photoIdsOf} from '@dayhaul/core';
-import type {Logger, Photos} from '../device';
+import type {Device} from '../device';
 import {kindAt} from '../storage/keys';
+import {pruneReceivedPhotos} from '../storage/receivedPhotos';
 import {leftWithSupervisorKey} from './handOver';
 import type {Namespace} from './namespace';
 
@@ -9,17 +10,14 @@ const PHOTOS_AT_A_TIME = 20;
 /** The other caches are tiny, or are needed to work offline. */
 const SPARE_CACHES = ['cache/thread/', 'cache/board'];
 
-interface Parts {
-  photos: Pick<Photos, 'locate' | 'remove'>;
-  log: Logger;
-}
-
 /** Removes copies of what the server holds. It must run in the disk's turn, and never rejects. */
 export async function makeRoom(
   namespace: Namespace,
-  {photos, log}: Parts,
+  parts: Pick<Device, 'clock' | 'log' | 'photos'>,
 ): Promise<void> {
   const {disk} = namespace;
+  const {photos, log} = parts;
+  await pruneReceivedPhotos(parts, 0);
   try {
     const allKeys = await disk.listKeys();
     // Files first, since even removing a row needs room in SQLite's log.

@@ -6,6 +6,7 @@ import {ignoreStorageFailure, type Disk} from '../storage/disk';
 import {adoptRecords, KEPT_MS, readOwnMessages, removeHistory} from './history';
 import {leaveWithSupervisor} from './handOver';
 import type {JournalItem} from '../storage/keys';
+import {pruneReceivedPhotos} from '../storage/receivedPhotos';
 import {StoredValues, removeCaches} from '../storage/storedValues';
 import {makeRoom} from './makeRoom';
 import {loadNamespace, type Namespace} from './namespace';
@@ -183,11 +184,12 @@ export class Outbox {
     );
   }
 
-  prune(): Promise<void> {
+  async prune(): Promise<void> {
     const cutoff = this.parts.clock.now() - KEPT_MS;
-    return this.change(() =>
+    await this.change(() =>
       removeHistory(this.namespace, this.parts, cutoff),
     ).catch(ignoreStorageFailure);
+    await pruneReceivedPhotos(this.parts);
   }
 
   /**
@@ -202,6 +204,7 @@ export class Outbox {
           logout.due(queue) && logout.checked ? 'signed_out' : 'expired';
         this.parts.log.info('token rejected', {how, waiting: queue.size});
         if ((await this.parts.endSession(how)) && how === 'signed_out') {
+          await pruneReceivedPhotos(this.parts, 0);
           await removeHistory(this.namespace, this.parts, Infinity);
           // Items left behind keep the profile, which says whose they are.
           if (queue.size === 0) {

@@ -8,8 +8,9 @@ import {Outbox, type OutboxParts} from '../outbox';
 import {RetryLoop} from '../utils/retryLoop';
 import {openStore, type AppStore} from '../redux/store';
 import type {ChatSocket} from '../socket/chatSocket';
-import {Disk} from '../storage/disk';
+import {Disk, ignoreStorageFailure} from '../storage/disk';
 import {StoredValues} from '../storage/storedValues';
+import {pruneAbandonedDrafts} from './abandonedDrafts';
 import {DEFAULT_FACTORIES} from './factories';
 import {createFindPhoto, type FindPhoto} from './findPhoto';
 import {putOutboxFirst} from './outboxFirst';
@@ -67,6 +68,9 @@ export async function openSession(
   const stopWatchingSignal = limitSilence(http, device);
   putOutboxFirst(http, store, clock);
   logFailedCalls(http, log);
+  disk
+    .inTurn(() => pruneAbandonedDrafts(disk, outbox, device))
+    .catch(ignoreStorageFailure);
   const refresher = new RetryLoop(clock, () => refreshProfile(session));
 
   const session: Session = {
