@@ -46,6 +46,7 @@ export class Outbox {
   private constructor(parts: OutboxParts, namespace: Namespace) {
     this.parts = parts;
     this.namespace = namespace;
+    namespace.disk.onFlushChange = () => this.publish();
     this.storedValues = new StoredValues(namespace.disk);
     this.sender = new Sender({
       ...namespace,

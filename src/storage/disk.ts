@@ -14,6 +14,7 @@ export interface DiskParts {
 export class Disk {
   readonly keys: Keys;
   flushFailed = false;
+  onFlushChange = (): void => {};
   private readonly log: Logger;
   private readonly storage: KeyValueStorage;
   private readonly turns = pLimit(1);
@@ -60,12 +61,16 @@ export class Disk {
    * rejects: those changes are committed, so a retry would make them twice.
    */
   async flush(): Promise<boolean> {
+    const failedBefore = this.flushFailed;
     try {
       await this.storage.flush();
       this.flushFailed = false;
     } catch (error) {
       this.log.warn('flush failed', error);
       this.flushFailed = true;
+    }
+    if (this.flushFailed !== failedBefore) {
+      this.onFlushChange();
     }
     return !this.flushFailed;
   }

@@ -214,6 +214,13 @@ export const ACTIONS: Record<string, Action> = {
       return MINUTE_MS;
     },
   },
+  cut_power: {
+    weight: 2,
+    run({luck, powerCuts}) {
+      luck.count('power_cut');
+      return powerCuts.cut();
+    },
+  },
   roll_back_phone: {
     weight: 2,
     optional: true,

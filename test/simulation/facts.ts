@@ -31,6 +31,8 @@ export class Facts {
   readonly handedOver = new Set<string>();
   readonly endedTokens = new Set<string>();
   private readonly unsettled = new Set<string>();
+  /** Written, while the app still waits for the flush. */
+  private readonly beingSaved = new Set<string>();
 
   noteWrite(rows: Record<string, string>, madeAt: number): void {
     for (const [recordKey, value] of Object.entries(rows)) {
@@ -42,6 +44,7 @@ export class Facts {
       const {id} = item;
       if (!this.made.has(id)) {
         this.unsettled.add(id);
+        this.beingSaved.add(id);
       }
       this.made.set(id, {
         id,
@@ -55,6 +58,12 @@ export class Facts {
         recordKey,
       });
     }
+  }
+
+  /** A save ends with its flush, also with one that fails. */
+  noteSavesEnded(madeAt: number): void {
+    this.beingSaved.forEach(id => (this.made.get(id)!.madeAt = madeAt));
+    this.beingSaved.clear();
   }
 
   noteAnswer(call: Call, reply: Reply): void {
@@ -97,7 +106,9 @@ export class Facts {
   }
 
   owedBy(userId: string): Made[] {
-    return this.owed().filter(made => made.userId === userId);
+    return this.owed().filter(
+      made => made.userId === userId && !this.beingSaved.has(made.id),
+    );
   }
 
   /** From now on the others are the check's to look after, not the outbox's. */

@@ -24,12 +24,16 @@ export function faultyDisk({
   losses,
   luck,
   phone,
+  powerCuts,
   referee,
 }: World): DiskBehaviour {
   return async (call, perform) => {
     await clock.sleep(luck.between(0, 4));
     if (luck.strikes('crash', `before a ${call.action}`)) {
       phone.kill();
+    }
+    if (call.action === 'flush') {
+      facts.noteSavesEnded(clock.trueNow());
     }
     if (luck.strikes(call.action === 'read' ? 'failed_read' : 'failed_write')) {
       // A photo that cannot be read may fail its item.
@@ -41,6 +45,10 @@ export function faultyDisk({
     const result = await perform();
     referee.sawDiskCall(call);
     losses.sawDiskCall(call);
+    powerCuts.sawDiskCall(call);
+    if (luck.strikes('power_cut', `after a ${call.action}`)) {
+      powerCuts.cut();
+    }
     if (luck.strikes('crash', `after a ${call.action}`)) {
       phone.kill();
     }

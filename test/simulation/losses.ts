@@ -68,6 +68,7 @@ export class Losses {
       ({recordKey}) => rows.has(recordKey) && !past.rows.has(recordKey),
     );
     replaceContents(rows, past.rows);
+    this.world.powerCuts.noteFlushed();
     if (withPhotos) {
       [...phone.photoFiles.keys()]
         .filter(id => !past.photos.has(id))

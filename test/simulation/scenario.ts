@@ -5,6 +5,7 @@ import {ACTIONS} from './actions';
 /** Faults that strike single calls, each with its chance in a run of middling luck. */
 export const CALL_FAULTS = {
   crash: 0.004,
+  power_cut: 0.004,
   failed_read: 0.02,
   failed_write: 0.05,
   lost_request: 0.04,

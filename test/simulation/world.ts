@@ -8,6 +8,7 @@ import {Facts} from './facts';
 import {faultyDisk, FaultyNetwork} from './faults';
 import {Losses} from './losses';
 import {Luck} from './luck';
+import {PowerCuts} from './powerCuts';
 import {Referee} from './referee';
 import type {Scenario} from './scenario';
 
@@ -20,6 +21,7 @@ export class World {
   readonly losses = new Losses(this);
   readonly network = new FaultyNetwork(this);
   readonly phone: FakePhone;
+  readonly powerCuts = new PowerCuts(this);
   readonly referee = new Referee(this);
 
   constructor(
@@ -34,7 +36,10 @@ export class World {
     this.phone.socketCanConnect = () => this.network.hasSignal;
     this.phone.camera = largeJpegOf;
     this.phone.disk = faultyDisk(this);
-    this.phone.onShow = session => this.referee.sawScreen(session);
+    this.phone.onShow = session => {
+      this.referee.sawScreen(session);
+      this.powerCuts.sawScreen(session);
+    };
   }
 
   /** Lets time pass, with the referee looking on, until `ms` are over or `until` holds. */
