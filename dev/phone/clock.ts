@@ -1,3 +1,4 @@
+import {v4 as newId} from 'uuid';
 import type {Cancel, Clock} from '../../src/device';
 import {clock as realClock} from '../../src/device/native/clock';
 import type {PhoneStore} from './state';
@@ -47,10 +48,10 @@ export function createClock(store: PhoneStore): MovableClock {
   }
 
   function reboot(): void {
-    store.set({boot: {count: store.get().boot.count + 1, at: now()}});
+    store.set({boot: {id: newId(), at: now()}});
   }
 
-  if (store.get().boot.count === 0) {
+  if (!store.get().boot.id) {
     reboot();
   }
 
@@ -59,8 +60,8 @@ export function createClock(store: PhoneStore): MovableClock {
     misset,
     reboot,
     uptime() {
-      const {count, at} = store.get().boot;
-      return {bootId: String(count), ms: now() - at};
+      const {id, at} = store.get().boot;
+      return {bootId: id, ms: now() - at};
     },
     schedule(delayMs, task) {
       const timer = {due: performance.now() + delayMs, task};

@@ -28,7 +28,7 @@ export interface LastingState {
   /** Set before a reload, it keeps the app from starting until it is cleared. */
   appClosed: boolean;
   /** `at` is when the phone was switched on, by its clock as it is set now. */
-  boot: {count: number; at: number};
+  boot: {id: string; at: number};
   clockOffsetMs: number;
   disk: Disk;
   permissions: Record<PermissionName, PermissionSetting>;
@@ -64,7 +64,7 @@ export interface PhoneStore {
 
 const NEW_PHONE: LastingState = {
   appClosed: false,
-  boot: {count: 0, at: 0},
+  boot: {id: '', at: 0},
   clockOffsetMs: 0,
   disk: 'working',
   permissions: {

@@ -151,6 +151,15 @@ test('a clock put right while the phone was off is found out at the next signal'
   expect(totals(book)).toMatchObject({workedMin: 330, breakMin: 30});
 });
 
+test('an app installed anew in mid-day still counts the time that passed', () => {
+  const {clock, book} = phone({online: false});
+  clock.setAhead(-DAY_MS);
+  book.at(monday('08:00'), 'start');
+  clock.setAhead(0);
+  logbook(book.records, clock).at(monday('14:00'), 'end');
+  expect(totals(book).workedMin).toBe(360);
+});
+
 test('an ended day keeps its times when the clock is set afterwards', () => {
   const {clock, book} = phone({online: false});
   book

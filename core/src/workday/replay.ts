@@ -1,9 +1,10 @@
 import {groupBy} from '../groupBy';
 import type {WorkRecord} from '../wire/items';
-import {clockChange, followClock, readingOf} from './clock';
+import {followClock, readingOf} from './clock';
 import {compareText, inOrderMade} from './order';
-import {advance, type Progress, type ReplayStep, type Timing} from './progress';
+import {advance, type Progress, type ReplayStep} from './progress';
 import {isLongJourney, stintsAfter, type Stint} from './stints';
+import {timingsOf} from './timings';
 import {isUndo, undoneBy} from './undo';
 
 export interface Journey extends Progress {
@@ -14,11 +15,7 @@ export interface Journey extends Progress {
 /** Replays one journey from its records, given in any order. There must be at least one. */
 export function replayJourney(records: readonly WorkRecord[]): Journey {
   const ordered = inOrderMade(records);
-  const timings = new Map(
-    [...groupBy(ordered, record => record.installId).values()].flatMap(
-      timingsOf,
-    ),
-  );
+  const timings = timingsOf(ordered);
   const steps: ReplayStep[] = [];
   const next = (record: WorkRecord, undone: boolean): ReplayStep =>
     advance(
@@ -102,34 +99,6 @@ export function findOpenJourney<Replayed extends Progress>(
   );
 }
 
-/** Follows one phone's clock through its records, each of which may correct those before it. */
-function timingsOf(records: WorkRecord[]): [WorkRecord, Timing][] {
-  const timings: Timing[] = [];
-  let firstOfBoot = 0;
-  let firstMovable = 0;
-  records.forEach((record, index) => {
-    const before = timings.at(-1)?.clock ?? null;
-    const reading = readingOf(record);
-    const timing = followClock(before, reading);
-    if (before && clockChange(before.last, reading) === null) {
-      firstOfBoot = index;
-    }
-    if (timing.reach === 'boot') {
-      firstMovable = Math.max(firstMovable, firstOfBoot);
-    }
-    if (timing.correctionMs !== 0) {
-      for (const {clock} of timings.slice(firstMovable)) {
-        clock.shiftMs += timing.correctionMs;
-      }
-    }
-    timings.push(timing);
-    if (endsDay(record)) {
-      firstMovable = index + 1;
-    }
-  });
-  return records.map((record, index) => [record, timings[index]]);
-}
-
 function withSteps(journey: Journey | null, added: ReplayStep[]): Journey {
   const steps = journey?.steps.slice() ?? [];
   let stints = journey?.stints ?? [];
@@ -144,8 +113,4 @@ function withSteps(journey: Journey | null, added: ReplayStep[]): Journey {
     steps.push(step);
   }
   return {...steps[steps.length - 1].progress, steps, stints};
-}
-
-function endsDay({kind, payload}: WorkRecord): boolean {
-  return kind === 'event' && payload.type === 'end_day';
 }

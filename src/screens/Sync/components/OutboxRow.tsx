@@ -1,4 +1,4 @@
-import {leadsInto, photoIdsOf} from '@dayhaul/core';
+import {leadsInto, readingOf, timeIn, photoIdsOf} from '@dayhaul/core';
 import {
   useEffect,
   useMemo,
@@ -25,6 +25,7 @@ import {
   resend,
 } from '../../../redux/outboxThunks';
 import {selectTimezone} from '../../../redux/selectors';
+import {workdayNow} from '../../../redux/workdaySelectors';
 import {space, type Tone} from '../../../theme';
 import {PhotoProgress} from './PhotoProgress';
 
@@ -44,7 +45,7 @@ interface OutboxRowProps {
 /** A tap that ends an activity and begins something else is two records, and shows as the second. */
 export function OutboxRow({entry, previous, next}: OutboxRowProps): ReactNode {
   const {t} = useTranslation();
-  const {device} = useSession();
+  const {device, store} = useSession();
   const names = useAppSelector(selectNames);
   const timezone = useAppSelector(selectTimezone);
   const [before, item, after] = useStoredItems(
@@ -76,7 +77,11 @@ export function OutboxRow({entry, previous, next}: OutboxRowProps): ReactNode {
           <Text variant="caption" color="muted" numberOfLines={2}>
             {item
               ? [
-                  formatMoment(item.createdAt, timezone, device.clock.now()),
+                  formatMoment(
+                    timeIn(null, readingOf(item)),
+                    timezone,
+                    workdayNow(store.getState(), device.clock),
+                  ),
                   ofTwo && t('sync.item.twoRecords'),
                   words?.detail,
                 ]
