@@ -1,8 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
 import {test} from 'vitest';
 import {openDatabaseRelay} from './databaseRelay';
-import {createTeam, times} from './harness';
+import {connect, createTeam, SITE, times} from './harness';
 import {
   createClient,
   createScratchDatabase,
@@ -121,3 +122,29 @@ test.concurrent(
     expect(read).toMatchObject({rowCount: 0});
   },
 );
+
+test('after its LISTEN has timed out, a server hears the others once, and they hear it', async ({
+  expect,
+  onTestFinished,
+}) => {
+  const {relay, servers, boss} = await setUp(onTestFinished, 2, 2);
+  const deaf = await Promise.all(servers.map(it => connect(it, boss)));
+  const silence = relay.delay(/LISTEN/, 14_000);
+  relay.cut();
+  relay.mend();
+  await Promise.all([silence, ...deaf.map(socket => socket.closed)]);
+
+  const sockets = await Promise.all(servers.map(it => connect(it, boss)));
+  for (const [index, {url}] of servers.entries()) {
+    await createClient(url, boss.token).ok(
+      'PUT',
+      `/sites/${randomUUID()}`,
+      SITE,
+    );
+    await expect
+      .poll(() => sockets.map(it => it.heard('company:changed').length), {
+        timeout: 20_000,
+      })
+      .toEqual([index + 1, index + 1]);
+  }
+});

@@ -9,6 +9,7 @@ import type {FastifyInstance} from 'fastify';
 import type pg from 'pg';
 import {Server, type Socket} from 'socket.io';
 import {createPool} from '../database/pool';
+import {withOneListener} from './adapterPool';
 
 /** What has changed on one company's board. */
 export interface BoardChange {
@@ -65,13 +66,13 @@ export function createSocketServer(
   app.decorate('io', io);
   app.addHook('onReady', async () => {
     await new Promise<void>(resolve => {
-      whenListening(pool, () => {
+      const adapterPool = withOneListener(pool, () => {
         // Events sent while nobody listened are gone. Phones catch up when they reconnect.
         dropConnections(io);
         resolve();
       });
       io.adapter(
-        createAdapter(pool, {
+        createAdapter(adapterPool, {
           errorHandler: err =>
             app.log.warn({err}, 'other instances could not be told'),
         }),
@@ -88,17 +89,4 @@ export function createSocketServer(
 /** Unlike a disconnect, this leaves the client free to reconnect by itself. */
 function dropConnections(io: SocketServer): void {
   io.sockets.sockets.forEach(socket => socket.conn.close());
-}
-
-/** Calls back each time the adapter has a listening connection, at first and after losing one. */
-function whenListening(pool: pg.Pool, listening: () => void): void {
-  pool.on('connect', client =>
-    (client as NodeJS.EventEmitter).on('newListener', event => {
-      if (event === 'notification') {
-        client.once('drain', listening);
-        // The adapter never hands a dead connection back, which would use the pool up.
-        client.once('end', () => client.release(true));
-      }
-    }),
-  );
 }
