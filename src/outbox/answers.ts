@@ -27,7 +27,9 @@ export type Setback =
   | {verdict: 'undelivered'; problem: Problem; predecessorMissing?: true};
 
 export type Answer =
-  {verdict: 'acknowledged'} | {verdict: 'refused'; problem: Problem} | Setback;
+  | {verdict: 'acknowledged'; record?: unknown}
+  | {verdict: 'refused'; problem: Problem}
+  | Setback;
 
 const bodySchema = z
   .object({
@@ -36,6 +38,7 @@ const bodySchema = z
     code: z.string(),
     message: z.string(),
     kept: z.boolean(),
+    record: z.unknown(),
   })
   .partial();
 
@@ -79,7 +82,7 @@ export function readAnswer(id: string, reply: unknown): Answer {
     return {verdict: 'session_ended'};
   }
   if (body?.id === id && body.status === 'stored') {
-    return {verdict: 'acknowledged'};
+    return {verdict: 'acknowledged', record: body.record};
   }
   if (body?.id === id && body.status === 'refused') {
     return {

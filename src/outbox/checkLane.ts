@@ -4,7 +4,7 @@ import {ignoreStorageFailure} from '../storage/disk';
 import {decode, encodeRow, versionedRow} from '../storage/rows';
 import type {TryResult} from '../utils/retryLoop';
 import {undelivered, type Setback} from './answers';
-import {listHoldings} from './holdings';
+import {listHoldings, readOldestMadeAt} from './holdings';
 import {asSetback, Lane, type LaneParts} from './lane';
 import {mendDifference} from './mendDifference';
 
@@ -59,8 +59,9 @@ export class CheckLane extends Lane {
     const {client, clock, numbering, queue, onChange} = this.parts;
     await numbering.saveInstallId().catch(ignoreStorageFailure);
     this.surplus ??= await this.readSurplus();
+    const oldestMadeAt = await readOldestMadeAt(this.parts, clock);
     this.due = false;
-    const holdings = listHoldings(this.parts);
+    const holdings = listHoldings(this.parts, oldestMadeAt);
     const underWay = new Set(Array.from(queue.all(), ({id}) => id));
     const recordsWait = queue.counts.pending > 0;
     const reply = await client.check({

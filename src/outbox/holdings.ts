@@ -3,11 +3,15 @@ import {
   digestOfIds,
   groupBy,
   messageGroupOf,
+  readingOf,
+  timeBetween,
   toInstant,
   type CheckRequest,
 } from '@dayhaul/core';
+import type {Clock} from '../device';
 import {MARKS, type RecordAddress} from '../storage/keys';
 import type {Namespace} from './namespace';
+import {readClock} from '../utils/readClock';
 
 /** A journey, or one day's messages. */
 export interface HeldGroup {
@@ -24,7 +28,10 @@ export interface Holdings {
 }
 
 /** Reads no row: the keys tell it all. */
-export function listHoldings({journal, queue}: Namespace): Holdings {
+export function listHoldings(
+  {journal, queue}: Namespace,
+  oldestMadeAt = Infinity,
+): Holdings {
   const all = journal.groups().flatMap(group => [...group.addresses]);
   const delivered = all.filter(
     ({id}) => journal.has(id) && queue.hasReachedServer(id),
@@ -43,7 +50,10 @@ export function listHoldings({journal, queue}: Namespace): Holdings {
     groups,
     summary: {
       waiting: queue.size,
-      waitingSince: oldestOf(all.filter(({id}) => queue.get(id))),
+      waitingSince: oldestOf(
+        all.filter(({id}) => queue.get(id)),
+        oldestMadeAt,
+      ),
       journeysFrom: oldestOf(all.filter(address => !isMessage(address))),
       messagesFrom: oldestOf(all.filter(isMessage)),
       digest: addDigests(groups.map(({digest}) => digest)),
@@ -51,11 +61,25 @@ export function listHoldings({journal, queue}: Namespace): Holdings {
   };
 }
 
+/** When the oldest waiting record was made, by the clock as it is set now. */
+export async function readOldestMadeAt(
+  {journal, queue}: Namespace,
+  clock: Clock,
+): Promise<number | undefined> {
+  const oldest = queue.all().next().value;
+  const [item] = await journal.read(oldest ? [oldest.id] : []);
+  const reading = readClock(clock);
+  return item && reading.now - timeBetween(readingOf(item), reading);
+}
+
 function isMessage({mark}: RecordAddress): boolean {
   return mark === MARKS.message;
 }
 
-function oldestOf(addresses: RecordAddress[]): string | null {
-  const oldest = addresses.reduce((min, {at}) => Math.min(min, at), Infinity);
+function oldestOf(
+  addresses: RecordAddress[],
+  latest = Infinity,
+): string | null {
+  const oldest = addresses.reduce((min, {at}) => Math.min(min, at), latest);
   return Number.isFinite(oldest) ? toInstant(oldest) : null;
 }

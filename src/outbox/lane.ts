@@ -42,6 +42,7 @@ export abstract class Lane {
   protected stall(setback: Setback): TryResult {
     if (setback.verdict === 'undelivered') {
       this.holdUp = setback.problem;
+      this.parts.onChange();
     } else if (!this.stopped) {
       this.parts.onSessionEnded();
     }

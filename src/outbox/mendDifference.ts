@@ -50,12 +50,13 @@ export async function mendDifference(
   }
   // All at once, so that they go in the order made.
   await queue.putBack(missing, 'pending');
+  parts.onChange();
   return (await mendPhotos(parts, found.lackingPhotos, whole)) ?? {whole};
 }
 
 /** Sends again the photos that the server lacks. Those of a record that is gone are gone too. */
 async function mendPhotos(
-  {client, journal, queue}: LaneParts,
+  {client, journal, queue, onChange}: LaneParts,
   lacking: CheckReply['lackingPhotos'],
   tookAll: boolean,
 ): Promise<Setback | undefined> {
@@ -64,6 +65,7 @@ async function mendPhotos(
     unsent.map(({recordId}) => recordId),
     'photos',
   );
+  onChange();
   for (const {photoId, recordId} of unsent) {
     if (tookAll && !journal.has(recordId)) {
       const answer = await client.reportLostPhoto(photoId, recordId);

@@ -4,6 +4,7 @@ import {
   findOpenJourney,
   isWorkRecord,
   mergeRecords,
+  recordsOf,
   type Journey,
   type WorkRecord,
 } from '@dayhaul/core';
@@ -37,6 +38,20 @@ export class OwnJourneys {
   /** Their journeys must be loaded first, since a part of one would replay wrongly. */
   merge(records: readonly WorkRecord[]): void {
     this.all = mergeRecords(this.all, records);
+  }
+
+  /** Puts records in the place of one, if its journey is loaded. */
+  replace(id: string, records: readonly WorkRecord[]): void {
+    const journey = this.all.find(({steps}) =>
+      steps.some(step => step.record.id === id),
+    );
+    if (journey) {
+      this.all = this.all.filter(other => other !== journey);
+      this.merge([
+        ...recordsOf(journey).filter(it => it.id !== id),
+        ...records,
+      ]);
+    }
   }
 
   /** What Home needs: the recent days, all since an open one, and the last for its odometer. */

@@ -141,11 +141,21 @@ export class Queue {
     }
   }
 
+  /** Takes in entries that belong before some that are here. */
+  insert(entries: Entry[]): void {
+    if (entries.length > 0) {
+      this.add(entries);
+      this.entries = new Map(
+        [...this.entries].sort(([, a], [, b]) => a.seq - b.seq),
+      );
+    }
+  }
+
   update(id: string, change: Partial<Entry>): void {
     const before = this.entries.get(id);
     if (before) {
       this.add([{...before, ...change}]);
-      this.disk.inTurn(() => this.persist(id)).catch(ignoreStorageFailure);
+      this.persist([id]);
     }
   }
 
@@ -164,17 +174,17 @@ export class Queue {
   /** Queues records, or only their photos, that the server has lost, each in its place. */
   putBack(ids: string[], state: 'pending' | 'photos'): Promise<void> {
     const putBackInTurn = async (): Promise<void> => {
-      const entries = ids
-        .filter(id => this.journal.has(id) && this.hasReachedServer(id))
-        .map(id => entryAt(id, this.journal.addressOf(id)))
-        .map((entry): Entry => ({...entry, state, refill: true}));
-      if (entries.length > 0) {
-        this.add(entries);
-        this.entries = new Map(
-          [...this.entries].sort(([, a], [, b]) => a.seq - b.seq),
-        );
-        await this.disk.write(this.rowsOf(entries));
-      }
+      const lost = ids.filter(
+        id => this.journal.has(id) && this.hasReachedServer(id),
+      );
+      this.insert(
+        lost.map(id => ({
+          ...entryAt(id, this.journal.addressOf(id)),
+          state,
+          refill: true,
+        })),
+      );
+      this.persist(lost);
     };
     return this.disk.inTurn(putBackInTurn).catch(ignoreStorageFailure);
   }
@@ -213,12 +223,17 @@ export class Queue {
     }
   }
 
-  // The entry is looked up when its turn comes, so a released one is not written back.
-  private async persist(id: string): Promise<void> {
-    const entry = this.entries.get(id);
-    if (entry && entry.state !== 'unreadable') {
-      await this.disk.write(this.rowsOf([entry]));
-    }
+  // The entries are looked up when their turn comes, so a released one is not written back.
+  private persist(ids: string[]): void {
+    const write = async (): Promise<void> => {
+      const entries = ids
+        .flatMap(id => this.entries.get(id) ?? [])
+        .filter(({state}) => state !== 'unreadable');
+      if (entries.length > 0) {
+        await this.disk.write(this.rowsOf(entries));
+      }
+    };
+    this.disk.inTurn(write).catch(ignoreStorageFailure);
   }
 
   private uncount(id: string): void {

@@ -4,9 +4,12 @@ import type {Answer} from './answers';
 import {asSetback, Lane, type LaneParts} from './lane';
 import {findPredecessor} from './predecessor';
 import type {Entry} from './queue';
+import {findReusedId, giveUpId, type ReusedId} from './reusedId';
 import {SendWindow} from './sendWindow';
 
-type Result = (Answer | {verdict: 'unreadable'}) & {hasPhotos?: boolean};
+type Result = (Answer | ReusedId | {verdict: 'unreadable'}) & {
+  hasPhotos?: boolean;
+};
 
 interface Flight {
   entry: Entry;
@@ -97,14 +100,11 @@ export class RecordLane extends Lane {
     if (!item || this.stopped) {
       return {verdict: 'unreadable'};
     }
-    return {
-      ...(await this.parts.client.deliver(
-        item,
-        {after, refill: entry.refill},
-        signal,
-      )),
-      hasPhotos: photoIdsOf(item).length > 0,
-    };
+    const extras = {after, refill: entry.refill};
+    const answer = await this.parts.client.deliver(item, extras, signal);
+    const reused =
+      answer.verdict === 'acknowledged' && findReusedId(item, answer.record);
+    return reused || {...answer, hasPhotos: photoIdsOf(item).length > 0};
   }
 
   private async predecessorOf(item: Item): Promise<string | undefined> {
@@ -152,6 +152,13 @@ export class RecordLane extends Lane {
       case 'unreadable':
         queue.update(id, {state: 'unreadable'});
         break;
+      case 'id_reused': {
+        const setback = await giveUpId(this.parts, result).catch(asSetback);
+        if (setback) {
+          return this.stall(setback);
+        }
+        break;
+      }
       case 'refused':
         // The supervisor's copy needs the photos too, so the item fails only once they have gone.
         queue.update(

@@ -108,6 +108,8 @@ test("after a rollback with the clock set back, numbers stay above the server's"
   rig.clock.jump(-DAY_MS);
   await rig.restart();
   await rig.record(message(ANA, 'Second'));
-  const [, first, second] = rig.server.itemsOf(ANA);
+  const [first, second] = rig.server
+    .itemsOf(ANA)
+    .filter(({kind}) => kind === 'message');
   expect(second.seq).toBeGreaterThan(first.seq);
 });

@@ -110,6 +110,7 @@ export class Rig {
   setNetwork(network: Answerer = this.server.answer): void {
     this.network = network;
     this.calls = [];
+    this.requests = [];
   }
 
   reconnect(network?: Answerer): Promise<void> {
