@@ -1,4 +1,4 @@
-import {setImmediate as promisesSettled} from 'node:timers/promises';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Cancel, Clock} from '../../src/device';
 
 export const START_TIME = Date.parse('2026-03-02T06:00:00Z');
@@ -6,6 +6,11 @@ export const START_TIME = Date.parse('2026-03-02T06:00:00Z');
 interface Timer {
   dueAt: number;
   task(): void;
+}
+
+/** Node runs a tick that a promise asked for once all promises have run, without a costly turn of the event loop. */
+function promisesSettled(): Promise<void> {
+  return new Promise(resolve => process.nextTick(resolve));
 }
 
 /** Time that passes only when a test says so, one timer after another. */
@@ -69,6 +74,7 @@ export class FakeClock implements Clock {
   /** Runs every timer due within `ms`. `atRest` is called between them, and stops time by returning true. */
   async advance(ms = 0, atRest?: () => boolean | void): Promise<void> {
     const end = this.elapsed + ms;
+    await nextTurn();
     for (;;) {
       await promisesSettled();
       if (this.realWork.length > 0) {

@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import {withoutNote, type Item} from '@dayhaul/core';
+import {groupBy, withoutNote, type Item} from '@dayhaul/core';
 import {largeJpegOf} from '../fakes/wire';
 import type {Holdings} from './backend';
 import {textOf} from './driver';
@@ -51,7 +51,7 @@ export async function auditRefill(world: World): Promise<void> {
     const stored = held.items.find(item => item.id === id);
     const lacking = [
       ...(stored || held.refusedIds.includes(id) ? [] : [id]),
-      ...(stored ? photoIds : []).filter(
+      ...(stored && !isOfLostInstall(world, made) ? photoIds : []).filter(
         it => phone.photoFiles.has(it) && !isPhotoAccountedFor(world, held, it),
       ),
     ];
@@ -73,23 +73,19 @@ export async function audit(world: World): Promise<void> {
 
   for (const userId of backend.userIds) {
     const held = await backend.holdingsOf(userId);
-    const forms = held.items.map(item => textOf(item) ?? item.id);
+    // Work that is started again after a rollback is a new stint, though its form is the same.
+    const forms = held.items
+      .filter(({id, kind}) => kind !== 'event' || !facts.outOfLine.has(id))
+      .map(item => textOf(item) ?? item.id);
     counts.doubled += forms.length - new Set(forms).size;
 
-    let newest = -1;
     for (const {id} of held.items) {
-      const made = facts.made.get(id);
-      const known = made?.userId === userId;
+      const known = facts.made.get(id)?.userId === userId;
       referee.demand(known, 'saved means on disk', 'was never saved', id);
-      // A refused record gives up its place so that the others can go, and so does one that was gone.
-      const keepsPlace =
-        !facts.refused.has(id) && !facts.beyondRecovery.has(id);
-      if (known && keepsPlace && made.place < newest) {
-        counts.outOfOrder++;
-        referee.demand(false, 'in order', 'was committed too late', id);
-      }
-      newest = Math.max(newest, made?.place ?? -1);
     }
+    groupBy(held.items, item => item.installId).forEach(items =>
+      auditOrder(world, items),
+    );
 
     for (const made of facts.madeBy(userId)) {
       if (!isWhole(world, held, made)) {
@@ -101,7 +97,34 @@ export async function audit(world: World): Promise<void> {
   referee.demand(!counts.doubled, 'exactly once', `${counts.doubled} doubled`);
 }
 
-function isWhole(world: World, held: Holdings, {id, photoIds}: Made): boolean {
+function auditOrder(
+  {counts, facts, luck, referee}: World,
+  items: Item[],
+): void {
+  // Offline, with its counter and its clock both set back, a phone has nothing to number by.
+  const bySeq = luck.clockWasSet && luck.reached.has('phone_lost_sent_record');
+  // A refused record gives up its place so that the others can go, and so does one that was gone.
+  const placeless = [facts.refused, facts.beyondRecovery, facts.outOfLine];
+  let newest = -1;
+  for (const {id, seq} of items) {
+    const place = bySeq ? seq : (facts.made.get(id)?.place ?? newest);
+    if (place < newest && !placeless.some(ids => ids.has(id))) {
+      counts.outOfOrder++;
+      referee.demand(false, 'in order', 'was committed too late', id);
+    }
+    newest = Math.max(newest, place);
+  }
+}
+
+/** A rollback that takes the install's id leaves, to the server, a lost phone that may hold more. */
+function isOfLostInstall({phone}: World, {userId, item}: Made): boolean {
+  return !phone.storage.rows
+    .get(`u/${userId}/counter`)
+    ?.includes(item.installId);
+}
+
+function isWhole(world: World, held: Holdings, made: Made): boolean {
+  const {id, photoIds} = made;
   const {beyondRecovery, handedOver} = world.facts;
   if (!held.items.some(item => item.id === id)) {
     return (
@@ -109,7 +132,10 @@ function isWhole(world: World, held: Holdings, {id, photoIds}: Made): boolean {
       (handedOver.has(id) && held.refusedIds.includes(id))
     );
   }
-  return photoIds.every(it => isPhotoAccountedFor(world, held, it));
+  return (
+    isOfLostInstall(world, made) ||
+    photoIds.every(it => isPhotoAccountedFor(world, held, it))
+  );
 }
 
 /** The server has it intact, or has been told truthfully that it will not come. */

@@ -83,9 +83,10 @@ export async function compareMinutes(
       dateIn('UTC', startedAt),
     ]),
   );
-  // A clock that is set may move a day to another date, but only a reboot can hide time that passed.
+  // A clock that is set may move a day to another date, but only a reboot or a rollback can hide time that passed.
   const worked =
-    luck.clockWasSet && luck.reached.has('reboot')
+    luck.clockWasSet &&
+    (luck.reached.has('reboot') || luck.reached.has('phone_lost_sent_record'))
       ? null
       : driver.timesheet.minutesOf(items, luck.clockWasSet ? dates : undefined);
 

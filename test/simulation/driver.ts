@@ -19,7 +19,9 @@ export function textOf({payload}: Item): string | undefined {
 
 /** Whoever holds the phone. They tap without waiting, and keep their own count of their hours. */
 export class Driver {
-  readonly timesheet = new Timesheet();
+  readonly timesheet = new Timesheet(
+    id => this.world.facts.made.get(id)!.formId,
+  );
   /** Each user's last form, as its draft would bring it back after a restart. */
   private readonly lastForms = new Map<string, Tap>();
   private textsTyped = 0;

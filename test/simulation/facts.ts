@@ -3,6 +3,8 @@ import {envelopeOf, type Call, type Reply} from '../fakes/wire';
 
 export interface Made {
   id: string;
+  /** Its id when it was saved, which it gives up if a lost record has that too. */
+  formId: string;
   userId: string;
   item: Item;
   /** When it really reached the disk. */
@@ -28,35 +30,21 @@ export class Facts {
   readonly lostPhotos = new Set<string>();
   /** Records and photos that, through no fault of the app's, neither end held at some time. */
   readonly beyondRecovery = new Set<string>();
+  /** A form saved again after a rollback lost its record, and the records that waited then. */
+  readonly outOfLine = new Set<string>();
   readonly handedOver = new Set<string>();
   readonly endedTokens = new Set<string>();
   private readonly unsettled = new Set<string>();
   /** Written, while the app still waits for the flush. */
   private readonly beingSaved = new Set<string>();
+  private readonly idsBySave = new Map<string, string>();
 
   noteWrite(rows: Record<string, string>, madeAt: number): void {
     for (const [recordKey, value] of Object.entries(rows)) {
       const [, userId, section] = recordKey.split('/');
-      if (section !== 'r') {
-        continue;
+      if (section === 'r') {
+        this.noteRecord({userId, recordKey, madeAt, item: JSON.parse(value)});
       }
-      const item: Item = JSON.parse(value);
-      const {id} = item;
-      if (!this.made.has(id)) {
-        this.unsettled.add(id);
-        this.beingSaved.add(id);
-      }
-      this.made.set(id, {
-        id,
-        userId,
-        madeAt,
-        place: this.made.size,
-        entryKey: `u/${userId}/o/${id}`,
-        photoIds: photoIdsOf(item),
-        ...this.made.get(id),
-        item,
-        recordKey,
-      });
     }
   }
 
@@ -129,5 +117,33 @@ export class Facts {
     return [id, ...photoIds].some(
       part => this.refused.has(part) || this.lostPhotos.has(part),
     );
+  }
+
+  private noteRecord(
+    row: Pick<Made, 'userId' | 'recordKey' | 'madeAt' | 'item'>,
+  ): void {
+    const {id, installId, seq, createdAt} = row.item;
+    const earlier = this.made.get(id);
+    const save = `${installId} ${seq} ${createdAt}`;
+    const formId = this.idsBySave.get(save) ?? id;
+    if (earlier && !this.idsBySave.has(save)) {
+      // The server takes it for the original, which also lets the next record pass those before.
+      [id, ...this.unsettled].forEach(it => this.outOfLine.add(it));
+    } else if (formId !== id) {
+      this.outOfLine.add(id);
+    } else if (!earlier) {
+      this.unsettled.add(id);
+      this.beingSaved.add(id);
+    }
+    this.idsBySave.set(save, formId);
+    this.made.set(id, {
+      ...row,
+      id,
+      formId,
+      madeAt: earlier?.madeAt ?? row.madeAt,
+      place: this.made.get(formId)?.place ?? this.made.size,
+      entryKey: `u/${row.userId}/o/${id}`,
+      photoIds: photoIdsOf(row.item),
+    });
   }
 }

@@ -1,4 +1,4 @@
-import {subjectOf, type Item} from '@dayhaul/core';
+import {recordsOf, subjectOf, type Item} from '@dayhaul/core';
 import {shallowEqual} from 'react-redux';
 import {selectJourneys} from '../../src/redux/selectors';
 import type {DiskCall, PhoneSession} from '../fakes/phone';
@@ -27,6 +27,7 @@ export type Check =
 export class Referee {
   /** The first breach of each check. */
   readonly breaches = new Map<Check, string>();
+  private readonly seen = new WeakSet<object>();
 
   constructor(private readonly world: World) {}
 
@@ -71,8 +72,12 @@ export class Referee {
   }
 
   sawScreen({userId, outbox, store}: PhoneSession): void {
-    const steps = selectJourneys(store.getState()).flatMap(it => it.steps);
-    const visible = [...steps.map(step => step.record), ...outbox.entries()];
+    const state = store.getState();
+    if (!this.isNew(state.outbox)) {
+      return;
+    }
+    const changed = selectJourneys(state).filter(it => this.isNew(it));
+    const visible = [...changed.flatMap(recordsOf), ...outbox.entries()];
     this.sawSaved(visible);
     visible.forEach(({id}) => this.demandOwner(id, userId));
     for (const made of this.world.facts.owedBy(userId)) {
@@ -143,11 +148,20 @@ export class Referee {
 
   /** Whatever was made before the time that the office is shown must have reached it. */
   private async checkOffice(token: string): Promise<void> {
-    const {backend, facts, luck} = this.world;
+    const {backend, clock, facts, luck} = this.world;
     // The server cannot tell a clock that is ahead from a call that was quick.
     const doubtMs = luck.clockWasSet ? LONGEST_DELAY_MS : 0;
     const upTo = (await readCompleteUpTo(backend, token)) - doubtMs;
-    for (const {id, madeAt} of facts.owedBy(subjectOf(token))) {
+    const owed = facts.owedBy(subjectOf(token));
+    const {bootId} = clock.uptime()!;
+    // Nor can a phone tell how its clock was set before a reboot.
+    if (
+      luck.clockWasSet &&
+      owed.some(it => it.item.uptime?.bootId !== bootId)
+    ) {
+      return;
+    }
+    for (const {id, madeAt} of owed) {
       this.demand(
         madeAt >= upTo || facts.stored.has(id) || facts.keptRefusals.has(id),
         'the company knows what it may be missing',
@@ -155,6 +169,10 @@ export class Referee {
         id,
       );
     }
+  }
+
+  private isNew(shown: object): boolean {
+    return !this.seen.has(shown) && Boolean(this.seen.add(shown));
   }
 
   private demandOwner(id: string, userId: string): void {

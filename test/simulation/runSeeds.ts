@@ -30,7 +30,9 @@ export async function runSeeds(
   const report: SeedsReport = {...noCounts(), failures: [], reached: {}};
   for (let seed = firstSeed; seed < firstSeed + count; seed++) {
     const replay = `Replay it: SEED=${seed} npx vitest run ${replayWith}`;
-    const run = await simulate(scenarioOf(seed), backend).catch(cause => {
+    const run = await withoutStacks(() =>
+      simulate(scenarioOf(seed), backend),
+    ).catch(cause => {
       throw new Error(`Seed ${seed} threw. ${replay}`, {cause});
     });
     for (const name of Object.keys(run.counts) as (keyof Counts)[]) {
@@ -69,6 +71,13 @@ export async function replaySeed(
   if (errorInstance) {
     throw errorInstance;
   }
+}
+
+/** Every failed call makes several errors, and their stacks are a tenth of a run. A replay has them. */
+function withoutStacks(work: () => Promise<Run>): Promise<Run> {
+  const {stackTraceLimit} = Error;
+  Error.stackTraceLimit = 0;
+  return work().finally(() => (Error.stackTraceLimit = stackTraceLimit));
 }
 
 function describeBreaches({breaches}: Run): string {

@@ -42,6 +42,9 @@ export class Timesheet {
   /** By what the phone's clock read. */
   private readonly notes = new Map<number, Note[]>();
 
+  /** `formIdOf` gives the id that a record had when it was saved. */
+  constructor(private readonly formIdOf: (id: string) => string) {}
+
   note(tap: Tap, clock: FakeClock): void {
     const earlier = this.notes.get(clock.now()) ?? [];
     this.notes.set(clock.now(), [...earlier, {tap, at: clock.trueNow()}]);
@@ -122,7 +125,7 @@ export class Timesheet {
     return events
       .flatMap(({id, seq, createdAt, payload}) => {
         const notes = this.notes.get(Date.parse(createdAt)) ?? [];
-        const own = notes.find(({tap}) => tap.id === id);
+        const own = notes.find(({tap}) => tap.id === this.formIdOf(id));
         // A switch of activity first ends the one that runs, in a record that may survive alone.
         const unasked = payload.type === 'working' ? 'work' : null;
         const doing = own ? meaningOf(own.tap) : unasked;

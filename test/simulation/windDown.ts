@@ -13,7 +13,7 @@ const MOST_OPEN_DAYS = 20;
 
 /** Stops the faults, and lets each driver drain their queue, end their day and log out. */
 export async function windDown(world: World): Promise<void> {
-  const {backend, clock, luck, network, phone} = world;
+  const {backend, clock, facts, luck, network, phone} = world;
   luck.log('the faults stop');
   luck.faultsStopped = true;
   network.hasSignal = true;
@@ -33,7 +33,7 @@ export async function windDown(world: World): Promise<void> {
   }
 
   clock.jump(clock.trueNow() - clock.now());
-  for (const userId of backend.userIds) {
+  for (const userId of backend.userIds.filter(id => facts.madeBy(id).length)) {
     await finishUp(world, userId);
   }
 }

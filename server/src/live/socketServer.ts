@@ -6,7 +6,6 @@ import {
 } from '@dayhaul/core';
 import {createAdapter} from '@socket.io/postgres-adapter';
 import type {FastifyInstance} from 'fastify';
-import type pg from 'pg';
 import {Server, type Socket} from 'socket.io';
 import {createPool} from '../database/pool';
 import {withOneListener} from './adapterPool';
