@@ -8,7 +8,7 @@ import {
   type TokenReply,
 } from '@dayhaul/core';
 import {sql, type RawBuilder} from 'kysely';
-import type {Operand, Queries} from '../database/open';
+import type {Queries} from '../database/open';
 import {digest} from '../digest';
 import {accountInactive, sessionEnded} from '../http/errors';
 import type {Services} from '../services';
@@ -57,7 +57,7 @@ export async function startSession(
 }
 
 /** Finds a token's holder, whom `admit` must then let in. */
-export function callerQuery(tokenHash: Operand): RawBuilder<Caller> {
+function callerQuery(tokenHash: string): RawBuilder<Caller> {
   return sql`
     select u.id, u.company_id as "companyId", u.role, u.full_name as "fullName",
       u.email, u.active, u.deactivated_at as "deactivatedAt",

@@ -14,9 +14,6 @@ export const DEFAULT_POOL_SIZE = 10;
 /** The database, or a transaction on it. */
 export type Queries = Kysely<Tables>;
 
-/** A value, or the SQL that gives it. */
-export type Operand = string | null | RawBuilder<unknown>;
-
 export class Database extends Kysely<Tables> {
   readonly url: string;
   readonly pool: pg.Pool;
