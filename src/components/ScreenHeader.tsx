@@ -1,7 +1,16 @@
-import type {ReactElement, ReactNode} from 'react';
+import {
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {KeepToastsBelowContext} from '../context/ToastContext';
 import {size, space} from '../theme';
+import {useTopOffset} from './ConnectionPill';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -20,8 +29,15 @@ export function ScreenHeader({
   right,
 }: ScreenHeaderProps): ReactElement {
   const {t} = useTranslation();
+  const keepToastsBelow = useContext(KeepToastsBelowContext);
+  const [height, setHeight] = useState(0);
+  const bottom = useTopOffset() + useSafeAreaInsets().top + height;
+  useEffect(() => keepToastsBelow?.(bottom), [keepToastsBelow, bottom]);
+
   return (
-    <View style={styles.header}>
+    <View
+      style={styles.header}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       {onBack && (
         <IconButton
           icon="chevron-back"

@@ -17,13 +17,17 @@ export interface ToastProps {
   message: string;
 }
 
-export function Toast({kind, message}: ToastProps): ReactElement {
+export function Toast({
+  kind,
+  message,
+  below,
+}: ToastProps & {below: number}): ReactElement {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const {icon, tone} = LOOKS[kind];
   return (
-    <View style={[styles.layer, {top: top + space.sm}]}>
-      <Appear fromY={-space.xxl} role="status" style={styles.pill}>
+    <View style={[styles.layer, {top: Math.max(top, below) + space.sm}]}>
+      <Appear fromY={-space.sm} role="status" style={styles.pill}>
         {/* The pill is dark in both themes. */}
         <Icon name={icon} style={{color: darkTheme.colors[tone]}} />
         <Text color="white" weight="semiBold" style={styles.message}>

@@ -1,4 +1,5 @@
 import {
+  useCallback,
   useEffect,
   useMemo,
   useState,
@@ -6,7 +7,11 @@ import {
   type ReactElement,
 } from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {ToastContext, type Toaster} from '../context/ToastContext';
+import {
+  KeepToastsBelowContext,
+  ToastContext,
+  type Toaster,
+} from '../context/ToastContext';
 import {Toast, type ToastProps} from './Toast';
 
 const BASE_MS = 2000;
@@ -14,6 +19,15 @@ const READING_MS_PER_CHARACTER = 50;
 
 export function ToastProvider({children}: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<ToastProps | null>(null);
+  const [headers, setHeaders] = useState<{bottom: number}[]>([]);
+
+  const keepBelow = useCallback((bottom: number) => {
+    const header = {bottom};
+    setHeaders(all => [...all, header]);
+    return () => setHeaders(all => all.filter(other => other !== header));
+  }, []);
+  // A toast outlasts its screen, so it clears the header of every screen in the stack.
+  const below = Math.max(0, ...headers.map(({bottom}) => bottom));
 
   const toaster = useMemo<Toaster>(
     () => ({
@@ -37,8 +51,10 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={toaster}>
-      {children}
-      {toast && <Toast key={toast.message} {...toast} />}
+      <KeepToastsBelowContext value={keepBelow}>
+        {children}
+      </KeepToastsBelowContext>
+      {toast && <Toast key={toast.message} {...toast} below={below} />}
     </ToastContext>
   );
 }
