@@ -13,7 +13,7 @@ import {matchesSearch} from '../../i18n/matchesSearch';
 import {selectOutboxStatus} from '../../redux/selectors';
 import {space} from '../../theme';
 import {SyncBadge} from '../Sync/SyncBadge';
-import {DriverCard} from './components/DriverCard';
+import {DriverRow} from './components/DriverRow';
 import {LiveList} from './components/LiveList';
 
 const keyOf = (driver: BoardDriver): string => driver.driverId;
@@ -40,7 +40,7 @@ export function BoardScreen(): ReactElement {
     [drivers, search],
   );
   const renderDriver = useCallback<ListRenderItem<BoardDriver>>(
-    ({item}) => <DriverCard driver={item} now={now} />,
+    ({item}) => <DriverRow driver={item} now={now} />,
     [now],
   );
   const active = drivers?.filter(driver => driver.active) ?? [];
