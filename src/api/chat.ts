@@ -3,6 +3,7 @@ import {
   type MarkRead,
   type Message,
   type MessagesReply,
+  type ReadReceipt,
 } from '@dayhaul/core';
 import type {AxiosInstance} from 'axios';
 import type {ChatSocket} from '../socket/chatSocket';
@@ -29,10 +30,12 @@ export async function sendReadMark(
   http: AxiosInstance,
   socket: ChatSocket,
   mark: MarkRead,
-): Promise<void> {
+): Promise<ReadReceipt> {
   try {
-    markReadSchema.parse(await socket.markRead(mark, SOCKET_TIMEOUT_MS));
+    const answer = await socket.markRead(mark, SOCKET_TIMEOUT_MS);
+    markReadSchema.parse(answer);
+    return answer as ReadReceipt;
   } catch {
-    await http.post('/messages/read', mark);
+    return (await http.post<ReadReceipt>('/messages/read', mark)).data;
   }
 }

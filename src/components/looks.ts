@@ -7,9 +7,9 @@ export interface Look {
   tone: Tone;
 }
 
-/** How each work state, timeline entry and outbox item is drawn, and overtime, on every screen. */
+/** How each work state, timeline entry and outbox item is drawn, and overtime and adjustments, on every screen. */
 export const LOOKS: Record<
-  WorkState | EntryType | ItemKind | 'overtime',
+  WorkState | EntryType | ItemKind | 'overtime' | 'adjustment',
   Look
 > = {
   off: {icon: 'power', tone: 'neutral'},
@@ -31,5 +31,6 @@ export const LOOKS: Record<
   event: {icon: 'time', tone: 'neutral'},
   message: {icon: 'chatbubble', tone: 'blue'},
   overtime: {icon: 'trending-up', tone: 'green'},
+  adjustment: {icon: 'timer', tone: 'blue'},
   logout: {icon: 'log-out', tone: 'neutral'},
 };

@@ -7,6 +7,7 @@ import {
   type Names,
 } from '@dayhaul/core';
 import {i18n} from '.';
+import {describeMessage} from './describeAdjustment';
 import {formatKm} from './format';
 
 export interface ItemWords {
@@ -40,7 +41,10 @@ export function describeItem(
         detail: names?.sites.find(({id}) => id === payload.siteId)?.name,
       };
     case 'message':
-      return {...plain, detail: payload.body || i18n.t('sync.item.photo')};
+      return {
+        ...plain,
+        detail: describeMessage(payload) || i18n.t('sync.item.photo'),
+      };
     case 'logout':
       return plain;
   }

@@ -8,6 +8,7 @@ import {
   selectOutboxStatus,
 } from '../redux/selectors';
 import {HoursScreen} from '../screens/Hours/HoursScreen';
+import {AdjustmentScreen} from '../screens/Adjustment/AdjustmentScreen';
 import {ChecklistScreen} from '../screens/Checklist/ChecklistScreen';
 import {DriverChatScreen} from '../screens/Chat/DriverChatScreen';
 import {EarlierEndScreen} from '../screens/EarlierEnd/EarlierEndScreen';
@@ -89,6 +90,7 @@ function SessionScreens(): ReactElement {
           <Stack.Group>
             <Stack.Screen name="SupervisorTabs" component={SupervisorTabs} />
             <Stack.Screen name="DriverChat" component={DriverChatScreen} />
+            <Stack.Screen name="Adjustment" component={AdjustmentScreen} />
             <Stack.Screen name="Phones" component={PhonesScreen} />
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="Vehicle" component={VehicleScreen} />

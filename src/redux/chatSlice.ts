@@ -8,6 +8,7 @@ import {
 } from '@reduxjs/toolkit';
 import {
   EMPTY_THREAD,
+  restartedFrom,
   unseenBy,
   withPlaced,
   withRead,
@@ -64,7 +65,7 @@ export const chatSlice = createSlice({
     caughtUp: onThread<{run: Message[]; placedIds: string[]; afresh: boolean}>(
       (thread, {run, placedIds, afresh}) => ({
         thread: withPlaced(
-          withRun(afresh ? EMPTY_THREAD : thread, run),
+          afresh ? restartedFrom(run, thread) : withRun(thread, run),
           placedIds,
         ),
         known: true,
@@ -75,11 +76,9 @@ export const chatSlice = createSlice({
     received: onThread<{run: Message[]}>((thread, {run}) => ({
       thread: withRun(thread, run),
     })),
-    read: onThread<Pick<ReadReceipt, 'readBy' | 'position'>>(
-      (thread, {readBy, position}) => ({
-        thread: withRead(thread, readBy, position),
-      }),
-    ),
+    read: onThread<ReadReceipt>((thread, {readBy, position}) => ({
+      thread: withRead(thread, readBy, position),
+    })),
     seen: onThread<{position: number}>((thread, {position}) => ({
       thread: {...thread, seenUpTo: position},
     })),

@@ -12,8 +12,13 @@ import {
 import {api, isRefetch} from '../api/api';
 import {toErrorBody} from '../api/http';
 import {StorageFailed} from '../storage/disk';
+import {adjustmentsLearned} from './adjustmentsSlice';
 import {datesFetched} from './fetchedDatesSlice';
-import {selectIsUser, selectJourneysOf} from './journeySelectors';
+import {
+  selectAdjustmentsOf,
+  selectIsUser,
+  selectJourneysOf,
+} from './journeySelectors';
 import {recordsFetched} from './otherDrivers';
 import {namesLearned} from './profileSlice';
 import {selectOutboxEntry, selectTimezone} from './selectors';
@@ -30,9 +35,9 @@ export interface HistoryRequest {
   range?: Period;
 }
 
-/** What the server says about the dates. Their records go to the driver's journeys instead. */
+/** What the server says about the dates. Their records and adjustments go to the store instead. */
 export type HistoryReply = Partial<
-  Omit<TimelineReply & SummaryReply, 'records' | 'neighbours'>
+  Omit<TimelineReply & SummaryReply, 'records' | 'neighbours' | 'adjustments'>
 >;
 
 export function datesOf({date, range}: HistoryRequest): string[] {
@@ -57,11 +62,20 @@ export function loadHistory(
     }
 
     const held = fingerprintsBetween(getState(), driverId, from, to);
+    // Taken before the call, since its answer may be older than an adjustment that comes meanwhile.
+    const replacing = selectAdjustmentsOf(getState(), driverId).filter(
+      ({position, adjustment}) => position && dates.includes(adjustment.date),
+    );
     const {data} = await http.get<Partial<TimelineReply & SummaryReply>>(
       range ? '/summary' : '/timeline',
       {params: {...request, held: held.join() || 'none'}, waitsForOutbox},
     );
-    const {records: ofDates = [], neighbours = [], ...reply} = data;
+    const {
+      records: ofDates = [],
+      neighbours = [],
+      adjustments = [],
+      ...reply
+    } = data;
     const records = [...ofDates, ...neighbours];
     if (reply.names) {
       dispatch(namesLearned(reply.names));
@@ -74,6 +88,7 @@ export function loadHistory(
     } else {
       dispatch(recordsFetched({driverId, records}));
     }
+    dispatch(adjustmentsLearned({messages: adjustments, replacing}));
     return reply;
   };
 }

@@ -4,10 +4,12 @@ import {
   journeysSince,
   startOfDate,
   summarise,
+  type Adjustment,
   type DateTotals,
   type Journey,
 } from '@dayhaul/core';
 import {createSelector} from '@reduxjs/toolkit';
+import type {HeldAdjustment} from './adjustmentsSlice';
 import {selectJourneys, selectTimezone} from './selectors';
 import type {RootState} from './store';
 
@@ -36,16 +38,38 @@ export function selectCurrentDate(
   return currentDate(current, selectTimezone(state), now);
 }
 
-/** Gives the minutes of a driver's dates. No screen works them out in any other way. */
+/** In the order written. */
+export const selectAdjustmentsOf = createSelector(
+  (state: RootState) => state.adjustments,
+  (_: RootState, driverId: string | undefined) => driverId,
+  ({onServer, unsent}, driverId): HeldAdjustment[] =>
+    unsent
+      .filter(({id}) => !onServer.some(held => held.id === id))
+      .concat(onServer)
+      .filter(held => held.driverId === driverId)
+      .sort((a, b) => Date.parse(a.sentAt) - Date.parse(b.sentAt)),
+);
+
+/** Gives the minutes of a driver's dates, with a `planned` adjustment if there is one. No screen works them out in any other way. */
 export const selectTotalsOf = createSelector(
   selectJourneysOf,
+  selectAdjustmentsOf,
   selectTimezone,
   (state: RootState) => state.profile.me?.standardChanges,
-  (journeys, timezone, standardChanges = []) =>
-    (dates: readonly string[], now: number): DateTotals[] =>
+  (journeys, made, timezone, standardChanges = []) =>
+    (
+      dates: readonly string[],
+      now: number,
+      planned?: Adjustment,
+    ): DateTotals[] =>
       summarise(
         dates,
         journeysSince(journeys, startOfDate(timezone, dates[0])),
-        {timezone, standardChanges, now},
+        {
+          timezone,
+          standardChanges,
+          now,
+          adjustments: planned ? [...made, {adjustment: planned}] : made,
+        },
       ),
 );

@@ -14,6 +14,7 @@ import {api, type ApiExtra} from '../api/api';
 import type {Cancel, Logger} from '../device';
 import type {Outbox} from '../outbox';
 import type {StoredValues} from '../storage/storedValues';
+import {adjustmentsSchema, adjustmentsSlice} from './adjustmentsSlice';
 import {chatSlice} from './chatSlice';
 import {fetchedDatesSchema, fetchedDatesSlice} from './fetchedDatesSlice';
 import {locationSlice} from './locationSlice';
@@ -27,10 +28,12 @@ import {
 } from './persistence';
 import {storedProfileSchema} from './profileSchema';
 import {profileSlice} from './profileSlice';
+import {readMarksSchema, readMarksSlice} from './readMarksSlice';
 import {settingsSchema, settingsSlice} from './settingsSlice';
 import {workdaySchema, workdaySlice} from './workdaySlice';
 
 const reducers = {
+  adjustments: adjustmentsSlice.reducer,
   api: api.reducer,
   chat: chatSlice.reducer,
   fetchedDates: fetchedDatesSlice.reducer,
@@ -38,6 +41,7 @@ const reducers = {
   otherDrivers: otherDriversReducer,
   outbox: outboxReducer,
   profile: profileSlice.reducer,
+  readMarks: readMarksSlice.reducer,
   settings: settingsSlice.reducer,
   workday: workdaySlice.reducer,
 };
@@ -87,6 +91,16 @@ export async function openStore(
         'cache/workday',
         workdaySchema,
         reducers.workday,
+      ),
+      adjustments: await slices.persist(
+        'cache/adjustments',
+        adjustmentsSchema,
+        reducers.adjustments,
+      ),
+      readMarks: await slices.persist(
+        'cache/readMarks',
+        readMarksSchema,
+        reducers.readMarks,
       ),
       fetchedDates: await slices.persist(
         'cache/fetchedDates',

@@ -26,6 +26,10 @@ export const EMPTY_THREAD: Thread = {
 
 const MESSAGES_STORED = 100;
 
+export function keyOf({senderId, id}: Pick<Line, 'senderId' | 'id'>): string {
+  return `${senderId}/${id}`;
+}
+
 /** The side that a message is for. */
 export function readerOf({senderId, driverId}: Line): Side {
   return senderId === driverId ? 'company' : 'driver';
@@ -81,13 +85,42 @@ export function withPlaced(thread: Thread, ids: string[]): Thread {
     : thread;
 }
 
-/** Whether the server's newest page denies what was held, as after a restore from a backup. */
-export function contradicts(newest: Message[], held: Message[]): boolean {
-  const first = held[0]?.position ?? 0;
+/**
+ * Whether the server's newest run denies what was held, as after a restore from a backup.
+ * A refilled message can get its old position again, but never its old time of arrival.
+ */
+export function contradicts(
+  newest: Message[],
+  {messages, readUpTo}: Thread,
+): boolean {
+  const first = messages[0]?.position ?? 0;
   return (
-    lastPosition(newest) < lastPosition(held) ||
-    newest.some(({id, position}) => (held[position - first]?.id ?? id) !== id)
+    lastPosition(newest) <
+      Math.max(lastPosition(messages), ...Object.values(readUpTo)) ||
+    newest.some(message => {
+      const {id, position, receivedAt, readAt} = message;
+      const held = messages[position - first] ?? message;
+      const unreadAgain = !readAt && position <= readUpTo[readerOf(message)];
+      return held.id !== id || held.receivedAt !== receivedAt || unreadAgain;
+    })
   );
+}
+
+/** A thread of the run alone. Its positions may have been used before, so what the user has seen goes by the message. */
+export function restartedFrom(
+  run: Message[],
+  {messages, seenUpTo}: Thread,
+): Thread {
+  const seen = new Set(
+    messages.filter(({position}) => position <= seenUpTo).map(keyOf),
+  );
+  const firstNew = run.findIndex(
+    message => !message.readAt && !seen.has(keyOf(message)),
+  );
+  const stillSeen = run
+    .slice(0, firstNew < 0 ? run.length : firstNew)
+    .filter(message => !message.readAt);
+  return {...withRun(EMPTY_THREAD, run), seenUpTo: lastPosition(stillSeen)};
 }
 
 export function unseenBy(side: Side, thread: Thread): Message[] {
@@ -109,29 +142,40 @@ export function toStored(thread: Thread, userId: string): Thread {
   };
 }
 
+/** One of the user's own messages, before the server has shown it. */
+export function lineOf(
+  {id, createdAt, payload}: ItemOf<'message'>,
+  userId: string,
+): Line {
+  return {
+    ...payload,
+    id,
+    position: null,
+    senderId: userId,
+    senderName: '',
+    photoId: payload.photoId ?? null,
+    sentAt: createdAt,
+    receivedAt: createdAt,
+    readAt: null,
+  };
+}
+
 /** The server's messages in its order, then the user's own that it has not shown yet. */
 export function linesOf(
   {messages, placedIds}: Pick<Thread, 'messages' | 'placedIds'>,
   own: ItemOf<'message'>[],
   userId: string,
 ): Line[] {
+  // Nothing lies before the first message, so one that is not in such a run was lost, and will go again.
+  const hasEarlier = messages[0]?.position > 1;
   const placed = new Set([
-    ...placedIds,
+    ...(hasEarlier ? placedIds : []),
     ...messages.filter(({senderId}) => senderId === userId).map(({id}) => id),
   ]);
-  const lastReceivedAt = messages.at(-1)?.receivedAt ?? '';
+  const receivedAt = messages.at(-1)?.receivedAt ?? '';
   const unplaced = own
     .filter(({id}) => !placed.has(id))
-    .map(({id, createdAt, payload}) => ({
-      ...payload,
-      id,
-      position: null,
-      senderId: userId,
-      senderName: '',
-      photoId: payload.photoId ?? null,
-      sentAt: createdAt,
-      receivedAt: createdAt > lastReceivedAt ? createdAt : lastReceivedAt,
-      readAt: null,
-    }));
+    .map(item => lineOf(item, userId))
+    .map(line => (line.sentAt > receivedAt ? line : {...line, receivedAt}));
   return [...messages, ...unplaced];
 }

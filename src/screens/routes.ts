@@ -37,6 +37,7 @@ export type RootRoutes = SetupRoutes & {
 
   SupervisorTabs: NavigatorScreenParams<SupervisorTabRoutes> | undefined;
   DriverChat: WatchedDriver;
+  Adjustment: {driver: WatchedDriver; date?: string};
   Phones: WatchedDriver;
 };
 

@@ -1,11 +1,18 @@
-import {ACTIVITIES, type BoardDriver, type Message} from '@dayhaul/core';
+import {
+  ACTIVITIES,
+  type BoardDriver,
+  type Message,
+  type ReadReceipt,
+} from '@dayhaul/core';
+import {addListener} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {boardApi, selectBoard} from '../api/board';
 import type {Cancel} from '../device';
 import {selectUnreadCount} from '../redux/boardSelectors';
+import {threadActions} from '../redux/chatSlice';
 import {readerOf} from '../redux/thread';
 import type {Session} from '../session/session';
-import {announce} from './chat/announce';
+import {announceBoard} from './chat/announceBoard';
 import {pollWithoutSocket} from './pollWithoutSocket';
 import {startFromCache} from './startFromCache';
 import {watch} from './watch';
@@ -46,7 +53,7 @@ export function followBoard(session: Session): Cancel {
       store.dispatch(endpoints.board.initiate(undefined, {forceRefetch: true}))
         .unsubscribe,
       ...keepCopy(session),
-      announceMessages(session),
+      announceBoard(session),
       ...listen(session),
     ];
   });
@@ -116,6 +123,15 @@ function listen(session: Session): Cancel[] {
     }
   }
 
+  function countRead({driverId, readBy, unread}: ReadReceipt): void {
+    if (readBy === 'company') {
+      update(driverId, ({lastUnread}) => ({
+        unread,
+        lastUnread: unread > 0 ? lastUnread : null,
+      }));
+    }
+  }
+
   return [
     // Unlike `onOnline`, this also repeats a call that is on its way, which may have missed events.
     socket.on('connect', refetch),
@@ -125,39 +141,21 @@ function listen(session: Session): Cancel[] {
         countUnread(message);
       }
     }),
-    socket.on('message:read', ({driverId, readBy, unread}) => {
-      if (readBy === 'company') {
-        update(driverId, ({lastUnread}) => ({
-          unread,
-          lastUnread: unread > 0 ? lastUnread : null,
-        }));
-      }
-    }),
+    socket.on('message:read', countRead),
+    // Without a socket, the answer to this phone's own mark is the only receipt.
+    store.dispatch(
+      addListener({
+        actionCreator: threadActions.read,
+        effect({payload}) {
+          if (socket.connectionId() === null) {
+            countRead(payload);
+          }
+        },
+      }),
+    ),
     socket.on('review:changed', () => {
       store.dispatch(util.invalidateTags(['Reviews']));
     }),
     pollWithoutSocket(session, refetch),
   ];
-}
-
-/** Goes by the board's counts, so that it also covers what the socket missed. */
-function announceMessages({device, store}: Session): Cancel {
-  let before: Map<string, number> | undefined;
-  return watch(
-    store,
-    state => selectBoard(state).data,
-    drivers => {
-      for (const {driverId, fullName, unread, lastUnread} of drivers ?? []) {
-        if (before && unread > (before.get(driverId) ?? 0)) {
-          announce(device, {
-            driverId,
-            senderName: fullName,
-            body: lastUnread?.body ?? '',
-          });
-        }
-      }
-      before =
-        drivers && new Map(drivers.map(row => [row.driverId, row.unread]));
-    },
-  );
 }

@@ -2,9 +2,11 @@ import type {Cancel} from '../device';
 import type {Session} from '../session/session';
 import {cancelAll} from '../utils/cancelAll';
 import {followOwnThread} from './chat/followOwnThread';
+import {reportReading} from './chat/reportReading';
 import {followBoard} from './followBoard';
 import {followCompany} from './followCompany';
 import {followPhoneClock} from './followPhoneClock';
+import {followUnsentAdjustments} from './followUnsentAdjustments';
 import {keepRunningWhileSending} from './keepRunningWhileSending';
 import {reportStorageLoss} from './reportStorageLoss';
 import {followHistory} from './followHistory';
@@ -25,6 +27,7 @@ const SERVICES = {
     syncOnReconnect,
     followHistory,
     followCompany,
+    reportReading,
   ],
   driver: [
     trackLocation,
@@ -34,7 +37,7 @@ const SERVICES = {
     followOwnThread,
     reportStorageLoss,
   ],
-  supervisor: [followBoard, reportStorageLoss],
+  supervisor: [followBoard, followUnsentAdjustments, reportStorageLoss],
 };
 
 /** A role's services wait until the profile has come. */

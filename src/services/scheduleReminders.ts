@@ -4,6 +4,8 @@ import {z} from 'zod';
 import type {Cancel} from '../device';
 import {describeNotice} from '../i18n/describeNotice';
 import type {StoredValueKey} from '../storage/storedValues';
+import type {HeldAdjustment} from '../redux/adjustmentsSlice';
+import {selectAdjustmentsOf} from '../redux/journeySelectors';
 import {selectJourneys, selectOpenJourney} from '../redux/selectors';
 import type {RootState} from '../redux/store';
 import {clockWasSet} from '../redux/workdaySlice';
@@ -18,17 +20,22 @@ const cacheSchema = z.array(
   z.object({kind: z.enum(KINDS), key: z.string(), at: z.number()}),
 );
 
+const selectOwnAdjustments = (state: RootState): HeldAdjustment[] =>
+  selectAdjustmentsOf(state, state.profile.me?.profile.id);
+
 /** The reminders that the driver wants, whether still to come or already due. */
 export const selectRemindersAt = createSelector(
   selectJourneys,
+  selectOwnAdjustments,
   (state: RootState) => state.profile.me,
   (state: RootState) => state.settings.remindersOn,
-  (journeys, me, remindersOn) =>
+  (journeys, adjustments, me, remindersOn) =>
     (now: number): Reminder[] =>
       me && remindersOn
         ? planReminders(journeys, me.workRule, {
             timezone: me.company.timezone,
             standardChanges: me.standardChanges,
+            adjustments,
             now,
           })
         : [],
@@ -38,6 +45,7 @@ export const selectRemindersAt = createSelector(
 const selectPlanInputs = (state: RootState): unknown[] => [
   state.profile.me,
   state.settings.remindersOn,
+  state.adjustments,
   ...selectJourneys(state).map(journey => journey.stints),
 ];
 

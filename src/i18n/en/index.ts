@@ -1,4 +1,5 @@
 export {actions} from './actions';
+export {adjustment} from './adjustment';
 export {auth} from './auth';
 export {bind} from './bind';
 export {board} from './board';

@@ -10,6 +10,7 @@ import {useNow} from '../../hooks/useNow';
 import {usePermission} from '../../hooks/usePermission';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {matchesSearch} from '../../i18n/matchesSearch';
+import {selectDrivers} from '../../redux/boardSelectors';
 import {selectOutboxStatus} from '../../redux/selectors';
 import {space} from '../../theme';
 import {SyncBadge} from '../Sync/SyncBadge';
@@ -24,7 +25,8 @@ export function BoardScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const {data: drivers, error} = useAppSelector(selectBoard);
+  const drivers = useAppSelector(selectDrivers);
+  const {error} = useAppSelector(selectBoard);
   const waiting = useAppSelector(
     state => selectOutboxStatus(state).waiting > 0,
   );

@@ -1,10 +1,10 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {selectBoard} from '../../api/board';
 import {IconButton, Screen} from '../../components';
 import {useSession} from '../../context/SessionContext';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RootScreenProps} from '../routes';
+import {selectDriver} from '../../redux/boardSelectors';
 import {followThread} from '../../services/chat/followThread';
 import {Conversation} from './components/Conversation';
 
@@ -15,9 +15,7 @@ export function DriverChatScreen({
   const {t} = useTranslation();
   const session = useSession();
   const {driverId, fullName} = driver;
-  const live = useAppSelector(state =>
-    selectBoard(state).data?.find(row => row.driverId === driverId),
-  );
+  const live = useAppSelector(state => selectDriver(state, driverId));
 
   useEffect(() => followThread(session, driverId), [session, driverId]);
 
@@ -44,7 +42,11 @@ export function DriverChatScreen({
           onPress={() => navigation.navigate('DateTimeline', {driver})}
         />
       }>
-      <Conversation key={driverId} driverId={driverId} />
+      <Conversation
+        key={driverId}
+        driverId={driverId}
+        onAdjustHours={() => navigation.navigate('Adjustment', {driver})}
+      />
     </Screen>
   );
 }

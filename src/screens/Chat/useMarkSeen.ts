@@ -1,22 +1,49 @@
+import type {Message} from '@dayhaul/core';
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useSyncExternalStore} from 'react';
+import type {FlashListProps, FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, useSyncExternalStore, type RefObject} from 'react';
 import {useSession} from '../../context/SessionContext';
 import {threadActions} from '../../redux/chatSlice';
-import {sideOf, unseenBy, type Thread} from '../../redux/thread';
+import type {Line} from '../../redux/thread';
 
-/** A message counts as read only while its thread is in front of the user. */
-export function useMarkSeen(driverId: string, thread: Thread): void {
-  const {device, store, userId} = useSession();
-  const focused = useIsFocused();
+/** Most of the message shows, or, if it is too long for that, it fills half of the list. */
+const IN_VIEW = [
+  {itemVisiblePercentThreshold: 60},
+  {viewAreaCoveragePercentThreshold: 50},
+];
+
+/** A message counts as read once it has been in view, with its thread in front of the user. The list takes the result. */
+export function useMarkSeen(
+  list: RefObject<FlashListRef<Line> | null>,
+  unseen: Message[],
+): FlashListProps<Line>['viewabilityConfigCallbackPairs'] {
+  const {device, store} = useSession();
   const inForeground = useSyncExternalStore(
     device.lifecycle.subscribe,
     device.lifecycle.isInForeground,
   );
-  const position = unseenBy(sideOf(userId, driverId), thread).at(-1)?.position;
+  const looking = useIsFocused() && inForeground;
+  const newest = unseen.at(-1);
+  const laidOut = useRef(false);
 
+  // The list speaks up only when other rows come into view. Asked before its layout, it throws.
   useEffect(() => {
-    if (position && focused && inForeground) {
-      store.dispatch(threadActions.seen({driverId, position}));
+    if (looking && newest && laidOut.current) {
+      list.current?.recomputeViewableItems();
     }
-  }, [store, driverId, position, focused, inForeground]);
+  }, [list, looking, newest]);
+
+  return IN_VIEW.map(viewabilityConfig => ({
+    viewabilityConfig,
+    onViewableItemsChanged({viewableItems}) {
+      laidOut.current = true;
+      const seen = unseen
+        .filter(message => viewableItems.some(({item}) => item === message))
+        .at(-1);
+      if (looking && seen) {
+        const {driverId, position} = seen;
+        store.dispatch(threadActions.seen({driverId, position}));
+      }
+    },
+  }));
 }

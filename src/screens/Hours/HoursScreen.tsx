@@ -55,7 +55,10 @@ export function HoursScreen({
   const byDate = history.totals;
   const lastDate = byDate[byDate.length - 1].date;
   const recorded = byDate.filter(
-    ofDate => ofDate.workedMin + ofDate.breakMin > 0 || ofDate.open,
+    ofDate =>
+      ofDate.workedMin + ofDate.breakMin > 0 ||
+      ofDate.open ||
+      ofDate.adjustedMin,
   );
   const {isInDoubt} = useCompleteness(driver, now);
   const listed = byDate.filter(
@@ -155,6 +158,7 @@ export function HoursScreen({
                 title={formatDate(ofDate.date)}
                 subtitle={[
                   ...(ofDate.open ? [t(`history.open.${ofDate.open}`)] : []),
+                  ...(ofDate.adjustedMin ? [t('adjustment.adjusted')] : []),
                   ...(isInDoubt(ofDate.date)
                     ? [t('phones.mayBeIncomplete')]
                     : []),

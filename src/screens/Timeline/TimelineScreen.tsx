@@ -4,7 +4,14 @@ import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {EmptyState, IconButton, Screen, StatTile} from '../../components';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  LOOKS,
+  Screen,
+  StatTile,
+} from '../../components';
 import {useHistory} from '../../hooks/useHistory';
 import {useAppSelector, useMe} from '../../hooks/useStore';
 import {useWorkdayNow} from '../../hooks/useWorkdayNow';
@@ -13,6 +20,7 @@ import type {RootRoutes, RootScreenProps} from '../routes';
 import {selectCurrentDate} from '../../redux/journeySelectors';
 import {space} from '../../theme';
 import {CompletenessNote} from '../Phones/CompletenessNote';
+import {Adjustments} from './components/Adjustments';
 import {DateChooser} from './components/DateChooser';
 import {EntryRow} from './components/EntryRow';
 import {NothingToShow} from './components/NothingToShow';
@@ -62,7 +70,7 @@ export function TimelineScreen({
         }
       />
       <CompletenessNote driver={driver} dates={[date]} now={now} />
-      {entries.length > 0 && (
+      {(entries.length > 0 || totals.adjustedMin !== undefined) && (
         <>
           <NotUpdatedBanner history={history} />
           <View style={styles.totals}>
@@ -80,8 +88,24 @@ export function TimelineScreen({
             />
           </View>
           <OpenJourneyNote byDate={history.totals} />
-          <TypeFilter entries={entries} type={type} onChange={setType} />
+          <Adjustments
+            driverId={driverId}
+            date={date}
+            flags={history.reply?.flags}
+          />
         </>
+      )}
+      {driver && (
+        <Button
+          small
+          variant="secondary"
+          icon={LOOKS.adjustment.icon}
+          label={t('adjustment.title')}
+          onPress={() => navigation.navigate('Adjustment', {driver, date})}
+        />
+      )}
+      {entries.length > 0 && (
+        <TypeFilter entries={entries} type={type} onChange={setType} />
       )}
     </View>
   );

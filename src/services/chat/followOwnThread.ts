@@ -1,9 +1,9 @@
 import type {Cancel} from '../../device';
-import {selectUnseenByDriver} from '../../redux/chatSlice';
+import {selectThread, selectUnseenByDriver} from '../../redux/chatSlice';
 import type {Session} from '../../session/session';
 import {cancelAll} from '../../utils/cancelAll';
 import {watch} from '../watch';
-import {announce} from './announce';
+import {announce, withdrawAnnouncement} from './announce';
 import {followThread} from './followThread';
 
 export function followOwnThread(session: Session): Cancel {
@@ -12,8 +12,15 @@ export function followOwnThread(session: Session): Cancel {
     followThread(session, userId),
     watch(
       store,
-      state => selectUnseenByDriver(state, userId).at(-1),
-      newest => newest && announce(device, newest),
+      state => ({
+        known: selectThread(state, userId).known,
+        newest: selectUnseenByDriver(state, userId).at(-1),
+      }),
+      ({known, newest}) =>
+        newest
+          ? announce(device, newest)
+          : known && withdrawAnnouncement(device, userId),
     ),
+    () => withdrawAnnouncement(device, userId),
   );
 }

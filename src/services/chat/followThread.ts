@@ -1,18 +1,16 @@
 import type {Message} from '@dayhaul/core';
-import {addListener, isAnyOf} from '@reduxjs/toolkit';
-import {api} from '../../api/api';
-import {sendReadMark} from '../../api/chat';
 import type {Cancel} from '../../device';
 import type {StoredValueKey} from '../../storage/storedValues';
-import {RetryLoop, type TryResult} from '../../utils/retryLoop';
+import {RetryLoop} from '../../utils/retryLoop';
 import {selectThread, threadActions} from '../../redux/chatSlice';
+import {markMade} from '../../redux/readMarksSlice';
 import {lastPosition, sideOf, toStored} from '../../redux/thread';
 import type {Session} from '../../session/session';
-import {pollWithoutSocket} from '../pollWithoutSocket';
 import {startFromCache} from '../startFromCache';
 import {watch} from '../watch';
 import {catchUp} from './pages';
 import {threadSchema} from './threadSchema';
+import {tryWhenInReach} from './tryWhenInReach';
 
 /** Keeps a thread in the store, up to date and on disk, until cancelled. */
 export function followThread(session: Session, driverId: string): Cancel {
@@ -39,7 +37,7 @@ export function followThread(session: Session, driverId: string): Cancel {
         },
       ),
       ...listen(session, driverId),
-      ...reportReading(session, driverId),
+      markReading(session, driverId),
     ];
   });
   return () => {
@@ -55,8 +53,10 @@ function listen(session: Session, driverId: string): Cancel[] {
   );
 
   function receive(message: Message): void {
-    const {thread, known} = selectThread(store.getState(), driverId);
-    if (known && message.position === lastPosition(thread.messages) + 1) {
+    const {thread} = selectThread(store.getState(), driverId);
+    // Until the thread has been compared with the server's, its positions may be from before a restore.
+    const compared = !catching.running && !catching.stalled;
+    if (compared && message.position === lastPosition(thread.messages) + 1) {
       store.dispatch(threadActions.received({driverId, run: [message]}));
     } else {
       catching.tryNow();
@@ -73,48 +73,30 @@ function listen(session: Session, driverId: string): Cancel[] {
     socket.on('message:read', receipt => {
       store.dispatch(threadActions.read(receipt));
     }),
-    ...tryWhenInReach(session, catching),
+    tryWhenInReach(session, catching),
   ];
 }
 
-/** What was read without signal is reported later, also after a restart. */
-function reportReading(session: Session, driverId: string): Cancel[] {
-  const {device, http, socket, store, userId} = session;
-  const readBy = sideOf(userId, driverId);
-
-  async function report(): Promise<TryResult> {
-    const {thread} = selectThread(store.getState(), driverId);
-    const mark = {driverId, position: thread.seenUpTo};
-    try {
-      if (mark.position > thread.readUpTo[readBy]) {
-        await sendReadMark(http, socket, mark);
-        store.dispatch(threadActions.read({...mark, readBy}));
+/** Leaves a mark for `reportReading`, which goes on when this thread is closed. */
+function markReading({store, userId}: Session, driverId: string): Cancel {
+  const side = sideOf(userId, driverId);
+  return watch(
+    store,
+    state => {
+      const {messages, seenUpTo, readUpTo} = selectThread(
+        state,
+        driverId,
+      ).thread;
+      return (
+        seenUpTo > readUpTo[side] &&
+        messages.find(({position}) => position === seenUpTo)
+      );
+    },
+    lastSeen => {
+      if (lastSeen) {
+        const {position, receivedAt} = lastSeen;
+        store.dispatch(markMade({driverId, position, receivedAt}));
       }
-      return 'done';
-    } catch {
-      return 'stalled';
-    }
-  }
-
-  const reporting = new RetryLoop(device.clock, report);
-  return [
-    watch(
-      store,
-      state => selectThread(state, driverId).thread.seenUpTo,
-      () => reporting.tryNow(),
-    ),
-    ...tryWhenInReach(session, reporting),
-  ];
-}
-
-function tryWhenInReach(session: Session, loop: RetryLoop): Cancel[] {
-  const {onOnline, onFocus} = api.internalActions;
-  const tryNow = (): void => loop.tryNow();
-  return [
-    session.store.dispatch(
-      addListener({matcher: isAnyOf(onOnline, onFocus), effect: tryNow}),
-    ),
-    pollWithoutSocket(session, tryNow),
-    () => loop.stop(),
-  ];
+    },
+  );
 }

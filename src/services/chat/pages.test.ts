@@ -1,4 +1,4 @@
-import type {Message} from '@dayhaul/core';
+import {toInstant, type Message} from '@dayhaul/core';
 import {configureStore} from '@reduxjs/toolkit';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
@@ -22,6 +22,7 @@ function openThread() {
     store,
     outbox: {
       readOwnMessages: async () => own.slice(-50),
+      sendNow() {},
       entry: (id: string) => waiting.has(id),
     },
     http: {
@@ -66,6 +67,15 @@ function openThread() {
         }
       }
     },
+    /** The server forgets the messages from a position on, and their senders refill those kept. */
+    restore(position: number, kept = (lost: Message[]) => lost) {
+      for (const message of kept(onServer.splice(position - 1))) {
+        const receivedAt = toInstant(Date.parse(TIME) + ++made);
+        onServer.push({...message, position: onServer.length + 1, receivedAt});
+      }
+    },
+    see: (position: number) =>
+      store.dispatch(threadActions.seen({driverId, position})),
     restart() {
       const stored = toStored(thread(), driverId);
       store.dispatch(threadActions.restored({driverId, stored}));
@@ -135,6 +145,57 @@ test.each([1, 4])(
     expect(chat.thread().messages).toEqual(chat.onServer);
   },
 );
+
+test('whatever a restore loses and its refill brings back, no message is hidden or shown twice', async () => {
+  const senders = fc.array(fc.constantFrom(driverId, 'sam'), {
+    minLength: 1,
+    maxLength: 40,
+  });
+  const later = fc.constantFrom(0, 1, 19, 20, 21, 220);
+  await fc.assert(
+    fc.asyncProperty(senders, fc.nat(), later, async (ids, from, count) => {
+      const chat = openThread();
+      ids.forEach(id => chat.store(id));
+      await chat.catchUp();
+      // Each phone refills in its own order, and the driver's is first.
+      chat.restore(1 + (from % ids.length), lost =>
+        lost.sort((a, b) => a.senderId.localeCompare(b.senderId)),
+      );
+      chat.store('sam', count);
+      await chat.catchUp();
+      while (chat.thread().messages[0].position > 1) {
+        await chat.scrollUp();
+      }
+      expect(chat.shown()).toEqual(chat.onServer.map(({id}) => id));
+    }),
+    {numRuns: 300},
+  );
+});
+
+test('a lost message of the user’s own stays in sight until it is refilled', async () => {
+  const chat = openThread();
+  chat.store('sam');
+  chat.store(driverId);
+  await chat.catchUp();
+  chat.restore(2, () => []);
+  await chat.catchUp();
+
+  expect(chat.shown()).toEqual(['m1', 'm2']);
+});
+
+test('after a restore, what was read stays seen, and a new message in a read position does not', async () => {
+  const chat = openThread();
+  chat.store('sam', 3);
+  const backup = chat.onServer.slice(0, 2);
+  chat.restore(1, all => all.map(message => ({...message, readAt: TIME})));
+  await chat.catchUp();
+  chat.see(3);
+  chat.onServer.splice(0, 3, ...backup);
+  chat.store('sam');
+  await chat.catchUp();
+
+  expect(unseenBy('driver', chat.thread())).toEqual([chat.onServer[2]]);
+});
 
 test('a poll that finds nothing new changes nothing, so nothing is drawn or stored', async () => {
   const chat = openThread();

@@ -1,9 +1,10 @@
-import {LIMITS} from '@dayhaul/core';
+import {LIMITS, type Message} from '@dayhaul/core';
+import type {AxiosInstance} from 'axios';
 import {fetchMessages} from '../../api/chat';
 import {toErrorBody} from '../../api/http';
 import type {TryResult} from '../../utils/retryLoop';
 import {selectThread, threadActions} from '../../redux/chatSlice';
-import {contradicts, gapBetween} from '../../redux/thread';
+import {contradicts, lastPosition} from '../../redux/thread';
 import type {Session} from '../../session/session';
 
 /** Also as many unread messages as a badge counts. */
@@ -23,24 +24,15 @@ export async function catchUp(
     own => own.map(({id}) => id).filter(id => !outbox.entry(id)),
     () => [],
   );
-  const held = selectThread(store.getState(), driverId).thread.messages;
+  const {thread} = selectThread(store.getState(), driverId);
   try {
-    let run = await fetchMessages(http, {
-      driverId,
-      limit: held.length > 0 ? GLANCE : PAGE,
-    });
-    while (held.length > 0 && gapBetween(held, run) > 0) {
-      const page = await fetchMessages(http, {
-        driverId,
-        before: run[0].position,
-        limit: LIMITS.messagesPerPage,
-      });
-      run = [...page, ...run];
-      if (page.length === 0 || gapBetween(held, run) > LONGEST_GAP_FILLED) {
-        break;
-      }
+    let run = await fetchBackTo(http, driverId, lastPosition(thread.messages));
+    const afresh = contradicts(run, thread);
+    if (afresh) {
+      // The check gives back the user's own messages.
+      outbox.sendNow();
+      run = await fetchMessages(http, {driverId, limit: PAGE});
     }
-    const afresh = contradicts(run, held);
     store.dispatch(threadActions.caughtUp({driverId, run, placedIds, afresh}));
     return 'done';
   } catch (error) {
@@ -49,6 +41,28 @@ export async function catchUp(
     );
     return 'stalled';
   }
+}
+
+/** The newest messages, with the last one held among them, so that it can be compared. */
+async function fetchBackTo(
+  http: AxiosInstance,
+  driverId: string,
+  lastHeld: number,
+): Promise<Message[]> {
+  let run = await fetchMessages(http, {
+    driverId,
+    limit: lastHeld > 0 ? GLANCE : PAGE,
+  });
+  while (lastHeld > 0 && run[0]?.position > lastHeld) {
+    const before = run[0].position;
+    const limit = Math.min(before - lastHeld, LIMITS.messagesPerPage);
+    const page = await fetchMessages(http, {driverId, before, limit});
+    run = [...page, ...run];
+    if (page.length === 0 || run[0].position - lastHeld > LONGEST_GAP_FILLED) {
+      break;
+    }
+  }
+  return run;
 }
 
 export async function loadPageBefore(

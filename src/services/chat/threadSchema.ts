@@ -1,3 +1,4 @@
+import {adjustmentSchema} from '@dayhaul/core';
 import {z} from 'zod';
 import type {Thread} from '../../redux/thread';
 
@@ -11,6 +12,7 @@ export const threadSchema: z.ZodType<Thread> = z.looseObject({
       senderName: z.string(),
       body: z.string(),
       photoId: z.string().nullable(),
+      adjustment: adjustmentSchema.nullish(),
       sentAt: z.string(),
       receivedAt: z.string(),
       readAt: z.string().nullable(),

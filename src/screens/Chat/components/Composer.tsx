@@ -2,7 +2,14 @@ import {countCharacters, LIMITS} from '@dayhaul/core';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Button, Chip, FieldError, IconButton, Text} from '../../../components';
+import {
+  Button,
+  Chip,
+  FieldError,
+  IconButton,
+  LOOKS,
+  Text,
+} from '../../../components';
 import {Photo, PhotoPicker} from '../../../components/photos';
 import {useSession} from '../../../context/SessionContext';
 import type {FormDraft} from '../../../hooks/useDraft';
@@ -21,6 +28,7 @@ interface ComposerProps {
   side: Side;
   draft: FormDraft<Writing>;
   onSent(): void;
+  onAdjustHours?(): void;
 }
 
 export function Composer({
@@ -28,6 +36,7 @@ export function Composer({
   side,
   draft,
   onSent,
+  onAdjustHours,
 }: ComposerProps): ReactElement {
   const {t} = useTranslation();
   const {device, userId} = useSession();
@@ -85,6 +94,13 @@ export function Composer({
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.row}>
+          {onAdjustHours && (
+            <Chip
+              icon={LOOKS.adjustment.icon}
+              label={t('adjustment.title')}
+              onPress={onAdjustHours}
+            />
+          )}
           {t(`chat.quickReplies.${side}`, {returnObjects: true}).map(reply => (
             <Chip key={reply} label={reply} onPress={() => type(reply)} />
           ))}

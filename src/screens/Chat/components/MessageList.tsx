@@ -1,4 +1,4 @@
-import {dateIn, MINUTE_MS} from '@dayhaul/core';
+import {dateIn, MINUTE_MS, type Message} from '@dayhaul/core';
 import {
   FlashList,
   type FlashListRef,
@@ -19,9 +19,10 @@ import {useSession} from '../../../context/SessionContext';
 import {useNow} from '../../../hooks/useNow';
 import {useAppSelector} from '../../../hooks/useStore';
 import {selectTimezone} from '../../../redux/selectors';
-import type {Line} from '../../../redux/thread';
+import {keyOf, type Line} from '../../../redux/thread';
 import {loadPageBefore} from '../../../services/chat/pages';
 import {radius, size, space, themedStyles, useTheme} from '../../../theme';
+import {useMarkSeen} from '../useMarkSeen';
 import {MessageRow} from './MessageRow';
 
 interface MessageListProps {
@@ -30,26 +31,33 @@ interface MessageListProps {
   lines: Line[];
   /** The position of the server's last message. */
   newest: number;
+  unseen: Message[];
 }
+
+/** Within this share of its height from the end, the list follows new messages. */
+const NEAR_END = 0.2;
 
 const STICK_TO_NEWEST = {
   startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
+  autoscrollToBottomThreshold: NEAR_END,
   animateAutoScrollToBottom: false,
 };
 
-const keyOf = ({senderId, id}: Line): string => `${senderId}/${id}`;
 const typeOf = ({photoId}: Line): string => (photoId ? 'photo' : 'text');
 
 function isFarFromEnd(scroll: NativeScrollEvent): boolean {
   const {contentSize, contentOffset, layoutMeasurement} = scroll;
-  return contentSize.height - contentOffset.y > 1.5 * layoutMeasurement.height;
+  return (
+    contentSize.height - contentOffset.y >
+    (1 + NEAR_END) * layoutMeasurement.height
+  );
 }
 
 export function MessageList({
   listRef,
   lines,
   newest,
+  unseen,
 }: MessageListProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -59,6 +67,7 @@ export function MessageList({
   const today = dateIn(timezone, useNow(MINUTE_MS));
   const [paging, setPaging] = useState<'idle' | 'busy' | 'failed'>('idle');
   const [scrolledAway, setScrolledAway] = useState(false);
+  const markSeen = useMarkSeen(listRef, unseen);
   const {driverId} = lines[0];
   const oldest = lines[0].position ?? 1;
 
@@ -70,6 +79,10 @@ export function MessageList({
     }
     followed.current = newest;
   }, [newest, scrolledAway, listRef]);
+
+  function goToNewest(): void {
+    listRef.current?.scrollToEnd({animated: false});
+  }
 
   function loadEarlier(): void {
     if (oldest > 1 && paging !== 'busy') {
@@ -105,6 +118,7 @@ export function MessageList({
         maintainVisibleContentPosition={STICK_TO_NEWEST}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        viewabilityConfigCallbackPairs={markSeen}
         onStartReached={loadEarlier}
         onStartReachedThreshold={2}
         onScroll={event => setScrolledAway(isFarFromEnd(event.nativeEvent))}
@@ -129,12 +143,22 @@ export function MessageList({
       />
       {scrolledAway && (
         <View style={styles.toNewest}>
-          <IconButton
-            icon="chevron-down"
-            variant="outlined"
-            label={t('chat.newest')}
-            onPress={() => listRef.current?.scrollToEnd({animated: false})}
-          />
+          {unseen.length > 0 ? (
+            <Button
+              small
+              icon="chevron-down"
+              label={t('chat.unseen', {count: unseen.length})}
+              style={styles.round}
+              onPress={goToNewest}
+            />
+          ) : (
+            <IconButton
+              icon="chevron-down"
+              variant="outlined"
+              label={t('chat.newest')}
+              onPress={goToNewest}
+            />
+          )}
         </View>
       )}
     </View>
@@ -145,6 +169,7 @@ const useStyles = themedStyles(({colors, shadows}) => ({
   list: {flex: 1, borderTopWidth: 1, borderTopColor: colors.border},
   content: {paddingBottom: space.sm},
   earlier: {minHeight: size.target, justifyContent: 'center'},
+  round: {borderRadius: radius.round},
   toNewest: {
     position: 'absolute',
     right: space.lg,

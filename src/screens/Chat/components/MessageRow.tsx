@@ -2,12 +2,21 @@ import {dateIn, hasArrivedLate, shiftDate} from '@dayhaul/core';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Icon, Tag, Text, type IconName} from '../../../components';
+import {
+  Button,
+  Icon,
+  LOOKS,
+  Tag,
+  Text,
+  type IconName,
+} from '../../../components';
 import {Photo} from '../../../components/photos';
 import {useSession} from '../../../context/SessionContext';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {i18n} from '../../../i18n';
+import {describeAdjustment} from '../../../i18n/describeAdjustment';
 import {formatDate, formatMoment, formatTime} from '../../../i18n/format';
+import type {Entry} from '../../../outbox';
 import {selectThread} from '../../../redux/chatSlice';
 import {resend} from '../../../redux/outboxThunks';
 import {selectOutboxEntry} from '../../../redux/selectors';
@@ -41,10 +50,11 @@ export const MessageRow = memo(function Row({
   const {id, driverId, senderId, photoId, body} = line;
   const own = senderId === userId;
   const outgoing = readerOf(line) !== sideOf(userId, driverId);
-  const mark = useMark(line, own);
-  const problem = useAppSelector(
-    state => mark === 'failed' && selectOutboxEntry(state, id)?.lastError,
+  const entry = useAppSelector(state =>
+    own ? selectOutboxEntry(state, id) : undefined,
   );
+  const mark = useMark(line, entry);
+  const problem = mark === 'failed' && (entry?.refusal ?? entry?.lastError);
 
   // Days follow the server's order. A message written on an earlier day says so in its time.
   const receivedAt = Date.parse(line.receivedAt);
@@ -78,6 +88,13 @@ export const MessageRow = memo(function Row({
             <Photo photoId={photoId} ownerId={senderId} style={styles.photo} />
           )}
           <View accessible style={styles.words}>
+            {line.adjustment && (
+              <Tag
+                {...LOOKS.adjustment}
+                label={describeAdjustment(line.adjustment)}
+                style={styles.adjustment}
+              />
+            )}
             {body !== '' && (
               <Text
                 selectable
@@ -124,6 +141,7 @@ export const MessageRow = memo(function Row({
               variant="secondary"
               icon="refresh"
               label={t('sync.resend')}
+              disabled={entry?.state !== 'failed'}
               onPress={() => dispatch(resend([id]))}
             />
           </>
@@ -133,11 +151,14 @@ export const MessageRow = memo(function Row({
   );
 });
 
-function useMark(line: Line, own: boolean): keyof typeof MARK_ICONS {
+function useMark(
+  line: Line,
+  entry: Entry | undefined,
+): keyof typeof MARK_ICONS {
   return useAppSelector(state => {
-    const entry = own ? selectOutboxEntry(state, line.id) : undefined;
     if (entry) {
-      return entry.state === 'failed' ? 'failed' : 'pending';
+      // The photo of a refused message still goes, for the supervisor's copy.
+      return entry.state === 'failed' || entry.refusal ? 'failed' : 'pending';
     }
     const {readUpTo} = selectThread(state, line.driverId).thread;
     return line.position !== null && line.position <= readUpTo[readerOf(line)]
@@ -173,6 +194,7 @@ const useStyles = themedStyles(({colors, tints}) => ({
     backgroundColor: colors.primary,
   },
   failed: {backgroundColor: colors.danger},
+  adjustment: {marginVertical: space.xs},
   withPhoto: {width: 248},
   photo: {
     width: '100%',
