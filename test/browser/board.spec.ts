@@ -2,7 +2,7 @@ import {HOUR_MS} from '@dayhaul/core';
 import type {Page} from '@playwright/test';
 import {createCompany, createPhone} from '../../server/test/support';
 import {expect, test} from './support';
-import {bubble, post, write} from './support/chat';
+import {bubble, openChat, post, write} from './support/chat';
 import {answerDialog, field, press} from './support/forms';
 import {scrollUntil} from './support/scrollUntil';
 
@@ -31,7 +31,7 @@ test('the board follows a driver live, finds one by name, and opens their record
     ),
   );
   await expect(ana).toContainText(
-    /Updated \d\d:\d\d.*Meal since Mon 2 Mar, 12:00.*1 unread/,
+    /Meal since Mon 2 Mar, 12:00.*Updated \d\d:\d\d.*1 unread/,
   );
   await expect(page.getByText('1 of 2 on duty')).toBeVisible();
   await phone.inspect('board');
@@ -44,8 +44,7 @@ test('the board follows a driver live, finds one by name, and opens their record
 
   await press(ana, 'Timeline of Ana Silva');
   await expect(page.getByText('No records for this date')).toBeVisible();
-  await press(page, 'Back');
-  await press(ana, 'Hours of Ana Silva');
+  await press(page, 'Hours');
   await expect(page.getByText('Month', {exact: true})).toBeVisible();
 });
 
@@ -56,7 +55,7 @@ test('without signal the board says that it is not live, and its chats still wor
   await post(company.driver, company.driver, 'Which dock?');
   const phone = await openPhone({as: company.supervisor});
   const {page} = phone;
-  await press(page, 'Chat with Ana Silva');
+  await openChat(page, 'Ana Silva');
   await expect(bubble(page, 'Which dock?')).toBeVisible();
   await expect(page.getByText('1 unread')).toHaveCount(0);
   await phone.goOffline();
@@ -69,7 +68,7 @@ test('without signal the board says that it is not live, and its chats still wor
   ).toBeVisible();
   await expect(cards(page, 'Ana Silva')).not.toContainText('unread');
   await phone.inspect('board-offline');
-  await press(page, 'Chat with Ana Silva');
+  await openChat(page, 'Ana Silva');
   await expect(bubble(page, 'Which dock?')).toBeVisible();
   await expect(bubble(page, 'Dock 7')).toContainText('Pending');
   await press(page, 'Back');
@@ -81,6 +80,48 @@ test('without signal the board says that it is not live, and its chats still wor
   await expect(page.getByText('Nothing to review')).toBeVisible();
 });
 
+test('a thread says what it lacks offline, and promises a deactivated driver nothing', async ({
+  company,
+  openPhone,
+}) => {
+  const {supervisor, driver} = company;
+  const ben = await company.addUser({fullName: 'Ben Novak'});
+  await post(ben, ben, 'Loaded');
+  const phone = await openPhone({as: supervisor});
+  const {page} = phone;
+  await openChat(page, 'Ben Novak');
+  await expect(page.getByText('1 unread')).toHaveCount(0);
+  await press(page, 'Back');
+  await openChat(page, 'Ana Silva');
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await press(page, 'Back');
+  await expect(page.getByText('No messages yet')).toHaveCount(0);
+  await post(driver, driver, 'Which dock?', 'Hello?');
+  await post(ben, ben, 'Flat tyre');
+  await expect(cards(page, 'Ben Novak')).toContainText('1 unread');
+  await phone.goOffline();
+
+  await openChat(page, 'Ben Novak');
+  await expect(bubble(page, 'Loaded')).toBeVisible();
+  await expect(
+    page.getByText('1 unread message is not on this phone'),
+  ).toBeVisible();
+  await phone.inspect('chat-lacking');
+  await press(page, 'Back');
+  await openChat(page, 'Ana Silva');
+  await expect(
+    page.getByText('2 unread messages are not on this phone'),
+  ).toBeVisible();
+  await expect(page.getByText('No messages yet')).toHaveCount(0);
+
+  await phone.goOnline();
+  await expect(bubble(page, 'Hello?')).toBeVisible();
+  await supervisor.ok('PATCH', `/users/${driver.id}`, {active: false});
+  await expect(page.getByText('cannot read the chat')).toBeVisible();
+  await expect(field(page, 'Message')).toHaveCount(0);
+  await phone.inspect('chat-deactivated');
+});
+
 test('a portal that answers in JSON replaces neither the board nor a thread', async ({
   company,
   openPhone,
@@ -88,7 +129,7 @@ test('a portal that answers in JSON replaces neither the board nor a thread', as
   await post(company.driver, company.driver, 'Which dock?');
   const phone = await openPhone({as: company.supervisor});
   const {page} = phone;
-  await press(page, 'Chat with Ana Silva');
+  await openChat(page, 'Ana Silva');
   await expect(bubble(page, 'Which dock?')).toBeVisible();
   await write(page, 'Dock 7');
 
@@ -98,7 +139,7 @@ test('a portal that answers in JSON replaces neither the board nor a thread', as
   await phone.restart();
   await expect(page.getByText('Not live')).toBeVisible();
   const answered = page.waitForResponse(/\/messages\?/);
-  await press(page, 'Chat with Ana Silva');
+  await openChat(page, 'Ana Silva');
   await answered;
   await expect(bubble(page, 'Which dock?')).toBeVisible();
   await press(page, 'Back');
@@ -129,9 +170,10 @@ test('an empty board leads to Setup, and one of 500 draws only what is near', as
   );
   await phone.restart();
   await expect(cards(page, 'Driver 001')).toBeInViewport();
+  await expect(cards(page, 'Driver 008')).toBeInViewport({ratio: 1});
   await scrollUntil(cards(page, 'Driver 500'), 100_000);
   expect(await cards(page).count()).toBeLessThan(30);
-  await press(page, 'Chat with Driver 500');
+  await openChat(page, 'Driver 500');
   await write(page, 'Welcome');
   expect(
     await page.getByRole('group', {includeHidden: true}).count(),

@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@dayhaul/core';
 import type {TestServer} from '../../server/test/support';
 import {expect, test, type Company} from './support';
-import {bubble, chatTab, post, write} from './support/chat';
+import {bubble, chatTab, openChat, post, write} from './support/chat';
 import {field, press} from './support/forms';
 import {scrollUntil} from './support/scrollUntil';
 
@@ -32,7 +32,7 @@ test('check 9: a message shows on the board, and the reply in the driver’s cha
   ).toBeVisible();
   await expect(bubble(cab, question)).toContainText('Sent');
 
-  await press(card, 'Chat with Ana Silva');
+  await openChat(card, 'Ana Silva');
   await expect(bubble(office.page, question)).toBeVisible();
   await expect(bubble(cab, question)).toContainText('Read');
 
@@ -159,7 +159,7 @@ test('a refused message is marked failed, and Resend delivers it', async ({
     ]);
   const phone = await openPhone({as: company.supervisor});
   const {page} = phone;
-  await press(page, 'Chat with Ana Silva');
+  await openChat(page, 'Ana Silva');
   await expect(page.getByText('No messages yet')).toBeVisible();
 
   // Only drivers have a thread.
@@ -277,7 +277,7 @@ test('chat works both ways where WebSockets are blocked', async ({
   await expect(bubble(cab.page, 'Anyone there?')).toContainText('Read');
 });
 
-test('a thread of 10,000 messages opens at the newest and draws only what is near', async ({
+test('a thread of 10,000 messages opens at the newest, draws only what is near, and reads only what is seen', async ({
   company,
   openPhone,
   server,
@@ -307,6 +307,15 @@ test('a thread of 10,000 messages opens at the newest and draws only what is nea
   expect(await page.getByRole('article').count()).toBeLessThan(60);
 
   await post(company.supervisor, company.driver, 'The latest');
-  await press(page, 'Go to the newest message');
+  const sign = page.getByRole('button', {name: '1 new message'});
+  await expect(sign).toBeInViewport();
+  await phone.inspect('chat-scrolled-up');
+  await expect(chatTab(page)).toHaveAccessibleName('Chat, 1 new');
+  const unread = async () =>
+    (await company.driver.ok('GET', '/messages')).unread;
+  expect(await unread()).toBe(1);
+
+  await sign.click();
   await expect(bubble(page, 'The latest')).toBeInViewport();
+  await expect.poll(unread).toBe(0);
 });

@@ -3,7 +3,7 @@ import {MINUTE_MS} from '@dayhaul/core';
 import type {Locator, Page} from '@playwright/test';
 import {createPhone} from '../../server/test/support';
 import {expect, test} from './support';
-import {bubble, chatTab, write} from './support/chat';
+import {bubble, chatTab, openChat, write} from './support/chat';
 import {press} from './support/forms';
 
 const photoIn = (within: Page | Locator) =>
@@ -30,7 +30,7 @@ test('photos go both ways, from the camera and from the gallery', async ({
   const cab = await openPhone({as: company.driver});
   const {page: office} = await openPhone({as: company.supervisor});
   await chatTab(cab.page).click();
-  await press(office, 'Chat with Ana Silva');
+  await openChat(office, 'Ana Silva');
 
   await press(cab.page, 'Add a photo');
   await press(cab.page, 'Camera');
@@ -91,6 +91,28 @@ test('a photo that is still on its way, or out of reach, shows when it can', asy
   );
   await phone.goOnline();
   await expect.poll(() => widthOf(photoIn(message))).toBe(390);
+});
+
+test('a refused message shows as failed while its photo is still going', async ({
+  company,
+  openPhone,
+  server,
+}) => {
+  const {page} = await openPhone({as: company.supervisor});
+  await openChat(page, 'Ana Silva');
+  await press(page, 'Add a photo');
+  await pickFromGallery(page, await page.screenshot());
+  await expect(photoIn(page)).toBeVisible();
+
+  // The upload hangs, and only drivers have a thread.
+  await page.route(/\/photos\//, () => {});
+  await server.rows("update users set role = 'supervisor' where id = $1", [
+    company.driver.id,
+  ]);
+  await write(page, 'This gate');
+  await expect(bubble(page, 'This gate')).toContainText(
+    /Failed.*You cannot write in this chat/,
+  );
 });
 
 test('the picker says why it has no photo, and offers the other way', async ({

@@ -53,6 +53,7 @@ test('a shift outlasts a restore of the database, and the office sees which days
   const {page} = office;
   await expect(page.getByText(/^Complete up to /)).toBeVisible();
   await office.inspect('board-complete-up-to');
+  await page.getByRole('button', {name: /^Timeline of/}).click();
   await page.getByRole('button', {name: /^Hours/}).click();
   await expect(page.getByRole('group', {name: 'Worked: 8 h'})).toBeVisible();
   await expect(

@@ -1,4 +1,4 @@
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import {createPhone, type Account} from '../../../server/test/support';
 import {field, press} from './forms';
 
@@ -6,6 +6,10 @@ export const bubble = (page: Page, text: string) =>
   page.getByRole('article').filter({has: page.getByText(text, {exact: true})});
 
 export const chatTab = (page: Page) => page.getByRole('tab', {name: 'Chat'});
+
+/** From the board. */
+export const openChat = (within: Page | Locator, fullName: string) =>
+  press(within, new RegExp(`^Chat with ${fullName}`));
 
 /** Sends a message from an open chat, and waits until the phone has saved it. */
 export async function write(page: Page, text: string) {
