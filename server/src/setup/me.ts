@@ -61,6 +61,10 @@ export function meRoute(app: FastifyInstance, {db}: Services): void {
     }
 
     await inTurn(async () => {
+      // A phone that gave up waiting is in the queue again.
+      if (request.socket.destroyed) {
+        return;
+      }
       const {all, deletedVehicles} = await listsOf(companyId);
       const lists = asSeenBy(caller, all);
       const unlisted = await readUnlisted(db, caller, include, lists);
