@@ -33,7 +33,8 @@ export function faultyDisk({
       phone.kill();
     }
     if (call.action === 'flush') {
-      facts.noteSavesEnded(clock.trueNow());
+      // Once the app has had its turn to take the answer.
+      clock.schedule(0, () => facts.noteSavesEnded(clock.trueNow()));
     }
     if (luck.strikes(call.action === 'read' ? 'failed_read' : 'failed_write')) {
       // A photo that cannot be read may fail its item.
