@@ -50,7 +50,9 @@ function toCall(config: Parameters<AxiosAdapter>[0]): Call {
     return {route: 'photo', token, id: photoId, bytes, headers};
   }
   const body = config.data && JSON.parse(config.data);
+  // As on the wire, an undefined parameter is left out.
+  const query = JSON.parse(JSON.stringify(config.params ?? {}));
   return id === 'POST /outbox'
     ? {route: 'post', token, id: body.id, envelope: body}
-    : {route: 'http', token, id, query: config.params ?? {}, headers, body};
+    : {route: 'http', token, id, query, headers, body};
 }

@@ -10,6 +10,8 @@ export const BEN = numberedId(2);
 export const SITE = numberedId(3);
 export const TEMPLATE = numberedId(4);
 export const COMPANY = numberedId(5);
+/** The supervisor. */
+export const SAM = numberedId(6);
 
 /** The same ids in every run. */
 export function idMaker(first = 100): () => string {

@@ -6,11 +6,15 @@ import {
   PREDECESSOR_MISSING,
   SESSION_ENDED,
   subjectOf,
+  toInstant,
   type Envelope,
   type Item,
+  type ItemOf,
+  type Message,
 } from '@dayhaul/core';
 import type {Clock} from '../../src/device';
 import {withTimeout, type FakeClock} from './clock';
+import {SAM} from './ids';
 import {answerCheck, answerCheckIds} from './serverCheck';
 import {receivePart} from './serverPhotos';
 import {DEFAULT_SETUP, READS} from './serverReads';
@@ -62,6 +66,8 @@ export class FakeServer {
   private readonly completeUpTo = new Map<string, number>();
   /** By the user's id and the item's, in the order committed. */
   private readonly ledger = new Map<string, Item>();
+  /** By driver. */
+  private readonly threads = new Map<string, Message[]>();
   private readonly arrivals: Arrivals;
   private tokens = new Set<string>();
   private tokensIssued = 0;
@@ -157,13 +163,14 @@ export class FakeServer {
     const {setup, clock} = this;
     const userId = subjectOf(request.token);
     const items = this.itemsOf(userId);
+    const thread = this.threads.get(request.query.driverId ?? userId) ?? [];
     const now = clock.trueNow();
     try {
       const read = READS[request.id];
       const completeUpTo = this.completeUpTo.get(request.token);
       return json(
         200,
-        read({...request, userId, items, setup, now, completeUpTo}),
+        read({...request, userId, items, thread, setup, now, completeUpTo}),
       );
     } catch (cause) {
       // The phone would take a throw for a bad network, and the test would pass.
@@ -191,12 +198,35 @@ export class FakeServer {
       this.ledger.set(key, item);
       this.refusals.delete(item.id);
       this.arrivals.noteStored(item.id);
+      if (item.kind === 'message') {
+        this.extendThread(userId, item);
+      }
     }
     if (item.kind === 'logout') {
       this.tokens.delete(token);
     }
     const record = this.ledger.get(key);
     return json(200, {id: item.id, status: 'stored', record});
+  }
+
+  private extendThread(
+    senderId: string,
+    {id, createdAt, payload}: ItemOf<'message'>,
+  ): void {
+    const thread = this.threads.get(payload.driverId) ?? [];
+    const message = {
+      ...payload,
+      id,
+      position: thread.length + 1,
+      senderId,
+      senderName: senderId === SAM ? 'Sam Okafor' : 'Ana Silva',
+      photoId: payload.photoId ?? null,
+      adjustment: senderId === SAM ? payload.adjustment : null,
+      sentAt: createdAt,
+      receivedAt: toInstant(this.clock.trueNow()),
+      readAt: null,
+    };
+    this.threads.set(payload.driverId, [...thread, message]);
   }
 }
 

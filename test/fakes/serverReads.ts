@@ -3,6 +3,7 @@ import {
   datesOfPeriod,
   DEFAULT_WORK_RULE,
   findOpenJourney,
+  hasAdjustment,
   isWorkRecord,
   messagesQuery,
   replayJourneys,
@@ -11,18 +12,20 @@ import {
   timelineOn,
   toInstant,
   totalsOn,
+  type AdjustingMessage,
   type BoardReply,
   type HoursContext,
   type Item,
   type Journey,
   type MeReply,
+  type Message,
   type MessagesReply,
   type PhonesReply,
   type SummaryReply,
   type TimelineReply,
   type WorkRecord,
 } from '@dayhaul/core';
-import {COMPANY} from './ids';
+import {COMPANY, SAM} from './ids';
 import type {Request} from './wire';
 
 /** What `GET /me` says besides who is asking. */
@@ -47,6 +50,7 @@ export const DEFAULT_SETUP: Setup = {
 export interface Asked extends Request {
   userId: string;
   items: Item[];
+  thread: Message[];
   setup: Setup;
   now: number;
   completeUpTo: number | undefined;
@@ -70,7 +74,7 @@ function readMe(asked: Asked): MeReply {
     profile: {
       id: userId,
       companyId: COMPANY,
-      role: 'driver',
+      role: userId === SAM ? 'supervisor' : 'driver',
       fullName: 'Ana Silva',
       email: 'ana@example.com',
       active: true,
@@ -91,7 +95,7 @@ function readTimeline(asked: Asked): TimelineReply {
   const labels = {names: {vehicles, sites, templates}, flags: {}};
   return {
     ...labels,
-    adjustments: [],
+    adjustments: adjustmentsOn([date], asked),
     arrivedLate: {},
     date,
     entries: timelineOn(date, journeys, {...context, ...labels}),
@@ -107,27 +111,14 @@ function readSummary(asked: Asked): SummaryReply {
   const journeys = journeysOf(asked);
   return {
     days: summarise(dates, journeys, contextOf(asked)),
-    adjustments: [],
+    adjustments: adjustmentsOn(dates, asked),
     records: recordsOf(journeys),
   };
 }
 
-function readMessages({query, items, userId}: Asked): MessagesReply {
+function readMessages({query, thread}: Asked): MessagesReply {
   const {before = Infinity, limit} = messagesQuery.parse(query);
-  const messages = items
-    .filter(item => item.kind === 'message')
-    .map(({id, createdAt, payload}, index) => ({
-      ...payload,
-      id,
-      position: index + 1,
-      senderId: userId,
-      senderName: 'Ana Silva',
-      photoId: payload.photoId ?? null,
-      sentAt: createdAt,
-      receivedAt: createdAt,
-      readAt: null,
-    }))
-    .filter(({position}) => position < Number(before));
+  const messages = thread.filter(({position}) => position < Number(before));
   return {messages: messages.slice(-limit), unread: 0};
 }
 
@@ -143,9 +134,16 @@ function readPhones({completeUpTo, now, token}: Asked): PhonesReply {
   return {phones: [caller]};
 }
 
-function contextOf({setup, now}: Asked): HoursContext {
+function contextOf({setup, now, thread}: Asked): HoursContext {
   const {company, standardChanges} = setup;
-  return {timezone: company.timezone, standardChanges, now};
+  const adjustments = thread.filter(hasAdjustment);
+  return {timezone: company.timezone, standardChanges, adjustments, now};
+}
+
+function adjustmentsOn(dates: string[], {thread}: Asked): AdjustingMessage[] {
+  return thread
+    .filter(hasAdjustment)
+    .filter(({adjustment}) => dates.includes(adjustment.date));
 }
 
 function journeysOf({items}: Asked): Journey[] {

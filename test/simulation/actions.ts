@@ -1,7 +1,15 @@
-import {DAY_MS, HOUR_MS, MINUTE_MS, type Tap} from '@dayhaul/core';
+import {
+  dateIn,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  type Role,
+  type Tap,
+} from '@dayhaul/core';
 import {selectJourneys, selectOpenJourney} from '../../src/redux/selectors';
 import type {PhoneSession} from '../fakes/phone';
 import * as taps from '../fakes/taps';
+import {pickDriver, type Backend} from './backend';
 import {expectFailure} from './driver';
 import type {World} from './world';
 
@@ -11,6 +19,8 @@ export interface Action {
   weight: number;
   /** Half of the seeds go without it, so that they can be held to more. */
   optional?: true;
+  /** Whoever else holds the phone hands it over first. */
+  by?: Role;
   /** `choice` picks among its variants. A number that it gives is time that passes next. */
   run(world: World, session: PhoneSession, choice: number): number | void;
 }
@@ -42,6 +52,31 @@ function offeredTaps({driver}: World, {store}: PhoneSession): Tap[] {
   ];
 }
 
+function threadFor(
+  backend: Backend,
+  {userId}: PhoneSession,
+  choice: number,
+): string {
+  return userId === backend.userIds[0] ? pickDriver(backend, choice) : userId;
+}
+
+function adjustHours(
+  {backend, clock, driver}: World,
+  session: PhoneSession,
+  choice: number,
+): void {
+  driver.submit(session, {
+    type: 'message',
+    driverId: threadFor(backend, session, choice),
+    body: driver.newText(),
+    adjustment: {
+      date: dateIn('UTC', clock.trueNow() - pick([0, 0, DAY_MS], choice)),
+      minutes: pick([90, 7, -5, 500, -600], choice),
+      seenWorkedMin: 0,
+    },
+  });
+}
+
 function failedIds({outbox}: PhoneSession): string[] {
   return outbox
     .entries()
@@ -52,11 +87,13 @@ function failedIds({outbox}: PhoneSession): string[] {
 export const ACTIONS: Record<string, Action> = {
   work: {
     weight: 36,
+    by: 'driver',
     run: (world, session, choice) =>
       world.driver.submit(session, pick(offeredTaps(world, session), choice)),
   },
   checklist: {
     weight: 8,
+    by: 'driver',
     run({driver, phone}, session, choice) {
       const day = selectOpenJourney(phone.state);
       if (!day) {
@@ -71,14 +108,20 @@ export const ACTIONS: Record<string, Action> = {
   },
   message: {
     weight: 14,
-    run({driver, phone}, session, choice) {
+    run({backend, driver, phone}, session, choice) {
       const photoId = choice % 5 === 4 ? phone.takePhoto() : undefined;
       driver.submit(
         session,
-        taps.message(session.userId, driver.newText(), photoId),
+        taps.message(
+          threadFor(backend, session, choice),
+          driver.newText(),
+          photoId,
+        ),
       );
     },
   },
+  adjust_hours: {weight: 3, optional: true, by: 'supervisor', run: adjustHours},
+  adjust_own_hours: {weight: 1, by: 'driver', run: adjustHours},
   submit_again: {
     weight: 4,
     run: ({driver}, session) => driver.submitAgain(session),

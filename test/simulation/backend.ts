@@ -7,7 +7,7 @@ import {
   type WorkState,
 } from '@dayhaul/core';
 import type {FakeClock} from '../fakes/clock';
-import {ANA, BEN} from '../fakes/ids';
+import {ANA, BEN, SAM} from '../fakes/ids';
 import {FakeServer} from '../fakes/server';
 import type {Answerer} from '../fakes/wire';
 
@@ -22,7 +22,7 @@ export interface Holdings {
 
 /** What a run needs of a server, be it the one in memory or the real one. Its company keeps UTC. */
 export interface Backend {
-  /** Two drivers who share the phone. */
+  /** A supervisor and then two drivers, who share the phone. */
   userIds: string[];
   answer: Answerer;
   issueToken(userId: string): Promise<string>;
@@ -35,6 +35,11 @@ export interface Backend {
 }
 
 export type OpenBackend = (clock: FakeClock) => Promise<Backend>;
+
+/** Mostly the same one. */
+export function pickDriver({userIds}: Backend, choice: number): string {
+  return userIds[choice % 4 === 3 ? 2 : 1];
+}
 
 /** A read that meets no fault and takes no time. */
 export async function ask<Reply>(
@@ -65,7 +70,7 @@ export async function readCompleteUpTo(
 export const inMemory: OpenBackend = async clock => {
   const server = new FakeServer(clock);
   return {
-    userIds: [ANA, BEN],
+    userIds: [SAM, ANA, BEN],
     answer: server.answer,
     issueToken: async userId => server.issueToken(userId),
     revokeTokens: async () => server.revokeTokens(),

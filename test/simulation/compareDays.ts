@@ -89,6 +89,7 @@ export async function compareMinutes(
     (luck.reached.has('reboot') || luck.reached.has('phone_lost_sent_record'))
       ? null
       : driver.timesheet.minutesOf(items, luck.clockWasSet ? dates : undefined);
+  const adjusted = await adjustmentsOf(world, driverId);
 
   const shown = (date: string): Totals =>
     selectTotalsOf(phone.state, driverId)([date], clock.now())[0];
@@ -102,6 +103,7 @@ export async function compareMinutes(
 
   for (const date of new Set([
     ...dates.values(),
+    ...adjusted.keys(),
     ...(worked?.keys() ?? []),
     ...(onHome.workedMin + onHome.breakMin > 0 ? [homeDate] : []),
   ])) {
@@ -116,7 +118,7 @@ export async function compareMinutes(
       ...(date === homeDate && {Home: onHome}),
       Timeline: await open({driverId, date}),
       Hours: await open({driverId, date, range: 'week'}),
-      ...(worked && {driver: worked.get(date) ?? NO_MINUTES}),
+      ...(worked && {driver: plus(worked.get(date), adjusted.get(date))}),
     }).map(([name, minutes]) => [name, describe(minutes)]);
 
     const agree = readings.every(([, it]) => it === describe(totals));
@@ -125,6 +127,27 @@ export async function compareMinutes(
     counts.datesDiffering += Number(!agree);
     referee.demand(agree, CHECK, readings.flat().join(' '), date);
   }
+}
+
+/** The minutes that the supervisor's surviving messages add, by date. */
+async function adjustmentsOf(
+  {backend, luck}: World,
+  driverId: string,
+): Promise<Map<string, number>> {
+  const sums = new Map<string, number>();
+  const {items} = await backend.holdingsOf(backend.userIds[0]);
+  for (const {payload} of items.filter(item => item.kind === 'message')) {
+    if (payload.adjustment && payload.driverId === driverId) {
+      const {date, minutes} = payload.adjustment;
+      luck.count('adjusted_date', date);
+      sums.set(date, (sums.get(date) ?? 0) + minutes);
+    }
+  }
+  return sums;
+}
+
+function plus({workedMin, breakMin} = NO_MINUTES, minutes = 0): Minutes {
+  return {workedMin: Math.max(0, workedMin + minutes), breakMin};
 }
 
 function describe({workedMin, breakMin}: Minutes): string {

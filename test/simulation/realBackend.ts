@@ -47,7 +47,7 @@ const PHOTOS = 'select id, bytes from photos where owner_id = $1';
 const LOST_PHOTOS =
   'select photo_id from record_photos where owner_id = $1 and lost';
 
-/** The real server on PostgreSQL and on each run's clock, with two new drivers for each run. */
+/** The real server on PostgreSQL and on each run's clock, with new users for each run. */
 export function startOnPostgres(): Promise<{
   openBackend: OpenBackend;
   stop(): Promise<void>;
@@ -72,6 +72,7 @@ async function openRun(
   clock: FakeClock,
 ): Promise<Backend> {
   const userIds = [
+    (await addUser(server, supervisor, {role: 'supervisor'})).id,
     (await addUser(server, supervisor)).id,
     (await addUser(server, supervisor)).id,
   ];

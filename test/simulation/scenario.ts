@@ -36,6 +36,7 @@ const STEP_FAULTS = [
   'clock_back',
   'reboot',
   'undo',
+  'adjusted_date',
   'change_of_user',
   'phone_lost_sent_record',
   'offline_after_rollback',

@@ -4,7 +4,7 @@ import {FakeClock} from '../fakes/clock';
 import {driveGlobalTimers} from '../fakes/globalTimers';
 import {ACTIONS} from './actions';
 import {audit, type Counts} from './audit';
-import type {OpenBackend} from './backend';
+import {pickDriver, type OpenBackend} from './backend';
 import type {Check} from './referee';
 import type {Fault, Scenario} from './scenario';
 import {windDown} from './windDown';
@@ -52,8 +52,17 @@ async function playSteps(
   const {backend, luck, phone} = world;
   for (const {action, choice, thenWaitMs} of steps) {
     if (!phone.session) {
-      // Mostly the same driver comes back.
-      await openApp(world, backend.userIds[Number(choice % 4 === 3)]);
+      await openApp(world, pickDriver(backend, choice));
+    }
+    const {by} = ACTIONS[action];
+    const [supervisorId] = backend.userIds;
+    const holder =
+      phone.session?.userId === supervisorId ? 'supervisor' : 'driver';
+    if (phone.session && by && by !== holder && !without.includes(action)) {
+      phone.kill();
+      await world.signIn(
+        by === 'driver' ? pickDriver(backend, choice) : supervisorId,
+      );
     }
     let takesMs: number | void = 0;
     if (phone.session && !without.includes(action)) {

@@ -33,6 +33,7 @@ export async function windDown(world: World): Promise<void> {
   }
 
   clock.jump(clock.trueNow() - clock.now());
+  // The supervisor goes first, so that every adjustment is in when the minutes are compared.
   for (const userId of backend.userIds.filter(id => facts.madeBy(id).length)) {
     await finishUp(world, userId);
   }
@@ -51,7 +52,7 @@ function demandDrained(world: World, {userId}: PhoneSession): void {
 }
 
 async function finishUp(world: World, userId: string): Promise<void> {
-  const {backend, clock, driver, phone, referee} = world;
+  const {backend, driver, phone, referee} = world;
   await world.signIn(userId);
   await world.pass(MINUTE_MS);
   const {session} = phone;
@@ -61,6 +62,23 @@ async function finishUp(world: World, userId: string): Promise<void> {
   demandDrained(world, session);
   await auditRefill(world);
   await settleFailedItems(world, session);
+  if (userId !== backend.userIds[0]) {
+    await finishWork(world, session);
+  }
+
+  driver.logOut(session);
+  await world.pass(MINUTE_MS);
+  referee.demand(
+    !phone.session &&
+      !phone.secrets.token &&
+      phone.storage.keysWith(`u/${userId}/r/`).length === 0,
+    'logout completes',
+    'the session or its history is still on the phone',
+  );
+}
+
+async function finishWork(world: World, session: PhoneSession): Promise<void> {
+  const {backend, clock, driver, phone, referee} = world;
   await compareState(world, session);
 
   const lastTapAt = clock.trueNow();
@@ -76,16 +94,6 @@ async function finishUp(world: World, userId: string): Promise<void> {
     }
   }
   await compareMinutes(world, session);
-
-  driver.logOut(session);
-  await world.pass(MINUTE_MS);
-  referee.demand(
-    !phone.session &&
-      !phone.secrets.token &&
-      phone.storage.keysWith(`u/${userId}/r/`).length === 0,
-    'logout completes',
-    'the session or its history is still on the phone',
-  );
 }
 
 async function settleFailedItems(
