@@ -30,6 +30,24 @@ test('two fixes inside arrive and two outside leave, at the first of each pair',
   ]);
 });
 
+test.each([
+  ['left', 0, 110],
+  ['arrived', 500, 90],
+])(
+  'it has %s at the second fix of a pair that is over 5 minutes apart',
+  (step, before, after) => {
+    let state = {inside: before === 0 ? ['yard'] : [], unconfirmed: []};
+    const fix = at => ({lat: 52 + after * METRE, lng: 13, accuracyM: 10, at});
+    ({state} = trackFix(state, fix(0), [yard]));
+    expect(
+      [300_000, 300_001].map(at => trackFix(state, fix(at), [yard]).crossings),
+    ).toEqual([
+      [{siteId: 'yard', step, at: 0}],
+      [{siteId: 'yard', step, at: 300_001}],
+    ]);
+  },
+);
+
 test('passing with one fix inside is no visit', () => {
   expect(drive([300, 0, -300, 0, 300])).toEqual([]);
 });

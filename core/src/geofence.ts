@@ -1,4 +1,4 @@
-import {dateIn} from './calendar';
+import {dateIn, MINUTE_MS} from './calendar';
 import type {Site} from './wire/company';
 import type {MeReply} from './wire/me';
 import type {Progress} from './workday/progress';
@@ -7,6 +7,7 @@ const EARTH_RADIUS_M = 6_371_000;
 const WORST_ACCURACY_M = 100;
 /** How far outside the circle a driver who tapped "Arrived" may wait, as in a queue at the gate. */
 const WAITING_ROOM_M = 500;
+const FRESH_FIX_MS = 5 * MINUTE_MS;
 
 export interface Position {
   lat: number;
@@ -24,7 +25,7 @@ export type Fence = Pick<Site, 'id' | 'lat' | 'lng' | 'radiusM'>;
 export interface Crossing {
   siteId: string;
   step: 'arrived' | 'left';
-  /** The time of the first fix of the pair. */
+  /** The time of the first fix of the pair, or of the second when the first is no longer fresh. */
   at: number;
 }
 
@@ -67,7 +68,9 @@ export function trackFix(
       );
       // A phone may report one fix twice, which is no second opinion.
       if (first && first.at !== fix.at) {
-        crossings.push(first);
+        crossings.push(
+          isFixFresh(first.at, fix.at) ? first : {...first, at: fix.at},
+        );
         inside = seenInside;
       } else {
         next.unconfirmed.push({siteId: site.id, step, at: fix.at});
@@ -78,6 +81,20 @@ export function trackFix(
     }
   }
   return {state: next, crossings};
+}
+
+export function isFixFresh(fixAt: number, now: number): boolean {
+  return Math.abs(now - fixAt) <= FRESH_FIX_MS;
+}
+
+export function overlap(a: Fence, b: Fence): boolean {
+  return distanceM(a, b) <= a.radiusM + b.radiusM;
+}
+
+/** Whole metres to a site, if the fix is sure to lie outside its circle. */
+export function distanceOutside(fix: Fix, site: Fence): number | undefined {
+  const metres = distanceM(fix, site);
+  return metres > site.radiusM + fix.accuracyM ? Math.round(metres) : undefined;
 }
 
 export function distanceM(a: Position, b: Position): number {

@@ -36,6 +36,7 @@ export * from './workday/progress';
 export * from './workday/reminders';
 export * from './workday/replay';
 export * from './workday/states';
+export * from './workday/stays';
 export * from './workday/stints';
 export * from './workday/taps';
 export * from './workday/timeline';

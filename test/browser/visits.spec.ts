@@ -49,6 +49,10 @@ test('check 7: two fixes inside a site and two outside make one visit', async ({
   await expect
     .poll(() => visitsOf(server, company.driver))
     .toEqual([{site_id: site.id, source: 'geofence', minutes: 30}]);
+
+  await markVisit(phone, 'Arrived at', {name: 'Zentrallager'});
+  await page.getByRole('tab', {name: 'Timeline'}).click();
+  await expect(page.getByText(/Tapped 10.\d\skm away/)).toBeVisible();
 });
 
 test('with location denied, records have no place and visits are manual until it is allowed', async ({

@@ -159,6 +159,8 @@ export const visitPayload = openObject({
   step: z.enum(['arrived', 'left']),
   at: instantField,
   source: z.enum(['geofence', 'manual']),
+  /** How far from the site "Arrived" was tapped, if that was outside it. */
+  awayM: omissible(z.number().min(0)),
   lateEnd: lateEndField,
 });
 export type VisitPayload = z.infer<typeof visitPayload>;

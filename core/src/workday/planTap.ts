@@ -1,10 +1,12 @@
-import {MINUTE_MS, toInstant} from '../calendar';
-import type {Bind, EventPayload, VisitPayload} from '../wire/payloads';
+import {toInstant} from '../calendar';
+import {isFixFresh} from '../geofence';
+import type {Bind, EventPayload} from '../wire/payloads';
 import {movesJourney, readingOf, timeIn} from './clock';
-import type {OpenVisit, Progress} from './progress';
+import {planDeparture, planVisit} from './planVisit';
 import {isAllowed} from './states';
 import {
   RuleBroken,
+  type JourneyContext,
   type PlannedItem,
   type Rule,
   type Tap,
@@ -12,10 +14,6 @@ import {
   type TapOf,
 } from './taps';
 import {canTakeBack} from './undo';
-
-const FRESH_FIX_MS = 5 * MINUTE_MS;
-
-type JourneyContext = TapContext & {journey: Progress};
 
 /** When a day is ended afterwards, its closing records carry the time given. */
 type Backdating = {at: string; lateEnd: true} | undefined;
@@ -69,7 +67,7 @@ export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
     case 'end_trip':
       return [endTrip(tap, inJourney)];
     case 'visit':
-      return visit(tap, inJourney);
+      return planVisit(tap, inJourney);
     case 'end_day':
       return endDay(tap, inJourney);
     case 'end_day_earlier':
@@ -86,10 +84,6 @@ export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
         ? [event(context, {journeyId: journey.journeyId, type: 'clock_set'})]
         : [];
   }
-}
-
-export function isFixFresh(fixAt: number, now: number): boolean {
-  return Math.abs(now - fixAt) <= FRESH_FIX_MS;
 }
 
 function startDay(bind: Bind, context: TapContext): PlannedItem {
@@ -179,7 +173,7 @@ function closeDay(
   const at = backdating ? Date.parse(backdating.at) : now;
   return [
     ...journey.openVisits.map(open =>
-      leave(context, open, {...backdating, at, source: 'manual'}),
+      planDeparture(context, open, {...backdating, at, source: 'manual'}),
     ),
     event(context, {
       journeyId: journey.journeyId,
@@ -206,54 +200,6 @@ function endDayEarlier(
     planned.push(endTrip({endOdometer}, context, backdating));
   }
   return [...planned, ...closeDay(tap, context, backdating)];
-}
-
-function visit(tap: TapOf<'visit'>, context: JourneyContext): PlannedItem[] {
-  const {journey, now, newId} = context;
-  const {siteId, step, source, at = now} = tap;
-  const {journeyId} = journey;
-  const open = journey.openVisits.find(
-    candidate => candidate.siteId === siteId,
-  );
-  if (step === 'left') {
-    return open ? [leave(context, open, {at, source})] : [];
-  }
-  return open
-    ? []
-    : [
-        {
-          kind: 'visit',
-          payload: {
-            journeyId,
-            visitId: newId(),
-            siteId,
-            step,
-            source,
-            at: toInstant(at),
-          },
-        },
-      ];
-}
-
-function leave(
-  context: JourneyContext,
-  {visitId, siteId, arrivedAt}: OpenVisit,
-  {at, ...how}: {at: number} & Pick<VisitPayload, 'source' | 'lateEnd'>,
-): PlannedItem {
-  const {journey, now} = context;
-  // A typed time is on the journey's scale, and any other on the clock's.
-  const shiftMs = how.lateEnd ? 0 : timeIn(journey, context) - now;
-  return {
-    kind: 'visit',
-    payload: {
-      journeyId: journey.journeyId,
-      visitId,
-      siteId,
-      step: 'left',
-      at: toInstant(Math.max(at, arrivedAt - shiftMs)),
-      ...how,
-    },
-  };
 }
 
 function deleteNote(context: TapContext): PlannedItem[] {

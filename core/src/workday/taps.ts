@@ -1,4 +1,4 @@
-import type {Fix} from '../geofence';
+import type {Fence, Fix} from '../geofence';
 import type {ItemKind, ItemOf} from '../wire/items';
 import type {
   Adjustment,
@@ -54,7 +54,8 @@ export type Tap = {id?: string} & (
       tripId?: string;
       answers: ChecklistAnswer[];
     }
-  | ({type: 'visit'; at?: number} & Pick<
+  /** A tap by hand gives the `circles` of the day's sites. */
+  | ({type: 'visit'; at?: number; circles?: Fence[]} & Pick<
       VisitPayload,
       'siteId' | 'step' | 'source'
     >)
@@ -82,6 +83,8 @@ export interface TapContext extends ClockReading {
   notedEvent?: ItemOf<'event'>;
   newId(): string;
 }
+
+export type JourneyContext = TapContext & {journey: Progress};
 
 export type Rule =
   | 'day_already_open'

@@ -4,11 +4,12 @@ import {groupBy} from '../groupBy';
 import {plateOf} from '../vehicles';
 import type {Names} from '../wire/company';
 import type {Flag, ItemOf} from '../wire/items';
-import type {ChecklistAnswer, VisitPayload} from '../wire/payloads';
+import type {ChecklistAnswer} from '../wire/payloads';
 import {runsUntil, toMinutes, type HoursContext} from './hours';
-import type {OpenTrip, ReplayStep} from './progress';
+import type {OpenTrip} from './progress';
 import type {Journey} from './replay';
 import {ACTIVITIES} from './states';
+import {staysOf, type Stay} from './stays';
 import {leadsInto} from './undo';
 
 export const ENTRY_TYPES = [
@@ -37,16 +38,14 @@ interface EntryDetails {
   };
   /** One that was `skipped` was still due when the day ended, and has no answers. */
   checklist?: {name: string | null; answers: ChecklistAnswer[]; skipped?: true};
-  visit?: {
-    siteId: string;
+  visit?: Pick<Stay, 'siteId' | 'source' | 'leftSource' | 'awayM'> & {
     leftAt: string | null;
-    source: VisitPayload['source'];
   };
 }
 
 export interface TimelineEntry extends EntryDetails {
   id: string;
-  /** A visit shows two records as one entry. */
+  /** A stay shows its records as one entry. */
   recordIds: string[];
   journeyId: string;
   at: string;
@@ -55,6 +54,8 @@ export interface TimelineEntry extends EntryDetails {
   ongoing: boolean;
   /** Taken back by the driver, so it counts for nothing. */
   undone?: true;
+  /** A visit after the day's end, which counts for nothing either. */
+  afterEnd?: true;
   plate: string | null;
   flags: Flag[];
 }
@@ -84,12 +85,13 @@ export function timelineOn(
 function entriesOf(
   journey: Journey,
   until: number,
-  {names, flags}: TimelineContext,
+  context: TimelineContext,
 ): TimelineEntry[] {
+  const {names, flags} = context;
   const plate = journey.bind && plateOf(journey.bind, names.vehicles);
   const stints = new Map(journey.stints.map(stint => [stint.recordId, stint]));
   const entries = new Map<string, TimelineEntry>();
-  const arrivals = new Map<string, TimelineEntry>();
+  const stays = new Map(staysOf(journey).map(stay => [stay.steps[0], stay]));
 
   journey.steps.forEach((step, index) => {
     const {record, undone} = step;
@@ -127,14 +129,9 @@ function entriesOf(
         checklist: {name: nameOf(names.templates, templateId), answers},
       });
     } else if (record.kind === 'visit') {
-      const arrival = arrivals.get(record.payload.visitId);
-      if (arrival && record.payload.step === 'left') {
-        addDeparture(arrival, step, allFlags);
-      } else {
-        arrivals.set(
-          record.payload.visitId,
-          add(visitDetails(record, at, names)),
-        );
+      const stay = stays.get(step);
+      if (stay) {
+        addStay(add({type: 'visit'}), stay, context);
       }
     } else if (record.payload.type === 'note_deleted') {
       const noted = entries.get(record.payload.eventId ?? '');
@@ -226,28 +223,21 @@ function tripDetails(
   };
 }
 
-function visitDetails(
-  {payload}: ItemOf<'visit'>,
-  at: string,
-  names: Names,
-): EntryDetails {
-  const {siteId, source, step} = payload;
-  return {
-    type: 'visit',
-    siteName: nameOf(names.sites, siteId),
-    visit: {siteId, source, leftAt: step === 'left' ? at : null},
-  };
-}
-
-function addDeparture(
-  arrival: TimelineEntry,
-  {record, at}: ReplayStep,
-  flags: Flag[],
+function addStay(
+  entry: TimelineEntry,
+  {steps, arrivedAt, leftAt, afterEnd, ...visit}: Stay,
+  {names, flags}: TimelineContext,
 ): void {
-  addRecord(arrival, record.id, flags);
-  if (arrival.visit?.leftAt === null) {
-    arrival.visit.leftAt = toInstant(at);
-    arrival.durationMin = toMinutes(Math.max(0, at - Date.parse(arrival.at)));
+  entry.siteName = nameOf(names.sites, visit.siteId);
+  entry.visit = {...visit, leftAt: leftAt === null ? null : toInstant(leftAt)};
+  if (afterEnd) {
+    entry.afterEnd = true;
+  } else if (leftAt !== null) {
+    entry.durationMin = toMinutes(leftAt - arrivedAt);
+  }
+  for (const step of steps.slice(1)) {
+    const {id} = step.record;
+    addRecord(entry, id, [...step.flags, ...(flags[id] ?? [])]);
   }
 }
 

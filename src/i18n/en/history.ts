@@ -38,7 +38,6 @@ export const history = {
     odometer: 'Odometer {{reading}}',
     left: 'Left {{time}}',
     stillThere: 'Still there',
-    source: {geofence: 'By GPS', manual: 'By hand'},
     showAnswers: 'Show answers',
     hideAnswers: 'Hide answers',
     yes: 'Yes',

@@ -8,7 +8,12 @@ export const visits = {
     '{{latitude}}, {{longitude}} · {{km, number}}\u00a0km\u00a0away',
   stayOpen: 'Since {{from}}',
   stay: '{{from}} – {{to}}',
-  source: {geofence: 'Automatic', manual: 'By hand'},
+  sources: {
+    geofence: {geofence: 'By GPS', manual: 'Arrived by GPS, left by hand'},
+    manual: {geofence: 'Arrived by hand, left by GPS', manual: 'By hand'},
+  },
+  tappedAway: 'Tapped {{km, number}}\u00a0km away',
+  afterEnd: "After the day's end, not counted",
   arrived: 'Arrived',
   left: 'Left',
   arrivedAt: 'Arrived at {{site}}',

@@ -1,6 +1,7 @@
 import {formatPosition, type TimelineEntry} from '@dayhaul/core';
 import {i18n} from '../../i18n';
 import {formatKm, formatMinutes, formatMoment} from '../../i18n/format';
+import {describeSources} from '../Visits/describeStay';
 
 interface EntryWords {
   title: string;
@@ -74,7 +75,7 @@ function circumstancesOf(
       visit.leftAt
         ? i18n.t('history.timeline.left', timeOf(visit.leftAt))
         : i18n.t('history.timeline.stillThere'),
-      i18n.t(`history.timeline.source.${visit.source}`),
+      describeSources(visit),
     ];
   }
   if (trip?.startedAt) {

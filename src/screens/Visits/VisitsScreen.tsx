@@ -5,6 +5,7 @@ import {
   groupBy,
   MINUTE_MS,
   sitesToVisit,
+  staysOf,
 } from '@dayhaul/core';
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
@@ -21,7 +22,6 @@ import {radius, space, themedStyles, useTheme} from '../../theme';
 import {LocationBanner} from '../Home/components/LocationBanner';
 import {useStartDay} from '../Home/useStartDay';
 import {SiteCard} from './components/SiteCard';
-import {staysOf} from './stays';
 
 export function VisitsScreen(): ReactElement {
   const {t} = useTranslation();
@@ -40,7 +40,7 @@ export function VisitsScreen(): ReactElement {
   const date = currentDate(current, me.company.timezone, now);
   const earlierShift = date === dateOf(now) ? null : current;
   const stays = groupBy(
-    staysOf(journeys.filter(each => dateOf(each.startedAt) === date)),
+    journeys.filter(each => dateOf(each.startedAt) === date).flatMap(staysOf),
     stay => stay.siteId,
   );
   // A site that was visited stays on the list, even when it has since been taken off it.
@@ -66,7 +66,9 @@ export function VisitsScreen(): ReactElement {
       title={t('tabs.visits')}
       subtitle={t(earlierShift ? 'visits.summaryOfShift' : 'visits.summary', {
         date: formatDate(date, 'dayAndMonth'),
-        visited: stays.size,
+        visited: [...stays.values()].filter(ofSite =>
+          ofSite.some(stay => !stay.afterEnd),
+        ).length,
         total: siteIds.size,
       })}>
       <FlashList
@@ -94,7 +96,7 @@ export function VisitsScreen(): ReactElement {
         renderItem={({item: siteId}) => (
           <SiteCard
             siteId={siteId}
-            site={sites.find(({id}) => id === siteId)}
+            sites={sites}
             stays={stays.get(siteId) ?? []}
             journey={journey}
             now={now}

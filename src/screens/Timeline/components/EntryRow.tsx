@@ -7,6 +7,7 @@ import {useAppSelector, useMe} from '../../../hooks/useStore';
 import {formatDate, formatMoment, formatTime} from '../../../i18n/format';
 import {selectOutboxEntry} from '../../../redux/selectors';
 import {space, themedStyles} from '../../../theme';
+import {inKm} from '../../Visits/describeStay';
 import {describeEntry} from '../describeEntry';
 import {ChecklistAnswers} from './ChecklistAnswers';
 
@@ -37,16 +38,17 @@ export function EntryRow({
   const {title, summary, duration, facts} = describeEntry(entry, timezone);
   const ownDate = dateIn(timezone, Date.parse(entry.at));
   const stuck = sendState === 'failed' || sendState === 'unreadable';
-  const {undone} = entry;
+  const {undone, afterEnd} = entry;
+  const awayM = entry.visit?.awayM;
   const skipped = entry.checklist?.skipped;
-  const struck = undone && styles.struck;
+  const struck = (undone || afterEnd) && styles.struck;
 
   return (
     <View role="group" aria-label={title} style={styles.row}>
       <View style={styles.rail}>
         <IconCircle
           {...LOOKS[entry.type]}
-          {...((undone || skipped) && {tone: 'neutral'})}
+          {...((struck || skipped) && {tone: 'neutral'})}
         />
         {!last && <View style={styles.line} />}
       </View>
@@ -79,11 +81,21 @@ export function EntryRow({
             })}
           </Text>
         ) : null}
-        {(sendState || undone || skipped || entry.flags.length > 0) && (
+        {Boolean(
+          sendState || struck || skipped || awayM || entry.flags.length,
+        ) && (
           <View style={styles.tags}>
             {undone && (
               <Tag icon="arrow-undo" label={t('history.timeline.undone')} />
             )}
+            {afterEnd && <Tag icon="moon" label={t('visits.afterEnd')} />}
+            {awayM ? (
+              <Tag
+                icon="navigate"
+                tone="amber"
+                label={t('visits.tappedAway', {km: inKm(awayM)})}
+              />
+            ) : null}
             {skipped && (
               <Tag
                 icon="alert-circle"

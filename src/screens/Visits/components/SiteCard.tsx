@@ -1,4 +1,10 @@
-import {distanceM, isFixFresh, type Names, type Progress} from '@dayhaul/core';
+import {
+  distanceOutside,
+  isFixFresh,
+  type Names,
+  type Progress,
+  type Stay,
+} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -16,7 +22,7 @@ import {useAppSelector, useMe} from '../../../hooks/useStore';
 import {formatTime} from '../../../i18n/format';
 import {space} from '../../../theme';
 import {useSettled} from '../../Actions/useSettled';
-import type {Stay} from '../stays';
+import {describeSources, inKm} from '../describeStay';
 
 const STANDINGS = {
   toVisit: {icon: 'location-outline', tone: 'neutral'},
@@ -28,8 +34,8 @@ type Site = Names['sites'][number];
 
 interface SiteCardProps {
   siteId: string;
-  /** Undefined for another phone's visit, until its site has been fetched. */
-  site: Site | undefined;
+  /** The day's sites. That of another phone's visit is missing until it has been fetched. */
+  sites: Site[];
   stays: Stay[];
   journey: Progress | null;
   now: number;
@@ -37,7 +43,7 @@ interface SiteCardProps {
 
 export function SiteCard({
   siteId,
-  site,
+  sites,
   stays,
   journey,
   now,
@@ -45,11 +51,14 @@ export function SiteCard({
   const {t} = useTranslation();
   const {timezone} = useMe().company;
   const record = useRecord();
+  const site = sites.find(({id}) => id === siteId);
   const last = stays.at(-1);
-  const settled = useSettled(last ? Date.parse(last.leftAt ?? last.at) : 0);
+  const settled = useSettled(
+    (last?.leftAt ?? last?.arrivedAt ?? 0) - (journey?.clock.shiftMs ?? 0),
+  );
   const name = site?.name ?? t('visits.unknownSite');
   const onSite = journey?.openVisits.some(visit => visit.siteId === siteId);
-  const whenAway = last ? 'visited' : 'toVisit';
+  const whenAway = stays.some(stay => !stay.afterEnd) ? 'visited' : 'toVisit';
   const standing = onSite ? 'onSite' : whenAway;
   const step = onSite ? 'left' : 'arrived';
   const deed = t(`visits.${step}At`, {site: name});
@@ -71,10 +80,11 @@ export function SiteCard({
           {site && <Whereabouts site={site} now={now} />}
         </View>
       </View>
-      {stays.map(({visitId, at, leftAt, source}) => {
-        const from = formatTime(at, timezone);
+      {stays.map(stay => {
+        const {steps, arrivedAt, leftAt, afterEnd} = stay;
+        const from = formatTime(arrivedAt, timezone);
         return (
-          <View key={visitId} style={styles.spread}>
+          <View key={steps[0].record.id} style={styles.spread}>
             <View style={styles.times}>
               <Icon name="time-outline" size={16} color="muted" />
               <Text weight="semiBold">
@@ -84,7 +94,7 @@ export function SiteCard({
               </Text>
             </View>
             <Text variant="caption" color="muted">
-              {t(`visits.source.${source}`)}
+              {afterEnd ? t('visits.afterEnd') : describeSources(stay)}
             </Text>
           </View>
         );
@@ -98,7 +108,10 @@ export function SiteCard({
           aria-label={deed}
           disabled={!settled}
           onPress={() =>
-            record({type: 'visit', siteId, step, source: 'manual'}, deed)
+            record(
+              {type: 'visit', siteId, step, source: 'manual', circles: sites},
+              deed,
+            )
           }
         />
       )}
@@ -110,7 +123,7 @@ export function SiteCard({
 function Whereabouts({site, now}: {site: Site; now: number}): ReactElement {
   const {t} = useTranslation();
   const fix = useAppSelector(state => state.location.lastFix);
-  const awayM = fix && isFixFresh(fix.at, now) ? distanceM(fix, site) : 0;
+  const awayM = fix && isFixFresh(fix.at, now) && distanceOutside(fix, site);
   // i18next would take a value named `lng` for the language.
   const position = {
     latitude: site.lat.toFixed(4),
@@ -118,10 +131,10 @@ function Whereabouts({site, now}: {site: Site; now: number}): ReactElement {
   };
   return (
     <Text variant="caption" color="muted" selectable>
-      {fix && awayM > site.radiusM + fix.accuracyM
+      {awayM
         ? t('visits.positionAway', {
             ...position,
-            km: Math.round(awayM / 100) / 10,
+            km: inKm(awayM),
           })
         : t('visits.position', position)}
     </Text>
