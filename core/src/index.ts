@@ -22,6 +22,7 @@ export * from './wire/payloads';
 export * from './wire/phones';
 export * from './wire/photos';
 export * from './wire/reads';
+export * from './wire/socketEvents';
 export * from './wire/reviews';
 export * from './workday/adjustments';
 export * from './workday/clock';

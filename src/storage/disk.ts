@@ -15,7 +15,7 @@ export class Disk {
   readonly keys: Keys;
   flushFailed = false;
   onFlushChange = (): void => {};
-  private readonly log: Logger;
+  readonly log: Logger;
   private readonly storage: KeyValueStorage;
   private readonly turns = pLimit(1);
   private closed = false;

@@ -23,7 +23,13 @@ export class StoredValues {
     const key = this.disk.keys.storedValue(name);
     return this.disk.inTurn(async () => {
       const rows = await this.disk.read([key]);
-      return schema.safeParse(decode(rows[key], valueRow)?.value).data;
+      const {data, error} = schema.safeParse(
+        decode(rows[key], valueRow)?.value,
+      );
+      if (error && rows[key] !== null) {
+        this.disk.log.warn('stored value not readable', error, {name});
+      }
+      return data;
     });
   }
 

@@ -1,8 +1,6 @@
 import {z} from 'zod';
 import {idField, instantField, LIMITS} from './fields';
-import type {Envelope, ErrorBody, RefusedReply, StoredReply} from './items';
 import type {Adjustment} from './payloads';
-import type {DriverState} from './reads';
 
 export interface Message {
   /** Made by the sender's phone, so unique only together with `senderId`. */
@@ -57,25 +55,4 @@ export interface ReadReceipt extends Omit<MarkRead, 'receivedAt'> {
   readAt: string;
   /** What the reading side still has unread. */
   unread: number;
-}
-
-export interface ServerEvents {
-  'message:new'(message: Message): void;
-  'message:read'(receipt: ReadReceipt): void;
-  'company:changed'(change: {about: 'people' | 'setup'}): void;
-  /** To supervisors. */
-  'driver:state'(state: DriverState): void;
-  /** To supervisors. */
-  'review:changed'(): void;
-}
-
-export interface ClientEvents {
-  'message:send'(
-    envelope: Envelope,
-    answer: (reply: StoredReply | RefusedReply | ErrorBody) => void,
-  ): void;
-  'message:read'(
-    mark: MarkRead,
-    answer: (reply: ReadReceipt | ErrorBody) => void,
-  ): void;
 }

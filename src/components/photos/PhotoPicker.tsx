@@ -27,7 +27,7 @@ export function PhotoPicker({
   onClose,
 }: PhotoPickerProps): ReactElement {
   const {t} = useTranslation();
-  const {photos, permissions, haptics} = useDevice();
+  const {photos, permissions, haptics, log} = useDevice();
   const dispatch = useAppDispatch();
   const [capturing, setCapturing] = useState(false);
   const [busy, setBusy] = useState(false);
@@ -67,7 +67,8 @@ export function PhotoPicker({
         onPicked(await save(image));
         close();
       }
-    } catch {
+    } catch (error) {
+      log.warn('photo not taken', error);
       haptics.play('error');
       backToChoice(image ? 'notKept' : ifNotTaken);
     }
