@@ -6,10 +6,12 @@ import {StyleSheet, View} from 'react-native';
 import {Card, Icon, LOOKS, Text} from '../../../components';
 import {useAppSelector, useMe} from '../../../hooks/useStore';
 import {formatDate, formatMinutes} from '../../../i18n/format';
+import {historyQuery} from '../../../redux/history';
 import {
   selectCurrentDate,
   selectTotalsOf,
 } from '../../../redux/journeySelectors';
+import {selectOutboxStatus} from '../../../redux/selectors';
 import {space} from '../../../theme';
 import {OpenJourneyNote} from '../../Timeline/components/OpenJourneyNote';
 
@@ -24,6 +26,14 @@ export function HoursTiles({now}: {now: number}): ReactElement {
   const totalsOf = useAppSelector(state => selectTotalsOf(state, profile.id));
   const days = totalsOf([date], now);
   const [{workedMin, overtimeMin, open}] = days;
+  const holdUp = useAppSelector(
+    state => selectOutboxStatus(state).holdUp?.code,
+  );
+  // The check brings another phone's records, but only once this one's have gone.
+  historyQuery.useQuerySubscription(
+    {driverId: profile.id, date},
+    {skip: !holdUp, refetchOnMountOrArgChange: true},
+  );
 
   const tiles = [
     {
