@@ -20,7 +20,7 @@ const draftRow = versionedRow.extend({
 export async function pruneAbandonedDrafts(
   disk: Disk,
   outbox: Outbox,
-  {clock, photos}: Device,
+  {clock, log, photos}: Device,
 ): Promise<void> {
   const mayBeDue = outbox.view().journeys.flatMap(openOccasionIds);
   const keys = (await disk.listKeys()).filter(
@@ -41,8 +41,12 @@ export async function pruneAbandonedDrafts(
       await disk.remove([key]);
       if (!record && !outbox.entry(value.id) && (await disk.flush())) {
         // A file that will not go only takes up room.
-        await Promise.allSettled(
-          idsIn(value.values).map(id => photos.remove(id)),
+        await Promise.all(
+          idsIn(value.values).map(id =>
+            photos
+              .remove(id)
+              .catch(error => log.warn('photo not removed', error)),
+          ),
         );
       }
     }
