@@ -85,10 +85,16 @@ export class CheckLane extends Lane {
       return {verdict: 'postponed'};
     }
 
+    const onPutBack = (): void => {
+      this.onRefill();
+      onChange();
+    };
     const found = {...reply, lackingPhotos};
-    const mending = await mendDifference(this.parts, holdings.groups, found);
-    this.onRefill();
-    onChange();
+    const mending = await mendDifference(
+      {...this.parts, onPutBack},
+      holdings.groups,
+      found,
+    );
     if ('verdict' in mending) {
       return mending;
     }

@@ -61,12 +61,12 @@ export function listHoldings(
   };
 }
 
-/** When the oldest waiting record was made, by the clock as it is set now. */
+/** When the oldest waiting work record was made, by the clock as it is set now. A message has no uptime to tell. */
 export async function readOldestMadeAt(
   {journal, queue}: Namespace,
   clock: Clock,
 ): Promise<number | undefined> {
-  const oldest = queue.all().next().value;
+  const oldest = [...queue.all()].find(({kind}) => kind !== 'message');
   const [item] = await journal.read(oldest ? [oldest.id] : []);
   const reading = readClock(clock);
   return item && reading.now - timeBetween(readingOf(item), reading);

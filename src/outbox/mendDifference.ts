@@ -10,6 +10,8 @@ import type {Setback} from './answers';
 import type {HeldGroup} from './holdings';
 import type {LaneParts} from './lane';
 
+type MendingParts = LaneParts & {onPutBack(): void};
+
 interface Mending {
   /** False when something was left over that the next check must look at again. */
   whole: boolean;
@@ -20,7 +22,7 @@ interface Mending {
  * into the outbox, and what this phone lacks of them or of recent days it takes.
  */
 export async function mendDifference(
-  parts: LaneParts,
+  parts: MendingParts,
   groups: HeldGroup[],
   found: CheckReply,
 ): Promise<Setback | Mending> {
@@ -50,13 +52,13 @@ export async function mendDifference(
   }
   // All at once, so that they go in the order made.
   await queue.putBack(missing, 'pending');
-  parts.onChange();
+  parts.onPutBack();
   return (await mendPhotos(parts, found.lackingPhotos, whole)) ?? {whole};
 }
 
 /** Sends again the photos that the server lacks. Those of a record that is gone are gone too. */
 async function mendPhotos(
-  {client, journal, queue, onChange}: LaneParts,
+  {client, journal, queue, onPutBack}: MendingParts,
   lacking: CheckReply['lackingPhotos'],
   tookAll: boolean,
 ): Promise<Setback | undefined> {
@@ -65,7 +67,7 @@ async function mendPhotos(
     unsent.map(({recordId}) => recordId),
     'photos',
   );
-  onChange();
+  onPutBack();
   for (const {photoId, recordId} of unsent) {
     if (tookAll && !journal.has(recordId)) {
       const answer = await client.reportLostPhoto(photoId, recordId);

@@ -74,7 +74,7 @@ test('a refill shows as waiting while the disk is still busy with its entries', 
 test('a record made with the clock ahead is reported as waiting since it was really made', async () => {
   const madeAt = rig.clock.now();
   rig.clock.jump(3 * HOUR_MS);
-  await rig.record(message(ANA, 'Late'));
+  await rig.startDay();
   rig.clock.jump(-3 * HOUR_MS);
   await rig.clock.advance(20 * MINUTE_MS);
 
