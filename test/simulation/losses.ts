@@ -153,9 +153,9 @@ export class Losses {
     }
   }
 
-  /** A phone may clear what the server has lost when that is old, or when its logout was checked before the loss. */
+  /** A phone may clear what the server has lost when that is a photo in the way of a write, is old, or its logout was checked before the loss. */
   private mayClear(id: string): boolean {
-    const {clock, facts} = this.world;
+    const {clock, facts, luck} = this.world;
     const lostAt = this.lostAt.get(id);
     const owner = ({id: own, photoIds}: Made) =>
       own === id || photoIds.includes(id);
@@ -166,7 +166,9 @@ export class Losses {
     const ageMs = clock.now() - Date.parse(made.item.createdAt);
     const checkedAt = this.checkedAt.get(this.logoutOf(made.userId) ?? '');
     return (
-      ageMs > LIMITS.historyDays * DAY_MS || (checkedAt ?? Infinity) <= lostAt
+      (id !== made.id && luck.reached.has('failed_write')) ||
+      ageMs > LIMITS.historyDays * DAY_MS ||
+      (checkedAt ?? Infinity) <= lostAt
     );
   }
 

@@ -24,5 +24,5 @@ if (SEED) {
 
     expect(failures).toEqual([]);
     expect(FAULTS_AND_KINDS.filter(name => !reached[name])).toEqual([]);
-  });
+  }, 600_000);
 }

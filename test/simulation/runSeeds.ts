@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {noCounts, type Counts} from './audit';
 import {inMemory, type OpenBackend} from './backend';
-import {scenarioOf, scenarios} from './scenario';
+import {scenarioOf, scenariosFor} from './scenario';
 import {simulate, type Run} from './simulate';
 
 export interface SeedsReport extends Counts {
@@ -57,7 +57,7 @@ export async function replaySeed(
 ): Promise<void> {
   let shortest: Run | undefined;
   const {errorInstance} = await fc.check(
-    fc.asyncProperty(scenarios, async scenario => {
+    fc.asyncProperty(scenariosFor(seed), async scenario => {
       const run = await simulate(scenario, backend);
       shortest = run.breaches.size > 0 ? run : shortest;
       return run.breaches.size === 0;
