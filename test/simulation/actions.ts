@@ -265,18 +265,18 @@ export const ACTIONS: Record<string, Action> = {
     },
   },
   roll_back_phone: {
-    weight: 2,
+    weight: 4,
     optional: true,
     run: ({losses}, _, choice) =>
       losses.rollBackPhone({
         writes: pick([1, 3, 8, 20, 60], choice),
         withPhotos: choice % 3 === 0,
-        thenOffline: choice % 7 < 3,
+        thenOffline: choice % 7 < 4,
       }),
   },
   back_up_server: {weight: 3, run: ({losses}) => losses.backUpServer()},
   restore_server: {
-    weight: 3,
+    weight: 4,
     optional: true,
     run: ({losses}, _, choice) =>
       losses.restoreServer({restarts: choice % 3 > 0}),

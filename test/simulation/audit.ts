@@ -102,17 +102,20 @@ function auditOrder(
   items: Item[],
 ): void {
   // Offline, with its counter and its clock both set back, a phone has nothing to number by.
-  const bySeq = luck.clockWasSet && luck.reached.has('phone_lost_sent_record');
+  const seqSuffices =
+    luck.clockWasSet && luck.reached.has('phone_lost_sent_record');
   // A refused record gives up its place so that the others can go, and so does one that was gone.
   const placeless = [facts.refused, facts.beyondRecovery, facts.outOfLine];
-  let newest = -1;
+  const newest = {place: -1, seq: -1};
   for (const {id, seq} of items) {
-    const place = bySeq ? seq : (facts.made.get(id)?.place ?? newest);
-    if (place < newest && !placeless.some(ids => ids.has(id))) {
+    const place = facts.made.get(id)?.place ?? newest.place;
+    const late = place < newest.place && !(seqSuffices && seq >= newest.seq);
+    if (late && !placeless.some(ids => ids.has(id))) {
       counts.outOfOrder++;
       referee.demand(false, 'in order', 'was committed too late', id);
     }
-    newest = Math.max(newest, place);
+    newest.place = Math.max(newest.place, place);
+    newest.seq = Math.max(newest.seq, seq);
   }
 }
 

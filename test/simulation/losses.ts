@@ -100,7 +100,7 @@ export class Losses {
     const {clock, phone} = this.world;
     const {session} = phone;
     if (!this.restoreBackup) {
-      return;
+      return this.backUpServer();
     }
     this.restores++;
     this.maintain(() => this.restore());

@@ -18,7 +18,7 @@ export const CALL_FAULTS = {
   server_error: 0.04,
   refusal: 0.04,
   too_large: 0.01,
-  cut_part: 0.1,
+  cut_part: 0.3,
 };
 export type CallFault = keyof typeof CALL_FAULTS;
 
