@@ -65,7 +65,7 @@ test('photos go both ways, from the camera and from the gallery', async ({
   ).toEqual([{body: 'Torn tarpaulin'}, {body: ''}]);
 });
 
-test('a photo that is still on its way, or out of reach, shows when it can', async ({
+test('a photo that is still on its way, or out of reach, shows when it can, and offline from then on', async ({
   company,
   openPhone,
 }) => {
@@ -90,6 +90,11 @@ test('a photo that is still on its way, or out of reach, shows when it can', asy
     await phone.page.screenshot({type: 'jpeg'}),
   );
   await phone.goOnline();
+  await expect.poll(() => widthOf(photoIn(message))).toBe(390);
+
+  await phone.goOffline();
+  await phone.restart();
+  await chatTab(phone.page).click();
   await expect.poll(() => widthOf(photoIn(message))).toBe(390);
 });
 
