@@ -1,6 +1,5 @@
 import type {AxiosInstance, AxiosRequestConfig} from 'axios';
-import type {HttpReply} from '../device';
-import type {Transport} from '../outbox';
+import type {HttpReply, Transport} from '../outbox';
 import type {MessageChannel} from '../socket/chatSocket';
 import {ForeignAnswer} from './http';
 

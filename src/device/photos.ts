@@ -4,12 +4,6 @@ export interface PhotoFile {
   sha256: string;
 }
 
-/** Whatever answered an HTTP call, be it our server or a Wi-Fi portal. */
-export interface HttpReply {
-  status: number;
-  body: string;
-}
-
 /** Photo files, named by id alone because the app's folder moves between updates. */
 export interface Photos {
   /** Resolves with a temporary image, or null when the user cancels. */

@@ -1,7 +1,7 @@
 import {PREDECESSOR_MISSING, SESSION_ENDED} from '@dayhaul/core';
 import {z} from 'zod';
-import type {HttpReply} from '../device';
 import {decode} from '../storage/rows';
+import type {HttpReply} from './transport';
 
 export const problemSchema = z.object({
   code: z.enum([

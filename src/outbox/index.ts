@@ -1,5 +1,5 @@
 export type {Problem} from './answers';
-export type {Transport} from './transport';
+export type {HttpReply, Transport} from './transport';
 export type {JournalItem} from '../storage/keys';
 export {Outbox, type OutboxParts, type SessionEnd} from './outbox';
 export type {Entry} from './queue';

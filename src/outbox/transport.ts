@@ -1,5 +1,11 @@
-import type {HttpReply, PhotoFile} from '../device';
+import type {PhotoFile} from '../device';
 import type {MessageChannel} from '../socket/chatSocket';
+
+/** Whatever answered an HTTP call, be it our server or a Wi-Fi portal. */
+export interface HttpReply {
+  status: number;
+  body: string;
+}
 
 /** Without `bytes` it only asks how much of the photo the server holds. */
 interface PhotoPart extends PhotoFile {

@@ -1,5 +1,5 @@
 import {SERVER_HEADER, type Envelope} from '@dayhaul/core';
-import type {HttpReply} from '../../src/device';
+import type {HttpReply} from '../../src/outbox';
 
 /** Names are in lower case. */
 export type Headers = Record<string, string>;
