@@ -31,6 +31,6 @@ export const LOOKS: Record<
   event: {icon: 'time', tone: 'neutral'},
   message: {icon: 'chatbubble', tone: 'blue'},
   overtime: {icon: 'trending-up', tone: 'green'},
-  adjustment: {icon: 'timer', tone: 'blue'},
+  adjustment: {icon: 'swap-vertical', tone: 'blue'},
   logout: {icon: 'log-out', tone: 'neutral'},
 };

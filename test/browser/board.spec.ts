@@ -43,7 +43,7 @@ test('the board follows a driver live, finds one by name, and opens their record
   await press(page, 'Clear search');
 
   await press(ana, 'Timeline of Ana Silva');
-  await expect(page.getByText('No records for this date')).toBeVisible();
+  await expect(page.getByText('Mon 2 Mar was left open')).toBeVisible();
   await press(page, 'Hours');
   await expect(page.getByText('Month', {exact: true})).toBeVisible();
 });

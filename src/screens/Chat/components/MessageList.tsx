@@ -148,7 +148,8 @@ export function MessageList({
               small
               icon="chevron-down"
               label={t('chat.unseen', {count: unseen.length})}
-              style={styles.round}
+              variant="secondary"
+              style={styles.unseen}
               onPress={goToNewest}
             />
           ) : (
@@ -169,7 +170,13 @@ const useStyles = themedStyles(({colors, shadows}) => ({
   list: {flex: 1, borderTopWidth: 1, borderTopColor: colors.border},
   content: {paddingBottom: space.sm},
   earlier: {minHeight: size.target, justifyContent: 'center'},
-  round: {borderRadius: radius.round},
+  // Outlined, so that it stands out over the bubbles of either side.
+  unseen: {
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
   toNewest: {
     position: 'absolute',
     right: space.lg,
