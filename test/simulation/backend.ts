@@ -1,5 +1,5 @@
 import {
-  findCurrentJourney,
+  findNewestJourney,
   isWorkRecord,
   replayJourneys,
   type Item,
@@ -82,7 +82,7 @@ export const inMemory: OpenBackend = async clock => {
     }),
     async stateOf(userId) {
       const records = server.itemsOf(userId).filter(isWorkRecord);
-      const day = findCurrentJourney(replayJourneys(records), clock.trueNow());
+      const day = findNewestJourney(replayJourneys(records), clock.trueNow());
       return day?.state ?? 'off';
     },
     async backUp() {

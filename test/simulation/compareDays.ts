@@ -1,5 +1,6 @@
 import {
   dateIn,
+  findNewestJourney,
   isWorkRecord,
   replayJourneys,
   type Rule,
@@ -13,7 +14,7 @@ import {
   selectCurrentDate,
   selectTotalsOf,
 } from '../../src/redux/journeySelectors';
-import {selectOpenJourney} from '../../src/redux/selectors';
+import {selectJourneys, selectOpenJourney} from '../../src/redux/selectors';
 import type {PhoneSession} from '../fakes/phone';
 import {END_ACTIVITY, END_DAY} from '../fakes/taps';
 import {ask} from './backend';
@@ -28,7 +29,7 @@ export async function compareState(
   world: World,
   session: PhoneSession,
 ): Promise<void> {
-  const {backend, phone, referee} = world;
+  const {backend, clock, phone, referee} = world;
   const day = selectOpenJourney(phone.state);
   const state = day?.state ?? 'off';
 
@@ -44,11 +45,14 @@ export async function compareState(
     `Home shows "${state}", and the rules say ${await verdict}`,
   );
 
+  // Home asks about an older day that is still open, which the board passes over.
+  const newest =
+    findNewestJourney(selectJourneys(phone.state), clock.now())?.state ?? 'off';
   const onBoard = await backend.stateOf(session.userId);
   referee.demand(
-    state === onBoard || countsMoreThanServer(world, session),
+    newest === onBoard || countsMoreThanServer(world, session),
     CHECK,
-    `Home shows "${state}", and the board "${onBoard}"`,
+    `the phone shows "${newest}", and the board "${onBoard}"`,
   );
 }
 
