@@ -271,7 +271,7 @@ export const ACTIONS: Record<string, Action> = {
       losses.rollBackPhone({
         writes: pick([1, 3, 8, 20, 60], choice),
         withPhotos: choice % 3 === 0,
-        thenOffline: choice % 7 < 4,
+        thenOffline: choice % 7 < 5,
       }),
   },
   back_up_server: {weight: 3, run: ({losses}) => losses.backUpServer()},

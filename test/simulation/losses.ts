@@ -158,7 +158,10 @@ export class Losses {
     }
   }
 
-  /** A phone may clear what the server has lost when that is a photo in the way of a write, is old, or its logout was checked before the loss. */
+  /**
+   * A phone may clear what the server has lost: a photo in the way of a write, a message that
+   * was handed over, old history, and all of it for a logout that was checked before the loss.
+   */
   private mayClear(id: string): boolean {
     const {clock, facts, luck} = this.world;
     const lostAt = this.lostAt.get(id);
@@ -172,6 +175,7 @@ export class Losses {
     const checkedAt = this.checkedAt.get(this.logoutOf(made.userId) ?? '');
     return (
       (id !== made.id && luck.reached.has('failed_write')) ||
+      (made.item.kind === 'message' && facts.handedOver.has(made.id)) ||
       ageMs > LIMITS.historyDays * DAY_MS ||
       (checkedAt ?? Infinity) <= lostAt
     );
