@@ -6,6 +6,7 @@ import {
   type ReadReceipt,
 } from '@dayhaul/core';
 import type {AxiosInstance} from 'axios';
+import type {Logger} from '../device';
 import type {ChatSocket} from '../socket/chatSocket';
 
 const SOCKET_TIMEOUT_MS = 10_000;
@@ -30,12 +31,14 @@ export async function sendReadMark(
   http: AxiosInstance,
   socket: ChatSocket,
   mark: MarkRead,
+  log: Logger,
 ): Promise<ReadReceipt> {
   try {
     const answer = await socket.markRead(mark, SOCKET_TIMEOUT_MS);
     markReadSchema.parse(answer);
     return answer as ReadReceipt;
-  } catch {
+  } catch (error) {
+    log.warn('read mark not sent by socket', error);
     return (await http.post<ReadReceipt>('/messages/read', mark)).data;
   }
 }

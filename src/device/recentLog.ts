@@ -16,7 +16,7 @@ export function createRecentLog(
   const lines: string[] = [];
   const ofEarlierRuns = storage?.getMany(['log']).then(
     rows => rows.log?.split('\n'),
-    () => undefined,
+    error => warn('earlier log not read', error),
   );
   let storeIsDue = false;
 
@@ -43,10 +43,13 @@ export function createRecentLog(
     }
   }
 
+  function warn(event: string, error: unknown, facts?: LogFacts): void {
+    add('warn', event, {...facts, error: nameError(error)});
+  }
+
   return {
     info: (event, facts) => add('info', event, facts),
-    warn: (event, error, facts) =>
-      add('warn', event, {...facts, error: nameError(error)}),
+    warn,
     recent,
   };
 }

@@ -63,7 +63,8 @@ export class Journal {
       if (item && item.id === id && item.kind !== 'logout') {
         return [item];
       }
-      if (rows[key] !== null) {
+      if (rows[key] !== null && !this.unreadable.has(id)) {
+        this.disk.log.info('record not readable', {id});
         this.unreadable.add(id);
       }
       return [];

@@ -42,7 +42,7 @@ export class OutboxClient {
     extras?: Pick<Envelope, 'after' | 'refill'>,
     signal?: AbortSignal,
   ): Promise<Answer> {
-    const {clock, transport} = this.parts;
+    const {clock, log, transport} = this.parts;
     const {socket} = transport;
     const envelope = {...item, sentAt: toInstant(clock.now()), ...extras};
     const connection = item.kind === 'message' ? socket.connectionId() : null;
@@ -54,7 +54,10 @@ export class OutboxClient {
     }
     const answer = await socket.sendMessage(envelope, SOCKET_TIMEOUT_MS).then(
       reply => readAnswer(item.id, reply),
-      () => undelivered('no_answer'),
+      error => {
+        log.warn('message not sent by socket', error, {id: item.id});
+        return undelivered('no_answer');
+      },
     );
     if (answer.verdict === 'undelivered' && !answer.predecessorMissing) {
       this.uselessConnection = connection;

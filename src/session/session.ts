@@ -50,6 +50,7 @@ export async function openSession(
     serverUrl,
     token,
     clock,
+    log,
     onSessionEnded,
   });
   const transport = createTransport(http, socket);

@@ -1,6 +1,6 @@
 import {SESSION_ENDED} from '@dayhaul/core';
 import {io} from 'socket.io-client';
-import type {Cancel, Clock} from '../device';
+import type {Cancel, Clock, Logger} from '../device';
 import type {ChatSocket} from './chatSocket';
 
 const RECONNECT_AFTER_REFUSAL_MS = 30_000;
@@ -10,6 +10,7 @@ interface SocketParts {
   serverUrl: string;
   token: string;
   clock: Clock;
+  log: Logger;
   onSessionEnded(): void;
 }
 
@@ -17,6 +18,7 @@ export function createSocketIoClient({
   serverUrl,
   token,
   clock,
+  log,
   onSessionEnded,
 }: SocketParts): ChatSocket {
   const socket = io(serverUrl, {
@@ -33,6 +35,7 @@ export function createSocketIoClient({
     if (error.message === SESSION_ENDED) {
       onSessionEnded();
     } else if (!socket.active) {
+      log.warn('socket turned away', error);
       cancelReconnect();
       cancelReconnect = clock.schedule(RECONNECT_AFTER_REFUSAL_MS, () =>
         socket.connect(),

@@ -3,7 +3,7 @@ import {createRef} from 'react';
 import {Scanner} from '../../src/device/native/Scanner';
 import {Viewfinder} from '../../src/device/native/Viewfinder';
 import {cameraDevices, hybridObjects} from './nitro';
-import {moveApp} from './phone';
+import {log, moveApp} from './phone';
 
 const {BarcodeScannerFactory, CameraFactory} = hybridObjects;
 const listeners = {};
@@ -33,7 +33,8 @@ BarcodeScannerFactory.createBarcodeScannerOutput = jest.fn(() => ({}));
 
 const onCode = jest.fn();
 const onUnavailable = jest.fn();
-const scanner = torch => <Scanner {...{torch, onCode, onUnavailable}} />;
+const scanner = torch => <Scanner {...{torch, onCode, onUnavailable, log}} />;
+const logged = () => log.warn.mock.calls.map(([, {message}]) => message);
 
 beforeEach(() => {
   cameraDevices.getDefaultCamera.mockReturnValue({id: 'rear'});
@@ -62,6 +63,25 @@ test('a camera that breaks says so, but a torch that fails does not', async () =
   expect(onUnavailable).not.toHaveBeenCalled();
   listeners.error(new Error('The camera is disabled'));
   expect(onUnavailable).toHaveBeenCalledTimes(1);
+  expect(logged()).toEqual(['No flash unit', 'The camera is disabled']);
+});
+
+test('a lookup that fails says so, and is logged', async () => {
+  cameraDevices.getDefaultCamera.mockImplementation(() => {
+    throw new Error('No camera service');
+  });
+  await renderAsync(scanner(false));
+  expect(onUnavailable).toHaveBeenCalledTimes(1);
+  expect(logged()).toEqual(['No camera service']);
+});
+
+test('of the frames that cannot be scanned, the first is logged', async () => {
+  await renderAsync(scanner(false));
+  const [{onError}] =
+    BarcodeScannerFactory.createBarcodeScannerOutput.mock.lastCall;
+  ['First', 'Second'].forEach(frame => onError(new Error(frame)));
+  expect(logged()).toEqual(['First']);
+  expect(onUnavailable).not.toHaveBeenCalled();
 });
 
 test('the camera rests in the background and comes back with its torch', async () => {
@@ -77,7 +97,7 @@ test('the camera rests in the background and comes back with its torch', async (
 test('the shutter gives a temporary image and frees the camera buffer', async () => {
   const shutter = createRef();
   await renderAsync(
-    <Viewfinder ref={shutter} torch={false} onUnavailable={onUnavailable} />,
+    <Viewfinder ref={shutter} torch={false} {...{onUnavailable, log}} />,
   );
   expect(await shutter.current.capture()).toBe('file:///shot');
   expect(photo.dispose).toHaveBeenCalledTimes(1);

@@ -3,7 +3,7 @@ import {NativeModules} from 'react-native';
 import MapView from 'react-native-maps';
 import {DatePicker} from '../../src/device/native/DatePicker';
 import {SiteMap} from '../../src/device/native/SiteMap';
-import {onAndroid} from './phone';
+import {log, onAndroid} from './phone';
 
 const onPick = jest.fn();
 
@@ -20,6 +20,7 @@ describe('date picker', () => {
       timezone="Pacific/Auckland"
       onPick={date => onPick(date)}
       onDismiss={onDismiss}
+      log={log}
     />
   );
 
@@ -62,6 +63,13 @@ describe('date picker', () => {
     await act(async () => answer({action: 'dismissedAction'}));
     expect(onDismiss).toHaveBeenCalledTimes(1);
     expect(onPick).not.toHaveBeenCalled();
+  });
+
+  test('a dialog that fails is dismissed and logged', async () => {
+    const error = new Error('No activity');
+    await act(async () => answer(Promise.reject(error)));
+    expect(onDismiss).toHaveBeenCalledTimes(1);
+    expect(log.warn.mock.calls).toEqual([['date picker failed', error]]);
   });
 
   test('leaving the screen closes the dialog without a word', async () => {

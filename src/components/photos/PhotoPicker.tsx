@@ -44,9 +44,14 @@ export function PhotoPicker({
   }
 
   async function openCamera(): Promise<void> {
-    const granted = (await permissions.request('camera')) === 'granted';
-    setCapturing(granted);
-    setTrouble(granted ? null : 'denied');
+    try {
+      const granted = (await permissions.request('camera')) === 'granted';
+      setCapturing(granted);
+      setTrouble(granted ? null : 'denied');
+    } catch (error) {
+      log.warn('camera not opened', error);
+      backToChoice('unavailable');
+    }
   }
 
   async function save(image: string): Promise<string> {
@@ -98,9 +103,7 @@ export function PhotoPicker({
             subtitle={t('photos.useCameraHint')}
             aria-label={t('photos.useCamera')}
             disabled={busy}
-            onPress={() =>
-              openCamera().catch(() => backToChoice('unavailable'))
-            }
+            onPress={openCamera}
           />
           <ListRow
             icon="images"

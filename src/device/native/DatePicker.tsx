@@ -5,6 +5,7 @@ import DateTimePicker, {
 import {type ReactNode, useEffect, useEffectEvent} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import type {DatePickerProps} from '../views';
+import type {WithLog} from './withLog';
 
 interface Calendar {
   mode: 'date';
@@ -27,7 +28,7 @@ function calendarOf(props: DatePickerProps): Calendar {
   };
 }
 
-function DateDialog(props: DatePickerProps): ReactNode {
+function DateDialog({log, ...props}: WithLog<DatePickerProps>): ReactNode {
   const readCalendar = useEffectEvent(() => calendarOf(props));
   const onClosed = useEffectEvent((picked?: Date) =>
     picked
@@ -48,7 +49,10 @@ function DateDialog(props: DatePickerProps): ReactNode {
       ...readCalendar(),
       onValueChange: (_, picked) => close(picked),
       onDismiss: () => close(),
-      onError: () => close(),
+      onError(error) {
+        log.warn('date picker failed', error);
+        close();
+      },
     });
     return () => {
       if (open) {
@@ -56,7 +60,7 @@ function DateDialog(props: DatePickerProps): ReactNode {
         void DateTimePickerAndroid.dismiss('date');
       }
     };
-  }, []);
+  }, [log]);
 
   return null;
 }

@@ -14,6 +14,7 @@ import {
   getDefaultCameraDevice,
 } from 'react-native-vision-camera';
 import {lifecycle} from './lifecycle';
+import type {WithLog} from './withLog';
 
 interface Props {
   output: CameraOutput;
@@ -21,7 +22,12 @@ interface Props {
   onUnavailable(): void;
 }
 
-export function RearCamera({output, torch, onUnavailable}: Props): ReactNode {
+export function RearCamera({
+  output,
+  torch,
+  onUnavailable,
+  log,
+}: WithLog<Props>): ReactNode {
   const [device, setDevice] = useState<CameraDevice>();
   const [camera, setCamera] = useState<CameraRef | null>(null);
   const [running, setRunning] = useState(false);
@@ -31,25 +37,27 @@ export function RearCamera({output, torch, onUnavailable}: Props): ReactNode {
   );
 
   // The library's hook cannot tell "still looking" from "there is none".
-  const onLookedUp = useEffectEvent((found: CameraDevice | undefined) =>
+  const onLookedUp = useEffectEvent((found: CameraDevice | void) =>
     found ? setDevice(found) : onUnavailable(),
   );
   useEffect(() => {
     let mounted = true;
     getDefaultCameraDevice('back')
-      .catch(() => undefined)
+      .catch(error => log.warn('camera lookup failed', error))
       .then(found => mounted && onLookedUp(found));
     return () => {
       mounted = false;
     };
-  }, []);
+  }, [log]);
 
   // As a prop, a torch that is missing, hot or early would fail the whole camera.
   useEffect(() => {
     if (running) {
-      camera?.controller?.setTorchMode(torch ? 'on' : 'off').catch(() => {});
+      camera?.controller
+        ?.setTorchMode(torch ? 'on' : 'off')
+        .catch(error => log.warn('torch not switched', error));
     }
-  }, [camera, running, torch]);
+  }, [camera, running, torch, log]);
 
   return (
     device && (
@@ -60,7 +68,10 @@ export function RearCamera({output, torch, onUnavailable}: Props): ReactNode {
         isActive={inForeground}
         onStarted={() => setRunning(true)}
         onStopped={() => setRunning(false)}
-        onError={() => onUnavailable()}
+        onError={error => {
+          log.warn('camera failed', error);
+          onUnavailable();
+        }}
         enableNativeTapToFocusGesture
         style={StyleSheet.absoluteFill}
       />

@@ -3,8 +3,12 @@ import {CommonResolutions, usePhotoOutput} from 'react-native-vision-camera';
 import type {ViewfinderProps} from '../camera';
 import {saveTemporary} from './jpeg';
 import {RearCamera} from './RearCamera';
+import type {WithLog} from './withLog';
 
-export function Viewfinder({ref, ...preview}: ViewfinderProps): ReactNode {
+export function Viewfinder({
+  ref,
+  ...preview
+}: WithLog<ViewfinderProps>): ReactNode {
   const output = usePhotoOutput({
     containerFormat: 'jpeg',
     targetResolution: CommonResolutions.FHD_4_3,

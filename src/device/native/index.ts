@@ -21,6 +21,7 @@ import {createStorage, excludeStorageFromBackup} from './storage';
 import {watchForStorageLoss} from './storageLoss';
 import {createUptime} from './uptime';
 import {Viewfinder} from './Viewfinder';
+import {withLog} from './withLog';
 
 export function createNativeDevice(): Device {
   const {serverUrl, hasMapsKey} = readConfig();
@@ -35,7 +36,10 @@ export function createNativeDevice(): Device {
   return {
     serverUrl,
     backgroundService: createBackgroundService(permissions, log),
-    camera: {Scanner, Viewfinder},
+    camera: {
+      Scanner: withLog(Scanner, log),
+      Viewfinder: withLog(Viewfinder, log),
+    },
     clock: {...clock, uptime: createUptime(installation, log)},
     haptics,
     identity,
@@ -51,7 +55,7 @@ export function createNativeDevice(): Device {
     sharing,
     storage,
     storageLosses: watchForStorageLoss(storage, installation, log),
-    DatePicker,
+    DatePicker: withLog(DatePicker, log),
     SiteMap: hasMapsKey ? SiteMap : null,
   };
 }

@@ -16,7 +16,9 @@ export function reportReading(session: Session): Cancel {
     const results = await Promise.allSettled(
       Object.values(store.getState().readMarks.byDriver).map(async mark => {
         store.dispatch(
-          threadActions.read(await sendReadMark(http, socket, mark)),
+          threadActions.read(
+            await sendReadMark(http, socket, mark, device.log),
+          ),
         );
         store.dispatch(markReported(mark));
       }),

@@ -138,6 +138,9 @@ test('what a supervisor reads offline is reported after they have left the threa
   await readOfflineAndLeave('Which dock?');
   expect(onBoard().unread).toBe(0);
   await written(office, 'cache/readMarks', driver.id);
+  await eventually(office.session.device.log.recent).toMatch(
+    'read mark not sent by socket',
+  );
   await office.restart();
   expect(await readOnServer()).toEqual([false]);
 
