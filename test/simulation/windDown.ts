@@ -13,7 +13,7 @@ const MOST_OPEN_DAYS = 20;
 
 /** Stops the faults, and lets each driver drain their queue, end their day and log out. */
 export async function windDown(world: World): Promise<void> {
-  const {backend, clock, facts, luck, network, phone} = world;
+  const {backend, clock, facts, losses, luck, network, phone} = world;
   luck.log('the faults stop');
   luck.faultsStopped = true;
   network.hasSignal = true;
@@ -23,6 +23,13 @@ export async function windDown(world: World): Promise<void> {
   await world.pass(HOUR_MS, () => !phone.session || !phone.status.sendable);
   if (phone.session) {
     demandDrained(world, phone.session);
+  }
+  // No new record can show the phone this loss, so only the check can find it.
+  if (losses.restores > 0 && luck.oneOf([true, false])) {
+    losses.restoreServer({restarts: false});
+    await world.pass(0);
+  }
+  if (phone.session) {
     luck.log('the socket connects');
     phone.session.socket.dropsAcknowledgements = false;
     phone.session.socket.connect();
