@@ -1,6 +1,7 @@
 import {HOUR_MS, MINUTE_MS, toInstant} from '@dayhaul/core';
 import {beforeEach, expect, test} from 'vitest';
 import {selectTotalsOf} from '../../src/redux/journeySelectors';
+import {selectOpenJourney} from '../../src/redux/selectors';
 import {never} from '../fakes/clock';
 import {ANA} from '../fakes/ids';
 import {replaceContents} from '../fakes/replaceContents';
@@ -82,4 +83,22 @@ test('a record made with the clock ahead is reported as waiting since it was rea
   expect(rig.requests.find(({id}) => id === 'POST /check').body).toMatchObject({
     waitingSince: toInstant(madeAt),
   });
+});
+
+test('a phone that lost all its storage can end a break that it stamped with the clock ahead', async () => {
+  rig.phone.kill();
+  rig.clock.reboot();
+  rig.clock.jump(3 * HOUR_MS);
+  await rig.restart();
+  await rig.startDay();
+  await rig.record(PAUSE);
+  await rig.reconnect();
+
+  rig.phone.kill();
+  rig.phone.storage.rows.clear();
+  rig.clock.jump(-3 * HOUR_MS);
+  await rig.clock.advance(20 * MINUTE_MS);
+  await rig.signIn();
+  await rig.record(END_ACTIVITY);
+  expect(selectOpenJourney(rig.phone.state).state).toBe('working');
 });

@@ -32,12 +32,21 @@ function interleave(left: WorkRecord[], right: WorkRecord[]): WorkRecord[] {
   const merged: WorkRecord[] = [];
   let taken = 0;
   for (const record of left) {
-    while (taken < right.length && timeMade(right[taken]) < timeMade(record)) {
+    while (taken < right.length && isBefore(right[taken], record)) {
       merged.push(right[taken++]);
     }
     merged.push(record);
   }
   return merged.concat(right.slice(taken));
+}
+
+/** Two installs on one phone can share a boot, and its uptime is right whatever the clock said. */
+function isBefore(a: WorkRecord, b: WorkRecord): boolean {
+  return a.uptime &&
+    a.uptime.bootId === b.uptime?.bootId &&
+    a.uptime.ms !== b.uptime.ms
+    ? a.uptime.ms < b.uptime.ms
+    : timeMade(a) < timeMade(b);
 }
 
 function timeMade({kind, payload, createdAt, uptime}: WorkRecord): number {
