@@ -48,9 +48,13 @@ export async function compareState(
   // Home asks about an older day that is still open, which the board passes over.
   const newest =
     findNewestJourney(selectJourneys(phone.state), clock.now())?.state ?? 'off';
+  // The real board tells the future by PostgreSQL's clock, which is not the run's.
+  const datedAhead = selectJourneys(phone.state).some(
+    ({startedAt}) => startedAt > clock.now(),
+  );
   const onBoard = await backend.stateOf(session.userId);
   referee.demand(
-    newest === onBoard || countsMoreThanServer(world, session),
+    newest === onBoard || datedAhead || countsMoreThanServer(world, session),
     CHECK,
     `the phone shows "${newest}", and the board "${onBoard}"`,
   );
