@@ -78,6 +78,23 @@ test("it takes another phone's day, and tries again if the disk was full", async
   expect(rig.phone.storage.keysWith('/r/')).toHaveLength(3);
 });
 
+test('a photo comes back from the phone that took it, after another has refilled its record', async () => {
+  const other = await rig.anotherPhone();
+  const restore = rig.server.backUp();
+  await rig.startDay();
+  const {id, photoIds} = await rig.recordPhotos();
+  await rig.reconnect();
+  await other.reconnect();
+
+  restore();
+  await other.reconnect();
+  expect(rig.storedIds).toContain(id);
+  expect(other.status.waiting).toBe(0);
+  await rig.reconnect();
+  expect([...rig.server.photos.keys()]).toEqual(photoIds);
+  expect(rig.server.lostPhotos.size).toBe(0);
+});
+
 test('a logout waits for a check that our server has answered, and says why', async () => {
   await rig.record(START_DAY, END_DAY, LOGOUT);
   const passed = {lastSeq: null, lackingPhotos: [], difference: null};
