@@ -37,7 +37,7 @@ export async function readOwnMessages(
  * stands, unless the note was deleted elsewhere.
  */
 export async function adoptRecords(
-  {journal, journeys}: Namespace,
+  {journal, journeys, numbering}: Namespace,
   fromServer: readonly JournalItem[],
   now: number,
 ): Promise<void> {
@@ -57,7 +57,11 @@ export async function adoptRecords(
   if (news.length > 0) {
     // Before the write, so that a full disk hides nothing that the server holds.
     journeys.merge(news.filter(isWorkRecord));
-    await journal.write(news);
+    // Its own come back after a rollback, which took the counter back too.
+    news
+      .filter(({installId}) => installId === numbering.installId)
+      .forEach(({seq}) => numbering.stayAbove(seq));
+    await journal.write(news, numbering.row());
     await journeys.loadRecent(now);
   }
 }

@@ -2,7 +2,15 @@ import {DAY_MS, HOUR_MS} from '@dayhaul/core';
 import {beforeEach, expect, test} from 'vitest';
 import {soundDisk} from '../fakes/device';
 import {ANA} from '../fakes/ids';
-import {END_DAY, LOGOUT, message, START_DAY} from '../fakes/taps';
+import {replaceContents} from '../fakes/replaceContents';
+import {
+  END_ACTIVITY,
+  END_DAY,
+  LOGOUT,
+  message,
+  PAUSE,
+  START_DAY,
+} from '../fakes/taps';
 import {offline, portalJson} from '../fakes/wire';
 import {failing, Rig} from './rig';
 
@@ -129,4 +137,21 @@ test("after a rollback with the clock set back, numbers stay above the server's"
     .itemsOf(ANA)
     .filter(({kind}) => kind === 'message');
   expect(second.seq).toBeGreaterThan(first.seq);
+});
+
+test('numbers stay above the records that a check gave back, also after a restart without signal', async () => {
+  const made = await rig.startDay();
+  await rig.reconnect();
+  const backup = new Map(rig.phone.storage.rows);
+  await rig.clock.advance(HOUR_MS);
+  made.push(...(await rig.record(PAUSE)));
+
+  rig.phone.kill();
+  replaceContents(rig.phone.storage.rows, backup);
+  rig.clock.jump(-DAY_MS);
+  await rig.restart();
+  rig.setNetwork(offline);
+  await rig.restart();
+  made.push(...(await rig.record(END_ACTIVITY)));
+  expect(rig.shownIds).toEqual(made);
 });
