@@ -111,7 +111,7 @@ export class Outbox {
     return items;
   }
 
-  /** For a write outside the outbox: if it fails, makes room and tries once more. */
+  /** For any write but a tap's: if it fails, makes room and tries once more. */
   withRoom(write: () => Promise<void>): Promise<void> {
     return write().catch(async () => {
       await this.change(() => makeRoom(this.namespace, this.parts));
@@ -138,7 +138,9 @@ export class Outbox {
 
   /** Takes a failed item out of the outbox, if the server holds a copy of it. */
   async leaveWithSupervisor(id: string): Promise<void> {
-    await this.change(() => leaveWithSupervisor(this.namespace, id));
+    await this.withRoom(() =>
+      this.change(() => leaveWithSupervisor(this.namespace, id)),
+    );
     this.parts.log.info('left with the supervisor', {id});
     this.sendNow();
   }

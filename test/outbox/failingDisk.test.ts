@@ -64,6 +64,18 @@ describe('a nearly full phone', () => {
     expect(photoFiles()).toHaveLength(4);
   });
 
+  test('makes room to leave a failed item with the supervisor, which a logout waits for', async () => {
+    await rig.recordPhotos();
+    const refused = await rig.recordPhotos();
+    await rig.record(END_DAY, LOGOUT);
+    await rig.reconnect(rig.refusing(refused.id));
+    fillDisk();
+
+    await rig.outbox.leaveWithSupervisor(refused.id);
+    await rig.clock.advance();
+    expect(rig.phone.lastSessionEnd).toBe('signed_out');
+  });
+
   test('makes room for a sign-in', async () => {
     await rig.recordPhotos();
     await rig.reconnect();
