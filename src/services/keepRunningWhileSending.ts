@@ -8,8 +8,8 @@ export function keepRunningWhileSending({device, store}: Session): Cancel {
   return watch(
     store,
     state => {
-      const {sendable, sending} = selectOutboxStatus(state);
-      return sending || sendable > 0;
+      const {checking, sendable, sending} = selectOutboxStatus(state);
+      return sending || checking || sendable > 0;
     },
     busy => busy && device.backgroundService.requestTime(),
   );

@@ -3,6 +3,7 @@ import {describe, expect, test} from 'vitest';
 import {runBackgroundJob} from '../../src/app/backgroundJob';
 import {ANA, BEN} from '../fakes/ids';
 import {END_DAY, START_DAY} from '../fakes/taps';
+import {Rig} from '../outbox/rig';
 import {openCab} from './cab';
 
 async function onDuty() {
@@ -45,12 +46,25 @@ describe('the background job', () => {
   });
 });
 
-test('background time is held for exactly as long as records wait', async () => {
+test('background time is held while records wait', async () => {
   const cab = await onDuty();
   expect(cab.phone.timeRequests).toBe(1);
   cab.online = true;
   await cab.clock.advance(MINUTE_MS);
   expect(cab.phone.timeRequests).toBe(0);
+});
+
+test('background time lasts through the check that tells the office that the day is complete', async () => {
+  const rig = await Rig.signedIn();
+  await rig.startDay();
+  await rig.reconnect();
+  rig.setNetwork(rig.slow(1000));
+  await rig.record(END_DAY);
+  await rig.clock.advance(1200);
+  expect(rig.status).toMatchObject({waiting: 0, checking: true});
+  expect(rig.phone.timeRequests).toBe(1);
+  await rig.clock.advance(MINUTE_MS);
+  expect(rig.phone.timeRequests).toBe(0);
 });
 
 describe('the warning that tracking has stopped', () => {
