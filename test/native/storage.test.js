@@ -134,6 +134,12 @@ describe('secrets', () => {
     expect(await restarted.readToken()).toBeNull();
   });
 
+  test('a flush that fails does not undo a sign-in', async () => {
+    SystemCalls.flush.mockRejectedValueOnce(new Error('I/O error'));
+    await install('unflushed').writeToken('token');
+    expect(await install('unflushed').readToken()).toBe('token');
+  });
+
   test("an earlier installation's token is discarded", async () => {
     await install('deleted').writeToken('token');
     expect(await install('fresh').readToken()).toBeNull();
