@@ -22,7 +22,7 @@ export function TripEndScreen({
   // The trip as it was on opening, so that the form stays while the screen slides away.
   const [trip] = useState(useAppSelector(selectOpenJourney)?.openTrip);
   const draft = useDraft<TypedTripEnd>(`tripEnd/${trip?.id}`, draftSchema);
-  const goOn = useChecklistNext('end_trip');
+  const goOn = useChecklistNext();
 
   return trip && draft ? (
     <TripEndForm

@@ -36,7 +36,7 @@ export function VehicleBindScreen({
   const deletedPlate = useAppSelector(
     state => journey && selectDeletedPlate(state, journey.bind),
   );
-  const goOn = useChecklistNext('start_day');
+  const goOn = useChecklistNext();
   const confirmCode = useConfirmCode();
   const camera = usePermission('camera', 'ask');
   const [id] = useState(() => newId());
