@@ -10,8 +10,11 @@ export function EarlierEndScreen({
   navigation,
 }: RootScreenProps<'EarlierEnd'>): ReactElement {
   const {t} = useTranslation();
-  // The day as it was on opening, so that the form stays while the screen slides away.
-  const [journey] = useState(useAppSelector(selectOpenJourney));
+  // Putting the clock right moves the day's times, and the hours shown must follow.
+  const open = useAppSelector(selectOpenJourney);
+  // Once the day has ended, the form stays while the screen slides away.
+  const [onOpening] = useState(open);
+  const journey = open ?? onOpening;
 
   return journey ? (
     <EarlierEndForm
