@@ -51,9 +51,12 @@ test('a migration’s rebuild makes every derived row again from the ledger, and
     reason: 'damaged',
   });
   const noted = day.event('other', 1, {note: 'At the doctor'});
+  const slip = day.event('working', 2);
   await phone.deliver(
     start,
     noted,
+    slip,
+    day.event('undo', 2, {undoes: [slip.id]}),
     day.event('note_deleted', 2, {eventId: noted.id}),
     day.record('checklist', 5, {templateId: template.id, answers: []}),
     day.event('driving', 60, {trip: {id: tripId, startOdometer: 100}}),

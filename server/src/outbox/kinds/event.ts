@@ -23,29 +23,36 @@ export const event: Kind<ItemOf<'event'>> = {
   },
 
   async derive(turn, record) {
-    const {journeyId, type, note, at, lat, lng, gpsWeak, eventId} =
-      record.payload;
-    await turn.tx
-      .insertInto('journeyEvents')
-      .values({
-        driverId: turn.userId,
-        id: record.id,
-        journeyId,
-        type,
-        note: note ?? null,
-        at,
-        lat,
-        lng,
-        gpsWeak,
-        erasesNoteOf: type === 'note_deleted' ? eventId : null,
-      })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
+    await saveEvent(turn, record);
     await openTrip(turn, record);
   },
 
   apply: eraseNote,
+
+  /** An undone event keeps its row, but opens no trip. */
+  undo: saveEvent,
 };
+
+async function saveEvent(turn: Turn, record: ItemOf<'event'>): Promise<void> {
+  const {journeyId, type, note, at, lat, lng, gpsWeak, eventId} =
+    record.payload;
+  await turn.tx
+    .insertInto('journeyEvents')
+    .values({
+      driverId: turn.userId,
+      id: record.id,
+      journeyId,
+      type,
+      note: note ?? null,
+      at,
+      lat,
+      lng,
+      gpsWeak,
+      erasesNoteOf: type === 'note_deleted' ? eventId : null,
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
 
 /** The first start stands, but a reading that the trip's end corrected stays corrected. */
 async function openTrip(
