@@ -170,3 +170,13 @@ test('a change of vehicle raises no flag and loses no minute', async () => {
     ),
   ).toEqual([{worked_min: 1}, {worked_min: 59}]);
 });
+
+test('a note deleted after a change of vehicle is no overlap', async () => {
+  const {send, book, truck, reviews} = await onDuty(3);
+  await send(10, {type: 'start_activity', activity: 'other', note: 'Private'});
+  const notedEvent = book.records.at(-1);
+  await send(12, {type: 'change_vehicle', bind: truck});
+  await send(13, {type: 'start_activity', activity: 'loading'});
+  await send(15, {type: 'delete_note', eventId: notedEvent.id}, {notedEvent});
+  expect(await reviews()).toEqual([]);
+});

@@ -59,7 +59,9 @@ export async function judgeOverlap(
   event: EventPayload,
   journey?: StoredJourney,
 ): Promise<Finding[]> {
+  // A note can be deleted from the next journey, and that adds no time to its own.
   const overlaps =
+    event.type !== 'note_deleted' &&
     !journey?.overlapping &&
     ((await coversAnother(turn, event, journey)) ||
       (await followsOpenJourney(turn, event)));
