@@ -4,6 +4,7 @@ import {AppRegistry, DeviceEventEmitter, NativeModules} from 'react-native';
 import {createNativeDevice} from '../../src/device/native';
 import {saveToken} from '../../src/session/savedSession';
 import {openSession} from '../../src/session/session';
+import {FakeClock} from '../fakes/clock';
 import {adapterOver} from '../fakes/http';
 import {ANA} from '../fakes/ids';
 import {FakeServer} from '../fakes/server';
@@ -55,7 +56,7 @@ beforeAll(async () => {
 
   NativeModules.AppState.getConstants = () => ({initialAppState: 'background'});
   const device = createNativeDevice();
-  server = new FakeServer(device.clock);
+  server = new FakeServer(new FakeClock());
   axios.defaults.adapter = adapterOver(call => {
     calls.push(call.id);
     return network(call);

@@ -1,11 +1,14 @@
 import 'react-native-get-random-values';
-import {DeviceEventEmitter, NativeModules} from 'react-native';
+import {AppRegistry, DeviceEventEmitter, NativeModules} from 'react-native';
 import Config from 'react-native-config';
 import {createNativeDevice} from '../../src/device/native';
 import {moveApp, onAndroid} from './phone';
 
 const {Passkey, RNHapticFeedback, RNShare} = NativeModules;
 const MAPS_KEY = `GOOGLE_MAPS_${onAndroid ? 'ANDROID' : 'IOS'}_KEY`;
+
+// Each device registers the same task, which React Native warns of.
+jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation(() => {});
 
 function deviceWith(settings) {
   Object.assign(Config, {SERVER_URL: 'https://dayhaul.test'}, settings);
