@@ -9,13 +9,13 @@ beforeAll(() => {
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   // React Navigation's stack uses a deprecated module, which warns on import.
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.useFakeTimers();
   require('../../index');
   Root = Object.fromEntries(register.mock.calls).Dayhaul();
 }, 600_000);
 
 test('index.js opens Sign-in on a new phone', async () => {
   const logError = jest.spyOn(console, 'error');
-  jest.useFakeTimers();
   await renderAsync(<Root />);
   await act(() => jest.advanceTimersByTimeAsync(2000));
   expect(screen.getByRole('button', {name: 'Sign in'})).toBeOnTheScreen();

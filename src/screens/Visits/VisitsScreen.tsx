@@ -32,6 +32,9 @@ export function VisitsScreen(): ReactElement {
   const names = useAppSelector(selectNames);
   const journey = useAppSelector(selectOpenJourney);
   const journeys = useAppSelector(selectJourneys);
+  const crossingRefused = useAppSelector(
+    state => state.location.crossingRefused,
+  );
   const now = useWorkdayNow(MINUTE_MS);
   const startDay = useStartDay();
 
@@ -78,6 +81,13 @@ export function VisitsScreen(): ReactElement {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
+            {crossingRefused && (
+              <Banner
+                tone="red"
+                title={t('notices.crossingUnsaved.title')}
+                message={t('notices.crossingUnsaved.body')}
+              />
+            )}
             {SiteMap && sites.length > 0 && (
               <View style={styles.map}>
                 <SiteMap sites={sites} color={colors.accent} />
