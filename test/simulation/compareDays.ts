@@ -1,7 +1,9 @@
 import {
   dateIn,
+  DAY_MS,
   findNewestJourney,
   isWorkRecord,
+  LIMITS,
   replayJourneys,
   type Rule,
   type Tap,
@@ -115,6 +117,10 @@ export async function compareMinutes(
     ...(worked?.keys() ?? []),
     ...(onHome.workedMin + onHome.breakMin > 0 ? [homeDate] : []),
   ])) {
+    // The date picker ends here, and beyond it the phone prunes.
+    if (date < dateIn('UTC', clock.now() - LIMITS.historyDays * DAY_MS)) {
+      continue;
+    }
     const {totals} = await ask<TimelineReply>(
       backend,
       phone.secrets.token!,
