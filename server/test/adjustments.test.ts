@@ -149,6 +149,19 @@ test('an adjustment of a day that is still counting is judged when the day ends'
   expect(await cards()).toEqual([[driver.id, date, 20, message.id]]);
 });
 
+test('an adjustment of a day that never ends is judged when the day stops counting', async () => {
+  const {driver, phone, desk, truck, adjust, cards} = await openOffice();
+  const start = Date.now() - 20 * HOUR_MS;
+  const [day, date] = [phone.day(start), dateIn('UTC', start)];
+  await phone.deliver(day.start(truck), day.event('waiting', 480));
+  const message = adjust(-720, 1200, date);
+  await desk.deliver(message);
+  expect(await cards()).toEqual([]);
+
+  server.passTime(13 * HOUR_MS);
+  expect(await cards()).toEqual([[driver.id, date, -720, message.id]]);
+});
+
 test('a refill leaves nothing in Review, though the adjustment comes back before the records', async () => {
   const {phone, desk, shift, adjust, timeline, reviews} = await openOffice();
   const restore = await backUp(server);

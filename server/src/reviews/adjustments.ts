@@ -1,6 +1,8 @@
 import {
   dateIn,
   groupBy,
+  isLeftOpen,
+  LEFT_OPEN_MS,
   minutesUnseenBy,
   replayJourneys,
   toInstant,
@@ -13,7 +15,8 @@ import {
   readDates,
   readHoursContext,
 } from '../journal/records';
-import type {Turn} from '../outbox/arrival';
+import {takeTurn, type Turn} from '../outbox/arrival';
+import type {Services} from '../services';
 
 /**
  * Lists the adjustments of some dates whose total is not the one that their author saw, and
@@ -73,6 +76,46 @@ export async function reviewAdjustmentsAround(
   );
 }
 
+/** A day that is left open stops counting with no record to say so. */
+export async function reviewAdjustmentsLeftOpen(
+  {db, announce, now}: Services,
+  {companyId, userId}: Partial<Pick<Turn, 'companyId' | 'userId'>>,
+): Promise<void> {
+  const candidates = await db
+    .selectFrom('journeys')
+    .innerJoin('users', 'users.id', 'driverId')
+    .innerJoin('companies', 'companies.id', 'companyId')
+    .select(['companyId', 'driverId as userId', 'timezone', 'progress'])
+    .where(eb => eb.and({companyId, driverId: userId, endedAt: null}))
+    .where('startedAt', '<', toInstant(now() - LEFT_OPEN_MS))
+    .where(
+      'driverId',
+      'in',
+      db
+        .selectFrom('messages')
+        .select('driverId')
+        .where('adjustedDate', 'is not', null),
+    )
+    .execute();
+  const leftOpen = candidates.filter(day => isLeftOpen(day.progress, now()));
+  for (const {timezone, progress, ...driver} of leftOpen) {
+    let changed = false;
+    await db.transaction().execute(async tx => {
+      const turn = {
+        tx,
+        ...driver,
+        now: now(),
+        afterCommit: () => (changed = true),
+      };
+      await takeTurn(turn);
+      await reviewAdjustments(turn, [dateIn(timezone, progress.startedAt)]);
+    });
+    if (changed) {
+      announce.reviewsChanged(driver.companyId, driver.userId);
+    }
+  }
+}
+
 /** One that has been seen comes back only when the amount changes again. */
 async function saveReview(
   {tx, userId, companyId, now, afterCommit}: Turn,
@@ -80,25 +123,30 @@ async function saveReview(
   amount: number,
 ): Promise<void> {
   const which = {userId, itemId: id, cause: 'adjustment_outdated'} as const;
-  await tx
+  const withdrawn = await tx
     .deleteFrom('reviews')
     .where(eb => eb.and(which))
     .where('amount', '<>', amount)
+    .returning('id')
     .execute();
-  if (amount !== 0) {
-    await tx
-      .insertInto('reviews')
-      .values({
-        ...which,
-        companyId,
-        authorId: senderId,
-        outcome: 'flagged',
-        amount,
-        date: adjustment.date,
-        receivedAt: toInstant(now),
-      })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
+  const listed =
+    amount === 0
+      ? []
+      : await tx
+          .insertInto('reviews')
+          .values({
+            ...which,
+            companyId,
+            authorId: senderId,
+            outcome: 'flagged',
+            amount,
+            date: adjustment.date,
+            receivedAt: toInstant(now),
+          })
+          .onConflict(conflict => conflict.doNothing())
+          .returning('id')
+          .execute();
+  if (withdrawn.length + listed.length > 0) {
+    afterCommit(announce => announce.reviewsChanged(companyId, userId));
   }
-  afterCommit(announce => announce.reviewsChanged(companyId, userId));
 }

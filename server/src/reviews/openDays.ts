@@ -10,6 +10,7 @@ import {
 import type {Queries} from '../database/open';
 import type {Arrival} from '../outbox/arrival';
 import type {Services} from '../services';
+import {reviewAdjustmentsLeftOpen} from './adjustments';
 
 /** With neither, everyone's. */
 export interface Whose {
@@ -26,9 +27,11 @@ interface OpenDay extends Required<Whose> {
 
 /** Time alone can make an open day need the office, so this runs before Review and the board are read. */
 export async function reviewOpenDays(
-  {db, announce, now}: Services,
+  services: Services,
   whose: Whose,
 ): Promise<void> {
+  const {db, announce, now} = services;
+  await reviewAdjustmentsLeftOpen(services, whose);
   for (const {companyId, userId} of await updateList(db, whose, now())) {
     announce.reviewsChanged(companyId, userId);
   }
