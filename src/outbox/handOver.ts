@@ -42,6 +42,8 @@ export async function handOver(
     // A message that never reached the thread must not pass for a sent one.
     if (entry.kind === 'message' && entry.refusal) {
       await journal.withdraw(id);
+    } else if (entry.refusal) {
+      await journal.markRefused(id);
     }
     queue.release(id);
   }

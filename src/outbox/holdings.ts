@@ -18,6 +18,8 @@ export interface HeldGroup {
   name: string;
   isJourney: boolean;
   ids: string[];
+  /** Those of them that the server only kept a copy of. */
+  refused: string[];
   digest: number;
 }
 
@@ -43,7 +45,10 @@ export function listHoldings(
     ([name, addresses]) => {
       const ids = addresses.map(({id}) => id);
       const isJourney = !isMessage(addresses[0]);
-      return {name, isJourney, ids, digest: digestOfIds(ids)};
+      const refused = ids.filter(id => queue.isRefused(id));
+      const accepted = ids.filter(id => !queue.isRefused(id));
+      const digest = digestOfIds(accepted, refused);
+      return {name, isJourney, ids, refused, digest};
     },
   );
   return {

@@ -1,7 +1,7 @@
 import {itemSchema} from '@dayhaul/core';
-import type {Disk} from '../storage/disk';
+import {ignoreStorageFailure, type Disk} from '../storage/disk';
 import {MARKS, type JournalItem, type RecordAddress} from '../storage/keys';
-import {decode} from '../storage/rows';
+import {decode, encodeRow} from '../storage/rows';
 
 /** A journey's records, or a thread's messages. */
 export interface Group {
@@ -17,12 +17,15 @@ export interface Group {
 export class Journal {
   /** Rows that were found not to parse. They stay on disk. */
   readonly unreadable = new Set<string>();
+  /** Refused records that were left with the supervisor, and so have no entry to say it. */
+  readonly refused: Set<string>;
   private readonly disk: Disk;
   private readonly addresses = new Map<string, RecordAddress>();
   private readonly groupsById = new Map<string, Group>();
 
   constructor(disk: Disk, allKeys: string[]) {
     this.disk = disk;
+    this.refused = new Set(disk.keys.refusalIdsIn(allKeys));
     disk.keys.addressesIn(allKeys).forEach(address => this.index(address));
   }
 
@@ -78,7 +81,7 @@ export class Journal {
       const batch = addresses.filter(
         ({mark}) => (mark === MARKS.endOfDay) === ends,
       );
-      await this.disk.remove(batch.map(({key}) => key));
+      await this.disk.remove(this.keysOf(batch));
       batch.forEach(address => this.unindex(address));
     }
   }
@@ -86,9 +89,31 @@ export class Journal {
   /** Removes a record and its outbox entry in one call, so a kill leaves both or neither. */
   async withdraw(id: string): Promise<void> {
     const addresses = this.addressesOf([id]);
-    const keys = addresses.map(({key}) => key);
+    const keys = this.keysOf(addresses);
     await this.disk.remove([this.disk.keys.entry(id), ...keys]);
     addresses.forEach(address => this.unindex(address));
+  }
+
+  /** Safe to lose: the record is then sent, and refused, once more. */
+  async markRefused(id: string): Promise<void> {
+    this.refused.add(id);
+    await this.disk
+      .write({[this.disk.keys.refusal(id)]: encodeRow({})})
+      .catch(ignoreStorageFailure);
+  }
+
+  markAccepted(id: string): void {
+    if (this.refused.delete(id)) {
+      this.disk
+        .inTurn(() => this.disk.remove([this.disk.keys.refusal(id)]))
+        .catch(ignoreStorageFailure);
+    }
+  }
+
+  private keysOf(addresses: RecordAddress[]): string[] {
+    return addresses.flatMap(({id, key}) =>
+      this.refused.has(id) ? [key, this.disk.keys.refusal(id)] : key,
+    );
   }
 
   private addressesOf(ids: string[]): RecordAddress[] {
@@ -125,6 +150,7 @@ export class Journal {
     }
     this.addresses.delete(address.id);
     this.unreadable.delete(address.id);
+    this.refused.delete(address.id);
   }
 }
 

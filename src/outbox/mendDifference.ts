@@ -97,18 +97,25 @@ function* questionsFor(
       .filter(
         ({name, digest}) => difference && difference.groups[name] !== digest,
       )
-      .map(({name, isJourney, ids}) => ({
+      .map(({name, isJourney, ids, refused}) => ({
         held: ids,
+        refused,
         wanted: isJourney ? [name] : [],
       })),
-    ...unknown.map(id => ({held: [], wanted: [id]})),
+    ...unknown.map(id => ({held: [], refused: [], wanted: [id]})),
   ];
   while (subjects.length > 0) {
     const batch = subjects.splice(0, WANTED_PER_CALL);
     const held = batch.flatMap(subject => subject.held);
+    const refused = new Set(batch.flatMap(subject => subject.refused));
     const wanted = batch.flatMap(subject => subject.wanted);
     do {
-      yield {held: held.splice(0, IDS_PER_CALL), wanted: wanted.splice(0)};
+      const ids = held.splice(0, IDS_PER_CALL);
+      yield {
+        held: ids,
+        refused: ids.filter(id => refused.has(id)),
+        wanted: wanted.splice(0),
+      };
     } while (held.length > 0);
   }
 }

@@ -98,9 +98,15 @@ export class Queue {
 
   /** Whether the record was refused or cannot be read, so that later ones go without it. */
   hasSteppedAside(id: string): boolean {
-    const {state, refusal, lastError} = this.entries.get(id) ?? {};
+    return this.entries.get(id)?.state === 'unreadable' || this.isRefused(id);
+  }
+
+  isRefused(id: string): boolean {
+    const {refusal, lastError} = this.entries.get(id) ?? {};
     const {code} = refusal ?? lastError ?? {};
-    return state === 'unreadable' || code === 'refused' || code === 'too_large';
+    return (
+      code === 'refused' || code === 'too_large' || this.journal.refused.has(id)
+    );
   }
 
   /** Live: it also meets entries that are added while it runs. */

@@ -30,8 +30,6 @@ export class RecordLane extends Lane {
   private readonly events: RecordLaneEvents;
   /** Of the item at the front, so that a try without signal does not search again. */
   private predecessor: {of: string; id?: string} | null = null;
-  /** Records that have left the outbox without reaching the ledger. */
-  private readonly keptRefusals = new Set<string>();
 
   constructor(parts: LaneParts, events: RecordLaneEvents) {
     super(parts);
@@ -110,11 +108,8 @@ export class RecordLane extends Lane {
   private async predecessorOf(item: Item): Promise<string | undefined> {
     const {journal, queue} = this.parts;
     if (this.predecessor?.of !== item.id) {
-      const id = await findPredecessor(
-        journal,
-        item,
-        earlier =>
-          queue.hasSteppedAside(earlier) || this.keptRefusals.has(earlier),
+      const id = await findPredecessor(journal, item, earlier =>
+        queue.hasSteppedAside(earlier),
       );
       this.predecessor = {of: item.id, id};
     }
@@ -122,7 +117,7 @@ export class RecordLane extends Lane {
   }
 
   private async settle(entry: Entry, result: Result): Promise<TryResult> {
-    const {queue, log, onAcknowledged, onChange} = this.parts;
+    const {journal, queue, log, onAcknowledged, onChange} = this.parts;
     const {id} = entry;
     const attempts = entry.attempts + 1;
     if (this.stopped) {
@@ -141,7 +136,7 @@ export class RecordLane extends Lane {
           this.predecessor?.of === id &&
           this.predecessor.id
         ) {
-          return this.lookFor(this.predecessor.id);
+          return this.refill(this.predecessor.id);
         }
         if (result.predecessorMissing && this.predecessor?.of !== id) {
           // It tired of waiting behind calls that have since been acknowledged.
@@ -170,6 +165,7 @@ export class RecordLane extends Lane {
         break;
       case 'acknowledged':
         this.loop.resetBackoff();
+        journal.markAccepted(id);
         if (result.hasPhotos) {
           queue.update(id, {state: 'photos', lastError: null});
         } else {
@@ -185,21 +181,11 @@ export class RecordLane extends Lane {
     return 'done';
   }
 
-  /** A missing predecessor was either left with the supervisor, or is lost and goes again. */
-  private async lookFor(id: string): Promise<TryResult> {
-    const {client, queue, onChange} = this.parts;
+  private async refill(lostId: string): Promise<TryResult> {
     this.predecessor = null;
-    const reply = await client.checkIds({held: [id], wanted: []});
-    if ('verdict' in reply) {
-      return this.stall(reply);
-    }
-    if (reply.missing.includes(id)) {
-      await queue.putBack([id], 'pending');
-      this.events.onLossFound();
-      onChange();
-    } else {
-      this.keptRefusals.add(id);
-    }
+    await this.parts.queue.putBack([lostId], 'pending');
+    this.events.onLossFound();
+    this.parts.onChange();
     return 'done';
   }
 }

@@ -41,6 +41,7 @@ export class Keys {
   readonly logout: string;
   private readonly recordPrefix: string;
   private readonly entryPrefix: string;
+  private readonly refusalPrefix: string;
   private readonly valuePrefix: string;
 
   constructor(userId: string) {
@@ -49,11 +50,16 @@ export class Keys {
     this.logout = `${namespace}/logout`;
     this.recordPrefix = `${namespace}/r/`;
     this.entryPrefix = `${namespace}/o/`;
+    this.refusalPrefix = `${namespace}/x/`;
     this.valuePrefix = `${namespace}/m/`;
   }
 
   entry(id: string): string {
     return this.entryPrefix + id;
+  }
+
+  refusal(id: string): string {
+    return this.refusalPrefix + id;
   }
 
   storedValue(name: string): string {
@@ -79,10 +85,18 @@ export class Keys {
   }
 
   entryIdsIn(allKeys: string[]): string[] {
-    return allKeys
-      .filter(key => key.startsWith(this.entryPrefix))
-      .map(key => key.slice(this.entryPrefix.length));
+    return idsAfter(this.entryPrefix, allKeys);
   }
+
+  refusalIdsIn(allKeys: string[]): string[] {
+    return idsAfter(this.refusalPrefix, allKeys);
+  }
+}
+
+function idsAfter(prefix: string, allKeys: string[]): string[] {
+  return allKeys
+    .filter(key => key.startsWith(prefix))
+    .map(key => key.slice(prefix.length));
 }
 
 /** How many items wait in each user's namespace. */

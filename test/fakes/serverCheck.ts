@@ -64,7 +64,7 @@ function compare(report: CheckRequest, held: Held): CheckReply {
       groupBy(messages, it => messageGroupOf(Date.parse(it.createdAt))),
       ([name, ofDay]) => [name, digestOfIds(ofDay.map(({id}) => id))],
     ),
-    ['refused', digestOfIds(held.refusedIds)],
+    ['refused', digestOfIds([], held.refusedIds)],
   ]);
   const own = held.items.filter(item => item.installId === installId);
   return {
@@ -89,8 +89,11 @@ export function answerCheckIds(
   body: unknown,
   {items, refusedIds}: Held,
 ): CheckIdsReply {
-  const {held, wanted} = checkIdsSchema.parse(body);
-  const known = new Set([...refusedIds, ...items.map(({id}) => id)]);
+  const {held, refused, wanted} = checkIdsSchema.parse(body);
+  const known = new Set([
+    ...refusedIds.filter(id => refused.includes(id)),
+    ...items.map(({id}) => id),
+  ]);
   return {
     missing: held.filter(id => !known.has(id)),
     records: items

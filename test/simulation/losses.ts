@@ -121,16 +121,11 @@ export class Losses {
     const held = await Promise.all(backend.userIds.map(backend.holdingsOf));
     facts.oweOnly(facts.owed().filter(made => !this.serverHas(made.id)));
 
-    const {stored: storedBefore} = facts;
     const before = [...facts.stored, ...facts.keptRefusals];
     facts.stored = new Set(
       held.flatMap(it => [...it.items.map(({id}) => id), ...it.photos.keys()]),
     );
     facts.keptRefusals = new Set(held.flatMap(it => it.refusedIds));
-    // The check counts a kept refusal as held, so a resend that the backup lacks is the supervisor's again.
-    [...facts.keptRefusals]
-      .filter(id => storedBefore.has(id))
-      .forEach(id => facts.handedOver.add(id));
     const lost = before.filter(id => !this.serverHas(id));
     lost.forEach(id => this.lostAt.set(id, clock.elapsed));
     luck.log(`the server loses ${lost.join(' ')}`);

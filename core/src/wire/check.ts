@@ -47,6 +47,8 @@ export type CheckReply = z.infer<typeof checkReplySchema>;
 /** `POST /check/ids`: narrows a difference down. */
 export const checkIdsSchema = z.object({
   held: z.array(idField).max(IDS_PER_CALL),
+  /** Those of `held` that the server refused. Only for these does a kept copy count. */
+  refused: z.array(idField).max(IDS_PER_CALL).default([]),
   /** Ids of journeys, or of single messages. */
   wanted: z.array(idField).max(WANTED_PER_CALL),
 });
@@ -80,9 +82,18 @@ export function messageGroupOf(createdAt: number): string {
   return `messages/${Math.floor(createdAt / DAY_MS)}`;
 }
 
-/** A sum, so order does not matter and the digests of parts add up to the whole's. */
-export function digestOfIds(ids: readonly string[]): number {
-  return addDigests(ids.map(hashId));
+/**
+ * A sum, so order does not matter and the digests of parts add up to the whole's.
+ * A refusal counts negated, so that its copy cannot pass for the accepted record.
+ */
+export function digestOfIds(
+  accepted: readonly string[],
+  refused: readonly string[] = [],
+): number {
+  return addDigests([
+    ...accepted.map(hashId),
+    ...refused.map(id => -hashId(id)),
+  ]);
 }
 
 /** A negative one is taken away. */

@@ -25,17 +25,17 @@ export async function readHoldings(
   const groups = [
     ...journeys.map(({id, ids}) => [id, ids] as const),
     ...(messagesFrom ? await readMessages(db, userId, messagesFrom) : []),
-    ['refused', await readKeptRefusals(db, userId)] as const,
   ];
   return {
-    groups: Object.fromEntries(
-      groups.map(([name, ids]) => [name, digestOfIds(ids)]),
-    ),
+    groups: Object.fromEntries([
+      ...groups.map(([name, ids]) => [name, digestOfIds(ids)]),
+      ['refused', digestOfIds([], await readKeptRefusals(db, userId))],
+    ]),
     recent: journeys.filter(({recent}) => recent).map(({id}) => id),
   };
 }
 
-/** The ids of the refused items that the supervisor has a copy of. They count as held. */
+/** The ids of the refused items that the supervisor has a copy of. */
 export async function readKeptRefusals(
   db: Queries,
   userId: string,

@@ -49,8 +49,8 @@ export function checkRoutes(
     options,
     async ({caller, body}): Promise<CheckIdsReply> => {
       await limits.callsPerUser.spend(caller.id);
-      const {held, wanted} = checkIdsSchema.parse(body);
-      const missing = await findMissing(db, caller.id, held);
+      const {held, refused, wanted} = checkIdsSchema.parse(body);
+      const missing = await findMissing(db, caller.id, held, refused);
       if (missing.length > 0) {
         log.warn(
           {userId: caller.id, records: missing.length},
@@ -78,16 +78,20 @@ async function findMissing(
   db: Queries,
   userId: string,
   ids: string[],
+  refused: string[],
 ): Promise<string[]> {
   // Refusals first: an item moves from them to the ledger, and never back.
-  const refused = await readKeptRefusals(db, userId);
+  const kept = new Set(await readKeptRefusals(db, userId));
   const stored = await db
     .selectFrom('ledger')
     .select('id')
     .where('userId', '=', userId)
     .where(eb => eb('id', '=', eb.fn.any(eb.val(ids))))
     .execute();
-  const found = new Set([...refused, ...stored.map(({id}) => id)]);
+  const found = new Set([
+    ...refused.filter(id => kept.has(id)),
+    ...stored.map(({id}) => id),
+  ]);
   return ids.filter(id => !found.has(id));
 }
 

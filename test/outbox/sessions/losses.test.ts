@@ -211,6 +211,28 @@ test('a deleted note stays deleted when either end goes back to before the delet
   expect([...app.storage.rows.values()].join()).not.toContain('errand');
 });
 
+test.each([
+  ['a check', returnToApp],
+  ['the next record', () => at(270, END_ACTIVITY)],
+])(
+  'a resend that was accepted after the backup comes back with %s, although the backup has its refusal',
+  async (_, prompt) => {
+    await at(0, START_DAY);
+    moveTo(240);
+    const [id] = await app.recordOffline(PAUSE);
+    depot.tampering.set(id, {journeyId: 'spoiled'});
+    await reconnect();
+    const restore = await backUp(depot.server);
+    depot.tampering.delete(id);
+    app.session.outbox.resend([id]);
+    await settled();
+
+    await restore();
+    await prompt();
+    expect((await depot.ledgerOf(driver))[1]).toBe(id);
+  },
+);
+
 test('the supervisor has the photo of a refused checklist, after it is left and the driver logs out', async () => {
   await at(0, START_DAY);
   const photoId = app.takePhoto();
