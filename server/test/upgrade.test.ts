@@ -1,7 +1,9 @@
+import {hash} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {replayJourneys} from '@dayhaul/core';
 import pg from 'pg';
 import {expect, onTestFinished, test} from 'vitest';
+import {jpegOf, largeJpegOf} from '../../test/fakes/wire';
 import {
   createClient,
   createPhone,
@@ -12,12 +14,40 @@ import {
 
 const NOW = '2026-03-03T08:00:00Z';
 
-const dump = await readFile(
-  new URL('../../test/fixtures/database-1.0.0.sql', import.meta.url),
-  'utf8',
-);
+const RELEASES = [
+  {
+    release: '1.0.0',
+    totals: {workedMin: 540, breakMin: 60, overtimeMin: 90},
+    photoOf: () => Buffer.from('ffd8ffd9', 'hex'),
+    messages: [{body: 'Gate is locked 🚚'}, {body: 'Ring twice'}],
+    unreadInOffice: 1,
+    reviews: [{outcome: 'refused'}, {flags: ['unverified_plate']}],
+  },
+  {
+    release: '1.1.0',
+    totals: {workedMin: 570, breakMin: 60, overtimeMin: 90, adjustedMin: 30},
+    photoOf: jpegOf,
+    messages: [
+      {body: 'Gate is locked 🚚'},
+      {body: 'You were waiting', adjustment: {minutes: 30}},
+      {body: 'A dent'},
+    ],
+    unreadInOffice: 2,
+    reviews: [
+      {outcome: 'refused'},
+      {flags: ['unverified_plate']},
+      {flags: ['clock_changed']},
+      {flags: ['clock_skew']},
+      {flags: ['photo_lost']},
+    ],
+  },
+];
 
-async function serveDump(changes = '') {
+async function serveDump(release: string, changes = '') {
+  const dump = await readFile(
+    new URL(`../../test/fixtures/database-${release}.sql`, import.meta.url),
+    'utf8',
+  );
   const database = await createScratchDatabase();
   onTestFinished(() => database.drop());
   const client = new pg.Client(database.url);
@@ -28,61 +58,122 @@ async function serveDump(changes = '') {
     now: () => Date.parse(NOW),
   });
   onTestFinished(() => server.stop());
-  return server;
+  return {server, token: dump.match(/token: (\S+)/)[1]};
 }
 
-test('a database of release 1.0.0 opens with its accounts and history, and its open day goes on', async () => {
-  const server = await serveDump();
-  const boss = await signInAgain(server, {
-    email: 'sam@example.com',
-    password: 'fixture password',
-  });
-  const driver = createClient(server.url, dump.match(/token: (\S+)/)[1]);
+test.each(RELEASES)(
+  'a database of release $release opens with its accounts and history, and its open day goes on',
+  async expected => {
+    const {server, token} = await serveDump(expected.release);
+    const boss = await signInAgain(server, {
+      email: 'sam@example.com',
+      password: 'fixture password',
+    });
+    const driver = createClient(server.url, token);
 
-  const {totals, entries} = await driver.ok('GET', '/timeline?date=2026-03-02');
-  expect(totals).toEqual({workedMin: 540, breakMin: 60, overtimeMin: 90});
-  const photo = await boss.ok(
-    'GET',
-    `/photos/${entries.find(entry => entry.checklist).checklist.answers[0].value}`,
+    const {totals, entries} = await driver.ok(
+      'GET',
+      '/timeline?date=2026-03-02',
+    );
+    expect(totals).toEqual(expected.totals);
+    const [{value: photoId}] = entries.find(entry => entry.checklist).checklist
+      .answers;
+    expect(await boss.ok('GET', `/photos/${photoId}`)).toEqual(
+      expected.photoOf(photoId),
+    );
+    expect(await driver.ok('GET', '/messages')).toMatchObject({
+      messages: expected.messages,
+      unread: 1,
+    });
+    expect((await boss.ok('GET', '/reviews')).reviews).toMatchObject(
+      expected.reviews,
+    );
+    const me = await driver.ok('GET', '/me');
+    expect(me).toMatchObject({
+      vehicles: [{startOdometer: 120_450}],
+      sites: [{name: 'North Dock'}],
+      templates: [{name: 'Walk-round'}],
+    });
+
+    const {installId, seq, payload} = me.openDay.at(-1);
+    const phone = createPhone(driver);
+    const tripEnd = phone
+      .day(NOW, payload.journeyId)
+      .record('trip_end', 0, {tripId: payload.trip.id, endOdometer: 600});
+    expect(
+      (await phone.send(tripEnd, {installId, seq: seq + 3, sentAt: NOW})).body
+        .flags,
+    ).toEqual([]);
+    expect((await boss.ok('GET', '/board')).drivers).toMatchObject([
+      {state: 'working', plate: 'XX-999', unread: expected.unreadInOffice},
+    ]);
+  },
+);
+
+test.each(RELEASES)(
+  'a rebuild of release $release keeps every item, and the minutes of each ended journey',
+  async ({release}) => {
+    const {server} = await serveDump(
+      release,
+      `
+    create schema before;
+    create table before.ledger as table public.ledger;
+    create table before.journeys as table public.journeys`,
+    );
+    await server.rows(`
+    update journeys set worked_min = 0;
+    insert into pending_rebuilds select id from users`);
+    await (await startServer({databaseUrl: server.databaseUrl})).stop();
+
+    const readFrom = (schema: string) =>
+      Promise.all([
+        server.rows(
+          `select item from ${schema}.ledger order by user_id, position`,
+        ),
+        server.rows(`
+      select id, started_at, ended_at, worked_min, overtime_min
+      from ${schema}.journeys where ended_at is not null order by id`),
+      ]);
+    expect(await readFrom('public')).toEqual(await readFrom('before'));
+  },
+);
+
+test('a lost photo of release 1.1.0 stays lost, and a half-sent one goes on', async () => {
+  const {server, token} = await serveDump('1.1.0');
+  const driver = createClient(server.url, token);
+  const [lost] = await server.rows(
+    'select photo_id as id from record_photos where lost',
   );
-  expect(photo.toString('hex')).toBe('ffd8ffd9');
-  expect(await driver.ok('GET', '/messages')).toMatchObject({
-    messages: [{body: 'Gate is locked 🚚'}, {body: 'Ring twice'}],
-    unread: 1,
-  });
-  expect((await boss.ok('GET', '/reviews')).reviews).toMatchObject([
-    {outcome: 'refused'},
-    {flags: ['unverified_plate']},
-  ]);
-  const me = await driver.ok('GET', '/me');
-  expect(me).toMatchObject({
-    vehicles: [{startOdometer: 120_450}],
-    sites: [{name: 'North Dock'}],
-    templates: [{name: 'Walk-round'}],
-  });
+  expect((await driver.call('GET', `/photos/${lost.id}`)).status).toBe(410);
 
-  const {installId, seq, payload} = me.openDay.at(-1);
-  const phone = createPhone(driver);
-  const tripEnd = phone
-    .day(NOW, payload.journeyId)
-    .record('trip_end', 0, {tripId: payload.trip.id, endOdometer: 600});
-  expect(
-    (await phone.send(tripEnd, {installId, seq: seq + 3, sentAt: NOW})).body
-      .flags,
-  ).toEqual([]);
-  expect((await boss.ok('GET', '/board')).drivers).toMatchObject([
-    {state: 'working', plate: 'XX-999', unread: 1},
-  ]);
+  const [{id, held}] = await server.rows(
+    'select photo_id as id, length(bytes) as held from photo_parts',
+  );
+  const bytes = largeJpegOf(id);
+  await fetch(`${server.url}/photos/${id}`, {
+    method: 'PUT',
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'image/jpeg',
+      'content-range': `bytes ${held}-${bytes.length - 1}/${bytes.length}`,
+      'repr-digest': `sha-256=:${hash('sha256', bytes, 'base64')}:`,
+    },
+    body: bytes.subarray(held),
+  });
+  expect(await driver.ok('GET', `/photos/${id}`)).toEqual(bytes);
 });
 
 test('plates and addresses that release 1.0.0 stored are found as they are typed now', async () => {
-  const server = await serveDump(`
+  const {server} = await serveDump(
+    '1.0.0',
+    `
     update public.users set email = 'ana@xn--mller-kva.example' where role = 'driver';
     insert into public.vehicles
     select id, gen_random_uuid(), plate, key, plate, 0, now() from public.companies, (values
       ('ΚΑΕ-1234', 'ΚΑΕ1234'), ('M-ÜX 202', 'MÜX202'), ('M-UX 202', 'MUX202'),
       ('i\u0307 1', 'I\u03071'), ('I\u0307 1', '\u01301')
-    ) as old (plate, key)`);
+    ) as old (plate, key)`,
+  );
   const driver = await signInAgain(server, {
     email: 'ana@müller.example',
     password: 'fixture password',
@@ -102,9 +193,12 @@ test('plates and addresses that release 1.0.0 stored are found as they are typed
 });
 
 test('the upgrade rebuilds the journeys of release 1.0.0, and the ended one keeps its minutes', async () => {
-  const server = await serveDump(`
+  const {server} = await serveDump(
+    '1.0.0',
+    `
     update public.ledger set arrival_flags = '{unverified_plate,clock_skew}'
-    where 'unverified_plate' = any(arrival_flags)`);
+    where 'unverified_plate' = any(arrival_flags)`,
+  );
   const records = await server.rows(
     'select item from ledger where journey_id is not null',
   );
