@@ -1,11 +1,12 @@
 import getPort, {portNumbers} from 'get-port';
 import {z} from 'zod';
-import {ensureDatabase, startServer} from './server';
 import {DRIVERS, PASSWORD, SUPERVISOR} from './demo/company';
 import {seedDemoCompany} from './demo/seed';
 import {forBrowserAt} from './host/forBrowser';
 import {BUNDLE_URL} from './host/page';
 import {servePage} from './host/pageServer';
+import {ensureDatabase} from './server/database';
+import {startServer} from './server/startServer';
 
 // The browser keeps a phone's storage by port, so each start tries the same one first.
 const PAGE_PORT = 8080;
