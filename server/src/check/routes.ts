@@ -17,7 +17,7 @@ import {noteCheck} from './phones';
 /** An acknowledgement says what was true once. With these routes a phone asks whether it still is. */
 export function checkRoutes(
   app: FastifyInstance,
-  {db, limits, announce, log, now}: Services,
+  {db, limits, announce, now}: Services,
 ): void {
   const options = {...allow('sender'), logLevel: 'warn'} as const;
 
@@ -51,12 +51,6 @@ export function checkRoutes(
       await limits.callsPerUser.spend(caller.id);
       const {held, refused, wanted} = checkIdsSchema.parse(body);
       const missing = await findMissing(db, caller.id, held, refused);
-      if (missing.length > 0) {
-        log.warn(
-          {userId: caller.id, records: missing.length},
-          'a phone refills records that the database has lost',
-        );
-      }
       // A deactivated account only sends.
       const records = caller.active
         ? await readWanted(db, caller.id, wanted)

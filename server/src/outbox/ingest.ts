@@ -150,6 +150,12 @@ async function store(
   await kind.apply?.(arrival, item, journey);
   await requestReviews(arrival, item, verdict.findings);
   await withdrawRefusal(arrival, item.id);
+  if (arrival.refill) {
+    services.log.warn(
+      {userId: arrival.userId, itemId: item.id},
+      'a phone refills records that the database has lost',
+    );
+  }
   arrival.afterCommit(announce =>
     announce.driverUpdated(arrival.companyId, arrival.userId),
   );
