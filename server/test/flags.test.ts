@@ -87,7 +87,8 @@ test.each(['deleted', "another company's"])(
         source: 'manual',
       }),
     );
-    expect(flags).toEqual(Array(3).fill(['unknown_reference']));
+    // Stamped later than they arrive, they show a wrong clock too.
+    expect(flags).toEqual(Array(3).fill(['unknown_reference', 'clock_skew']));
 
     const [start, checklist, visit] = (
       await driver.ok('GET', '/timeline?date=2999-03-02')
@@ -218,7 +219,7 @@ test("a vehicle's reading is the newest by time, and a corrected start is flagge
       day.event('end_day', 3),
     );
     return [
-      flags.flat(),
+      [...new Set(flags.flat())],
       (await driver.ok('GET', '/me')).vehicles[0].startOdometer,
     ];
   }
@@ -228,7 +229,7 @@ test("a vehicle's reading is the newest by time, and a corrected start is flagge
     120_450,
   ]);
   expect(await drive(Date.now() + HOUR_MS, 120_500, 120_600)).toEqual([
-    ['odometer'],
+    ['clock_skew', 'odometer'],
     120_600,
   ]);
 });

@@ -104,6 +104,7 @@ test("the server's hours are those of the whole history replayed on a phone, in 
           await driver.ok('GET', `/summary?range=${range}&date=${date}`),
         ).toEqual({
           days: summarise(datesOfPeriod(range, date), journeys, context),
+          adjustments: [],
         });
       }
       if (plans.every(plan => plan.ending !== 'never')) {

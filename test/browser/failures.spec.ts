@@ -15,7 +15,9 @@ test('a screen that fails offers Retry while sending goes on, and Sync shares th
   await startActivity(phone, 'other', {note: 'At the doctor'});
 
   await page.route('**/timeline*', async route => {
-    const response = await route.fetch();
+    const response = await route.fetch({
+      headers: {...route.request().headers(), 'if-none-match': ''},
+    });
     const keys = await page.evaluate(() => window.phone.storage.getAllKeys());
     const notLists = keys.map(key => [key.split('/').at(-1), 1]);
     const json = {

@@ -2,6 +2,7 @@ import {DAY_MS, HOUR_MS} from '@dayhaul/core';
 import {beforeEach, expect, test} from 'vitest';
 import {never} from '../fakes/clock';
 import {soundDisk} from '../fakes/phone';
+import {ANA} from '../fakes/ids';
 import {END_ACTIVITY, PAUSE} from '../fakes/taps';
 import {offline, UNAVAILABLE} from '../fakes/wire';
 import {failing, Rig} from './rig';
@@ -134,8 +135,11 @@ test('records go in the order made when the clock is set back an hour between th
   }
   await rig.restart();
   await rig.reconnect();
-  expect(rig.storedIds).toEqual(ids);
-  expect(rig.shownIds).toEqual(ids);
+  // The phone adds a record of its own when it notices the new setting.
+  const clockSet = rig.server.itemsOf(ANA).at(-1);
+  expect(clockSet.payload.type).toBe('clock_set');
+  expect(rig.storedIds).toEqual([...ids, clockSet.id]);
+  expect(rig.shownIds).toEqual([...ids, clockSet.id]);
 });
 
 test('the last success outlives a restart', async () => {

@@ -50,12 +50,15 @@ test('a record survives a kill the instant after it shows as saved', async () =>
 
 test('a full disk is reported, half saves nothing, and takes the same form later', async () => {
   const before = await rig.record(START_DAY, DRIVE);
-  const rows = new Map(rig.phone.storage.rows);
+  // Caches may go, to make room.
+  const ownRows = () =>
+    [...rig.phone.storage.rows].filter(([key]) => !key.includes('/cache/'));
+  const rows = ownRows();
   const twoRecords = {...otherWork('Customs'), id: rig.phone.newId()};
 
   rig.disk = failing('write');
   await expect(rig.record(twoRecords)).rejects.toThrow(StorageFailed);
-  expect(rig.phone.storage.rows).toEqual(rows);
+  expect(ownRows()).toEqual(rows);
   expect(rig.shownIds).toEqual(before);
   expect(rig.status.waiting).toBe(2);
 
