@@ -61,11 +61,19 @@ export function journeysTouching(
   from: number,
   to: number,
 ): JourneyQuery {
-  return journeysOf(db, driverId)
+  const reaching = journeysOf(db, driverId).where(
+    'reachedAt',
+    '>=',
+    toInstant(from),
+  );
+  const firstLongOne = reaching
+    .where(eb => eb.ref('spansDays'))
+    .clearSelect()
+    .select(({fn}) => fn.min('startedAt').as('startedAt'));
+  return reaching
     .where('startedAt', '<=', toInstant(to))
-    .where('reachedAt', '>=', toInstant(from))
-    .where(eb =>
-      eb('startedAt', '>=', toInstant(from - DAY_MS)).or(eb.ref('spansDays')),
+    .where('startedAt', '>=', ({fn, val}) =>
+      fn<string>('least', [val(toInstant(from - DAY_MS)), firstLongOne]),
     );
 }
 

@@ -5,7 +5,7 @@ import type {Database} from '../database/open';
 import {ApiError} from '../http/errors';
 
 const HOLD_MS = 2_000;
-const LOOK_EVERY_MS = 5;
+const LOOK_EVERY_MS = 25;
 
 export function predecessorMissing(): ApiError {
   return new ApiError(
@@ -28,6 +28,8 @@ interface Awaited {
 export class HeldCalls {
   private readonly db: Database;
   private readonly awaited = new Map<string, Awaited>();
+  /** By user: the item last seen to be stored, which most calls name. */
+  private readonly lastStored = new Map<string, string>();
   private watching = false;
 
   constructor(db: Database) {
@@ -36,6 +38,9 @@ export class HeldCalls {
 
   /** Resolves when the item has been stored or the time is up. */
   waitFor(userId: string, itemId: string): Promise<void> {
+    if (this.lastStored.get(userId) === itemId) {
+      return Promise.resolve();
+    }
     const key = userId + itemId;
     const entry = this.awaited.get(key) ?? {userId, itemId, calls: new Set()};
     this.awaited.set(key, entry);
@@ -57,6 +62,7 @@ export class HeldCalls {
   }
 
   release(userId: string, itemId: string): void {
+    this.lastStored.set(userId, itemId);
     this.awaited.get(userId + itemId)?.calls.forEach(wake => wake());
   }
 

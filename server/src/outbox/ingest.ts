@@ -1,5 +1,6 @@
 import {isWorkRecord, type StoredReply, type WorkRecord} from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
+import pLimit from 'p-limit';
 import {identify, type Caller} from '../accounts/sessions';
 import {allow, tokenOf} from '../http/access';
 import {ApiError, unavailable} from '../http/errors';
@@ -32,6 +33,7 @@ import {Turns} from './turns';
 
 /** A call that has waited this long is shed: its phone is about to give up. */
 const GIVE_UP_MS = 12_000;
+const SHARE_OF_POOL = 0.7;
 
 /** Resolves only after the commit. Anything else, a refusal included, is thrown. */
 export type Ingest = (
@@ -57,6 +59,10 @@ export function outboxRoute(app: FastifyInstance, ingest: Ingest): void {
 export function createIngest(services: Services): Ingest {
   const held = new HeldCalls(services.db);
   const turns = new Turns();
+  // A fleet's items queue here and not in the pool, where every other call would time out behind them.
+  const withinShare = pLimit(
+    Math.ceil(services.db.pool.options.max * SHARE_OF_POOL),
+  );
 
   return async (token, delivery) => {
     const giveUpAt = performance.now() + GIVE_UP_MS;
@@ -66,12 +72,14 @@ export function createIngest(services: Services): Ingest {
       await held.waitFor(caller.id, delivery.after);
     }
     // A user's calls queue here, so that only one of them takes up a connection.
-    const entry = await turns.take(caller.id, async () =>
-      performance.now() < giveUpAt
-        ? inTurn(services, caller, arrival =>
-            store(services, delivery, {...arrival, refill: delivery.refill}),
-          )
-        : unavailable(),
+    const entry = await turns.take(caller.id, () =>
+      withinShare(async () =>
+        performance.now() < giveUpAt
+          ? inTurn(services, caller, arrival =>
+              store(services, delivery, {...arrival, refill: delivery.refill}),
+            )
+          : unavailable(),
+      ),
     );
     // Thrown only now, since the copy of a refused item must be committed too.
     if (entry instanceof ApiError) {

@@ -15,11 +15,16 @@ export async function findInLedger(
   {tx, userId}: Turn,
   ids: (string | null)[],
 ): Promise<(LedgerEntry | undefined)[]> {
-  const entries = await tx
-    .selectFrom('ledger')
-    .select(ENTRY)
-    .where('userId', '=', userId)
-    .where('id', 'in', ids)
+  // One look-up for each id. With `in`, a plan made while the table was small reads all of the user's rows.
+  const entries = await ids
+    .map(id =>
+      tx
+        .selectFrom('ledger')
+        .select(ENTRY)
+        .where('userId', '=', userId)
+        .where('id', '=', id),
+    )
+    .reduce((all, next) => all.unionAll(next))
     .execute();
   return ids.map(id => entries.find(({item}) => item.id === id));
 }

@@ -12,7 +12,7 @@ import type {Turn} from '../outbox/arrival';
 /** Longer than a phone keeps what it has sent. */
 const AWAITED_MS = (LIMITS.historyDays + 10) * DAY_MS;
 
-const anyId = idField.nullable().catch(null);
+const anyId = idField.nullable().default(null).catch(null);
 
 /** Lenient, since a refused item names photos too. */
 const namingItem = z.object({
@@ -28,6 +28,7 @@ const namingItem = z.object({
           .nullable()
           .catch(null),
       )
+      .default([])
       .catch([]),
   }),
 });
