@@ -1,5 +1,23 @@
 import type {Item} from '@dayhaul/core';
 import type {Journal} from './journal';
+import type {Queue} from './queue';
+
+/**
+ * The lowest `seq` after this one whose record has been delivered already. A
+ * chain of calls must not reach across it, or nothing would notice its loss.
+ */
+export function findEndOfChain(
+  journal: Journal,
+  queue: Queue,
+  seq: number,
+): number {
+  return journal
+    .groups()
+    .flatMap(group => [...group.addresses])
+    .filter(address => address.seq > seq)
+    .filter(({id}) => queue.hasReachedServer(id) && !queue.hasSteppedAside(id))
+    .reduce((lowest, address) => Math.min(lowest, address.seq), Infinity);
+}
 
 /**
  * The record that the same install made last before this one, and that the

@@ -2,7 +2,7 @@ import {photoIdsOf, type Item} from '@dayhaul/core';
 import type {TryResult} from '../utils/retryLoop';
 import type {Answer} from './answers';
 import {asSetback, Lane, type LaneParts} from './lane';
-import {findPredecessor} from './predecessor';
+import {findEndOfChain, findPredecessor} from './predecessor';
 import type {Entry} from './queue';
 import {findReusedId, giveUpId, type ReusedId} from './reusedId';
 import {SendWindow} from './sendWindow';
@@ -49,16 +49,19 @@ export class RecordLane extends Lane {
 
   /** Sends from the lowest pending `seq` for as long as every answer is an acknowledgement. */
   private async sendRun(window: SendWindow): Promise<TryResult> {
-    const pending = this.parts.queue.inState('pending');
+    const {journal, queue} = this.parts;
+    const pending = queue.inState('pending');
     const flights: Flight[] = [];
     let next = pending.next().value;
     let previous: Entry | undefined;
+    let endOfChain: number | undefined;
+    const isNextLink = (entry: Entry): boolean =>
+      !previous ||
+      (mayFollow(previous, entry) &&
+        entry.seq <
+          (endOfChain ??= findEndOfChain(journal, queue, previous.seq)));
     for (;;) {
-      while (
-        next &&
-        flights.length < window.size &&
-        mayFollow(previous, next)
-      ) {
+      while (next && flights.length < window.size && isNextLink(next)) {
         const controller = new AbortController();
         flights.push({
           entry: next,
@@ -194,6 +197,6 @@ export class RecordLane extends Lane {
  * An item tried before travels alone. It may have been stored already, or be a
  * resend from behind later items, and either way it is no link in a chain.
  */
-function mayFollow(previous: Entry | undefined, next: Entry): boolean {
-  return !previous || (previous.attempts === 0 && next.attempts === 0);
+function mayFollow(previous: Entry, next: Entry): boolean {
+  return previous.attempts === 0 && next.attempts === 0;
 }
