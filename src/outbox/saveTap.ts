@@ -10,7 +10,6 @@ import {
   type TapContext,
 } from '@dayhaul/core';
 import type {Namespace} from './namespace';
-import type {Numbering} from './numbering';
 import {entryFor} from './queue';
 
 type Circumstances = Pick<TapContext, 'now' | 'uptime' | 'lastFix' | 'newId'>;
@@ -41,7 +40,7 @@ export async function saveTap(
     journey: journeys.open,
     notedEvent,
   });
-  const items = toItems(planned, formId, numbering, circumstances);
+  const items = toItems(planned, formId, namespace, circumstances);
   if (items.length === 0) {
     return items;
   }
@@ -74,10 +73,15 @@ export async function saveTap(
 function toItems(
   planned: PlannedItem[],
   formId: string | undefined,
-  numbering: Numbering,
+  {numbering, journeys}: Namespace,
   {now, uptime, newId}: Circumstances,
 ): Item[] {
   const firstSeq = numbering.take(planned.length, now);
+  const lastOfOtherInstall = (journeyId: string): string | undefined => {
+    const journey = journeys.all.find(it => it.journeyId === journeyId);
+    const last = journey?.steps.at(-1)?.record;
+    return last?.installId === numbering.installId ? undefined : last?.id;
+  };
   return planned.map((content, index) =>
     itemSchema.parse({
       v: 1,
@@ -85,7 +89,10 @@ function toItems(
       installId: numbering.installId,
       seq: firstSeq + index,
       createdAt: toInstant(now),
-      ...('journeyId' in content.payload && {uptime}),
+      ...('journeyId' in content.payload && {
+        uptime,
+        follows: lastOfOtherInstall(content.payload.journeyId),
+      }),
       ...content,
     }),
   );

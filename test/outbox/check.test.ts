@@ -1,5 +1,6 @@
-import {DAY_MS, HOUR_MS} from '@dayhaul/core';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@dayhaul/core';
 import {beforeEach, expect, test} from 'vitest';
+import {selectOpenJourney} from '../../src/redux/selectors';
 import {soundDisk} from '../fakes/device';
 import {ANA} from '../fakes/ids';
 import {replaceContents} from '../fakes/replaceContents';
@@ -102,6 +103,42 @@ test('a photo comes back from the phone that took it, after another has refilled
   expect([...rig.server.photos.keys()]).toEqual(photoIds);
   expect(rig.server.lostPhotos.size).toBe(0);
 });
+
+test('a new record does not overtake a lost one by way of an older entry', async () => {
+  const ids = await rig.startDay();
+  const [entryKey] = rig.phone.storage.keysWith('/o/');
+  await rig.reconnect();
+  const restore = rig.server.backUp();
+  ids.push(...(await rig.record(message(ANA, 'Lost'))));
+  rig.setNetwork(offline);
+  ids.push(...(await rig.record(PAUSE, END_ACTIVITY)));
+
+  // As when removing the first entry and noting the failed try were both lost.
+  for (const key of [entryKey, ...rig.phone.storage.keysWith('/o/')]) {
+    rig.phone.storage.rows.set(key, '{"v":1}');
+  }
+  await restore();
+  rig.setNetwork();
+  await rig.restart();
+  await rig.clock.advance(MINUTE_MS);
+  expect(rig.storedIds).toEqual(ids);
+});
+
+test.each([0, 1])(
+  "a tap takes effect after another phone's, even with a clock behind that one's (%i)",
+  async first => {
+    const phones = [rig, await rig.anotherPhone()];
+    const [earlier, later] = first ? phones.reverse() : phones;
+    await earlier.record(START_DAY, PAUSE);
+    await earlier.reconnect();
+    await later.reconnect();
+
+    rig.clock.reboot();
+    rig.clock.jump(-HOUR_MS);
+    await later.record(END_ACTIVITY);
+    expect(selectOpenJourney(later.phone.state).state).toBe('working');
+  },
+);
 
 test('a logout waits for a check that our server has answered, and says why', async () => {
   await rig.record(START_DAY, END_DAY, LOGOUT);

@@ -25,6 +25,8 @@ const header = {
   seq: z.int().min(0),
   createdAt: instantField,
   uptime: omissible(uptimeSchema),
+  /** The journey's last record, if another install made it: their clocks may not agree. */
+  follows: omissible(idField),
 };
 
 const ofAnyKind = z.discriminatedUnion('kind', [

@@ -3,7 +3,7 @@ import type {WorkRecord} from '../wire/items';
 
 /**
  * One journey's records in the order made: by `seq` within an install, since
- * clocks jump, and by time only between installs. Of two with one id, the first stands.
+ * clocks jump, and between installs by `follows` or else by time. Of two with one id, the first stands.
  */
 export function inOrderMade(records: readonly WorkRecord[]): WorkRecord[] {
   const seen = new Set<string>();
@@ -31,11 +31,21 @@ function bySeq(a: WorkRecord, b: WorkRecord): number {
 function interleave(left: WorkRecord[], right: WorkRecord[]): WorkRecord[] {
   const merged: WorkRecord[] = [];
   let taken = 0;
+  const leftToCome = new Set<string | undefined>(left.map(({id}) => id));
   for (const record of left) {
-    while (taken < right.length && isBefore(right[taken], record)) {
+    const followed = record.follows
+      ? right.findIndex(({id}) => id === record.follows)
+      : -1;
+    while (
+      taken <= followed ||
+      (taken < right.length &&
+        !leftToCome.has(right[taken].follows) &&
+        isBefore(right[taken], record))
+    ) {
       merged.push(right[taken++]);
     }
     merged.push(record);
+    leftToCome.delete(record.id);
   }
   return merged.concat(right.slice(taken));
 }
