@@ -2,9 +2,13 @@ import {addListener} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {api} from '../api/api';
 import type {Cancel} from '../device';
-import {selectNamelessIds} from '../redux/names';
+import {selectNamelessIds, selectNames} from '../redux/names';
 import type {Me} from '../redux/profileSlice';
-import {selectOpenJourney} from '../redux/selectors';
+import {
+  selectJourneys,
+  selectOpenJourney,
+  selectOutboxStatus,
+} from '../redux/selectors';
 import type {RootState} from '../redux/store';
 import {selectVehicleIdToFollow} from '../redux/vehicleSelectors';
 import type {Session} from '../session/session';
@@ -44,10 +48,7 @@ export function followCompany({
     store.dispatch(
       addListener({
         predicate: (_, state, before) =>
-          !shallowEqual(
-            selectNeeds(state as RootState),
-            selectNeeds(before as RootState),
-          ),
+          needsHaveChanged(state as RootState, before as RootState),
         effect: refresh,
       }),
     ),
@@ -55,12 +56,19 @@ export function followCompany({
   );
 }
 
-function selectNeeds(state: RootState): unknown[] {
-  return [
-    selectOpenJourney(state)?.journeyId,
-    selectVehicleIdToFollow(state),
-    ...selectNamelessIds(state),
-  ];
+function needsHaveChanged(state: RootState, before: RootState): boolean {
+  const differs = (select: (of: RootState) => unknown): boolean =>
+    !shallowEqual(select(state), select(before));
+  // A tap here names only what the phone knows, so a save need not walk the day.
+  const tapped =
+    selectOutboxStatus(state).waiting > selectOutboxStatus(before).waiting;
+  const mayLackNames =
+    differs(selectNames) || (!tapped && differs(selectJourneys));
+  return (
+    differs(of => selectOpenJourney(of)?.journeyId) ||
+    differs(selectVehicleIdToFollow) ||
+    (mayLackNames && differs(selectNamelessIds))
+  );
 }
 
 /** All of a fleet's phones hear of a change at once. Each driver's id is random, and gives them their turn to ask. */
