@@ -6,7 +6,8 @@ import {
 } from '@dayhaul/core';
 import {useIsFocused} from '@react-navigation/native';
 import {phonesApi} from '../../api/phones';
-import {useMe} from '../../hooks/useStore';
+import {useAppSelector, useMe} from '../../hooks/useStore';
+import {selectOutboxStatus} from '../../redux/selectors';
 import type {WatchedDriver} from '../routes';
 
 const UNKNOWN: Completeness = {upTo: null, waiting: 0};
@@ -25,9 +26,11 @@ export function useCompleteness(
 ): CompletenessView {
   const {profile, company} = useMe();
   const driverId = driver?.driverId ?? profile.id;
+  const checking = useAppSelector(state => selectOutboxStatus(state).checking);
   const query = phonesApi.endpoints.phones;
   query.useQuerySubscription(driverId, {
-    skip: !useIsFocused(),
+    // The user's own check changes the answer, so it is asked for after each.
+    skip: !useIsFocused() || (checking && !driver),
     refetchOnMountOrArgChange: true,
   });
   const {currentData: phones, error} = query.useQueryState(driverId);
