@@ -13,6 +13,8 @@ import {MARKS, type RecordAddress} from '../storage/keys';
 import type {Namespace} from './namespace';
 import {readClock} from '../utils/readClock';
 
+const FRONT_READ = 50;
+
 /** A journey, or one day's messages. */
 export interface HeldGroup {
   name: string;
@@ -70,11 +72,14 @@ export function listHoldings(
 export async function readOldestMadeAt(
   {journal, queue}: Namespace,
   clock: Clock,
-): Promise<number | undefined> {
-  const oldest = [...queue.all()].find(({kind}) => kind !== 'message');
-  const [item] = await journal.read(oldest ? [oldest.id] : []);
+): Promise<number> {
+  const work = [...queue.all()].filter(({kind}) => kind !== 'message');
+  // The very first may be of an earlier boot, whose clock cannot be judged.
+  const items = await journal.read(work.slice(0, FRONT_READ).map(({id}) => id));
   const reading = readClock(clock);
-  return item && reading.now - timeBetween(readingOf(item), reading);
+  return Math.min(
+    ...items.map(item => reading.now - timeBetween(readingOf(item), reading)),
+  );
 }
 
 function isMessage({mark}: RecordAddress): boolean {
