@@ -56,6 +56,11 @@ export class Facts {
 
   noteAnswer(call: Call, reply: Reply): void {
     if (call.route === 'http') {
+      // A refill tells the office by itself of a photo whose file is gone.
+      const [, photoId] = /photos\/(.+)\/lost$/.exec(call.id) ?? [];
+      if (reply.status === 200 && this.lostPhotos.has(photoId)) {
+        this.handedOver.add((call.body as {recordId: string}).recordId);
+      }
       return;
     }
     const {status, kept} = JSON.parse(reply.body);

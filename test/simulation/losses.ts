@@ -121,12 +121,15 @@ export class Losses {
     const held = await Promise.all(backend.userIds.map(backend.holdingsOf));
     facts.oweOnly(facts.owed().filter(made => !this.serverHas(made.id)));
 
+    const storedBefore = facts.stored;
     const before = [...facts.stored, ...facts.keptRefusals];
     facts.stored = new Set(
       held.flatMap(it => [...it.items.map(({id}) => id), ...it.photos.keys()]),
     );
     facts.keptRefusals = new Set(held.flatMap(it => it.refusedIds));
-    const lost = before.filter(id => !this.serverHas(id));
+    const lost = before.filter(id =>
+      storedBefore.has(id) ? !facts.stored.has(id) : !this.serverHas(id),
+    );
     lost.forEach(id => this.lostAt.set(id, clock.elapsed));
     luck.log(`the server loses ${lost.join(' ')}`);
     if (lost.some(id => facts.made.has(id))) {
@@ -163,7 +166,7 @@ export class Losses {
     const owner = ({id: own, photoIds}: Made) =>
       own === id || photoIds.includes(id);
     const made = lostAt !== undefined && [...facts.made.values()].find(owner);
-    if (!made || this.serverHas(id)) {
+    if (!made || facts.stored.has(id)) {
       return false;
     }
     const ageMs = clock.now() - Date.parse(made.item.createdAt);
