@@ -8,7 +8,6 @@ import {addListener} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {boardApi, selectBoard} from '../api/board';
 import type {Cancel} from '../device';
-import {selectUnreadCount} from '../redux/boardSelectors';
 import {threadActions} from '../redux/chatSlice';
 import {readerOf} from '../redux/thread';
 import type {Session} from '../session/session';
@@ -72,10 +71,11 @@ function keepCopy({device, socket, store, storedValues}: Session): Cancel[] {
   return [
     watch(
       store,
-      state => [
-        selectBoard(state).fulfilledTimeStamp,
-        selectUnreadCount(state),
-      ],
+      state => {
+        const {fulfilledTimeStamp, data = []} = selectBoard(state);
+        const unread = data.reduce((sum, driver) => sum + driver.unread, 0);
+        return [fulfilledTimeStamp, unread];
+      },
       write,
     ),
     socket.on('disconnect', write),
@@ -108,12 +108,15 @@ function listen(session: Session): Cancel[] {
     store.dispatch(util.invalidateTags(['Board', 'Reviews']));
   }
 
+  function lastUnreadPosition(driverId: string): number {
+    const {data} = selectBoard(store.getState());
+    const driver = data?.find(row => row.driverId === driverId);
+    return driver?.lastUnread?.position ?? 0;
+  }
+
   function countUnread({driverId, position, body}: Message): void {
-    const counted = selectBoard(store.getState()).data?.find(
-      row => row.driverId === driverId,
-    )?.lastUnread;
     // A fetch may have counted it already, or a later message has overtaken it.
-    if (counted && counted.position >= position) {
+    if (lastUnreadPosition(driverId) >= position) {
       refetch();
     } else {
       update(driverId, ({unread}) => ({
@@ -142,13 +145,16 @@ function listen(session: Session): Cancel[] {
       }
     }),
     socket.on('message:read', countRead),
-    // Without a socket, the answer to this phone's own mark is the only receipt.
+    // The answer to this phone's own mark may be the only receipt, but a new message can overtake it.
     store.dispatch(
       addListener({
         actionCreator: threadActions.read,
-        effect({payload}) {
-          if (socket.connectionId() === null) {
-            countRead(payload);
+        effect({payload: receipt}) {
+          const coversAll =
+            receipt.unread === 0 &&
+            receipt.position >= lastUnreadPosition(receipt.driverId);
+          if (coversAll || socket.connectionId() === null) {
+            countRead(receipt);
           }
         },
       }),

@@ -122,17 +122,47 @@ test('after a restore only its author refills an adjustment, and it counts once'
   ]);
 });
 
-async function readOfflineAndLeave(body: string) {
+async function openUnread(body: string) {
   await write(cab, body);
   const leave = followThread(office.session, driver.id);
   await eventually(() => [threadOn(office), onBoard().unread]).toEqual([
     [body],
     1,
   ]);
+  return leave;
+}
+
+async function readOfflineAndLeave(body: string) {
+  const leave = await openUnread(body);
   office.signal.set('none');
   see(office, 1);
   leave();
 }
+
+test.each(['arrives', 'is lost'])(
+  'what a supervisor has read stays read after a restart offline, when the announcement of it %s',
+  async fate => {
+    await openUnread('Which dock?');
+    if (fate === 'is lost') {
+      // The server announces only a mark that changes something.
+      await depot.server.rows(
+        `with marked as (update messages set read_at = now() where driver_id = $1)
+        update threads set unread_by_company = 0 where driver_id = $1`,
+        [driver.id],
+      );
+    }
+    see(office, 1);
+    await eventually(readOnServer).toEqual([true]);
+    await eventually(() => office.state.readMarks.byDriver).toEqual({});
+    await written(office, 'cache/readMarks', '"byDriver":{}');
+
+    await office.stop();
+    office.signal.set('none');
+    await office.start();
+    await until(onBoard);
+    expect(onBoard().unread).toBe(0);
+  },
+);
 
 test('what a supervisor reads offline is reported after they have left the thread and the app', async () => {
   await readOfflineAndLeave('Which dock?');
