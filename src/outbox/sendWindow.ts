@@ -3,12 +3,15 @@ import type {Clock} from '../device';
 const WIDEST = 32;
 /** How much longer than the quickest an answer may take. The server holds an early call for 2 s. */
 const QUEUEING_MS = 1_500;
+/** One quick answer may be luck, as from an idle server beside a busy one, so it widens the window only a little. */
+const GROWTH = 0.1;
 
 /** How many calls may be in flight: as many as the link and the server answer without falling behind. */
 export class SendWindow {
   size = 1;
   private readonly clock: Clock;
   private quickestMs = Infinity;
+  private carried = Infinity;
 
   constructor(clock: Clock) {
     this.clock = clock;
@@ -20,8 +23,10 @@ export class SendWindow {
     return () => {
       const tookMs = Math.max(1, this.clock.now() - sentAt);
       this.quickestMs = Math.min(this.quickestMs, tookMs);
-      const carried = (inFlight * (this.quickestMs + QUEUEING_MS)) / tookMs;
-      this.size = Math.min(WIDEST, Math.ceil(carried));
+      const atThisPace = (inFlight * (this.quickestMs + QUEUEING_MS)) / tookMs;
+      const grown = this.carried + GROWTH * Math.ceil(this.carried);
+      this.carried = Math.min(atThisPace, grown, WIDEST);
+      this.size = Math.ceil(this.carried);
     };
   }
 

@@ -81,6 +81,17 @@ test('the window narrows when answers slow down, and no call is given up or repe
   expect(rig.status.waiting).toBe(0);
 });
 
+test('quick answers among slow ones, as from an idle server beside a busy one, do not open the window', async () => {
+  const ids = await freshBacklog(
+    40,
+    all => call => rig.slow(all.indexOf(call.id) % 2 ? 20 : 6_000)(call),
+  );
+  await rig.clock.advance(40 * 6_000);
+  // One repeat shows that the first answer was slow from load, and not from distance.
+  expect(rig.calls).toHaveLength(ids.length + 1);
+  expect(rig.storedIds).toEqual(ids);
+});
+
 test('over the four connections of HTTP/1.1 all go once and in order', async () => {
   const connections = pLimit(4);
   const ids = await freshBacklog(
@@ -98,7 +109,7 @@ test('a call that the server tired of holding goes again without a backoff', asy
     all => call =>
       (call.id === all[3] ? rig.slow(6_000) : rig.server.answer)(call),
   );
-  await rig.clock.advance(6_000 + 4 * ROUND_TRIP_MS);
+  await rig.clock.advance(6_000 + ids.length * ROUND_TRIP_MS);
   expect(rig.storedIds).toEqual(ids);
 });
 
