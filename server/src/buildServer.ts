@@ -61,7 +61,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
 
   app.register(async api => {
     api.get('/health', {...allow('anyone'), logLevel: 'warn'}, async () => {
-      await db.prepared(sql`select 1`);
+      await sql`select 1`.execute(db);
       return {status: 'ok'};
     });
     accountRoutes(api, services);

@@ -7,7 +7,6 @@ import {
   type Profile,
   type TokenReply,
 } from '@dayhaul/core';
-import {sql, type RawBuilder} from 'kysely';
 import type {Queries} from '../database/open';
 import {digest} from '../digest';
 import {accountInactive, sessionEnded} from '../http/errors';
@@ -56,21 +55,18 @@ export async function startSession(
   return {token};
 }
 
-/** Finds a token's holder, whom `admit` must then let in. */
-function callerQuery(tokenHash: string): RawBuilder<Caller> {
-  return sql`
-    select u.id, u.company_id as "companyId", u.role, u.full_name as "fullName",
-      u.email, u.active, u.deactivated_at as "deactivatedAt",
-      s.token_hash as "tokenHash", s.last_used_at as "lastUsedAt"
-    from sessions s join users u on u.id = s.user_id
-    where s.token_hash = ${tokenHash}`;
-}
-
-/** Throws unless the session is still good, and keeps it alive. */
-export async function admit(
+/** Finds a token's holder. Throws unless the session is still good, and keeps it alive. */
+export async function identify(
   {db, now}: Services,
-  caller: Caller | undefined,
+  token: string,
 ): Promise<Caller> {
+  const caller = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'id', 'userId')
+    .select(['id', 'companyId', 'role', 'fullName', 'email', 'active'])
+    .select(['deactivatedAt', 'tokenHash', 'lastUsedAt'])
+    .where('tokenHash', '=', digest(token))
+    .executeTakeFirst();
   const since = (instant: string): number => now() - Date.parse(instant);
   if (
     !caller ||
@@ -87,16 +83,6 @@ export async function admit(
       .execute();
   }
   return caller;
-}
-
-export async function identify(
-  services: Services,
-  token: string,
-): Promise<Caller> {
-  const [caller] = token
-    ? await services.db.prepared(callerQuery(digest(token)))
-    : [];
-  return admit(services, caller);
 }
 
 export async function identifyActive(

@@ -25,9 +25,7 @@ export async function readBoard(
   db: Database,
   companyId: string,
 ): Promise<BoardDriver[]> {
-  const rows = await db.prepared(sql<
-    StateRow & Omit<BoardDriver, keyof DriverState>
-  >`
+  const {rows} = await sql<StateRow & Omit<BoardDriver, keyof DriverState>>`
     select d.*, coalesce(t.unread_by_company, 0) as unread,
       (select json_build_object('position', position, 'body', left(body, ${PREVIEW_CHARS}))
         from messages
@@ -36,7 +34,7 @@ export async function readBoard(
         order by position desc limit 1) as "lastUnread"
     from (${driversWhere(sql`u.company_id = ${companyId}`)}) d
     left join threads t on t.driver_id = d."driverId"
-    order by d.active desc, lower(d."fullName"), d."driverId"`);
+    order by d.active desc, lower(d."fullName"), d."driverId"`.execute(db);
   return rows.map(({fullName, active, unread, lastUnread, ...row}) => ({
     ...toState(row),
     fullName,
@@ -50,7 +48,7 @@ export async function readDriverStates(
   db: Database,
   driverIds: string[],
 ): Promise<DriverState[]> {
-  const rows = await db.prepared(driversWhere(sql`u.id = any(${driverIds})`));
+  const {rows} = await driversWhere(sql`u.id = any(${driverIds})`).execute(db);
   return rows.map(toState);
 }
 

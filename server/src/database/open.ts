@@ -1,9 +1,4 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  type RawBuilder,
-} from 'kysely';
+import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import type pg from 'pg';
 import {createPool} from './pool';
 import {preparing} from './preparing';
@@ -17,7 +12,6 @@ export type Queries = Kysely<Tables>;
 export class Database extends Kysely<Tables> {
   readonly url: string;
   readonly pool: pg.Pool;
-  private readonly verbatim = this.withoutPlugins();
 
   constructor(url: string, poolSize: number, timeLimits?: pg.PoolConfig) {
     const pool = createPool(url, poolSize, timeLimits);
@@ -27,11 +21,6 @@ export class Database extends Kysely<Tables> {
     });
     this.url = url;
     this.pool = pool;
-  }
-
-  /** Runs hand-written SQL, whose columns keep the names that it gives them. */
-  async prepared<Row>(statement: RawBuilder<Row>): Promise<Row[]> {
-    return (await statement.execute(this.verbatim)).rows;
   }
 
   // Kysely would leave open a pool that only others have used.

@@ -8,7 +8,7 @@ import {forbidden} from './errors';
 
 /**
  * Who may call a route. A `sender` may have been deactivated lately. `ingest`
- * is a sender whom the handler identifies itself, in a read that it makes anyway.
+ * is a sender whom the handler identifies itself, as it does for the socket.
  */
 type Access = 'anyone' | 'ingest' | 'sender' | 'member' | 'supervisor';
 

@@ -1,4 +1,9 @@
-import {describeProblems, SESSION_ENDED, type ErrorBody} from '@dayhaul/core';
+import {
+  describeProblems,
+  PREDECESSOR_MISSING,
+  SESSION_ENDED,
+  type ErrorBody,
+} from '@dayhaul/core';
 import type {FastifyBaseLogger, FastifyError, FastifyReply} from 'fastify';
 import pg from 'pg';
 import {ZodError} from 'zod';
@@ -75,6 +80,14 @@ export function unavailable(): ApiError {
     503,
     'unavailable',
     'The server cannot answer right now. Try again in a moment.',
+  );
+}
+
+export function predecessorMissing(): ApiError {
+  return new ApiError(
+    503,
+    PREDECESSOR_MISSING,
+    'An earlier record has not arrived yet.',
   );
 }
 

@@ -6,11 +6,20 @@ import {
   toInstant,
   type Flag,
   type HoursContext,
+  type Item,
   type WorkRecord,
 } from '@dayhaul/core';
 import type {SelectQueryBuilder} from 'kysely';
 import type {Queries} from '../database/open';
 import type {Tables} from '../database/tables';
+
+export const ENTRY = [
+  'item',
+  'receivedAt',
+  'arrivalFlags',
+  'replayFlags',
+  'vehicleId',
+] as const;
 
 /** What was found when an item arrived stands. What the replay finds can change with later records. */
 export interface Flags {
@@ -18,20 +27,23 @@ export interface Flags {
   replayFlags: Flag[];
 }
 
-export interface StoredRecord extends Flags {
-  item: WorkRecord;
+export interface LedgerEntry<Stored extends Item = Item> extends Flags {
+  item: Stored;
   receivedAt: string;
   /** The vehicle that a `start_day` meant when it arrived. */
   vehicleId: string | null;
 }
+
+export type StoredRecord = LedgerEntry<WorkRecord>;
 
 export function allFlags({arrivalFlags, replayFlags}: Flags): Flag[] {
   return [...new Set([...arrivalFlags, ...replayFlags])];
 }
 
 export async function readHoursContext(
-  {db, now}: {db: Queries; now(): number},
+  db: Queries,
   companyId: string,
+  now: number,
 ): Promise<HoursContext> {
   const company = await db
     .selectFrom('companies')
@@ -39,7 +51,7 @@ export async function readHoursContext(
     .select(['timezone', 'standardChanges'])
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow();
-  return {...company, now: now()};
+  return {...company, now};
 }
 
 type JourneyQuery = SelectQueryBuilder<Tables, 'journeys', {id: string}>;
@@ -136,7 +148,7 @@ async function readRecords(
   const ids = journeys.map(({id}) => id);
   return db
     .selectFrom('ledger')
-    .select(['item', 'arrivalFlags', 'replayFlags', 'vehicleId', 'receivedAt'])
+    .select(ENTRY)
     .where(eb => eb('journeyId', '=', eb.fn.any(eb.val(ids))))
     .where('userId', '=', driverId)
     .orderBy('seq')

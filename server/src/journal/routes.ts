@@ -36,7 +36,11 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
     const {caller} = request;
     const query = timelineQuery.parse(queryOf(request));
     const driverId = await driverInReach(db, caller, query.driverId);
-    const context = await readHoursContext(services, caller.companyId);
+    const context = await readHoursContext(
+      db,
+      caller.companyId,
+      services.now(),
+    );
     const {timezone} = context;
     const today = dateIn(timezone, context.now);
     const {date = today, type, held = []} = query;
@@ -93,7 +97,11 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
     const {caller} = request;
     const {range, date, held, ...query} = summaryQuery.parse(queryOf(request));
     const driverId = await driverInReach(db, caller, query.driverId);
-    const context = await readHoursContext(services, caller.companyId);
+    const context = await readHoursContext(
+      db,
+      caller.companyId,
+      services.now(),
+    );
     const dates = datesOfPeriod(
       range,
       date ?? dateIn(context.timezone, context.now),

@@ -1,4 +1,4 @@
-import type {Flag, Item} from '@dayhaul/core';
+import type {Flag, Item, Progress} from '@dayhaul/core';
 import type {Caller} from '../accounts/sessions';
 import type {Queries} from '../database/open';
 import type {ApiError} from '../http/errors';
@@ -11,13 +11,20 @@ export interface Turn {
   companyId: string;
   now: number;
   /** The item was acknowledged once, and the database has lost it. */
-  refill?: boolean;
+  refill?: boolean | null;
   afterCommit(tell: (announce: Announcer) => void): void;
 }
 
 /** The turn in which an item is stored. */
 export interface Arrival extends Turn {
   caller: Caller;
+}
+
+/** Where a journey stands after its last record in the order made. All null before its first. */
+export interface StoredJourney {
+  progress: Progress | null;
+  vehicleId: string | null;
+  overlapping: boolean | null;
 }
 
 /** A flag, and by how much where that can be said: in minutes, or for `odometer` in km. */

@@ -5,7 +5,7 @@ import {
   LIMITS,
   type Item,
 } from '@dayhaul/core';
-import {z} from 'zod';
+import {z, ZodError} from 'zod';
 import {tooLarge, type ApiError} from '../http/errors';
 import {damaged, malformed} from './reasons';
 
@@ -20,11 +20,8 @@ interface Sent {
   content: unknown;
 }
 
-export interface SoundDelivery extends Sent {
+export interface SoundDelivery extends Sent, z.infer<typeof deliverySchema> {
   item: Item;
-  sentAt: string;
-  after: string | null;
-  refill: boolean;
 }
 
 interface FaultyDelivery extends Sent {
@@ -43,10 +40,15 @@ export function fromHttp(text: string): Delivery {
   let sent: unknown;
   try {
     sent = JSON.parse(text);
-  } catch {
-    return {...idsOf(null), text, problem: damaged()};
+    const item = itemSchema.parse(sent);
+    const attempt = deliverySchema.parse(sent);
+    // An item that waited for itself would wait for ever.
+    const after = attempt.after === item.id ? null : attempt.after;
+    return {...idsOf(sent), text, item, ...attempt, after};
+  } catch (error) {
+    const problem = error instanceof ZodError ? malformed(error) : damaged();
+    return {...idsOf(sent), text, problem};
   }
-  return judge(sent, text);
 }
 
 export function fromSocket(sent: unknown): Delivery {
@@ -58,27 +60,6 @@ export function fromSocket(sent: unknown): Delivery {
 
 export function unreadable(problem: ApiError, sent?: unknown): Delivery {
   return {...idsOf(sent), text: null, problem};
-}
-
-function judge(sent: unknown, text: string): Delivery {
-  const came = {...idsOf(sent), text};
-  const item = itemSchema.safeParse(sent);
-  if (!item.success) {
-    return {...came, problem: malformed(item.error)};
-  }
-  const attempt = deliverySchema.safeParse(sent);
-  if (!attempt.success) {
-    return {...came, problem: malformed(attempt.error)};
-  }
-  const {sentAt, after = null, refill} = attempt.data;
-  // An item that waited for itself would wait for ever.
-  return {
-    ...came,
-    item: item.data,
-    sentAt,
-    after: after === came.id ? null : after,
-    refill: refill === true,
-  };
 }
 
 function idsOf(sent: unknown): Omit<Sent, 'text'> {

@@ -10,7 +10,7 @@ import {readDates, readHoursContext} from '../journal/records';
 import type {Finding, Turn} from './arrival';
 
 /** Worked minutes gained or lost, by journey id. */
-export type HoursChanges = Map<string, number>;
+type HoursChanges = Map<string, number>;
 
 /** Stores the hours of an ended journey, and of all on its dates, since they share a standard and may overlap. */
 export async function saveHours(
@@ -31,7 +31,7 @@ export async function saveHours(
 export function judgeChanges(
   changes: HoursChanges,
   journeyId: string,
-  before?: Progress,
+  before: Progress | null,
 ): Finding[] {
   const hadEnded = typeof before?.endedAt === 'number';
   const minutes = [...changes]
@@ -47,7 +47,7 @@ async function sharesAround(
   startedAt: number,
   endedAt: number,
 ): Promise<JourneyShare[]> {
-  const context = await readHoursContext({db: tx, now: () => now}, companyId);
+  const context = await readHoursContext(tx, companyId, now);
   const {timezone} = context;
   const own = dateIn(timezone, startedAt);
   const last = dateIn(timezone, endedAt);

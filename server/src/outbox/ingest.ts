@@ -1,35 +1,32 @@
-import {isWorkRecord, type StoredReply, type WorkRecord} from '@dayhaul/core';
+import {extendProgress, isWorkRecord, type StoredReply} from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import pLimit from 'p-limit';
 import {identify, type Caller} from '../accounts/sessions';
 import {allow, tokenOf} from '../http/access';
-import {ApiError, unavailable} from '../http/errors';
-import {allFlags} from '../journal/records';
+import {ApiError, predecessorMissing, unavailable} from '../http/errors';
+import {
+  allFlags,
+  type LedgerEntry,
+  type StoredRecord,
+} from '../journal/records';
 import type {Announcer} from '../live/announcer';
 import {awaitPhotos} from '../photos/recordPhotos';
 import {reviewAdjustmentsAround} from '../reviews/adjustments';
 import {requestReviews} from '../reviews/flagged';
 import {withdrawOpenDay} from '../reviews/openDays';
 import type {Services} from '../services';
-import {takeTurn, type Arrival, type Verdict} from './arrival';
+import {Turns} from '../turns';
+import {takeTurn, type Arrival, type StoredJourney} from './arrival';
 import {fromHttp, unreadable, type Delivery} from './delivery';
-import {HeldCalls, predecessorMissing} from './heldCalls';
+import {judgeSender, worthRaising} from './findings';
+import {HeldCalls} from './heldCalls';
 import {judgeChanges, saveHours} from './hours';
-import {
-  findJourney,
-  nextStep,
-  saveJourney,
-  type StoredJourney,
-} from './journeys';
+import {saveFlags, saveJourney} from './journeys';
 import {kindOf} from './kinds';
-import {addToLedger, findInLedger, flagItem, type LedgerEntry} from './ledger';
-import {rebuildJourney} from './rebuild';
-import {worthRaising} from './refill';
+import {addToLedger, findInLedger, flagItem, lookUp} from './ledger';
+import {deriveAgain, replayFromLedger} from './rebuild';
 import {refuse, withdrawRefusal} from './refusals';
-import {judgeSender} from './senderFindings';
-import {findingsOf} from './stepFindings';
 import {takeBodiesAsText} from './textBodies';
-import {Turns} from './turns';
 
 /** A call that has waited this long is shed: its phone is about to give up. */
 const GIVE_UP_MS = 12_000;
@@ -125,12 +122,15 @@ async function store(
   delivery: Delivery,
   arrival: Arrival,
 ): Promise<LedgerEntry | ApiError> {
-  const {id, after = null} = delivery;
-  const [stored, predecessor] = await findInLedger(arrival, [id, after]);
-  if (stored) {
-    return stored;
+  const {isStored, hasPredecessor, wasRefused, ...journey} = await lookUp(
+    arrival,
+    delivery,
+  );
+  const original = isStored && (await findInLedger(arrival, delivery.id));
+  if (original) {
+    return original;
   }
-  if (after && !predecessor) {
+  if (delivery.after && !hasPredecessor) {
     return predecessorMissing();
   }
   await awaitPhotos(arrival, delivery.content);
@@ -139,9 +139,6 @@ async function store(
   }
 
   const kind = kindOf(delivery.item);
-  const journey = isWorkRecord(delivery.item)
-    ? await findJourney(arrival, delivery.item.payload.journeyId)
-    : undefined;
   const verdict = (await kind.judge?.(arrival, delivery.item, journey)) ?? {};
   if (verdict.refusal) {
     return refuse(services, arrival, delivery, verdict.refusal);
@@ -152,12 +149,15 @@ async function store(
     ...judgeSender(arrival, delivery),
   ]);
 
-  const entry = isWorkRecord(item)
-    ? await addToJourney(arrival, item, verdict, journey)
-    : await addToLedger(arrival, item, verdict, []);
+  let entry = await addToLedger(arrival, item, verdict);
   await kind.apply?.(arrival, item, journey);
+  if (isWorkRecord(item)) {
+    entry = await addToJourney(arrival, {...entry, item}, journey);
+  }
   await requestReviews(arrival, item, verdict.findings);
-  await withdrawRefusal(arrival, item.id);
+  if (wasRefused) {
+    await withdrawRefusal(arrival, item.id);
+  }
   if (arrival.refill) {
     services.log.warn(
       {userId: arrival.userId, itemId: item.id},
@@ -170,38 +170,37 @@ async function store(
   return entry;
 }
 
-/** Writes a record to the ledger, and then the rows and the hours that follow from it. */
+/** Writes the rows and the hours that follow from a record, and gives its entry with their flags. */
 async function addToJourney(
   arrival: Arrival,
-  record: WorkRecord,
-  verdict: Verdict,
-  before?: StoredJourney,
+  entry: StoredRecord,
+  {progress: before, vehicleId, overlapping}: StoredJourney,
 ): Promise<LedgerEntry> {
-  const step = nextStep(before, record);
-  const entry = await addToLedger(arrival, record, verdict, step?.flags ?? []);
-  if (!step) {
-    return replayWith(arrival, record, before);
+  const record = entry.item;
+  const step = extendProgress(before, record);
+  if (step) {
+    await kindOf(record).derive?.(arrival, record);
   }
-  await kindOf(record).derive?.(arrival, record);
-  await saveJourney(arrival, step, {
-    vehicleId: (before?.progress.bind ? before : verdict).vehicleId ?? null,
-    overlapping: before?.overlapping || entry.arrivalFlags.includes('overlap'),
-  });
-  await requestReviews(arrival, record, findingsOf(step, before?.progress));
-  await withdrawOpenDay(arrival, before?.progress, step.progress);
-  return entry;
-}
 
-/** For a record that ends its day, comes late or changes what went before. */
-async function replayWith(
-  arrival: Arrival,
-  {id, payload: {journeyId}}: WorkRecord,
-  before?: StoredJourney,
-): Promise<LedgerEntry> {
-  const progress = await rebuildJourney(arrival, journeyId);
-  const changes = await saveHours(arrival, progress);
-  await withdrawOpenDay(arrival, before?.progress, progress);
-  await reviewAdjustmentsAround(arrival, progress, before?.progress);
-  const findings = judgeChanges(changes, journeyId, before?.progress);
-  return flagItem(arrival, id, worthRaising(arrival, findings));
+  // An ordinary record is one step, however long the day.
+  if (step?.progress.endedAt === null) {
+    await saveJourney(arrival, step.progress, {
+      vehicleId: before?.bind ? vehicleId : entry.vehicleId,
+      overlapping: overlapping || entry.arrivalFlags.includes('overlap'),
+    });
+    await saveFlags(arrival, entry, step, before);
+    await withdrawOpenDay(arrival, before, step.progress);
+    return {...entry, replayFlags: step.flags};
+  }
+
+  // This one ends its day, comes late or changes what went before.
+  const journey = await replayFromLedger(arrival, record.payload.journeyId);
+  if (!step) {
+    await deriveAgain(arrival, journey);
+  }
+  const changes = await saveHours(arrival, journey);
+  await withdrawOpenDay(arrival, before, journey);
+  await reviewAdjustmentsAround(arrival, journey, before ?? journey);
+  const findings = judgeChanges(changes, journey.journeyId, before);
+  return flagItem(arrival, record.id, worthRaising(arrival, findings));
 }

@@ -1,55 +1,13 @@
-import {
-  advance,
-  extendProgress,
-  toInstant,
-  type ReplayStep,
-  type WorkRecord,
-} from '@dayhaul/core';
-import type {Selectable} from 'kysely';
-import type {Tables} from '../database/tables';
+import {toInstant, type Progress, type ReplayStep} from '@dayhaul/core';
+import {allFlags, type Flags} from '../journal/records';
+import {requestReviews, withdrawReviews} from '../reviews/flagged';
 import type {Turn} from './arrival';
-
-const STANDING = ['progress', 'vehicleId', 'overlapping', 'reachedAt'] as const;
-
-/** Where a journey stands after its last record in the order made. */
-export type StoredJourney = Pick<
-  Selectable<Tables['journeys']>,
-  (typeof STANDING)[number]
->;
-
-export function findJourney(
-  {tx, userId}: Turn,
-  journeyId: string,
-): Promise<StoredJourney | undefined> {
-  return tx
-    .selectFrom('journeys')
-    .select(STANDING)
-    .where('id', '=', journeyId)
-    .where('driverId', '=', userId)
-    .executeTakeFirst();
-}
-
-/**
- * An ordinary record is one step, however long the day. Null for any other,
- * and once the day has ended: then the whole journey is replayed.
- */
-export function nextStep(
-  journey: StoredJourney | undefined,
-  record: WorkRecord,
-): ReplayStep | null {
-  const step = extendProgress(journey?.progress ?? null, record);
-  return step?.progress.endedAt === null ? step : null;
-}
-
-/** The record's time in its journey, which is not its stamp if the clock was changed. */
-export function timeOf(record: WorkRecord, journey?: StoredJourney): number {
-  return advance(journey?.progress ?? null, record).at;
-}
+import {findingsOf} from './findings';
 
 export async function saveJourney(
   {tx, userId}: Turn,
-  {progress}: ReplayStep,
-  {vehicleId, overlapping}: Pick<StoredJourney, 'vehicleId' | 'overlapping'>,
+  progress: Progress,
+  {vehicleId, overlapping}: {vehicleId: string | null; overlapping: boolean},
 ): Promise<void> {
   const {bind, endedAt} = progress;
   const manual = bind?.method === 'manual' ? bind : null;
@@ -73,4 +31,26 @@ export async function saveJourney(
       conflict.columns(['id', 'driverId']).doUpdateSet(row),
     )
     .execute();
+}
+
+/** Gives a stored record the flags and the reviews that its step of the replay has. */
+export async function saveFlags(
+  turn: Turn,
+  stored: Flags,
+  step: ReplayStep,
+  before: Progress | null,
+): Promise<void> {
+  const {record, flags: replayFlags} = step;
+  if (replayFlags.join() === stored.replayFlags.join()) {
+    return;
+  }
+  await turn.tx
+    .updateTable('ledger')
+    .set({replayFlags})
+    .where(eb => eb.and({userId: turn.userId, id: record.id}))
+    .execute();
+  const standing = allFlags({...stored, replayFlags});
+  const cleared = stored.replayFlags.filter(flag => !standing.includes(flag));
+  await withdrawReviews(turn, record.id, cleared);
+  await requestReviews(turn, record, findingsOf(step, before));
 }

@@ -1,32 +1,47 @@
-import {isWorkRecord, toInstant, type Flag, type Item} from '@dayhaul/core';
-import type {Flags} from '../journal/records';
+import {isWorkRecord, toInstant, type Item} from '@dayhaul/core';
+import type {SqlBool} from 'kysely';
+import {ENTRY, type LedgerEntry} from '../journal/records';
 import {requestReviews} from '../reviews/flagged';
-import type {Finding, Turn, Verdict} from './arrival';
+import type {Finding, StoredJourney, Turn, Verdict} from './arrival';
+import type {Delivery} from './delivery';
 
-export interface LedgerEntry extends Flags {
-  item: Item;
-  receivedAt: string;
+type Found = Record<'isStored' | 'hasPredecessor' | 'wasRefused', SqlBool>;
+
+/** What is known of an item, of the one before it and of its journey. */
+export function lookUp(
+  {tx, userId}: Turn,
+  {id, item, after = null}: Delivery,
+): Promise<Found & StoredJourney> {
+  const ledger = tx.selectFrom('ledger').where('userId', '=', userId);
+  const refusals = tx
+    .selectFrom('reviews')
+    .where('userId', '=', userId)
+    .where('outcome', '=', 'refused');
+  return tx
+    .selectFrom('users')
+    .leftJoin('journeys', join =>
+      join.on('driverId', '=', userId).on('journeys.id', '=', journeyOf(item)),
+    )
+    .select(({exists}) => [
+      exists(ledger.where('id', '=', id)).as('isStored'),
+      exists(ledger.where('id', '=', after)).as('hasPredecessor'),
+      exists(refusals.where('itemId', '=', id)).as('wasRefused'),
+    ])
+    .select(['progress', 'vehicleId', 'overlapping'])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow();
 }
 
-const ENTRY = ['item', 'receivedAt', 'arrivalFlags', 'replayFlags'] as const;
-
-/** The entry for each id, where the user's ledger has one. */
-export async function findInLedger(
+export function findInLedger(
   {tx, userId}: Turn,
-  ids: (string | null)[],
-): Promise<(LedgerEntry | undefined)[]> {
-  // One look-up for each id. With `in`, a plan made while the table was small reads all of the user's rows.
-  const entries = await ids
-    .map(id =>
-      tx
-        .selectFrom('ledger')
-        .select(ENTRY)
-        .where('userId', '=', userId)
-        .where('id', '=', id),
-    )
-    .reduce((all, next) => all.unionAll(next))
-    .execute();
-  return ids.map(id => entries.find(({item}) => item.id === id));
+  id: string | null,
+): Promise<LedgerEntry | undefined> {
+  return tx
+    .selectFrom('ledger')
+    .select(ENTRY)
+    .where('userId', '=', userId)
+    .where('id', '=', id)
+    .executeTakeFirst();
 }
 
 /** Gives the item the user's next position. */
@@ -34,33 +49,29 @@ export async function addToLedger(
   {tx, userId, now}: Turn,
   item: Item,
   {findings = [], vehicleId}: Verdict,
-  replayFlags: Flag[],
 ): Promise<LedgerEntry> {
   const entry = {
     item,
     receivedAt: toInstant(now),
     arrivalFlags: findings.map(({flag}) => flag),
-    replayFlags,
+    replayFlags: [],
+    vehicleId: vehicleId ?? null,
   };
+  const last = tx
+    .selectFrom('ledger')
+    .select(({fn}) => fn.max('position').as('last'))
+    .where('userId', '=', userId);
   await tx
     .insertInto('ledger')
     .values({
       ...entry,
       userId,
       id: item.id,
-      position: tx
-        .selectFrom('ledger')
-        .select(eb =>
-          eb(eb.fn.coalesce(eb.fn.max('position'), eb.lit(0)), '+', 1).as(
-            'next',
-          ),
-        )
-        .where('userId', '=', userId),
+      position: eb => eb(eb.fn.coalesce(last.$asScalar(), eb.lit(0)), '+', 1),
       kind: item.kind,
       installId: item.installId,
       seq: item.seq,
-      journeyId: isWorkRecord(item) ? item.payload.journeyId : null,
-      vehicleId: vehicleId ?? null,
+      journeyId: journeyOf(item),
       item: JSON.stringify(item),
     })
     .execute();
@@ -84,4 +95,8 @@ export async function flagItem(
     .executeTakeFirstOrThrow();
   await requestReviews(turn, entry.item, findings);
   return entry;
+}
+
+function journeyOf(item?: Item): string | null {
+  return item && isWorkRecord(item) ? item.payload.journeyId : null;
 }

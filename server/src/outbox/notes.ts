@@ -31,7 +31,7 @@ export async function judgeNoteDeletion(
   if (type !== 'note_deleted' || !eventId) {
     return [];
   }
-  const [noted] = await findInLedger(turn, [eventId]);
+  const noted = await findInLedger(turn, eventId);
   if (noted?.item.kind !== 'event') {
     return [{flag: 'unknown_reference'}];
   }
@@ -49,7 +49,7 @@ export async function eraseNote(
     return;
   }
   const {tx, userId, companyId} = turn;
-  const [noted] = await findInLedger(turn, [eventId]);
+  const noted = await findInLedger(turn, eventId);
   if (noted?.item.kind !== 'event') {
     await eraseFromRefusal(turn, eventId);
   } else if (canTakeBack(readingOf(noted.item), readingOf(event))) {

@@ -1,16 +1,11 @@
-import {replayJourney, type Progress, type ReplayStep} from '@dayhaul/core';
+import {replayJourney, type Journey} from '@dayhaul/core';
 import type {Queries} from '../database/open';
-import {allFlags, readJourney, type StoredRecord} from '../journal/records';
-import {
-  redateReviews,
-  requestReviews,
-  withdrawReviews,
-} from '../reviews/flagged';
+import {allFlags, readJourney} from '../journal/records';
+import {redateReviews} from '../reviews/flagged';
 import {takeTurn, type Turn} from './arrival';
 import {saveHours} from './hours';
-import {saveJourney} from './journeys';
+import {saveFlags, saveJourney} from './journeys';
 import {kindOf} from './kinds';
-import {findingsOf} from './stepFindings';
 
 const DERIVED_TABLES = [
   'journeys',
@@ -63,17 +58,18 @@ async function rebuildDriver(turn: Turn): Promise<void> {
     .$narrowType<{journeyId: string}>()
     .execute();
   for (const {journeyId} of journeys) {
-    await saveHours(turn, await rebuildJourney(turn, journeyId));
+    const journey = await replayFromLedger(turn, journeyId);
+    await deriveAgain(turn, journey);
+    await saveHours(turn, journey);
   }
 }
 
-/** Replays a journey from the ledger, and makes its rows, flags and reviews say the same. */
-export async function rebuildJourney(
+/** Makes a journey's row, flags and reviews say what all its records do. */
+export async function replayFromLedger(
   turn: Turn,
   journeyId: string,
-): Promise<Progress> {
-  const {tx, userId} = turn;
-  const entries = await readJourney(tx, userId, journeyId);
+): Promise<Journey> {
+  const entries = await readJourney(turn.tx, turn.userId, journeyId);
   const journey = replayJourney(entries.map(({item}) => item));
   const {steps} = journey;
 
@@ -81,57 +77,36 @@ export async function rebuildJourney(
   const start = entries.find(
     ({item}) => item.kind === 'event' && item.payload.bind === journey.bind,
   );
-  await saveJourney(turn, steps[steps.length - 1], {
+  await saveJourney(turn, steps[steps.length - 1].progress, {
     vehicleId: start?.vehicleId ?? null,
     overlapping: entries.some(entry => entry.arrivalFlags.includes('overlap')),
   });
 
-  // These join two records each, so they depend on the order. Other rows stay as they are.
-  for (const table of ['trips', 'visits'] as const) {
-    await tx
-      .deleteFrom(table)
-      .where('driverId', '=', userId)
-      .where('journeyId', '=', journeyId)
-      .execute();
-  }
-  for (const {record, undone} of steps) {
-    await kindOf(record)[undone ? 'undo' : 'derive']?.(turn, record);
-  }
-
-  await saveFlags(turn, steps, entries);
-  return journey;
-}
-
-async function saveFlags(
-  turn: Turn,
-  steps: ReplayStep[],
-  entries: StoredRecord[],
-): Promise<void> {
-  const {tx, userId} = turn;
-  const entryOf = new Map(entries.map(entry => [entry.item.id, entry]));
+  const byId = Object.fromEntries(entries.map(entry => [entry.item.id, entry]));
   for (const [index, step] of steps.entries()) {
-    const {record, flags: replayFlags} = step;
-    const entry = entryOf.get(record.id);
-    if (!entry || replayFlags.join() === entry.replayFlags.join()) {
-      continue;
-    }
-    await tx
-      .updateTable('ledger')
-      .set({replayFlags})
-      .where(eb => eb.and({userId, id: record.id}))
-      .execute();
-    const standing = allFlags({...entry, replayFlags});
-    const cleared = entry.replayFlags.filter(flag => !standing.includes(flag));
-    await withdrawReviews(turn, record.id, cleared);
-    await requestReviews(
-      turn,
-      record,
-      findingsOf(step, steps[index - 1]?.progress),
-    );
+    const before = steps[index - 1]?.progress ?? null;
+    await saveFlags(turn, byId[step.record.id], step, before);
   }
   const flagged = entries.filter(entry => allFlags(entry).length > 0);
   await redateReviews(
     turn,
     flagged.map(({item}) => item),
   );
+  return journey;
+}
+
+export async function deriveAgain(
+  turn: Turn,
+  {journeyId, steps}: Journey,
+): Promise<void> {
+  // These join two records each, so they depend on the order. Other rows stay as they are.
+  for (const table of ['trips', 'visits'] as const) {
+    await turn.tx
+      .deleteFrom(table)
+      .where(eb => eb.and({driverId: turn.userId, journeyId}))
+      .execute();
+  }
+  for (const {record, undone} of steps) {
+    await kindOf(record)[undone ? 'undo' : 'derive']?.(turn, record);
+  }
 }

@@ -77,11 +77,9 @@ export async function withdrawRefusal(
   {tx, userId, companyId, afterCommit}: Turn,
   itemId: string,
 ): Promise<void> {
-  const {numDeletedRows} = await tx
+  await tx
     .deleteFrom('reviews')
     .where(eb => eb.and({itemId, userId, outcome: 'refused'}))
-    .executeTakeFirstOrThrow();
-  if (numDeletedRows > 0) {
-    afterCommit(announce => announce.reviewsChanged(companyId, userId));
-  }
+    .execute();
+  afterCommit(announce => announce.reviewsChanged(companyId, userId));
 }

@@ -40,7 +40,7 @@ async function markLost(
     .where(eb => eb.and({photoId, ownerId, recordId}))
     .execute();
   // A refused record is in Review already.
-  const [before] = await findInLedger(turn, [recordId]);
+  const before = await findInLedger(turn, recordId);
   if (before && !before.arrivalFlags.includes('photo_lost')) {
     await flagItem(turn, recordId, [{flag: 'photo_lost'}]);
   }

@@ -32,7 +32,7 @@ export async function reviewAdjustments(
     all,
     each => each.adjustment.date,
   )) {
-    const context = await readHoursContext({db: tx, now: () => now}, companyId);
+    const context = await readHoursContext(tx, companyId, now);
     const stored = await readDates(tx, userId, context.timezone, date, date);
     const journeys = replayJourneys(stored.map(({item}) => item));
     for (const message of adjustments) {
@@ -51,13 +51,10 @@ export async function reviewAdjustments(
 export async function reviewAdjustmentsAround(
   turn: Turn,
   after: Progress,
-  before = after,
+  before: Progress,
 ): Promise<void> {
   const {tx, userId, companyId, now} = turn;
-  const {timezone} = await readHoursContext(
-    {db: tx, now: () => now},
-    companyId,
-  );
+  const {timezone} = await readHoursContext(tx, companyId, now);
   const {startedAt, endedAt, since} = after;
   const touching = await journeysTouching(
     tx,

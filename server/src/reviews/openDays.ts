@@ -40,7 +40,7 @@ export async function reviewOpenDays(
 /** Takes a day off Review as soon as a record shows that it goes on, or has ended. */
 export async function withdrawOpenDay(
   {tx, caller, userId, companyId, now, afterCommit}: Arrival,
-  before: Progress | undefined,
+  before: Progress | null,
   after: Progress,
 ): Promise<void> {
   if (

@@ -1,5 +1,5 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {Turns} from '../outbox/turns';
+import {Turns} from '../turns';
 
 /**
  * Runs one read at a time for each key. Calls that come meanwhile share the

@@ -1,13 +1,14 @@
-import {toInstant, withoutNote, type ItemOf} from '@dayhaul/core';
+import {advance, toInstant, withoutNote, type ItemOf} from '@dayhaul/core';
 import type {Turn} from '../arrival';
-import {timeOf} from '../journeys';
 import {eraseNote, isNoteErased, judgeNoteDeletion} from '../notes';
 import {judgeBind, judgeOverlap, judgeStartReading} from './eventFindings';
 import type {Kind} from './kind';
 
 export const event: Kind<ItemOf<'event'>> = {
   async judge(arrival, record, journey) {
-    const payload = {...record.payload, at: toInstant(timeOf(record, journey))};
+    // Not its stamp, if the clock was changed.
+    const at = toInstant(advance(journey.progress, record).at);
+    const payload = {...record.payload, at};
     const {vehicleId, findings = []} = await judgeBind(arrival, payload);
     const erased = payload.note && (await isNoteErased(arrival, record.id));
     return {

@@ -1,7 +1,6 @@
 import {boundVehicle, plateKey, type EventPayload} from '@dayhaul/core';
 import {journeysTouching} from '../../journal/records';
-import type {Finding, Turn, Verdict} from '../arrival';
-import type {StoredJourney} from '../journeys';
+import type {Finding, StoredJourney, Turn, Verdict} from '../arrival';
 
 /** Finds the vehicle that a day starts with. */
 export async function judgeBind(
@@ -37,9 +36,9 @@ export async function judgeBind(
 export async function judgeStartReading(
   {tx, companyId}: Turn,
   {type, trip, at}: EventPayload,
-  journey?: StoredJourney,
+  journey: StoredJourney,
 ): Promise<Finding[]> {
-  if (type !== 'driving' || !trip || !journey?.vehicleId) {
+  if (type !== 'driving' || !trip || !journey.vehicleId) {
     return [];
   }
   const vehicle = await tx
@@ -57,12 +56,12 @@ export async function judgeStartReading(
 export async function judgeOverlap(
   turn: Turn,
   event: EventPayload,
-  journey?: StoredJourney,
+  journey: StoredJourney,
 ): Promise<Finding[]> {
   // A note can be deleted from the next journey, and that adds no time to its own.
   const overlaps =
     event.type !== 'note_deleted' &&
-    !journey?.overlapping &&
+    !journey.overlapping &&
     ((await coversAnother(turn, event, journey)) ||
       (await followsOpenJourney(turn, event)));
   return overlaps ? [{flag: 'overlap'}] : [];
@@ -72,10 +71,10 @@ export async function judgeOverlap(
 async function coversAnother(
   {tx, userId}: Turn,
   event: EventPayload,
-  journey?: StoredJourney,
+  {progress}: StoredJourney,
 ): Promise<boolean> {
   const to = Date.parse(event.at);
-  const from = Math.min(to, Date.parse(journey?.reachedAt ?? event.at));
+  const from = Math.min(to, progress?.endedAt ?? progress?.since ?? to);
   const others = await journeysTouching(tx, userId, from, to)
     .select(['startedAt', 'reachedAt', 'state'])
     .where('id', '<>', event.journeyId)

@@ -1,6 +1,4 @@
-import {toInstant, type ItemOf} from '@dayhaul/core';
-import type {Turn} from '../arrival';
-import {timeOf} from '../journeys';
+import {advance, toInstant, type ItemOf} from '@dayhaul/core';
 import type {Kind} from './kind';
 
 export const tripEnd: Kind<ItemOf<'trip_end'>> = {
@@ -30,15 +28,13 @@ export const tripEnd: Kind<ItemOf<'trip_end'>> = {
   },
 
   /** Gives the truck its new reading, unless it has a later one. */
-  async apply(arrival, record, journey) {
-    const {tx, userId, companyId, now} = arrival;
-    const {tripId, endOdometer} = record.payload;
-    if (!journey?.vehicleId || !(await hasEnded(arrival, tripId))) {
+  async apply({tx, userId, companyId, now}, record, {progress, vehicleId}) {
+    if (!vehicleId) {
       return;
     }
     // A clock set ahead must not make one reading outrank all that follow.
-    const odometerAt = toInstant(Math.min(timeOf(record, journey), now));
-    const truck = {companyId, id: journey.vehicleId};
+    const odometerAt = toInstant(Math.min(advance(progress, record).at, now));
+    const truck = {companyId, id: vehicleId};
     const replaced = await tx
       .selectFrom('vehicles')
       .select(['id', 'startOdometer', 'odometerAt'])
@@ -49,7 +45,7 @@ export const tripEnd: Kind<ItemOf<'trip_end'>> = {
     if (replaced) {
       await tx
         .updateTable('vehicles')
-        .set({startOdometer: endOdometer, odometerAt})
+        .set({startOdometer: record.payload.endOdometer, odometerAt})
         .where(eb => eb.and(truck))
         .execute();
       await tx
@@ -88,13 +84,3 @@ export const tripEnd: Kind<ItemOf<'trip_end'>> = {
     }
   },
 };
-
-/** It has not if its end was undone before it arrived, as when it was refused at first. */
-async function hasEnded({tx, userId}: Turn, tripId: string): Promise<boolean> {
-  const trip = await tx
-    .selectFrom('trips')
-    .select('endedAt')
-    .where(eb => eb.and({driverId: userId, id: tripId}))
-    .executeTakeFirst();
-  return Boolean(trip?.endedAt);
-}
