@@ -56,7 +56,7 @@ export class CheckLane extends Lane {
   }
 
   private async compare(): Promise<Finding> {
-    const {client, clock, numbering, queue, onChange} = this.parts;
+    const {client, clock, numbering, queue, prune, onChange} = this.parts;
     await numbering.saveInstallId().catch(ignoreStorageFailure);
     this.surplus ??= await this.readSurplus();
     const oldestMadeAt = await readOldestMadeAt(this.parts, clock);
@@ -79,6 +79,10 @@ export class CheckLane extends Lane {
     );
     const outdated = recordsWait || queue.counts.pending > 0 || this.due;
     if (!reply.difference && lackingPhotos.length === 0) {
+      if (!outdated) {
+        // Only now is old history sure to be a copy, and a clock set ahead makes none old.
+        await prune(Math.min(clock.now(), Date.parse(reply.at)));
+      }
       return {verdict: outdated ? 'postponed' : 'passed'};
     }
     if (outdated && !this.lossFound) {

@@ -12,6 +12,8 @@ export interface LaneParts extends Namespace {
   client: OutboxClient;
   /** Stores records that the server holds and this phone lacks. */
   take(records: JournalItem[]): Promise<void>;
+  /** Removes what is old at this time. */
+  prune(now: number): Promise<void>;
   /** An item has left the outbox. */
   onAcknowledged(): void;
   onSessionEnded(): void;

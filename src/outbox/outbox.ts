@@ -54,6 +54,7 @@ export class Outbox {
       client: new OutboxClient(parts),
       log: parts.log,
       take: records => this.adopt(records),
+      prune: now => this.prune(now),
       onAcknowledged: () => this.noteSuccess(),
       onSessionEnded: () => this.tokenRejected(),
       onChange: () => this.publish(),
@@ -187,14 +188,6 @@ export class Outbox {
     );
   }
 
-  async prune(): Promise<void> {
-    const cutoff = this.parts.clock.now() - KEPT_MS;
-    await this.change(() =>
-      removeHistory(this.namespace, this.parts, cutoff),
-    ).catch(ignoreStorageFailure);
-    await pruneReceivedPhotos(this.parts);
-  }
-
   /**
    * The server no longer takes the token, whichever call found out. Only when
    * a logout was due, and checked, does that complete it and clear the acknowledged history.
@@ -235,6 +228,12 @@ export class Outbox {
     return this.namespace.disk.inTurn(() =>
       task().finally(() => this.publish()),
     );
+  }
+
+  private prune(now: number): Promise<void> {
+    return this.change(() =>
+      removeHistory(this.namespace, this.parts, now - KEPT_MS),
+    ).catch(ignoreStorageFailure);
   }
 
   private noteSuccess(): void {

@@ -2,6 +2,7 @@ import {setupListeners} from '@reduxjs/toolkit/query';
 import type {Cancel} from '../device';
 import {selectOnline} from '../redux/selectors';
 import type {Session} from '../session/session';
+import {pruneReceivedPhotos} from '../storage/receivedPhotos';
 import {cancelAll} from '../utils/cancelAll';
 
 /** Sends and refreshes at every sign that the server may be within reach. */
@@ -23,7 +24,7 @@ export function syncOnReconnect({
   }
 
   reachOut();
-  void outbox.prune();
+  void pruneReceivedPhotos(device);
   // `onOnline` and `onFocus` make RTK Query fetch what is in use again.
   return setupListeners(
     store.dispatch,
@@ -43,7 +44,7 @@ export function syncOnReconnect({
           if (inForeground) {
             reachOut();
             dispatch(onFocus());
-            void outbox.prune();
+            void pruneReceivedPhotos(device);
           }
         }),
         socket.on('connect', () => {

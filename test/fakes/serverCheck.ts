@@ -10,6 +10,7 @@ import {
   messageGroupOf,
   photoIdsOf,
   replayJourneys,
+  toInstant,
   type CheckIdsReply,
   type CheckReply,
   type CheckRequest,
@@ -68,6 +69,7 @@ function compare(report: CheckRequest, held: Held): CheckReply {
   ]);
   const own = held.items.filter(item => item.installId === installId);
   return {
+    at: toInstant(held.now),
     lastSeq: own.length > 0 ? Math.max(...own.map(({seq}) => seq)) : null,
     lackingPhotos: own.flatMap(item =>
       photoIdsOf(item)

@@ -1,4 +1,4 @@
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@dayhaul/core';
+import {DAY_MS, HOUR_MS, MINUTE_MS, toInstant} from '@dayhaul/core';
 import {beforeEach, expect, test} from 'vitest';
 import {selectOpenJourney} from '../../src/redux/selectors';
 import {soundDisk} from '../fakes/device';
@@ -47,7 +47,6 @@ test('with 90 days of history, and older days pruned, a check that finds nothing
     await rig.record(END_DAY);
   }
   await rig.reconnect();
-  await rig.outbox.prune();
   expect(rig.phone.storage.keysWith('/r/').length).toBeLessThan(
     rig.storedIds.length,
   );
@@ -142,7 +141,8 @@ test.each([0, 1])(
 
 test('a logout waits for a check that our server has answered, and says why', async () => {
   await rig.record(START_DAY, END_DAY, LOGOUT);
-  const passed = {lastSeq: null, lackingPhotos: [], difference: null};
+  const at = toInstant(rig.clock.now());
+  const passed = {at, lastSeq: null, lackingPhotos: [], difference: null};
   await rig.reconnect(async call =>
     call.id === 'POST /check'
       ? portalJson(200, passed)

@@ -127,10 +127,10 @@ test("the server's copy mends a damaged row", async () => {
 });
 
 describe('pruning', () => {
-  async function pruneAYearLater() {
-    rig.clock.jump(365 * DAY_MS);
-    void rig.outbox.prune();
-    await rig.clock.advance();
+  async function reopenAfter(days) {
+    rig.phone.kill();
+    rig.clock.elapsed += days * DAY_MS;
+    await rig.restart();
   }
 
   test('removes sent history past 90 days, with its photos', async () => {
@@ -140,20 +140,39 @@ describe('pruning', () => {
     await rig.record(END_DAY, message(ANA, 'Old'));
     rig.clock.elapsed += 2 * DAY_MS;
     const kept = await rig.record(START_DAY, END_DAY, message(ANA, 'Newer'));
-    rig.clock.elapsed += 90 * DAY_MS;
 
-    await rig.outbox.prune();
+    await reopenAfter(90);
     expect(idsOnDisk()).toEqual(kept);
     expect(rig.phone.photoFiles.size).toBe(0);
   });
 
-  test('keeps an open day, an unsent message and all of a day with anything unsent', async () => {
-    const ids = await rig.record(START_DAY, END_DAY, START_DAY);
-    await rig.reconnect(rig.refusing(ids[1]));
+  test('waits until a restored database has the history back', async () => {
+    const restore = rig.server.backUp();
+    rig.setNetwork();
+    const [ids] = await workDays(1);
+    restore();
     rig.setNetwork(offline);
-    ids.push(...(await rig.record(message(ANA, 'Unsent'))));
+    await reopenAfter(100);
 
-    await pruneAYearLater();
+    await rig.reconnect();
+    expect(rig.storedIds).toEqual(ids);
+    expect(idsOnDisk()).toEqual([]);
+  });
+
+  test('takes nothing for a clock that is set ahead', async () => {
+    rig.setNetwork();
+    const [ids] = await workDays(1);
+    rig.clock.jump(100 * DAY_MS);
+    await reopenAfter(10);
+    expect(idsOnDisk()).toEqual(ids);
+  });
+
+  test('keeps an open day, an unsent message and all of a day with anything unsent', async () => {
+    const unsent = message(ANA, 'Unsent');
+    const ids = await rig.record(START_DAY, END_DAY, START_DAY, unsent);
+    await rig.reconnect(rig.refusing(ids[1], ids[3]));
+
+    await reopenAfter(365);
     expect(idsOnDisk()).toEqual(ids);
   });
 
@@ -166,7 +185,7 @@ describe('pruning', () => {
       );
     await rig.reconnect();
 
-    await pruneAYearLater();
+    await reopenAfter(365);
     expect(idsOnDisk()).toEqual(ids);
   });
 
@@ -175,7 +194,7 @@ describe('pruning', () => {
     await workDays(1);
     rig.disk = (call, perform) =>
       perform().finally(() => call.action === 'remove' && rig.phone.kill());
-    await pruneAYearLater();
+    await reopenAfter(365);
     expect(idsOnDisk()).toHaveLength(1);
 
     rig.disk = soundDisk;

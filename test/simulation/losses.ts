@@ -169,7 +169,7 @@ export class Losses {
     if (!made || facts.stored.has(id)) {
       return false;
     }
-    const ageMs = clock.now() - Date.parse(made.item.createdAt);
+    const ageMs = clock.trueNow() - Date.parse(made.item.createdAt);
     const checkedAt = this.checkedAt.get(this.logoutOf(made.userId) ?? '');
     return (
       (id !== made.id && luck.reached.has('failed_write')) ||

@@ -22,6 +22,8 @@ export const checkSchema = z.object({
 export type CheckRequest = z.infer<typeof checkSchema>;
 
 export const checkReplySchema = z.object({
+  /** By the server's clock. */
+  at: instantField,
   /** The highest `seq` that the server holds of this install. */
   lastSeq: z.int().nullable(),
   /** The photos of this install's records that have neither arrived nor been reported lost. */

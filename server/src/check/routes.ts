@@ -2,6 +2,7 @@ import {
   addDigests,
   checkIdsSchema,
   checkSchema,
+  toInstant,
   type CheckIdsReply,
   type CheckReply,
   type Item,
@@ -41,7 +42,8 @@ export function checkRoutes(
       .select(({fn}) => fn.max<number | null>('seq').as('lastSeq'))
       .where(eb => eb.and(install))
       .executeTakeFirstOrThrow();
-    return {lastSeq, lackingPhotos, difference: agrees ? null : holdings};
+    const difference = agrees ? null : holdings;
+    return {at: toInstant(now()), lastSeq, lackingPhotos, difference};
   });
 
   app.post(
