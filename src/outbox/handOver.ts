@@ -39,10 +39,7 @@ export async function handOver(
   const entry = queue.get(id);
   // Pending again, if the server has just been found to have lost its copy.
   if (entry && entry.state !== 'pending') {
-    // A message that never reached the thread must not pass for a sent one.
-    if (entry.kind === 'message' && entry.refusal) {
-      await journal.withdraw(id);
-    } else if (entry.refusal) {
+    if (entry.refusal) {
       await journal.markRefused(id);
     }
     queue.release(id);

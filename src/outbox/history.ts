@@ -24,6 +24,8 @@ export async function readOwnMessages(
     .groups()
     .find(group => group.isThread && group.id === driverId);
   const wanted = [...(thread?.addresses ?? [])]
+    // One that was left with the supervisor must not pass for sent.
+    .filter(({id}) => !journal.refused.has(id) || queue.get(id))
     .sort((a, b) => b.at - a.at)
     .filter(({id}, index) => index < SENT_MESSAGES_READ || queue.get(id));
   const items = await journal.read(wanted.map(({id}) => id));

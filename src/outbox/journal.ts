@@ -94,12 +94,9 @@ export class Journal {
     addresses.forEach(address => this.unindex(address));
   }
 
-  /** Safe to lose: the record is then sent, and refused, once more. */
   async markRefused(id: string): Promise<void> {
+    await this.disk.write({[this.disk.keys.refusal(id)]: encodeRow({})});
     this.refused.add(id);
-    await this.disk
-      .write({[this.disk.keys.refusal(id)]: encodeRow({})})
-      .catch(ignoreStorageFailure);
   }
 
   markAccepted(id: string): void {

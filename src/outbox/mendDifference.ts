@@ -28,9 +28,10 @@ export async function mendDifference(
 ): Promise<Setback | Mending> {
   const {client, queue, log, take} = parts;
   const missing: string[] = [];
-  let whole = groups.every(
-    ({name}) => !found.difference || name in found.difference.groups,
-  );
+  // The server's refusals are all in one group of their own.
+  let whole = groups
+    .filter(({ids, refused}) => ids.length > refused.length)
+    .every(({name}) => !found.difference || name in found.difference.groups);
   for (const question of questionsFor(parts, groups, found)) {
     const reply = await client.checkIds(question);
     if ('verdict' in reply) {

@@ -72,6 +72,16 @@ test("another phone's messages are compared once, and not again after a restart"
   expect(await checkCalls()).toHaveLength(1);
 });
 
+test("another phone's messages are compared once, also beside a day whose only message was refused", async () => {
+  const [id] = await rig.record(message(ANA, 'From the truck'));
+  const other = await rig.anotherPhone();
+  rig.clock.jump(DAY_MS);
+  await other.record(message(ANA, 'From home'));
+  await other.reconnect();
+  await rig.reconnect(rig.refusing(id));
+  expect(await checkCalls()).toHaveLength(1);
+});
+
 test("it takes another phone's day, and tries again if the disk was full", async () => {
   const other = await rig.anotherPhone();
   const theirs = await other.startDay(3);

@@ -83,13 +83,27 @@ test('a refused message that is handed over never passes for sent, even after a 
 
   rig.disk = soundDisk;
   await rig.restart();
+  expect(rig.states).toEqual(['failed']);
+
+  await rig.outbox.leaveWithSupervisor(id);
+  await rig.clock.advance();
+  await rig.restart();
   expect(rig.status.waiting).toBe(0);
   expect(await rig.outbox.readOwnMessages(ANA)).toEqual([]);
 });
 
+test('a refused message that is handed over across a restore reaches the supervisor again', async () => {
+  const restore = rig.server.backUp();
+  const id = await refusedMessage();
+  restore();
+  await rig.outbox.leaveWithSupervisor(id);
+  await rig.clock.advance();
+  expect(rig.server.refusalsOf(ANA)).toEqual([id]);
+});
+
 test('a refused message stays failed when its hand-over cannot be saved', async () => {
   const id = await refusedMessage();
-  rig.disk = failing('remove');
+  rig.disk = failing('write');
   await expect(rig.outbox.leaveWithSupervisor(id)).rejects.toThrow(
     StorageFailed,
   );

@@ -157,8 +157,8 @@ export class Losses {
   }
 
   /**
-   * A phone may clear what the server has lost: a photo in the way of a write, a message that
-   * was handed over, old history, and all of it for a logout that was checked before the loss.
+   * A phone may clear what the server has lost: a photo in the way of a write, old history,
+   * and all of it for a logout that was checked before the loss.
    */
   private mayClear(id: string): boolean {
     const {clock, facts, luck} = this.world;
@@ -173,7 +173,6 @@ export class Losses {
     const checkedAt = this.checkedAt.get(this.logoutOf(made.userId) ?? '');
     return (
       (id !== made.id && luck.reached.has('failed_write')) ||
-      (made.item.kind === 'message' && facts.handedOver.has(made.id)) ||
       ageMs > LIMITS.historyDays * DAY_MS ||
       (checkedAt ?? Infinity) <= lostAt
     );
