@@ -43,6 +43,7 @@ export async function adoptRecords(
   fromServer: readonly JournalItem[],
   now: number,
 ): Promise<void> {
+  fromServer.forEach(({id}) => journal.markAccepted(id));
   const work = fromServer.filter(isWorkRecord);
   const blanked = work.filter(hasErasedNote);
   const held = await journal.read(blanked.map(({id}) => id));

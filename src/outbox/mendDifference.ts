@@ -45,6 +45,8 @@ export async function mendDifference(
       serverLacks: reply.missing.length,
       phoneLacks: records.length,
     });
+    // A failed record that the server has accepted after all is no surplus.
+    whole &&= !records.some(({id}) => queue.isRefused(id));
     // A full disk must not keep the phone from giving back what it has.
     await take(records).catch(error => {
       ignoreStorageFailure(error);

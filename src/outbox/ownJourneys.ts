@@ -5,6 +5,7 @@ import {
   isWorkRecord,
   mergeRecords,
   recordsOf,
+  withoutRecords,
   type Journey,
   type WorkRecord,
 } from '@dayhaul/core';
@@ -42,15 +43,8 @@ export class OwnJourneys {
 
   /** Puts records in the place of one, if its journey is loaded. */
   replace(id: string, records: readonly WorkRecord[]): void {
-    const journey = this.all.find(({steps}) =>
-      steps.some(step => step.record.id === id),
-    );
-    if (journey) {
-      this.all = this.all.filter(other => other !== journey);
-      this.merge([
-        ...recordsOf(journey).filter(it => it.id !== id),
-        ...records,
-      ]);
+    if (this.all.flatMap(recordsOf).some(record => record.id === id)) {
+      this.all = mergeRecords(withoutRecords(this.all, [id]), records);
     }
   }
 

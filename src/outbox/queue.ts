@@ -109,6 +109,19 @@ export class Queue {
     );
   }
 
+  /** It stops at the last failed entry, so a backlog behind that costs nothing. */
+  refusedIds(): string[] {
+    const failedIds: string[] = [];
+    for (const {id} of this.inState('failed')) {
+      if (failedIds.push(id) === this.counts.failed) {
+        break;
+      }
+    }
+    return [...this.journal.refused, ...failedIds].filter(id =>
+      this.isRefused(id),
+    );
+  }
+
   /** Live: it also meets entries that are added while it runs. */
   all(): IterableIterator<Entry> {
     return this.entries.values();

@@ -35,7 +35,7 @@ export interface OutboxStatus extends Successes {
 export interface OutboxView {
   journeys: readonly Journey[];
   /** Not a copy, so that a save costs the same however many wait. */
-  entries: Pick<Queue, 'get' | 'all'>;
+  entries: Pick<Queue, 'get' | 'all' | 'refusedIds'>;
   status: OutboxStatus;
 }
 

@@ -21,7 +21,7 @@ import {
 } from './journeySelectors';
 import {recordsFetched} from './otherDrivers';
 import {namesLearned} from './profileSlice';
-import {selectOutboxEntry, selectTimezone} from './selectors';
+import {selectOutboxEntry, selectRefusedIds, selectTimezone} from './selectors';
 import type {AppDispatch, AppThunk, RootState} from './store';
 
 const STORAGE_UNREADABLE = 'storage_unreadable';
@@ -93,7 +93,7 @@ export function loadHistory(
   };
 }
 
-/** Unsent records are left out, so that a journey matches the server's until someone else adds to it. */
+/** Unsent and refused records are left out, so that a journey matches the server's until someone else adds to it. */
 function fingerprintsBetween(
   state: RootState,
   driverId: string,
@@ -101,7 +101,8 @@ function fingerprintsBetween(
   to: number,
 ): string[] {
   const isOnServer = ({id}: {id: string}): boolean =>
-    [undefined, 'photos'].includes(selectOutboxEntry(state, id)?.state);
+    [undefined, 'photos'].includes(selectOutboxEntry(state, id)?.state) &&
+    !selectRefusedIds(state).includes(id);
   return journeysSince(selectJourneysOf(state, driverId), from)
     .filter(journey => journey.startedAt < to)
     .slice(0, MOST_FINGERPRINTS)

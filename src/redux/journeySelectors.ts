@@ -4,13 +4,14 @@ import {
   journeysSince,
   startOfDate,
   summarise,
+  withoutRecords,
   type Adjustment,
   type DateTotals,
   type Journey,
 } from '@dayhaul/core';
 import {createSelector} from '@reduxjs/toolkit';
 import type {HeldAdjustment} from './adjustmentsSlice';
-import {selectJourneys, selectTimezone} from './selectors';
+import {selectJourneys, selectRefusedIds, selectTimezone} from './selectors';
 import type {RootState} from './store';
 
 const NONE: Journey[] = [];
@@ -50,9 +51,16 @@ export const selectAdjustmentsOf = createSelector(
       .sort((a, b) => Date.parse(a.sentAt) - Date.parse(b.sentAt)),
 );
 
+/** The journeys as the company counts them. A refused record still steers the day, but gives no minutes. */
+export const selectCountedJourneysOf = createSelector(
+  selectJourneysOf,
+  selectRefusedIds,
+  withoutRecords,
+);
+
 /** Gives the minutes of a driver's dates, with a `planned` adjustment if there is one. No screen works them out in any other way. */
 export const selectTotalsOf = createSelector(
-  selectJourneysOf,
+  selectCountedJourneysOf,
   selectAdjustmentsOf,
   selectTimezone,
   (state: RootState) => state.profile.me?.standardChanges,

@@ -5,7 +5,7 @@ export const outboxChanged = createAction<OutboxView>('outbox/changed');
 
 const EMPTY: OutboxView = {
   journeys: [],
-  entries: {get: () => undefined, all: () => [].values()},
+  entries: {get: () => undefined, all: () => [].values(), refusedIds: () => []},
   status: {
     waiting: 0,
     sendable: 0,

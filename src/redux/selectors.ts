@@ -1,5 +1,6 @@
 import {findOpenJourney, type Journey} from '@dayhaul/core';
 import {createSelector} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import type {Entry, OutboxStatus, OutboxView} from '../outbox';
 import type {RootState} from './store';
 
@@ -22,6 +23,13 @@ export const selectOutboxEntry = (
   state: RootState,
   id: string,
 ): Entry | undefined => state.outbox.entries.get(id);
+
+/** Failed in the outbox, or left with the supervisor. */
+export const selectRefusedIds = createSelector(
+  selectOutbox,
+  ({entries}): string[] => entries.refusedIds(),
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
 
 /** The newest hint from the phone or the socket. It only informs the user and forbids no call. */
 export const selectOnline = (state: RootState): boolean =>

@@ -101,7 +101,10 @@ export function answerCheckIds(
     records: items
       .filter(item => wanted.includes(journeyOf(item) ?? item.id))
       .filter(
-        ({id, payload}) => !held.includes(id) || 'noteDeleted' in payload,
+        ({id, payload}) =>
+          !held.includes(id) ||
+          refused.includes(id) ||
+          'noteDeleted' in payload,
       ),
   };
 }

@@ -56,7 +56,7 @@ export async function compareState(
   );
   const onBoard = await backend.stateOf(session.userId);
   referee.demand(
-    newest === onBoard || datedAhead || countsMoreThanServer(world, session),
+    newest === onBoard || datedAhead || hasLeftWork(world, session),
     CHECK,
     `the phone shows "${newest}", and the board "${onBoard}"`,
   );
@@ -83,9 +83,6 @@ export async function compareMinutes(
 ): Promise<void> {
   const {backend, clock, counts, driver, luck, phone, referee} = world;
   const {userId: driverId} = session;
-  if (countsMoreThanServer(world, session)) {
-    return;
-  }
   const {items} = await backend.holdingsOf(driverId);
   const dates = new Map(
     replayJourneys(items.filter(isWorkRecord)).map(({journeyId, startedAt}) => [
@@ -168,11 +165,8 @@ function describe({workedMin, breakMin}: Minutes): string {
   return `${workedMin}+${breakMin}`;
 }
 
-/** A record left with the supervisor stays in the phone's day, and the driver is told that it does not count yet. */
-function countsMoreThanServer(
-  {facts, phone}: World,
-  {userId}: PhoneSession,
-): boolean {
+/** A record left with the supervisor gives no minutes, but still steers the state on the phone. */
+function hasLeftWork({facts, phone}: World, {userId}: PhoneSession): boolean {
   return facts
     .madeBy(userId)
     .some(

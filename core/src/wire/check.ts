@@ -59,7 +59,7 @@ export type CheckIdsRequest = z.infer<typeof checkIdsSchema>;
 export const checkIdsReplySchema = z.object({
   /** Those of `held` that the server lacks. */
   missing: z.array(idField),
-  /** The wanted records that are not in `held`, or whose note has been deleted. */
+  /** The wanted records that are not in `held`, were accepted after a refusal, or whose note has been deleted. */
   records: z.array(z.unknown()),
 });
 export type CheckIdsReply = z.infer<typeof checkIdsReplySchema>;

@@ -4,6 +4,7 @@ import {
   byStart,
   extendJourney,
   replayJourney,
+  replayJourneys,
   splitByJourney,
   type Journey,
 } from './replay';
@@ -33,6 +34,25 @@ export function appendRecords(
   return update(journeys, records, (journey, [first, ...rest]) =>
     rest.reduce(extendJourney, extendJourney(journey, first)),
   );
+}
+
+/** The journeys as they replay without some records. */
+export function withoutRecords(
+  journeys: readonly Journey[],
+  ids: readonly string[],
+): readonly Journey[] {
+  if (ids.length === 0) {
+    return journeys;
+  }
+  const unwanted = new Set(ids);
+  return journeys
+    .flatMap(journey => {
+      const kept = recordsOf(journey).filter(({id}) => !unwanted.has(id));
+      return kept.length < journey.steps.length
+        ? replayJourneys(kept)
+        : journey;
+    })
+    .sort(byStart);
 }
 
 export function recordsOf({steps}: Journey): WorkRecord[] {

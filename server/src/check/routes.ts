@@ -58,6 +58,7 @@ export function checkRoutes(
         ? await readWanted(db, caller.id, wanted)
         : [];
       const heldIds = new Set(held);
+      refused.forEach(id => heldIds.delete(id));
       return {
         missing,
         records: records.filter(

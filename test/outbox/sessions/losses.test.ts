@@ -1,6 +1,8 @@
 import {DAY_MS, MINUTE_MS} from '@dayhaul/core';
 import {afterAll, beforeEach, expect, test} from 'vitest';
 import {backUp, signInAgain} from '../../../server/test/support';
+import {loadHistory} from '../../../src/redux/history';
+import {selectTotalsOf} from '../../../src/redux/journeySelectors';
 import {selectOpenJourney} from '../../../src/redux/selectors';
 import {
   checklist,
@@ -13,7 +15,7 @@ import {
   START_DAY,
 } from '../../fakes/taps';
 import {jpegOf} from '../../fakes/wire';
-import {until} from './app';
+import {HeadlessApp, until} from './app';
 import {openDepot} from './depot';
 
 const MONDAY = Date.parse('2026-03-02T06:00:00Z');
@@ -42,6 +44,9 @@ const timeline = () => office('/timeline?date=2026-03-02&');
 const flagsInReview = async () =>
   (await office('/reviews?')).reviews.flatMap(review => review.flags ?? []);
 
+const totalsOnPhone = () =>
+  selectTotalsOf(app.state, driver.id)(['2026-03-02'], app.clock.now())[0];
+
 function moveTo(minute: number) {
   app.clock.elapsed += MONDAY + minute * MINUTE_MS - app.clock.now();
 }
@@ -62,6 +67,14 @@ async function returnToApp() {
 async function reconnect() {
   app.reconnect();
   await settled();
+}
+
+async function refusedAt(minute: number, tap) {
+  moveTo(minute);
+  const [id] = await app.recordOffline(tap);
+  depot.tampering.set(id, {journeyId: 'spoiled'});
+  await reconnect();
+  return id;
 }
 
 test('a database restored in mid-shift is refilled in order, ahead of the new records', async () => {
@@ -218,10 +231,7 @@ test.each([
   'a resend that was accepted after the backup comes back with %s, although the backup has its refusal',
   async (_, prompt) => {
     await at(0, START_DAY);
-    moveTo(240);
-    const [id] = await app.recordOffline(PAUSE);
-    depot.tampering.set(id, {journeyId: 'spoiled'});
-    await reconnect();
+    const id = await refusedAt(240, PAUSE);
     const restore = await backUp(depot.server);
     depot.tampering.delete(id);
     app.session.outbox.resend([id]);
@@ -232,6 +242,67 @@ test.each([
     expect((await depot.ledgerOf(driver))[1]).toBe(id);
   },
 );
+
+test.each([
+  ['Start day', START_DAY],
+  ['pause', PAUSE],
+  ['end of a pause', END_ACTIVITY],
+  ['End day', END_DAY],
+])(
+  'an adjustment for a refused %s counts once on the phone, before and after it is left, and the driver goes on',
+  async (_, refused) => {
+    for (const [minute, tap] of [
+      [0, START_DAY],
+      [240, PAUSE],
+      [270, END_ACTIVITY],
+      [510, END_DAY],
+    ]) {
+      await (tap === refused ? refusedAt : at)(minute, tap);
+    }
+    moveTo(2000);
+    const date = '2026-03-02';
+    const seenWorkedMin = (await timeline()).totals.workedMin;
+    const boss = await HeadlessApp.install(depot.server.url);
+    await boss.signIn(depot.supervisor);
+    await boss.session.record({
+      ...message(driver.id, 'For the refused record'),
+      adjustment: {date, minutes: 480 - seenWorkedMin, seenWorkedMin},
+    });
+    await boss.drained();
+    await app.session.store.dispatch(loadHistory({driverId: driver.id, date}));
+    const {totals} = await timeline();
+    expect(totalsOnPhone()).toEqual({...totals, date, workedMin: 480});
+
+    await app.session.outbox.leaveWithSupervisor(
+      app.session.outbox.entries()[0].id,
+    );
+    await app.restart();
+    expect(totalsOnPhone()).toEqual({...totals, date});
+    expect(journey()).toBeNull();
+    await at(2000, START_DAY);
+    await at(2010, END_DAY);
+    await app.session.record(LOGOUT);
+    await until(() => app.lastSessionEnd === 'signed_out');
+  },
+);
+
+test('a record left with the supervisor counts if the server has accepted it after all', async () => {
+  await at(0, START_DAY);
+  const id = await refusedAt(240, PAUSE);
+  const rows = Object.fromEntries(app.storage.rows);
+  depot.tampering.delete(id);
+  app.session.outbox.resend([id]);
+  await settled();
+  await app.stop();
+  await app.storage.setMany(rows);
+  await app.start();
+  await settled();
+
+  await app.session.outbox.leaveWithSupervisor(id);
+  await settled();
+  moveTo(270);
+  expect(totalsOnPhone()).toMatchObject({workedMin: 240, breakMin: 30});
+});
 
 test('the supervisor has the photo of a refused checklist, after it is left and the driver logs out', async () => {
   await at(0, START_DAY);

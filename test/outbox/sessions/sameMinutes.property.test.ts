@@ -121,11 +121,16 @@ async function expectOneReading(phone, driverId, records) {
     now: phone.clock.now(),
   };
   const journeys = replayJourneys(records);
+  const counted = replayJourneys(
+    records.filter(({id}) => !phone.spoilt.has(id)),
+  );
   const stored = new Map(phone.storage.rows);
   const shown = dates =>
     selectTotalsOf(phone.state, driverId)(dates, context.now);
   const workedDates = new Set(
-    journeys.map(({startedAt}) => dateIn(company.timezone, startedAt)),
+    [...journeys, ...counted].map(({startedAt}) =>
+      dateIn(company.timezone, startedAt),
+    ),
   );
 
   async function restart() {
@@ -140,7 +145,7 @@ async function expectOneReading(phone, driverId, records) {
       .dispatch(loadHistory(request))
       .catch(error => expect(isAxiosError(error)).toBe(true));
   const expectMinutesOn = dates =>
-    expect(shown(dates)).toEqual(summarise(dates, journeys, context));
+    expect(shown(dates)).toEqual(summarise(dates, counted, context));
 
   if (profile.id === driverId) {
     await restart();
@@ -178,7 +183,7 @@ const REFUSED_END = [
   step(2000, 'sent'),
 ];
 
-test('Home, Timeline and Hours give the minutes of all the records within reach', () =>
+test('Home, Timeline and Hours give the minutes of all the records within reach that were not refused', () =>
   fc.assert(
     fc.asyncProperty(steps, async drawn => {
       const driver = await addUser(depot.server, depot.supervisor);
