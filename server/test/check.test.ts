@@ -22,8 +22,8 @@ import {signInAgain} from './support';
 const server = await serverForFile();
 const installId = randomUUID();
 
-const check = (account, report = {}) =>
-  account.ok('POST', '/check', {
+const check = (account, report = {}, path = '/check') =>
+  account.ok('POST', path, {
     installId,
     sentAt: toInstant(Date.now()),
     waiting: 0,
@@ -85,6 +85,20 @@ test('a deactivated account learns what to send, and is sent nothing', async () 
     toInstant(Date.now() + 1000),
   );
   expect((await phone.send(written, {refill: true})).status).toBe(403);
+});
+
+test("only the id of the user's own stored logout opens the last check", async () => {
+  const {boss, driver, phone} = await team();
+  const [message, logout] = [phone.message('Bye'), phone.item('logout', {})];
+  const mayClear = async (account, {id: logoutId}, digest = 0) =>
+    (await check(account, {logoutId, digest}, '/check/logout')).mayClear;
+  expect(await mayClear(driver, logout)).toBe(false);
+
+  await phone.deliver(message, logout);
+  expect(await mayClear(driver, logout)).toBe(true);
+  expect(await mayClear(driver, logout, 1)).toBe(false);
+  expect(await mayClear(driver, message)).toBe(false);
+  expect(await mayClear(boss, logout)).toBe(false);
 });
 
 test('more ids than the limit are refused', async () => {

@@ -110,6 +110,7 @@ const ROUTES = {
     body: {recordId: withPhoto.id},
   },
   'POST /check': members(400, 400, 400),
+  'POST /check/logout': open(400),
   'POST /check/ids': {
     ...members(200, 200, 200),
     body: {held: [], wanted: [day.journeyId, withPhoto.id]},

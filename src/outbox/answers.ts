@@ -23,7 +23,7 @@ export type Problem = z.infer<typeof problemSchema>;
 
 /** An answer that says nothing about what was sent. */
 export type Setback =
-  | {verdict: 'session_ended'}
+  | {verdict: 'session_ended'; mayClear?: boolean}
   | {verdict: 'undelivered'; problem: Problem; predecessorMissing?: true};
 
 export type Answer =

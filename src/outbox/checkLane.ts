@@ -1,10 +1,15 @@
-import {addDigests, toInstant} from '@dayhaul/core';
+import {
+  addDigests,
+  toInstant,
+  type CheckReply,
+  type CheckRequest,
+} from '@dayhaul/core';
 import {z} from 'zod';
 import {ignoreStorageFailure} from '../storage/disk';
 import {decode, encodeRow, versionedRow} from '../storage/rows';
 import type {TryResult} from '../utils/retryLoop';
 import {undelivered, type Setback} from './answers';
-import {listHoldings, readOldestMadeAt} from './holdings';
+import {listHoldings, readOldestMadeAt, type Holdings} from './holdings';
 import {asSetback, Lane, type LaneParts} from './lane';
 import {mendDifference} from './mendDifference';
 
@@ -13,8 +18,8 @@ const MOST_ROUNDS = 5;
 
 const surplusRow = versionedRow.extend({value: z.uint32()});
 
-/** It is postponed while records are on their way, and runs again when they have gone. */
-type Finding = {verdict: 'passed' | 'postponed' | 'again'} | Setback;
+/** It is also done while records are on their way, and runs again when they have gone. */
+type Finding = {verdict: 'done'} | {verdict: 'again'} | Setback;
 
 /** Asks whether the server still holds what this phone does, and sends a queued logout once it does. */
 export class CheckLane extends Lane {
@@ -38,17 +43,17 @@ export class CheckLane extends Lane {
 
   protected async run(): Promise<TryResult> {
     this.surplus = undefined;
-    let finding: Finding = {verdict: this.due ? 'again' : 'postponed'};
+    let finding: Finding = {verdict: this.due ? 'again' : 'done'};
     for (let round = 0; finding.verdict === 'again'; round++) {
       finding =
         round < MOST_ROUNDS && !this.stopped
           ? await this.compare().catch(asSetback)
           : undelivered('server_trouble');
     }
-    if (finding.verdict === 'passed') {
-      finding = await this.sendDueLogout();
+    if (finding.verdict === 'session_ended') {
+      finding = await this.checkAfterLogout();
     }
-    if (!('problem' in finding) && finding.verdict !== 'session_ended') {
+    if (finding.verdict === 'done') {
       return 'done';
     }
     this.due = true;
@@ -56,7 +61,7 @@ export class CheckLane extends Lane {
   }
 
   private async compare(): Promise<Finding> {
-    const {client, clock, numbering, queue, prune, onChange} = this.parts;
+    const {client, clock, numbering, queue, onChange} = this.parts;
     await numbering.saveInstallId().catch(ignoreStorageFailure);
     this.surplus ??= await this.readSurplus();
     const oldestMadeAt = await readOldestMadeAt(this.parts, clock);
@@ -64,12 +69,7 @@ export class CheckLane extends Lane {
     const holdings = listHoldings(this.parts, oldestMadeAt);
     const underWay = new Set(Array.from(queue.all(), ({id}) => id));
     const recordsWait = queue.counts.pending > 0;
-    const reply = await client.check({
-      ...holdings.summary,
-      digest: addDigests([holdings.summary.digest, this.surplus]),
-      installId: numbering.installId,
-      sentAt: toInstant(clock.now()),
-    });
+    const reply = await client.check(this.reportOf(holdings));
     if ('verdict' in reply) {
       return reply;
     }
@@ -79,14 +79,10 @@ export class CheckLane extends Lane {
     );
     const outdated = recordsWait || queue.counts.pending > 0 || this.due;
     if (!reply.difference && lackingPhotos.length === 0) {
-      if (!outdated) {
-        // Only now is old history sure to be a copy, and a clock set ahead makes none old.
-        await prune(Math.min(clock.now(), Date.parse(reply.at)));
-      }
-      return {verdict: outdated ? 'postponed' : 'passed'};
+      return outdated ? {verdict: 'done'} : this.pass(reply);
     }
     if (outdated && !this.lossFound) {
-      return {verdict: 'postponed'};
+      return {verdict: 'done'};
     }
 
     const onPutBack = (): void => {
@@ -113,7 +109,18 @@ export class CheckLane extends Lane {
         await this.saveSurplus().catch(ignoreStorageFailure);
       }
     }
-    return {verdict: reply.difference || mending.whole ? 'again' : 'passed'};
+    return reply.difference || mending.whole
+      ? {verdict: 'again'}
+      : this.pass(reply);
+  }
+
+  private reportOf({summary}: Holdings): CheckRequest {
+    return {
+      ...summary,
+      digest: addDigests([summary.digest, this.surplus ?? 0]),
+      installId: this.parts.numbering.installId,
+      sentAt: toInstant(this.parts.clock.now()),
+    };
   }
 
   private saveSurplus(): Promise<void> {
@@ -131,19 +138,34 @@ export class CheckLane extends Lane {
     return decode(rows[this.surplusKey], surplusRow)?.value ?? 0;
   }
 
-  /** An acknowledged logout ends the session, just as a 401 does. */
-  private async sendDueLogout(): Promise<Finding> {
-    const {client, disk, logout, queue} = this.parts;
-    await disk
-      .inTurn(() => logout.noteCheck(!this.due && logout.due(queue) !== null))
-      .catch(ignoreStorageFailure);
+  private async pass({at}: CheckReply): Promise<Finding> {
+    const {client, clock, disk, logout, queue, prune} = this.parts;
+    // A record that is still being written goes before the logout.
+    await disk.whenIdle();
+    if (this.due || this.stopped) {
+      return {verdict: 'done'};
+    }
     const item = logout.due(queue);
-    if (!item || !logout.checked || this.stopped) {
-      return {verdict: 'passed'};
+    if (!item) {
+      // Only now is old history sure to be a copy, and a clock set ahead makes none old.
+      await prune(Math.min(clock.now(), Date.parse(at)));
+      return {verdict: 'done'};
     }
     const answer = await client.deliver(item);
     return 'problem' in answer
       ? {verdict: 'undelivered', problem: answer.problem}
       : {verdict: 'session_ended'};
+  }
+
+  /** A restore can come after the check, and its 401 looks like that of a logout which has arrived. */
+  private async checkAfterLogout(): Promise<Setback> {
+    const {client, logout, queue} = this.parts;
+    const item = logout.due(queue);
+    if (!item || this.stopped) {
+      return {verdict: 'session_ended'};
+    }
+    const report = this.reportOf(listHoldings(this.parts));
+    const reply = await client.lastCheck({...report, logoutId: item.id});
+    return 'verdict' in reply ? reply : {verdict: 'session_ended', ...reply};
   }
 }

@@ -16,7 +16,7 @@ export interface LaneParts extends Namespace {
   prune(now: number): Promise<void>;
   /** An item has left the outbox. */
   onAcknowledged(): void;
-  onSessionEnded(): void;
+  onSessionEnded(mayClear?: boolean): void;
   onChange(): void;
 }
 
@@ -46,7 +46,7 @@ export abstract class Lane {
       this.holdUp = setback.problem;
       this.parts.onChange();
     } else if (!this.stopped) {
-      this.parts.onSessionEnded();
+      this.parts.onSessionEnded(setback.mayClear);
     }
     return 'stalled';
   }

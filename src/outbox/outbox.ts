@@ -56,7 +56,7 @@ export class Outbox {
       take: records => this.adopt(records),
       prune: now => this.prune(now),
       onAcknowledged: () => this.noteSuccess(),
-      onSessionEnded: () => this.tokenRejected(),
+      onSessionEnded: mayClear => this.endSession(mayClear),
       onChange: () => this.publish(),
     });
   }
@@ -188,29 +188,13 @@ export class Outbox {
     );
   }
 
-  /**
-   * The server no longer takes the token, whichever call found out. Only when
-   * a logout was due, and checked, does that complete it and clear the acknowledged history.
-   */
+  /** A call from outside the outbox got a 401. If a logout is due, the check finds out whether that is why. */
   tokenRejected(): void {
-    const {disk, logout, queue} = this.namespace;
-    disk
-      .inTurn(async () => {
-        const how =
-          logout.due(queue) && logout.checked ? 'signed_out' : 'expired';
-        this.parts.log.info('token rejected', {how, waiting: queue.size});
-        if ((await this.parts.endSession(how)) && how === 'signed_out') {
-          await pruneReceivedPhotos(this.parts, 0);
-          await removeHistory(this.namespace, this.parts, Infinity);
-          // Items left behind keep the profile, which says whose they are.
-          if (queue.size === 0) {
-            await removeCaches(disk);
-          }
-          await logout.cancel();
-        }
-      })
-      .catch(ignoreStorageFailure);
-    void this.close();
+    if (this.namespace.logout.due(this.namespace.queue)) {
+      this.sender.check.request();
+    } else {
+      this.endSession();
+    }
   }
 
   /** Resolves when the writes that are under way have finished, also after `close`. */
@@ -230,6 +214,26 @@ export class Outbox {
     );
   }
 
+  private endSession(mayClear = false): void {
+    const {disk, logout, queue} = this.namespace;
+    disk
+      .inTurn(async () => {
+        const how = logout.due(queue) && mayClear ? 'signed_out' : 'expired';
+        this.parts.log.info('token rejected', {how, waiting: queue.size});
+        if ((await this.parts.endSession(how)) && how === 'signed_out') {
+          await pruneReceivedPhotos(this.parts, 0);
+          await removeHistory(this.namespace, this.parts, Infinity);
+          // Items left behind keep the profile, which says whose they are.
+          if (queue.size === 0) {
+            await removeCaches(disk);
+          }
+          await logout.cancel();
+        }
+      })
+      .catch(ignoreStorageFailure);
+    void this.close();
+  }
+
   private prune(now: number): Promise<void> {
     return this.change(() =>
       removeHistory(this.namespace, this.parts, now - KEPT_MS),
@@ -243,11 +247,6 @@ export class Outbox {
       this.storedValues.tryToWrite(LAST_SUCCESS, successes.lastSuccessAt);
     }
     successes.sentOfBacklog++;
-    if (namespace.logout.checked) {
-      namespace.disk
-        .inTurn(() => namespace.logout.noteCheck(false))
-        .catch(ignoreStorageFailure);
-    }
   }
 
   private publish(): void {

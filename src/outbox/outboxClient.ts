@@ -1,6 +1,7 @@
 import {
   checkIdsReplySchema,
   checkReplySchema,
+  lastCheckReplySchema,
   toInstant,
   type CheckIdsReply,
   type CheckIdsRequest,
@@ -8,6 +9,8 @@ import {
   type CheckRequest,
   type Envelope,
   type Item,
+  type LastCheckReply,
+  type LastCheckRequest,
 } from '@dayhaul/core';
 import {z} from 'zod';
 import {decode} from '../storage/rows';
@@ -71,6 +74,10 @@ export class OutboxClient {
 
   checkIds(request: CheckIdsRequest): Promise<CheckIdsReply | Setback> {
     return this.ask('/check/ids', request, checkIdsReplySchema);
+  }
+
+  lastCheck(request: LastCheckRequest): Promise<LastCheckReply | Setback> {
+    return this.ask('/check/logout', request, lastCheckReplySchema);
   }
 
   async reportLostPhoto(

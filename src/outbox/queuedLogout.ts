@@ -7,14 +7,11 @@ import {decode, encodeRow, versionedRow} from '../storage/rows';
 const logoutRow = versionedRow.extend({
   item: itemSchema,
   leavesRest: z.boolean(),
-  checked: z.boolean().default(false),
 });
 
 /** The logout item, which is always last whatever is recorded after it. */
 export class QueuedLogout {
   item: Item | null;
-  /** A check has passed since the last record, so the history may be cleared. */
-  checked: boolean;
   /** Its write failed, so a kill would undo it. */
   unsaved = false;
   /** The user chose to sign out with unsendable items kept on the phone. */
@@ -26,7 +23,6 @@ export class QueuedLogout {
     this.disk = disk;
     this.item = row?.item ?? null;
     this.leavesRest = row?.leavesRest ?? false;
-    this.checked = row?.checked ?? false;
   }
 
   /** The item, once nothing stands before it. */
@@ -54,18 +50,6 @@ export class QueuedLogout {
     }
     this.item = item;
     this.leavesRest = leavesRest;
-    this.checked = false;
-  }
-
-  /** It counts even if the write fails. On disk, it lets a restart finish a logout whose answer was lost. */
-  async noteCheck(passed: boolean): Promise<void> {
-    const {item, leavesRest} = this;
-    if (item && this.checked !== passed) {
-      this.checked = passed;
-      await this.disk.write({
-        [this.disk.keys.logout]: encodeRow({item, leavesRest, checked: passed}),
-      });
-    }
   }
 
   async cancel(): Promise<void> {

@@ -15,7 +15,7 @@ import {
 import type {Clock} from '../../src/device';
 import {withTimeout, type FakeClock} from './clock';
 import {SAM} from './ids';
-import {answerCheck, answerCheckIds} from './serverCheck';
+import {answerCheck, answerCheckIds, answerLastCheck} from './serverCheck';
 import {receivePart} from './serverPhotos';
 import {DEFAULT_SETUP, READS} from './serverReads';
 import {replaceContents} from './replaceContents';
@@ -122,7 +122,7 @@ export class FakeServer {
   };
 
   private async route(call: Call): Promise<Reply> {
-    if (!this.accepts(call.token)) {
+    if (!this.accepts(call.token) && call.id !== 'POST /check/logout') {
       return json(401, {code: SESSION_ENDED, message: 'Sign in again'});
     }
     if (call.route === 'http') {
@@ -147,6 +147,7 @@ export class FakeServer {
     const answer = {
       'POST /check': answerCheck,
       'POST /check/ids': answerCheckIds,
+      'POST /check/logout': answerLastCheck,
     }[id];
     const reply = answer?.(body, {
       items: this.itemsOf(userId),

@@ -7,6 +7,7 @@ import {
   digestOfIds,
   groupBy,
   isWorkRecord,
+  lastCheckSchema,
   messageGroupOf,
   photoIdsOf,
   replayJourneys,
@@ -15,6 +16,7 @@ import {
   type CheckReply,
   type CheckRequest,
   type Item,
+  type LastCheckReply,
 } from '@dayhaul/core';
 
 /** All that the fake server holds of the caller. */
@@ -32,13 +34,20 @@ export function answerCheck(body: unknown, held: Held): CheckReply {
   const report = checkSchema.parse(body);
   const reply = compare(report, held);
   const upTo = deliveredUpTo(report, held.now);
-  const foundNothing =
-    !reply.difference &&
-    (reply.lackingPhotos.length === 0 || report.waiting > 0);
-  if (foundNothing || upTo < (held.completeUpTo ?? 0)) {
+  if (foundNothing(report, reply) || upTo < (held.completeUpTo ?? 0)) {
     held.noteCompleteUpTo(upTo);
   }
   return reply;
+}
+
+export function answerLastCheck(body: unknown, held: Held): LastCheckReply {
+  const {logoutId, ...report} = lastCheckSchema.parse(body);
+  const loggedOut = held.items.some(({id}) => id === logoutId);
+  return {mayClear: loggedOut && foundNothing(report, compare(report, held))};
+}
+
+function foundNothing({waiting}: CheckRequest, reply: CheckReply): boolean {
+  return !reply.difference && (reply.lackingPhotos.length === 0 || waiting > 0);
 }
 
 function compare(report: CheckRequest, held: Held): CheckReply {

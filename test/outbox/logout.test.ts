@@ -3,7 +3,7 @@ import {beforeEach, expect, test} from 'vitest';
 import {never} from '../fakes/clock';
 import {ANA, BEN} from '../fakes/ids';
 import {END_DAY, LOGOUT, message, START_DAY} from '../fakes/taps';
-import {portalPage} from '../fakes/wire';
+import {envelopeOf, offline, portalPage} from '../fakes/wire';
 import {Rig} from './rig';
 
 let rig: Rig;
@@ -79,6 +79,45 @@ test('a logout whose answer is lost is completed by the 401 on its resend', asyn
 
   rig.setNetwork();
   await rig.clock.advance(20_000);
+  expect(rig.phone.lastSessionEnd).toBe('signed_out');
+  expect(recordRows()).toEqual([]);
+});
+
+test.each([
+  ['has', false],
+  ['lacks', true],
+])(
+  'a logout that was checked before a restore clears nothing, when the backup %s the session',
+  async (_, signsInAgain) => {
+    const restore = rig.server.backUp();
+    rig.setNetwork();
+    if (signsInAgain) {
+      await rig.signIn();
+    }
+    const ids = await rig.record(START_DAY, END_DAY);
+    rig.setNetwork(call => {
+      if (envelopeOf(call)?.kind === 'logout') {
+        restore();
+      }
+      return rig.server.answer(call);
+    });
+    await rig.record(LOGOUT);
+    expect(recordRows()).toHaveLength(2);
+    expect(rig.phone.lastSessionEnd).toBe('expired');
+
+    await rig.signIn();
+    expect(rig.storedIds.slice(-2)).toEqual(ids);
+  },
+);
+
+test('a logout that has arrived is finished after a loss of signal and a restart', async () => {
+  await rig.record(START_DAY, END_DAY, LOGOUT);
+  await rig.reconnect(call =>
+    (storedKinds().includes('logout') ? offline : rig.server.answer)(call),
+  );
+
+  rig.setNetwork();
+  await rig.restart();
   expect(rig.phone.lastSessionEnd).toBe('signed_out');
   expect(recordRows()).toEqual([]);
 });

@@ -27,7 +27,7 @@ export class Losses {
   private maintenance = Promise.resolve();
   /** When the server last lost each record and photo. */
   private readonly lostAt = new Map<string, number>();
-  /** By a logout's id: when the server first answered a check that reached the phone while it was queued. */
+  /** By a logout's id: when the server first answered its last check, and the phone heard it. */
   private readonly checkedAt = new Map<string, number>();
 
   constructor(private readonly world: World) {}
@@ -51,7 +51,8 @@ export class Losses {
   }
 
   sawAnswer({id, token}: Call, answeredAt: number): void {
-    const logoutId = id === 'POST /check' && this.logoutOf(subjectOf(token));
+    const logoutId =
+      id === 'POST /check/logout' && this.logoutOf(subjectOf(token));
     if (logoutId && answeredAt < (this.checkedAt.get(logoutId) ?? Infinity)) {
       this.checkedAt.set(logoutId, answeredAt);
     }
@@ -158,7 +159,7 @@ export class Losses {
 
   /**
    * A phone may clear what the server has lost: a photo in the way of a write, old history,
-   * and all of it for a logout that was checked before the loss.
+   * and all of it for a logout whose last check came before the loss.
    */
   private mayClear(id: string): boolean {
     const {clock, facts, luck} = this.world;

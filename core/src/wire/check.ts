@@ -64,6 +64,16 @@ export const checkIdsReplySchema = z.object({
 });
 export type CheckIdsReply = z.infer<typeof checkIdsReplySchema>;
 
+/** `POST /check/logout`: the last check, for which the stored logout stands in for the token that it ended. */
+export const lastCheckSchema = checkSchema.extend({logoutId: idField});
+export type LastCheckRequest = z.infer<typeof lastCheckSchema>;
+
+export const lastCheckReplySchema = z.object({
+  /** The server holds that logout and all that the phone does. */
+  mayClear: z.boolean(),
+});
+export type LastCheckReply = z.infer<typeof lastCheckReplySchema>;
+
 /** `POST /photos/:id/lost` */
 export const lostPhotoSchema = z.object({recordId: idField});
 

@@ -2,14 +2,19 @@ import {
   addDigests,
   checkIdsSchema,
   checkSchema,
+  idField,
+  lastCheckSchema,
+  subjectOf,
   toInstant,
   type CheckIdsReply,
   type CheckReply,
+  type CheckRequest,
   type Item,
+  type LastCheckReply,
 } from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import type {Queries} from '../database/open';
-import {allow} from '../http/access';
+import {allow, tokenOf} from '../http/access';
 import {findLackingPhotos} from '../photos/recordPhotos';
 import type {Services} from '../services';
 import {readHoldings, readKeptRefusals} from './holdings';
@@ -26,13 +31,12 @@ export function checkRoutes(
     await limits.callsPerUser.spend(caller.id);
     const report = checkSchema.parse(body);
     const install = {userId: caller.id, installId: report.installId};
-    const holdings = await readHoldings(db, caller.id, report, now());
-    const lackingPhotos = await findLackingPhotos(db, install, now());
-    const agrees = addDigests(Object.values(holdings.groups)) === report.digest;
-
-    // While items wait, the photos that are lacking may be theirs.
-    const foundNothing =
-      agrees && (lackingPhotos.length === 0 || report.waiting > 0);
+    const {foundNothing, ...found} = await compare(
+      db,
+      caller.id,
+      report,
+      now(),
+    );
     await noteCheck(db, caller, report, foundNothing, now());
     if (caller.role === 'driver') {
       announce.driverUpdated(caller.companyId, caller.id);
@@ -42,9 +46,24 @@ export function checkRoutes(
       .select(({fn}) => fn.max<number | null>('seq').as('lastSeq'))
       .where(eb => eb.and(install))
       .executeTakeFirstOrThrow();
-    const difference = agrees ? null : holdings;
-    return {at: toInstant(now()), lastSeq, lackingPhotos, difference};
+    return {at: toInstant(now()), lastSeq, ...found};
   });
+
+  app.post(
+    '/check/logout',
+    {...options, ...allow('anyone')},
+    async (request): Promise<LastCheckReply> => {
+      const {logoutId, ...report} = lastCheckSchema.parse(request.body);
+      const userId = idField.parse(subjectOf(tokenOf(request)));
+      const logout = await db
+        .selectFrom('ledger')
+        .select('id')
+        .where(eb => eb.and({userId, id: logoutId, kind: 'logout'}))
+        .executeTakeFirst();
+      const found = logout && (await compare(db, userId, report, now()));
+      return {mayClear: found?.foundNothing ?? false};
+    },
+  );
 
   app.post(
     '/check/ids',
@@ -69,6 +88,28 @@ export function checkRoutes(
       };
     },
   );
+}
+
+interface Comparison extends Pick<CheckReply, 'difference' | 'lackingPhotos'> {
+  foundNothing: boolean;
+}
+
+async function compare(
+  db: Queries,
+  userId: string,
+  report: CheckRequest,
+  now: number,
+): Promise<Comparison> {
+  const {installId, digest, waiting} = report;
+  const holdings = await readHoldings(db, userId, report, now);
+  const lackingPhotos = await findLackingPhotos(db, {userId, installId}, now);
+  const agrees = addDigests(Object.values(holdings.groups)) === digest;
+  return {
+    lackingPhotos,
+    difference: agrees ? null : holdings,
+    // While items wait, the photos that are lacking may be theirs.
+    foundNothing: agrees && (lackingPhotos.length === 0 || waiting > 0),
+  };
 }
 
 async function findMissing(

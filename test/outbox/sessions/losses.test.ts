@@ -127,6 +127,22 @@ test('a logout clears the history only when the server has it back', async () =>
   expect((await office('/phones?')).phones).toEqual([]);
 });
 
+test('a restore between the check and the logout clears nothing, and the next sign-in refills', async () => {
+  const restore = await backUp(depot.server);
+  await at(0, START_DAY);
+  await at(480, END_DAY);
+  app.session.http.interceptors.request.use(request =>
+    request.data?.kind === 'logout' ? restore().then(() => request) : request,
+  );
+  await app.session.record(LOGOUT);
+  await until(() => app.phase === 'signed_out');
+  expect((await timeline()).totals.workedMin).toBe(0);
+
+  await app.signIn(await signInAgain(depot.server, driver));
+  await settled();
+  expect((await timeline()).totals.workedMin).toBe(480);
+});
+
 test('photos that the database has lost go again, and one whose file is gone too is reported', async () => {
   await at(0, START_DAY);
   const [kept, gone] = [app.takePhoto(), app.takePhoto()];
