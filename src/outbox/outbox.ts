@@ -8,6 +8,7 @@ import {leaveWithSupervisor} from './handOver';
 import type {JournalItem} from '../storage/keys';
 import {pruneReceivedPhotos} from '../storage/receivedPhotos';
 import {StoredValues, removeCaches} from '../storage/storedValues';
+import {pruneStrayPhotos} from '../storage/strayPhotos';
 import {makeRoom} from './makeRoom';
 import {loadNamespace, type Namespace} from './namespace';
 import type {Entry} from './queue';
@@ -41,6 +42,7 @@ export class Outbox {
     lastSuccessAt: null,
     sentOfBacklog: 0,
   };
+  private straysPruned = false;
   private listener: (view: OutboxView) => void = () => {};
 
   private constructor(parts: OutboxParts, namespace: Namespace) {
@@ -54,7 +56,7 @@ export class Outbox {
       client: new OutboxClient(parts),
       log: parts.log,
       take: records => this.adopt(records),
-      prune: now => this.prune(now),
+      prune: now => this.prune(now - KEPT_MS).catch(ignoreStorageFailure),
       onAcknowledged: () => this.noteSuccess(),
       onSessionEnded: mayClear => this.endSession(mayClear),
       onChange: () => this.publish(),
@@ -234,10 +236,13 @@ export class Outbox {
     void this.close();
   }
 
-  private prune(now: number): Promise<void> {
-    return this.change(() =>
-      removeHistory(this.namespace, this.parts, now - KEPT_MS),
-    ).catch(ignoreStorageFailure);
+  private async prune(cutoff: number): Promise<void> {
+    const {namespace, parts} = this;
+    await this.change(() => removeHistory(namespace, parts, cutoff));
+    if (!this.straysPruned) {
+      this.straysPruned = true;
+      await pruneStrayPhotos(namespace.disk, parts.photos, cutoff);
+    }
   }
 
   private noteSuccess(): void {

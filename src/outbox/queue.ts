@@ -15,7 +15,7 @@ const entryRow = versionedRow.extend({
   lastError: problemSchema.nullable().default(null),
   /** The server's refusal of the record, while its photos go. */
   refusal: problemSchema.optional(),
-  /** It has been left with the supervisor, and only its photos remain. */
+  /** Only its photos remain, and the driver has nothing more to decide about them. */
   left: z.literal(true).optional(),
   /** The server has lost it since it was acknowledged. */
   refill: z.literal(true).optional(),
@@ -201,6 +201,7 @@ export class Queue {
           ...entryAt(id, this.journal.addressOf(id)),
           state,
           refill: true,
+          left: state === 'photos' || undefined,
         })),
       );
       this.persist(lost);

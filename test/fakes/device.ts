@@ -61,7 +61,7 @@ export class FakeDevice {
   serverUrl = 'https://dayhaul.test';
   disk = soundDisk;
   protected process = new Process();
-  private readonly photoTimes = new Map<string, number>();
+  protected readonly photoTimes = new Map<string, number>();
   private readonly alarms = new Map<string, Cancel>();
 
   constructor(
@@ -186,7 +186,7 @@ export class FakeDevice {
         onDisk('read', [], async () =>
           Array.from(photoFiles.keys(), photoId => ({
             photoId,
-            savedAt: photoTimes.get(photoId) ?? 0,
+            savedAt: photoTimes.get(photoId) ?? clock.now(),
           })),
         ),
     };

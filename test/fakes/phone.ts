@@ -56,6 +56,7 @@ export class FakePhone extends FakeDevice {
   takePhoto(): string {
     const photoId = this.newId();
     this.photoFiles.set(photoId, this.camera(photoId));
+    this.photoTimes.set(photoId, this.clock.now());
     return photoId;
   }
 

@@ -1,7 +1,7 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS, recordsOf} from '@dayhaul/core';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {START_TIME} from '../fakes/clock';
-import {ANA} from '../fakes/ids';
+import {ANA, BEN} from '../fakes/ids';
 import {soundDisk} from '../fakes/phone';
 import {END_DAY, message, otherWork, PAUSE, START_DAY} from '../fakes/taps';
 import {offline} from '../fakes/wire';
@@ -144,6 +144,22 @@ describe('pruning', () => {
     await reopenAfter(90);
     expect(idsOnDisk()).toEqual(kept);
     expect(rig.phone.photoFiles.size).toBe(0);
+  });
+
+  test('removes photo files of that age which no record or draft of any user names', async () => {
+    const [unsent, drafted] = [1, 2, 3].map(() => rig.phone.takePhoto());
+    await rig.record(message(ANA, 'Unsent', unsent));
+    await rig.phone.session.storedValues.write('draft/chat', {
+      values: {photoId: drafted},
+    });
+    rig.setNetwork();
+    await rig.phone.signIn(rig.server.issueToken(BEN));
+    await reopenAfter(90);
+    expect(rig.phone.photoFiles.size).toBe(3);
+
+    const recent = rig.phone.takePhoto();
+    await reopenAfter(2);
+    expect([...rig.phone.photoFiles.keys()]).toEqual([unsent, drafted, recent]);
   });
 
   test('waits until a restored database has the history back', async () => {

@@ -15,7 +15,7 @@ import {
 import type {FastifyInstance} from 'fastify';
 import type {Queries} from '../database/open';
 import {allow, tokenOf} from '../http/access';
-import {findLackingPhotos} from '../photos/recordPhotos';
+import {findLackingPhotos, inheritPhotos} from '../photos/recordPhotos';
 import type {Services} from '../services';
 import {readHoldings, readKeptRefusals} from './holdings';
 import {noteCheck} from './phones';
@@ -31,6 +31,7 @@ export function checkRoutes(
     await limits.callsPerUser.spend(caller.id);
     const report = checkSchema.parse(body);
     const install = {userId: caller.id, installId: report.installId};
+    await inheritPhotos(db, caller, report.installId);
     const {foundNothing, ...found} = await compare(
       db,
       caller.id,

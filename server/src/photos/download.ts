@@ -113,8 +113,23 @@ async function findPhoto(
   const lost = await db
     .selectFrom('recordPhotos')
     .select('photoId')
-    .where(eb => eb.and({photoId: id, lost: true}))
+    .where('photoId', '=', id)
     .where('ownerId', 'in', ownersInReach)
+    .where(eb => {
+      // A phone that has never checked may be any install.
+      const awaitedPhones = eb
+        .selectFrom('phones')
+        .select('id')
+        .whereRef('userId', '=', 'ownerId')
+        .where(phone =>
+          phone('phones.installId', 'is', null).or(
+            'phones.installId',
+            '=',
+            phone.ref('recordPhotos.installId'),
+          ),
+        );
+      return eb.not(eb.exists(awaitedPhones)).or('lost', '=', true);
+    })
     .executeTakeFirst();
   throw lost
     ? new ApiError(410, 'photo_lost', 'This photo could not be sent.')

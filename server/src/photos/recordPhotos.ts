@@ -6,6 +6,7 @@ import {
   type CheckReply,
 } from '@dayhaul/core';
 import {z} from 'zod';
+import type {Caller} from '../accounts/sessions';
 import type {Queries} from '../database/open';
 import type {Turn} from '../outbox/arrival';
 
@@ -61,6 +62,32 @@ export async function awaitPhotos(
       .onConflict(conflict => conflict.doNothing())
       .execute();
   }
+}
+
+/** A phone whose storage was emptied is a new install, and the only one that can tell what became of the old one's photos. */
+export async function inheritPhotos(
+  db: Queries,
+  {id: userId, tokenHash}: Caller,
+  installId: string,
+): Promise<void> {
+  const earlierInstalls = db
+    .selectFrom(['phones as own', 'phones as same'])
+    .select('same.installId')
+    .where(eb => eb.and({'own.tokenHash': tokenHash, 'same.userId': userId}))
+    .where('same.installId', '<>', installId)
+    .where(eb =>
+      eb('same.id', '=', eb.ref('own.id')).or(
+        'same.deviceId',
+        '=',
+        eb.ref('own.deviceId'),
+      ),
+    );
+  await db
+    .updateTable('recordPhotos')
+    .set({installId})
+    .where(eb => eb.and({ownerId: userId, lost: false}))
+    .where('installId', 'in', earlierInstalls)
+    .execute();
 }
 
 export function findLackingPhotos(

@@ -1,5 +1,6 @@
 import {DAY_MS, MINUTE_MS} from '@dayhaul/core';
 import {afterAll, beforeEach, expect, test} from 'vitest';
+import {startSession} from '../../../server/src/accounts/sessions';
 import {backUp, signInAgain} from '../../../server/test/support';
 import {loadHistory} from '../../../src/redux/history';
 import {selectTotalsOf} from '../../../src/redux/journeySelectors';
@@ -154,6 +155,48 @@ test('photos that the database has lost go again, and one whose file is gone too
   expect(await depot.photosOf(driver)).toEqual([jpegOf(kept)]);
   expect(await flagsInReview()).toContain('photo_lost');
   expect(app.status.waiting).toBe(0);
+});
+
+test('a phone whose storage was emptied sends the photos that are still on it, and reports the others', async () => {
+  async function signIn() {
+    const device = {id: 'cab 7', model: 'Test phone'};
+    const {db} = depot.server;
+    await app.signIn({
+      ...driver,
+      ...(await startSession(db, driver.id, device, app.clock.now())),
+    });
+    await settled();
+  }
+  await signIn();
+  await at(0, START_DAY);
+  const [kept, gone] = [app.takePhoto(), app.takePhoto()];
+  await at(10, checklist(journey().journeyId, [kept, gone]));
+  await app.stop();
+  await depot.server.rows('delete from photos');
+  app.storage.rows.clear();
+  app.photoFiles.delete(gone);
+
+  await signIn();
+  expect(await depot.photosOf(driver)).toEqual([jpegOf(kept)]);
+  expect(await flagsInReview()).toContain('photo_lost');
+  expect(app.status.waiting).toBe(0);
+});
+
+test('a photo is on its way only while the office waits for its phone', async () => {
+  const photoId = app.takePhoto();
+  await at(0, message(driver.id, 'A dent', photoId));
+  await app.stop();
+  await depot.server.rows('delete from photos');
+  const fetched = () => depot.supervisor.call('GET', `/photos/${photoId}`);
+  expect((await fetched()).status).toBe(404);
+
+  const [{id}] = (await office('/phones?')).phones;
+  await depot.supervisor.ok('DELETE', `/phones/${id}`);
+  expect((await fetched()).status).toBe(410);
+
+  await app.signIn(await signInAgain(depot.server, driver));
+  await settled();
+  expect((await fetched()).status).toBe(200);
 });
 
 test('a deactivated driver refills records and earlier messages, with no flag for that', async () => {
