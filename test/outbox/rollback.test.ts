@@ -58,6 +58,17 @@ test('work saved again from such a draft ends the break that the phone had lost'
   ).toMatchObject([{workedMin: 120, breakMin: 60}]);
 });
 
+test('a record made offline after a rollback is numbered above all that the phone has lost', async () => {
+  await rig.startDay();
+  await sendAndForget(PAUSE, END_ACTIVITY);
+  await rig.record(PAUSE);
+  await rig.reconnect();
+
+  const [lastLost, made] = rig.server.itemsOf(ANA).slice(-2);
+  expect(made.seq).toBeGreaterThan(lastLost.seq);
+  expect(selectOpenJourney(rig.phone.state).state).toBe('pause');
+});
+
 test('a refill shows as waiting while the disk is still busy with its entries', async () => {
   const restore = rig.server.backUp();
   await rig.startDay(3);
@@ -76,6 +87,25 @@ test('a record made with the clock ahead is reported as waiting since it was rea
   const madeAt = rig.clock.now();
   rig.clock.jump(3 * HOUR_MS);
   await rig.startDay();
+  rig.clock.jump(-3 * HOUR_MS);
+  await rig.clock.advance(20 * MINUTE_MS);
+
+  await rig.reconnect(offline);
+  expect(rig.requests.find(({id}) => id === 'POST /check').body).toMatchObject({
+    waitingSince: toInstant(madeAt),
+  });
+});
+
+test('a record made with the clock ahead is reported truly behind one of an earlier boot too', async () => {
+  rig.clock.jump(3 * HOUR_MS);
+  rig.clock.reboot();
+  await rig.restart();
+  await rig.startDay();
+  rig.clock.reboot();
+  await rig.restart();
+  await rig.clock.advance(10 * MINUTE_MS);
+  const madeAt = rig.clock.trueNow();
+  await rig.record(PAUSE);
   rig.clock.jump(-3 * HOUR_MS);
   await rig.clock.advance(20 * MINUTE_MS);
 
