@@ -6,7 +6,6 @@ import {
 } from '@dayhaul/core';
 import {z} from 'zod';
 import {ignoreStorageFailure} from '../storage/disk';
-import {decode, encodeRow, versionedRow} from '../storage/rows';
 import type {TryResult} from '../utils/retryLoop';
 import {undelivered, type Setback} from './answers';
 import {listHoldings, readOldestMadeAt, type Holdings} from './holdings';
@@ -15,23 +14,22 @@ import {mendDifference} from './mendDifference';
 
 /** Taking records, learning the surplus and confirming it need three. */
 const MOST_ROUNDS = 5;
-
-const surplusRow = versionedRow.extend({value: z.uint32()});
+const SURPLUS = 'cache/serverSurplus';
 
 /** It is also done while records are on their way, and runs again when they have gone. */
 type Finding = {verdict: 'done'} | {verdict: 'again'} | Setback;
 
 /** Asks whether the server still holds what this phone does, and sends a queued logout once it does. */
 export class CheckLane extends Lane {
-  private readonly onRefill: () => void;
+  private readonly onPutBack: () => void;
   private due = false;
   private lossFound = false;
   /** The digest of what the server rightly holds beyond this phone, such as another phone's messages. */
   private surplus: number | undefined;
 
-  constructor(parts: LaneParts, onRefill: () => void) {
+  constructor(parts: LaneParts, onPutBack: () => void) {
     super(parts);
-    this.onRefill = onRefill;
+    this.onPutBack = onPutBack;
   }
 
   /** Requests that come before the call leaves share it. */
@@ -61,9 +59,9 @@ export class CheckLane extends Lane {
   }
 
   private async compare(): Promise<Finding> {
-    const {client, clock, numbering, queue, onChange} = this.parts;
+    const {client, clock, numbering, queue, storedValues} = this.parts;
     await numbering.saveInstallId().catch(ignoreStorageFailure);
-    this.surplus ??= await this.readSurplus();
+    this.surplus ??= (await storedValues.read(SURPLUS, z.uint32())) ?? 0;
     const oldestMadeAt = await readOldestMadeAt(this.parts, clock);
     this.due = false;
     const holdings = listHoldings(this.parts, oldestMadeAt);
@@ -85,15 +83,10 @@ export class CheckLane extends Lane {
       return {verdict: 'done'};
     }
 
-    const onPutBack = (): void => {
-      this.onRefill();
-      onChange();
-    };
-    const found = {...reply, lackingPhotos};
     const mending = await mendDifference(
-      {...this.parts, onPutBack},
+      {...this.parts, onPutBack: this.onPutBack},
       holdings.groups,
-      found,
+      {...reply, lackingPhotos},
     );
     if ('verdict' in mending) {
       return mending;
@@ -106,7 +99,7 @@ export class CheckLane extends Lane {
       const onServer = Object.values(reply.difference.groups);
       this.surplus = addDigests([...onServer, -digest]);
       if (mending.whole) {
-        await this.saveSurplus().catch(ignoreStorageFailure);
+        storedValues.tryToWrite(SURPLUS, this.surplus);
       }
     }
     return reply.difference || mending.whole
@@ -121,21 +114,6 @@ export class CheckLane extends Lane {
       installId: this.parts.numbering.installId,
       sentAt: toInstant(this.parts.clock.now()),
     };
-  }
-
-  private saveSurplus(): Promise<void> {
-    const {disk} = this.parts;
-    const rows = {[this.surplusKey]: encodeRow({value: this.surplus})};
-    return disk.inTurn(() => disk.write(rows));
-  }
-
-  private get surplusKey(): string {
-    return this.parts.disk.keys.storedValue('cache/serverSurplus');
-  }
-
-  private async readSurplus(): Promise<number> {
-    const rows = await this.parts.disk.read([this.surplusKey]);
-    return decode(rows[this.surplusKey], surplusRow)?.value ?? 0;
   }
 
   private async pass({at}: CheckReply): Promise<Finding> {

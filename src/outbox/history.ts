@@ -7,8 +7,9 @@ import {
   photoIdsOf,
   type ItemOf,
 } from '@dayhaul/core';
-import type {Logger, Photos} from '../device';
+import type {Device} from '../device';
 import type {JournalItem} from '../storage/keys';
+import {removePhotos} from '../storage/removePhotos';
 import type {Namespace} from './namespace';
 
 /** One day more than the picker reaches, so that its first date is whole. */
@@ -75,7 +76,7 @@ export async function adoptRecords(
  */
 export async function removeHistory(
   {disk, journal, queue}: Namespace,
-  {photos, log}: {photos: Pick<Photos, 'remove'>; log: Logger},
+  parts: Pick<Device, 'log' | 'photos'>,
   cutoff: number,
 ): Promise<void> {
   const ids = journal.groups().flatMap(group => {
@@ -97,11 +98,6 @@ export async function removeHistory(
     // Or a power cut could bring back an entry without its photos.
     await disk.flush();
   }
-  // A file that will not go only takes up room, so it does not stop the rest.
-  await Promise.all(
-    photoIds.map(id =>
-      photos.remove(id).catch(error => log.warn('photo not removed', error)),
-    ),
-  );
+  await removePhotos(parts, photoIds);
   await journal.remove(ids);
 }

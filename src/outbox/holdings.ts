@@ -36,7 +36,7 @@ export function listHoldings(
   {journal, queue}: Namespace,
   oldestMadeAt = Infinity,
 ): Holdings {
-  const all = journal.groups().flatMap(group => [...group.addresses]);
+  const all = journal.all();
   const delivered = all.filter(
     ({id}) => journal.has(id) && queue.hasReachedServer(id),
   );

@@ -37,6 +37,10 @@ export class Journal {
     return this.addresses.get(id);
   }
 
+  all(): RecordAddress[] {
+    return [...this.addresses.values()];
+  }
+
   groups(): Group[] {
     return [...this.groupsById.values()];
   }
@@ -149,8 +153,4 @@ export class Journal {
     this.unreadable.delete(address.id);
     this.refused.delete(address.id);
   }
-}
-
-export function idsOf(groups: Group[]): string[] {
-  return groups.flatMap(group => Array.from(group.addresses, ({id}) => id));
 }

@@ -20,6 +20,8 @@ export interface LaneParts extends Namespace {
   onChange(): void;
 }
 
+type Logged = {verdict: string; problem?: Problem};
+
 /** One kind of traffic to the server, with a backoff of its own. */
 export abstract class Lane {
   readonly loop: RetryLoop;
@@ -40,6 +42,11 @@ export abstract class Lane {
   }
 
   protected abstract run(): Promise<TryResult>;
+
+  protected logResult(what: string, id: string, result: Logged): void {
+    const {verdict, problem} = result;
+    this.parts.log.info(`${what} ${verdict}`, {id, problem: problem?.code});
+  }
 
   protected stall(setback: Setback): TryResult {
     if (setback.verdict === 'undelivered') {

@@ -45,8 +45,7 @@ async function photosOnServer(
 ): Promise<string[]> {
   const stored = new Set(allKeys);
   const ids = journal
-    .groups()
-    .flatMap(group => [...group.addresses])
+    .all()
     .filter(address => ['checklist', 'message'].includes(kindAt(address)))
     .sort((a, b) => a.at - b.at)
     .map(({id}) => id)

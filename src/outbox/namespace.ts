@@ -1,4 +1,5 @@
 import type {Disk} from '../storage/disk';
+import {StoredValues} from '../storage/storedValues';
 import {Journal} from './journal';
 import {Numbering} from './numbering';
 import {OwnJourneys} from './ownJourneys';
@@ -13,6 +14,7 @@ export interface Namespace {
   logout: QueuedLogout;
   journeys: OwnJourneys;
   numbering: Numbering;
+  storedValues: StoredValues;
 }
 
 /** Reads the keys and the outbox entries. It writes nothing, and rejects when storage fails. */
@@ -32,12 +34,7 @@ export async function loadNamespace(
     // The last run may have been killed between a write and its flush.
     await disk.flush();
   }
-  return {
-    disk,
-    journal,
-    queue,
-    logout,
-    numbering,
-    journeys: new OwnJourneys(journal),
-  };
+  const journeys = new OwnJourneys(journal);
+  const storedValues = new StoredValues(disk);
+  return {disk, journal, queue, logout, numbering, journeys, storedValues};
 }

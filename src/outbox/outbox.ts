@@ -1,13 +1,13 @@
 import type {ClockReading, Fix, Item, ItemOf, Tap} from '@dayhaul/core';
 import {z} from 'zod';
-import type {Logger} from '../device';
-import {OutboxClient, type OutboxClientParts} from './outboxClient';
+import {OutboxClient} from './outboxClient';
+import type {ClientParts} from './photoUploader';
 import {ignoreStorageFailure, type Disk} from '../storage/disk';
 import {adoptRecords, KEPT_MS, readOwnMessages, removeHistory} from './history';
 import {leaveWithSupervisor} from './handOver';
 import type {JournalItem} from '../storage/keys';
 import {pruneReceivedPhotos} from '../storage/receivedPhotos';
-import {StoredValues, removeCaches} from '../storage/storedValues';
+import {removeCaches} from '../storage/storedValues';
 import {pruneStrayPhotos} from '../storage/strayPhotos';
 import {makeRoom} from './makeRoom';
 import {loadNamespace, type Namespace} from './namespace';
@@ -19,9 +19,8 @@ import {describeStatus, type OutboxView, type Successes} from './status';
 
 export type SessionEnd = 'signed_out' | 'expired';
 
-export interface OutboxParts extends OutboxClientParts {
+export interface OutboxParts extends ClientParts {
   disk: Disk;
-  log: Logger;
   newId(): string;
   /**
    * Forgets the token, and says whether that is on disk. It runs in the write
@@ -34,7 +33,6 @@ const LAST_SUCCESS = 'state/lastSuccess';
 
 /** One user's records under one token: saved first, then sent in order until acknowledged. */
 export class Outbox {
-  private readonly storedValues: StoredValues;
   private readonly parts: OutboxParts;
   private readonly namespace: Namespace;
   private readonly sender: Sender;
@@ -49,7 +47,6 @@ export class Outbox {
     this.parts = parts;
     this.namespace = namespace;
     namespace.disk.onFlushChange = () => this.publish();
-    this.storedValues = new StoredValues(namespace.disk);
     this.sender = new Sender({
       ...namespace,
       clock: parts.clock,
@@ -69,7 +66,7 @@ export class Outbox {
     await namespace.journeys.loadRecent(parts.clock.now());
     const outbox = new Outbox(parts, namespace);
     outbox.successes.lastSuccessAt =
-      (await outbox.storedValues.read(LAST_SUCCESS, z.number())) ?? null;
+      (await namespace.storedValues.read(LAST_SUCCESS, z.number())) ?? null;
     return outbox;
   }
 
@@ -249,7 +246,7 @@ export class Outbox {
     const {successes, namespace} = this;
     successes.lastSuccessAt = this.parts.clock.now();
     if (namespace.queue.sendable === 0 || successes.sentOfBacklog === 0) {
-      this.storedValues.tryToWrite(LAST_SUCCESS, successes.lastSuccessAt);
+      namespace.storedValues.tryToWrite(LAST_SUCCESS, successes.lastSuccessAt);
     }
     successes.sentOfBacklog++;
   }

@@ -22,20 +22,18 @@ import {
   type Answer,
   type Setback,
 } from './answers';
-import {PhotoUploader, type PhotoUploaderParts} from './photoUploader';
+import {PhotoUploader, type ClientParts} from './photoUploader';
 
 const SOCKET_TIMEOUT_MS = 10_000;
-
-export type OutboxClientParts = PhotoUploaderParts;
 
 /** Makes one call and says what its answer means. It never rejects. */
 export class OutboxClient {
   readonly photos: PhotoUploader;
-  private readonly parts: OutboxClientParts;
+  private readonly parts: ClientParts;
   /** A connection that left a message undelivered is not tried again. */
   private uselessConnection: string | null = null;
 
-  constructor(parts: OutboxClientParts) {
+  constructor(parts: ClientParts) {
     this.parts = parts;
     this.photos = new PhotoUploader(parts);
   }

@@ -9,7 +9,7 @@ import {
   type Journey,
   type WorkRecord,
 } from '@dayhaul/core';
-import {idsOf, type Group, type Journal} from './journal';
+import type {Group, Journal} from './journal';
 
 /** Covers today in any timezone, and a night shift that runs into it. */
 const RECENT_MS = 2 * DAY_MS;
@@ -81,7 +81,9 @@ export class OwnJourneys {
 
   private async load(groups: Group[]): Promise<void> {
     const loaded = new Set(this.all.map(journey => journey.journeyId));
-    const missing = groups.filter(({id}) => !loaded.has(id));
-    this.merge((await this.journal.read(idsOf(missing))).filter(isWorkRecord));
+    const ids = groups
+      .filter(({id}) => !loaded.has(id))
+      .flatMap(group => Array.from(group.addresses, ({id}) => id));
+    this.merge((await this.journal.read(ids)).filter(isWorkRecord));
   }
 }

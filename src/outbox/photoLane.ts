@@ -100,7 +100,7 @@ export class PhotoLane extends Lane {
   }
 
   private async settle(entry: Entry, result: Result): Promise<TryResult> {
-    const {disk, queue, log, onAcknowledged, onChange} = this.parts;
+    const {disk, queue, onAcknowledged, onChange} = this.parts;
     const {id, refusal} = entry;
     const attempts = entry.attempts + 1;
     if (this.stopped) {
@@ -110,10 +110,7 @@ export class PhotoLane extends Lane {
       // The server has lost the record meanwhile, so that goes again first.
       return 'done';
     }
-    log.info(`photos ${result.verdict}`, {
-      id,
-      ...('problem' in result && {problem: result.problem.code}),
-    });
+    this.logResult('photos', id, result);
     switch (result.verdict) {
       case 'session_ended':
         return this.stall(result);

@@ -18,7 +18,7 @@ const damagedReply = z.object({code: z.literal(PHOTO_DAMAGED)});
 
 type PartAnswer = Answer | {verdict: 'partial'; received: number};
 
-export interface PhotoUploaderParts {
+export interface ClientParts {
   clock: Clock;
   transport: Transport;
   log: Logger;
@@ -34,12 +34,12 @@ export interface UploadEvents {
 
 /** Sends photos in parts. Only the server remembers how far each has come. */
 export class PhotoUploader {
-  private readonly parts: PhotoUploaderParts;
+  private readonly parts: ClientParts;
   private readonly sizer: PartSizer;
   private readonly failedReads = new Map<string, number>();
   private readonly damagedOnce = new Set<string>();
 
-  constructor(parts: PhotoUploaderParts) {
+  constructor(parts: ClientParts) {
     this.parts = parts;
     this.sizer = new PartSizer(parts.clock);
   }

@@ -12,8 +12,7 @@ export function findEndOfChain(
   seq: number,
 ): number {
   return journal
-    .groups()
-    .flatMap(group => [...group.addresses])
+    .all()
     .filter(address => address.seq > seq)
     .filter(({id}) => queue.hasReachedServer(id) && !queue.hasSteppedAside(id))
     .reduce((lowest, address) => Math.min(lowest, address.seq), Infinity);
@@ -25,13 +24,12 @@ export function findEndOfChain(
  */
 export async function findPredecessor(
   journal: Journal,
+  queue: Queue,
   {installId, seq}: Item,
-  hasSteppedAside: (id: string) => boolean,
 ): Promise<string | undefined> {
   const earlier = journal
-    .groups()
-    .flatMap(group => [...group.addresses])
-    .filter(address => address.seq < seq && !hasSteppedAside(address.id))
+    .all()
+    .filter(address => address.seq < seq && !queue.hasSteppedAside(address.id))
     .sort((a, b) => b.seq - a.seq)
     .map(({id}) => id);
   // A key does not name its install, and the first row read is nearly always the one.

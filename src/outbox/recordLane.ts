@@ -111,25 +111,20 @@ export class RecordLane extends Lane {
   private async predecessorOf(item: Item): Promise<string | undefined> {
     const {journal, queue} = this.parts;
     if (this.predecessor?.of !== item.id) {
-      const id = await findPredecessor(journal, item, earlier =>
-        queue.hasSteppedAside(earlier),
-      );
+      const id = await findPredecessor(journal, queue, item);
       this.predecessor = {of: item.id, id};
     }
     return this.predecessor.id;
   }
 
   private async settle(entry: Entry, result: Result): Promise<TryResult> {
-    const {journal, queue, log, onAcknowledged, onChange} = this.parts;
+    const {journal, queue, onAcknowledged, onChange} = this.parts;
     const {id} = entry;
     const attempts = entry.attempts + 1;
     if (this.stopped) {
       return 'stalled';
     }
-    log.info(`record ${result.verdict}`, {
-      id,
-      ...('problem' in result && {problem: result.problem.code}),
-    });
+    this.logResult('record', id, result);
     switch (result.verdict) {
       case 'session_ended':
         return this.stall(result);

@@ -60,12 +60,8 @@ export async function saveTap(
   });
 
   queue.add(entries);
-  if (tap.type !== 'message') {
-    journeys.append(records.filter(isWorkRecord));
-  }
-  if (blanked.length > 0) {
-    journeys.merge(blanked);
-  }
+  journeys.append(records.filter(isWorkRecord));
+  journeys.merge(blanked);
   return items;
 }
 

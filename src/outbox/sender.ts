@@ -21,7 +21,10 @@ export class Sender {
       untilRecordsRest: () => this.records.loop.untilAtRest(),
       onEmptied: () => this.check.request(),
     });
-    this.check = new CheckLane(parts, () => this.sendWaiting());
+    this.check = new CheckLane(parts, () => {
+      this.sendWaiting();
+      parts.onChange();
+    });
   }
 
   get lanes(): Lane[] {

@@ -42,7 +42,7 @@ export interface OutboxView {
 export function describeStatus(
   {disk, queue, journal, logout}: Namespace,
   sender: Sender,
-  {lastSuccessAt, sentOfBacklog}: Successes,
+  successes: Successes,
 ): OutboxStatus {
   // The check holds nothing up but a logout.
   const lanes = sender.lanes.filter(
@@ -54,8 +54,7 @@ export function describeStatus(
     id => queue.get(id)?.state !== 'unreadable',
   );
   return {
-    lastSuccessAt,
-    sentOfBacklog,
+    ...successes,
     waiting: queue.size,
     sendable: queue.sendable,
     failed,

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {Device} from '../device';
 import type {Outbox} from '../outbox';
 import type {Disk} from '../storage/disk';
+import {removePhotos} from '../storage/removePhotos';
 import {decode, encodeRow, versionedRow} from '../storage/rows';
 
 const ABANDONED_AFTER_MS = 30 * DAY_MS;
@@ -40,14 +41,7 @@ export async function pruneAbandonedDrafts(
       const [record] = await outbox.readRecords([value.id]);
       await disk.remove([key]);
       if (!record && !outbox.entry(value.id) && (await disk.flush())) {
-        // A file that will not go only takes up room.
-        await Promise.all(
-          idsIn(value.values).map(id =>
-            photos
-              .remove(id)
-              .catch(error => log.warn('photo not removed', error)),
-          ),
-        );
+        await removePhotos({log, photos}, idsIn(value.values));
       }
     }
   }
