@@ -1,4 +1,4 @@
-import {photoIdsOf} from '@dayhaul/core';
+import {photoIdsOf, type Item} from '@dayhaul/core';
 import type {TryResult} from '../utils/retryLoop';
 import type {Answer, Setback} from './answers';
 import {handOver} from './handOver';
@@ -52,7 +52,7 @@ export class PhotoLane extends Lane {
     let setback: Setback | undefined;
     let overall: Answer = {verdict: 'acknowledged'};
     for (const photoId of photoIds.filter(id => !this.uploaded.has(id))) {
-      const answer = await this.upload(entry, photoId, share =>
+      const answer = await this.upload(entry, item, photoId, share =>
         this.noteProgress(entry, photoIds, share),
       );
       if (answer.verdict === 'acknowledged') {
@@ -75,10 +75,11 @@ export class PhotoLane extends Lane {
   /** Where the driver has nothing more to decide, the office is told of a photo that cannot go. */
   private async upload(
     entry: Entry,
+    {installId}: Item,
     photoId: string,
     onProgress: (share: number) => void,
   ): Promise<Answer> {
-    const {client} = this.parts;
+    const {client, numbering} = this.parts;
     const answer = await client.photos.upload(photoId, {
       onProgress,
       mayGoOn: () => this.events.untilRecordsRest().then(() => !this.stopped),
@@ -86,8 +87,8 @@ export class PhotoLane extends Lane {
     if (answer.verdict !== 'refused' || !(entry.left || entry.refill)) {
       return answer;
     }
-    // A refilled record may be another phone's. The next check names the photos that are this one's.
-    return entry.left
+    // Another phone's photo is left to that phone, since the server stops asking for a lost one.
+    return entry.left || installId === numbering.installId
       ? client.reportLostPhoto(photoId, entry.id)
       : {verdict: 'acknowledged'};
   }
