@@ -51,8 +51,10 @@ export class Numbering {
   /** So that a phone which has recorded nothing is still the same phone after a restart. */
   async saveInstallId(): Promise<void> {
     if (!this.installIdSaved) {
-      await this.disk.inTurn(() => this.disk.write(this.row()));
-      await this.disk.flush();
+      await this.disk.inTurn(async () => {
+        await this.disk.write(this.row());
+        await this.disk.flush();
+      });
       this.installIdSaved = true;
     }
   }
