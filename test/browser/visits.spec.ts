@@ -61,6 +61,7 @@ test('with location denied, records have no place and visits are manual until it
   server,
 }) => {
   const site = await company.addSite();
+  const distant = await company.addSite({name: 'Quay', lat: 52.3});
   const phone = await openPhone({
     as: company.driver,
     permissions: {location: 'denied'},
@@ -74,7 +75,11 @@ test('with location denied, records have no place and visits are manual until it
   await phone.inspect('home-location-denied');
   await markVisit(phone, 'Arrived at', site);
   await markVisit(phone, 'Left', site);
+  await markVisit(phone, 'Arrived at', distant);
   await markVisit(phone, 'Arrived at', site);
+  await expect(page.getByRole('group', {name: 'Quay'})).toContainText(
+    'Visited',
+  );
   await phone.inspect('visits-manual');
   expect(await phone.read('watchingLocation')).toBe(false);
 
@@ -88,7 +93,7 @@ test('with location denied, records have no place and visits are manual until it
   };
   await expect
     .poll(() => visitsOf(server, company.driver))
-    .toEqual([closed, closed]);
+    .toEqual([closed, {...closed, site_id: distant.id}, closed]);
   expect(
     await server.rows(
       'select lat, lng from journey_events where driver_id = $1',

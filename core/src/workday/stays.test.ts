@@ -85,4 +85,8 @@ test('a late end cuts a visit short, and later visits do not count', () => {
     [30, undefined],
     [null, true],
   ]);
+  expect(rows().map(row => row.visit.leftSource)).toEqual([
+    'manual',
+    'geofence',
+  ]);
 });

@@ -49,9 +49,10 @@ export function staysOf({steps, endedAt}: Journey): Stay[] {
       stay.leftAt = null;
       stay.leftSource = undefined;
     } else if (payload.step === 'left' && stay.leftAt === null) {
-      const leftAt = stay.afterEnd ? step.at : Math.min(step.at, end);
-      stay.leftAt = Math.max(stay.arrivedAt, leftAt);
-      stay.leftSource = source;
+      // A late end cuts a stay short at a time that was typed, and that no GPS saw.
+      const cutShort = !stay.afterEnd && step.at > end;
+      stay.leftAt = Math.max(stay.arrivedAt, cutShort ? end : step.at);
+      stay.leftSource = cutShort ? 'manual' : source;
     }
     byVisit.set(visitId, stay);
     lastAtSite.set(siteId, stay);

@@ -1,7 +1,7 @@
 import {formatPosition, type TimelineEntry} from '@dayhaul/core';
 import {i18n} from '../../i18n';
 import {formatKm, formatMinutes, formatMoment} from '../../i18n/format';
-import {describeSources} from '../Visits/describeStay';
+import {describeSources, hasOnlyArrival} from '../Visits/describeStay';
 
 interface EntryWords {
   title: string;
@@ -64,13 +64,21 @@ function describeDistance({
 }
 
 function circumstancesOf(
-  {at, trip, visit, position, siteName}: TimelineEntry,
+  {at, trip, visit, position, siteName, afterEnd}: TimelineEntry,
   timezone: string,
 ): string[] {
   const timeOf = (time: number | string): {time: string} => ({
     time: formatMoment(time, timezone, Date.parse(at)),
   });
   if (visit) {
+    const stay = {
+      afterEnd: Boolean(afterEnd),
+      arrivedAt: Date.parse(at),
+      leftAt: Date.parse(visit.leftAt ?? at),
+    };
+    if (hasOnlyArrival(stay)) {
+      return [describeSources({source: visit.source})];
+    }
     return [
       visit.leftAt
         ? i18n.t('history.timeline.left', timeOf(visit.leftAt))

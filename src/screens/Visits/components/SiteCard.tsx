@@ -11,18 +11,17 @@ import {StyleSheet, View} from 'react-native';
 import {
   Button,
   Card,
-  Icon,
   IconCircle,
   Tag,
   Text,
   type Look,
 } from '../../../components';
 import {useRecord} from '../../../hooks/useRecord';
-import {useAppSelector, useMe} from '../../../hooks/useStore';
-import {formatTime} from '../../../i18n/format';
+import {useAppSelector} from '../../../hooks/useStore';
 import {space} from '../../../theme';
 import {useSettled} from '../../Actions/useSettled';
-import {describeSources, inKm} from '../describeStay';
+import {inKm} from '../describeStay';
+import {StayRow} from './StayRow';
 
 const STANDINGS = {
   toVisit: {icon: 'location-outline', tone: 'neutral'},
@@ -49,7 +48,6 @@ export function SiteCard({
   now,
 }: SiteCardProps): ReactElement {
   const {t} = useTranslation();
-  const {timezone} = useMe().company;
   const record = useRecord();
   const site = sites.find(({id}) => id === siteId);
   const last = stays.at(-1);
@@ -80,25 +78,9 @@ export function SiteCard({
           {site && <Whereabouts site={site} now={now} />}
         </View>
       </View>
-      {stays.map(stay => {
-        const {steps, arrivedAt, leftAt, afterEnd} = stay;
-        const from = formatTime(arrivedAt, timezone);
-        return (
-          <View key={steps[0].record.id} style={styles.spread}>
-            <View style={styles.times}>
-              <Icon name="time-outline" size={16} color="muted" />
-              <Text weight="semiBold">
-                {leftAt
-                  ? t('visits.stay', {from, to: formatTime(leftAt, timezone)})
-                  : t('visits.stayOpen', {from})}
-              </Text>
-            </View>
-            <Text variant="caption" color="muted">
-              {afterEnd ? t('visits.afterEnd') : describeSources(stay)}
-            </Text>
-          </View>
-        );
-      })}
+      {stays.map(stay => (
+        <StayRow key={stay.steps[0].record.id} stay={stay} />
+      ))}
       {journey && (
         <Button
           small
@@ -147,12 +129,4 @@ const styles = StyleSheet.create({
   words: {flex: 1, gap: 2},
   titleRow: {flexDirection: 'row', alignItems: 'flex-start', gap: space.sm},
   name: {flex: 1, minWidth: 0, alignSelf: 'center'},
-  spread: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.xs,
-  },
-  times: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
 });
