@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {makeQrPayload} from '@dayhaul/core';
-import {expect, test} from './support';
+import {expect, postTaps, test} from './support';
 import {expectState, startActivity, swipe} from './support/driverSteps';
 import {field, fillIn, press} from './support/forms';
 
@@ -53,6 +53,44 @@ test('check 2: with the camera denied, an unknown plate starts an unverified jou
       unverified: true,
     },
   ]);
+});
+
+test('a typed plate is no longer unverified, on any screen, once it has been added', async ({
+  company,
+  openPhone,
+}) => {
+  await postTaps(company.driver, [
+    {
+      type: 'start_day',
+      time: Date.now(),
+      bind: {method: 'manual', plate: 'hh-xy 9876', reason: 'missing'},
+    },
+  ]);
+  const {page: cab} = await openPhone({as: company.driver});
+  const office = await openPhone({as: company.supervisor});
+  const {page} = office;
+  const card = page.getByRole('group').filter({hasText: 'Mark as seen'});
+  await page.getByRole('tab', {name: 'Review'}).click();
+  await expect(card).toContainText(/Unverified plate.*is not among/);
+  await expect(cab.getByText('Unverified')).toBeVisible();
+
+  await company.addVehicle({plate: 'HH XY 9876'});
+  await expect(cab.getByText('Unverified')).toBeHidden();
+  await expect(card).toContainText(/Plate added since.*has been added since/);
+  await office.inspect('review-plate-added');
+  await press(card, 'Open day');
+  await expect(page.getByRole('group', {name: 'Day started'})).toContainText(
+    'Plate added since',
+  );
+
+  await press(page, 'Back');
+  await press(card, 'Mark as seen');
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+  await office.goOffline();
+  await expect(
+    page.getByText('Not live').filter({visible: true}),
+  ).toBeVisible();
+  await office.inspect('review-empty-offline');
 });
 
 test("another company's code is refused, and a plate that fits two vehicles is picked", async ({

@@ -69,4 +69,5 @@ export const common = {
     left_open: 'Day left open',
     open_when_deactivated: 'Left with the day open',
   } satisfies Record<ReviewCause, string>,
+  plateAdded: 'Plate added since',
 } as const;

@@ -31,7 +31,7 @@ export function describeCause(
     cause === 'unverified_plate' &&
     [review.item, ...review.earlier].every(isKnown);
   return {
-    label: i18n.t(`common.flag.${cause}`),
+    label: i18n.t(addedSince ? 'common.plateAdded' : `common.flag.${cause}`),
     amount: describeOpenDay(review, now) ?? describeAmount(review),
     why: addedSince
       ? i18n.t('review.plateAdded')

@@ -29,7 +29,10 @@ export function EntryRow({
 }: EntryRowProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {timezone} = useMe().company;
+  const {
+    company: {timezone},
+    vehicles,
+  } = useMe();
   const sendState = useAppSelector(state =>
     entry.recordIds
       .map(id => selectOutboxEntry(state, id)?.state)
@@ -41,6 +44,7 @@ export function EntryRow({
   const {undone, afterEnd} = entry;
   const awayM = entry.visit?.awayM;
   const skipped = entry.checklist?.skipped;
+  const plateKnown = vehicles.some(({plate}) => plate === entry.plate);
   const struck = (undone || afterEnd) && styles.struck;
 
   return (
@@ -119,7 +123,11 @@ export function EntryRow({
                 key={flag}
                 icon="flag"
                 tone="amber"
-                label={t(`common.flag.${flag}`)}
+                label={t(
+                  flag === 'unverified_plate' && plateKnown
+                    ? 'common.plateAdded'
+                    : `common.flag.${flag}`,
+                )}
               />
             ))}
           </View>
