@@ -3,10 +3,10 @@ import type {Problem} from '../../outbox';
 export const sync = {
   title: 'Sync',
   allSent: 'Everything is sent',
-  allSentDetail: 'Your company has every record from this phone.',
+  allSentDetail: 'Your company has every record that you made here.',
   allOwnSent: 'Your records are sent',
   allOwnSentDetail:
-    'Your company has all of yours. Someone else’s wait on this phone until they sign in again.',
+    'Your company has all of yours. Someone else’s records wait on this phone until they sign in again.',
   shareLog: 'Share log',
   logTitle: 'Dayhaul log',
   emptyTitle: 'Nothing of yours is waiting',
