@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useDevice} from '../context/DeviceContext';
 import type {PermissionName} from '../device';
@@ -16,13 +17,23 @@ export function usePermission(
 ): Permission {
   const {permissions, lifecycle} = useDevice();
   const [granted, setGranted] = useState<boolean | null>(null);
+  const focused = useIsFocused();
 
   useEffect(() => {
     const check = (): Promise<void> =>
       permissions.isGranted(name).then(setGranted);
-    void (onMount === 'ask' ? permissions.request(name).then(check) : check());
+    if (onMount === 'ask') {
+      void permissions.request(name).then(check);
+    }
     return lifecycle.subscribe(inForeground => inForeground && check());
   }, [permissions, lifecycle, name, onMount]);
+
+  // A prompt on the way to another screen does not take the app out of the foreground.
+  useEffect(() => {
+    if (onMount === 'check') {
+      void permissions.isGranted(name).then(setGranted);
+    }
+  }, [permissions, name, onMount, focused]);
 
   async function allow(): Promise<void> {
     const answer = await permissions.request(name);

@@ -78,6 +78,11 @@ test('one tap switches activities, a double tap records once, and Home keeps the
   await phone.inspect('home-driving');
 
   await press(page, 'Actions');
+  await expect(
+    page
+      .getByRole('group', {name: 'Breaks, not counted as work'})
+      .getByRole('button'),
+  ).toHaveText([/Pause/, /Meal/, /Rest/]);
   await phone.inspect('actions');
   await press(page.getByRole('dialog'), 'Meal');
   await expectState(phone, 'meal');
@@ -102,7 +107,7 @@ test('records carry a fresh fix, and are saved as weak without one', async ({
 }) => {
   const phone = await openPhone({
     as: company.driver,
-    permissions: {location: 'ask'},
+    permissions: {location: 'ask', notifications: 'ask'},
   });
   const {page} = phone;
   await swipe(phone, 'Start day');
@@ -113,6 +118,9 @@ test('records carry a fresh fix, and are saved as weak without one', async ({
   await phone.sendFix({lat: 52.5, lng: 13.4});
   await phone.scanText(company.vehicle.qrPayload);
   await expectState(phone, 'working');
+  await expect(
+    page.getByText(/(Location is|Notifications are) off/),
+  ).toHaveCount(0);
   await phone.moveClock(6 * MINUTE_MS);
   await endDay(phone);
 
