@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {createPhone} from '../../server/test/support';
 import {expect, test} from './support';
 import {bubble, chatTab, openChat} from './support/chat';
-import {field, press} from './support/forms';
+import {answerDialog, field, fillIn, press} from './support/forms';
 
 const REASON = 'You were waiting at the ramp';
 const ZONE = 'Europe/Berlin';
@@ -48,6 +48,21 @@ test('Rest was tapped for Waiting: the office gives 90 minutes back, and both se
   await expect(group(page, 'Worked: 9 h')).toBeVisible();
   await expect(group(page, 'Adjustment')).toContainText('Not sent yet');
   await office.inspect('adjustment-unsent');
+
+  // A date that this phone never loaded may well have hours.
+  await press(page, 'Adjust hours');
+  await expect(page.getByText('These hours may be out of date')).toBeVisible();
+  await press(page, 'Previous day');
+  await expect(page.getByText('This date’s hours did not load')).toBeVisible();
+  await expect(group(page, 'Worked now: –')).toBeVisible();
+  await page.getByRole('radio', {name: 'Take away'}).click();
+  await fillIn(page, {Minutes: '30', Reason: 'Private errand'});
+  await press(page, 'Send adjustment');
+  await expect(page.getByText('once this date has loaded')).toBeVisible();
+  await office.inspect('adjustment-not-loaded');
+  await press(page, 'Back');
+  await answerDialog(page, 'Discard');
+
   await office.goOnline();
   await expect(group(page, 'Adjustment')).toContainText('Sam Okafor');
   await expect(group(page, 'Worked: 9 h')).toBeVisible();

@@ -10,9 +10,9 @@ export interface TypedAdjustment {
   reason: string;
 }
 
-/** `workedMin` is the date's total so far. The minutes come out negative when they are taken away. */
+/** `workedMin` is the date's total so far, or null if unknown. The minutes come out negative when they are taken away. */
 export function adjustmentForm(
-  workedMin: number,
+  workedMin: number | null,
 ): z.ZodType<{minutes: number; reason: string}, TypedAdjustment> {
   return z
     .object({
@@ -26,11 +26,14 @@ export function adjustmentForm(
       reason: requiredText(LIMITS.messageChars, 'Give the driver the reason'),
     })
     .transform(({direction, minutes, reason}, context) => {
-      if (direction === 'take_away' && minutes > workedMin) {
+      if (direction === 'take_away' && minutes > (workedMin ?? 0)) {
         context.addIssue({
           code: 'custom',
           path: ['minutes'],
-          message: `This date has only ${workedMin} min to take away`,
+          message:
+            workedMin === null
+              ? 'Time can be taken away once this date has loaded'
+              : `This date has only ${workedMin} min to take away`,
         });
       }
       return {minutes: direction === 'add' ? minutes : -minutes, reason};

@@ -17,6 +17,9 @@ export const adjustment = {
   uncheckedTitle: 'These hours may be out of date',
   unchecked:
     'They are only what this phone holds. If your company’s total differs, the adjustment goes to Review.',
+  unknownTitle: 'This date’s hours did not load',
+  unknown:
+    'You can still add time. If the date already has hours, the adjustment goes to Review.',
   stillOpen:
     'This day is still open. If its total changes, the adjustment goes to Review when the day ends.',
   submit: 'Send adjustment',

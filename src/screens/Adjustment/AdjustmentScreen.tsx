@@ -53,8 +53,11 @@ export function AdjustmentScreen({
   const [before] = history.totals;
   const basis = {date, seenWorkedMin: before.workedMin};
   const loading = !history.known && !history.error;
+  // Holding nothing of a date does not mean that nothing was worked on it.
+  const unknown = !history.known && before.workedMin === 0;
+  const doubt = unknown ? 'unknown' : 'unchecked';
 
-  const form = adjustmentForm(before.workedMin);
+  const form = adjustmentForm(unknown ? null : before.workedMin);
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(form),
     defaultValues: BLANK,
@@ -96,19 +99,19 @@ export function AdjustmentScreen({
       <View style={styles.row}>
         <HoursTile
           label={t('adjustment.before')}
-          totals={loading ? undefined : before}
+          totals={loading || unknown ? undefined : before}
         />
         <HoursTile
           label={t('adjustment.after')}
-          totals={loading ? undefined : after}
+          totals={loading || unknown ? undefined : after}
         />
       </View>
       {history.error ? (
         <Banner
           tone="amber"
           icon="cloud-offline"
-          title={t('adjustment.uncheckedTitle')}
-          message={t('adjustment.unchecked')}
+          title={t(`adjustment.${doubt}Title`)}
+          message={t(`adjustment.${doubt}`)}
         />
       ) : null}
       <SegmentedControl
