@@ -36,9 +36,15 @@ export function installApp(
 
   if (store.get().appClosed) {
     store.set({inForeground: false});
+    const note = Object.assign(document.createElement('p'), {
+      className: 'closed-note',
+      textContent: 'The app is closed',
+    });
+    document.body.append(note);
     const stopWaiting = store.subscribe(() => {
       if (!store.get().appClosed) {
         stopWaiting();
+        note.remove();
         void show();
       }
     });

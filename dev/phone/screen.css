@@ -35,6 +35,16 @@ body,
   overflow: hidden;
 }
 
+.closed-note {
+  display: grid;
+  place-items: center;
+  height: 100%;
+  margin: 0;
+  background: #0b1320;
+  color: #94a3b8;
+  font: 15px PlusJakartaSans-Medium;
+}
+
 .camera-view {
   position: absolute;
   width: 100%;

@@ -99,6 +99,23 @@ test('npm run dev serves a demo that the panel steers and a second run keeps', a
     await expect(syncBadge).toHaveAccessibleName('Sync: All sent');
   });
 
+  await test.step('a closed app says so, runs its job and opens again', async () => {
+    const note = screen.getByText('The app is closed');
+    await choose(page, 'App', 'Closed');
+    await expect(note).toBeVisible();
+    const notices = card(page, 'Notifications');
+    await expect(notices).not.toContainText('Ongoing');
+    await Promise.all([
+      page.waitForResponse(/\/me\b/),
+      press(page, 'Run the background job'),
+    ]);
+    await expect(note).toBeVisible();
+    await choose(page, 'App', 'Foreground');
+    await expectState(phone, 'driving');
+    await expect(note).toHaveCount(0);
+    await expect(card(page, 'GPS')).not.toContainText('not taking fixes');
+  });
+
   await test.step('two fixes open a visit', async () => {
     await press(card(page, 'GPS'), 'Westhafen depot');
     await press(card(page, 'GPS'), 'Westhafen depot');
