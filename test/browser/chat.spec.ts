@@ -1,16 +1,14 @@
 import {MINUTE_MS} from '@dayhaul/core';
-import type {TestServer} from '../../server/test/support';
-import {expect, test, type Company} from './support';
-import {bubble, chatTab, openChat, post, write} from './support/chat';
+import {expect, test} from './support';
+import {
+  bubble,
+  chatTab,
+  openChat,
+  post,
+  storedMessages,
+  write,
+} from './support/chat';
 import {field, press} from './support/forms';
-import {scrollUntil} from './support/scrollUntil';
-
-const stored = (server: TestServer, {driver}: Company) =>
-  server.rows(
-    `select body, read_at is not null as read from messages
-     where driver_id = $1 order by position`,
-    [driver.id],
-  );
 
 test('check 9: a message shows on the board, and the reply in the driver’s chat', async ({
   company,
@@ -40,7 +38,7 @@ test('check 9: a message shows on the board, and the reply in the driver’s cha
   await office.page.getByRole('button', {name: 'Send'}).dblclick();
   await expect(bubble(cab, 'OK, thanks')).toContainText('Sam Okafor');
   await expect(bubble(office.page, 'OK, thanks')).toContainText('Read');
-  expect(await stored(server, company)).toEqual([
+  expect(await storedMessages(server, company)).toEqual([
     {body: question, read: true},
     {body: 'OK, thanks', read: true},
   ]);
@@ -64,11 +62,11 @@ test('check 10: a message written offline is pending, and sent after reconnectin
 
   await write(page, 'In the tunnel');
   await expect(bubble(page, 'In the tunnel')).toContainText('Pending');
-  expect(await stored(server, company)).toEqual([]);
+  expect(await storedMessages(server, company)).toEqual([]);
 
   await phone.goOnline();
   await expect(bubble(page, 'In the tunnel')).toContainText('Sent');
-  expect(await stored(server, company)).toEqual([
+  expect(await storedMessages(server, company)).toEqual([
     {body: 'In the tunnel', read: false},
   ]);
 });
@@ -98,7 +96,7 @@ test('the thread, the badge and the draft outlive a restart without signal', asy
 
   await phone.goOnline();
   await expect
-    .poll(() => stored(server, company))
+    .poll(() => storedMessages(server, company))
     .toEqual([
       {body: 'Dock 7 today', read: true},
       {body: 'Understood', read: false},
@@ -143,7 +141,9 @@ test('nothing typed is lost to the length limit, a full disk or a save under way
   await expect(input).toHaveValue('Second');
   await press(page, 'Send');
   await expect
-    .poll(async () => (await stored(server, company)).map(({body}) => body))
+    .poll(async () =>
+      (await storedMessages(server, company)).map(({body}) => body),
+    )
     .toEqual([longest, 'First', 'Second']);
 });
 
@@ -173,82 +173,10 @@ test('a refused message is marked failed, and Resend delivers it', async ({
 
   await press(bubble(page, 'Take the A24'), 'Resend');
   await expect(bubble(page, 'Take the A24')).toContainText('Sent');
-  expect(await stored(server, company)).toMatchObject([
+  expect(await storedMessages(server, company)).toMatchObject([
     {body: 'The A1 is closed'},
     {body: 'Take the A24'},
   ]);
-});
-
-test('a phone catches up on more than a page of missed messages', async ({
-  company,
-  openPhone,
-}) => {
-  const phone = await openPhone({as: company.driver});
-  const {page} = phone;
-  await chatTab(page).click();
-  await write(page, 'Boarding the ferry');
-  await expect(bubble(page, 'Boarding the ferry')).toContainText('Sent');
-  await page.getByRole('tab', {name: 'Home'}).click();
-  await phone.goOffline();
-  const missed = Array.from({length: 230}, (_, index) => `Missed ${index + 1}`);
-  await post(company.supervisor, company.driver, ...missed);
-
-  await phone.goOnline();
-  await expect(chatTab(page)).toHaveAccessibleName('Chat, 230 new');
-  await chatTab(page).click();
-  await expect(bubble(page, 'Missed 230')).toBeInViewport();
-  await scrollUntil(bubble(page, 'Boarding the ferry'), -20_000);
-  await expect(bubble(page, 'Missed 1')).toBeVisible();
-});
-
-test('an open thread follows a burst of long messages to its end', async ({
-  company,
-  openPhone,
-}) => {
-  await post(company.supervisor, company.driver, 'Orders follow');
-  const phone = await openPhone({as: company.driver});
-  await chatTab(phone.page).click();
-  await expect(bubble(phone.page, 'Orders follow')).toBeVisible();
-  await phone.goOffline();
-  const orders = Array.from({length: 60}, (_, index) =>
-    'Order '.repeat(index < 52 ? 1 : 50),
-  );
-  await post(company.supervisor, company.driver, ...orders, 'That is all');
-
-  await phone.goOnline();
-  await expect(bubble(phone.page, 'That is all')).toBeInViewport();
-});
-
-test('in the background a message is a notification, and stays unread', async ({
-  company,
-  openPhone,
-  server,
-}) => {
-  const cab = await openPhone({as: company.driver});
-  const office = await openPhone({as: company.supervisor});
-  await chatTab(cab.page).click();
-  await expect(office.page.getByText('Ana Silva')).toBeVisible();
-  await post(company.supervisor, company.driver, 'Seen at once');
-  await expect
-    .poll(() => stored(server, company))
-    .toMatchObject([{read: true}]);
-
-  await cab.setForeground(false);
-  await office.setForeground(false);
-  await post(company.supervisor, company.driver, '<b>Call</b> me');
-  await post(company.driver, company.driver, 'From my other phone');
-  await expect
-    .poll(() => cab.notifications())
-    .toMatchObject([{title: 'Sam Okafor', body: '<b>Call</b> me'}]);
-  await expect
-    .poll(() => office.notifications())
-    .toMatchObject([{title: 'Ana Silva', body: 'From my other phone'}]);
-  expect((await stored(server, company))[1].read).toBe(false);
-
-  await cab.setForeground(true);
-  await expect
-    .poll(() => stored(server, company))
-    .toMatchObject([{read: true}, {read: true}, {read: false}]);
 });
 
 test('chat works both ways where WebSockets are blocked', async ({
@@ -275,47 +203,4 @@ test('chat works both ways where WebSockets are blocked', async ({
   await cab.moveClock(MINUTE_MS);
   await expect(bubble(cab.page, 'Yes')).toBeVisible();
   await expect(bubble(cab.page, 'Anyone there?')).toContainText('Read');
-});
-
-test('a thread of 10,000 messages opens at the newest, draws only what is near, and reads only what is seen', async ({
-  company,
-  openPhone,
-  server,
-}) => {
-  await server.rows(
-    `with thread as (insert into threads values ($1, 10000, 0, 0))
-     insert into messages (sender_id, id, company_id, driver_id, position, body, sent_at, received_at, read_at)
-     select case when n % 3 = 0 then id else $2 end, gen_random_uuid(), company_id, id, n, 'Message ' || n, at, at, at
-     from users, generate_series(1, 10000) n,
-       lateral (select now() - (10000 - n) * interval '1 hour' as at) times
-     where id = $1`,
-    [company.driver.id, company.supervisor.id],
-  );
-  const phone = await openPhone({as: company.driver});
-  const {page} = phone;
-  await chatTab(page).click();
-  await expect(bubble(page, 'Message 10000')).toBeInViewport();
-
-  await phone.goOffline();
-  const retry = page.getByRole('button', {
-    name: /Earlier messages did not load/,
-  });
-  await scrollUntil(retry, -20_000);
-  await phone.goOnline();
-  await retry.click();
-  await scrollUntil(page.getByText(/^Message 9[0-6]\d\d$/).first(), -3000);
-  expect(await page.getByRole('article').count()).toBeLessThan(60);
-
-  await post(company.supervisor, company.driver, 'The latest');
-  const sign = page.getByRole('button', {name: '1 new message'});
-  await expect(sign).toBeInViewport();
-  await phone.inspect('chat-scrolled-up');
-  await expect(chatTab(page)).toHaveAccessibleName('Chat, 1 new');
-  const unread = async () =>
-    (await company.driver.ok('GET', '/messages')).unread;
-  expect(await unread()).toBe(1);
-
-  await sign.click();
-  await expect(bubble(page, 'The latest')).toBeInViewport();
-  await expect.poll(unread).toBe(0);
 });

@@ -40,16 +40,22 @@ export class Phone {
   }
 
   /** Nothing on screen says when a draft has been written, so wait for it before a restart. */
-  async untilDrafted(text: string | RegExp) {
-    const readDrafts = async () => {
+  untilDrafted(text: string | RegExp) {
+    return this.untilStored('/draft/', text);
+  }
+
+  async untilStored(partOfKey: string, text: string | RegExp) {
+    const readRows = async (part: string) => {
       const {storage} = window.phone;
       const keys = await storage.getAllKeys();
       const rows = await storage.getMany(
-        keys.filter(key => key.includes('/draft/')),
+        keys.filter(key => key.includes(part)),
       );
       return Object.values(rows).join();
     };
-    await expect.poll(() => this.page.evaluate(readDrafts)).toMatch(text);
+    await expect
+      .poll(() => this.page.evaluate(readRows, partOfKey))
+      .toMatch(text);
   }
 
   async switchOff() {

@@ -1,11 +1,23 @@
 import {expect, type Locator, type Page} from '@playwright/test';
-import {createPhone, type Account} from '../../../server/test/support';
+import {
+  createPhone,
+  type Account,
+  type TestServer,
+} from '../../../server/test/support';
+import type {Company} from './company';
 import {field, press} from './forms';
 
 export const bubble = (page: Page, text: string) =>
   page.getByRole('article').filter({has: page.getByText(text, {exact: true})});
 
 export const chatTab = (page: Page) => page.getByRole('tab', {name: 'Chat'});
+
+export const storedMessages = (server: TestServer, {driver}: Company) =>
+  server.rows(
+    `select body, read_at is not null as read from messages
+     where driver_id = $1 order by position`,
+    [driver.id],
+  );
 
 /** From the board. */
 export const openChat = (within: Page | Locator, fullName: string) =>
