@@ -175,6 +175,21 @@ test('a trip end refuses bad readings, asks about a long trip, and keeps what wa
 
   await phone.restart();
   await press(page, 'End trip');
+  await expect(field(page, 'Note (optional)')).toHaveValue('Detour');
+  await phone.setDisk('full');
+  await endAt('120400');
+  await expect(page.getByText('Not saved')).toBeVisible();
+  await press(page, 'Back');
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  await phone.inspect('trip-end-not-kept');
+  await answerDialog(page, 'Keep editing');
+  await expect(field(page, 'Odometer at the end')).toHaveValue('120400');
+  await press(page, 'Back');
+  await answerDialog(page, 'Discard');
+  await expectState(phone, 'driving');
+
+  await phone.setDisk('working');
+  await press(page, 'End trip');
   await swipe(phone, 'End trip');
   await answerDialog(page, 'Yes, it was');
   await expectState(phone, 'working');
