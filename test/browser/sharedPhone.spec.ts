@@ -23,7 +23,8 @@ test("the next driver's Sync does not speak for records that wait, and their rem
   await phone.inspect('sign-in-records-wait');
 
   await signIn(page, next);
-  await press(page, /^Sync:/);
+  await press(page, 'Settings');
+  await press(page, /^Sync.*Your records are sent/);
   await expect(page.getByText('Someone else’s records wait')).toBeVisible();
   await expect(page.getByText(/Everything is sent|every record/)).toHaveCount(
     0,

@@ -60,7 +60,7 @@ export function SettingsScreen(): ReactElement {
           subtitle={
             status.waiting > 0
               ? t('sync.waiting', {count: status.waiting})
-              : t('sync.allSent')
+              : t('sync.allOwnSent')
           }
           onPress={() => navigation.navigate('Sync')}
         />
