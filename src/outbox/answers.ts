@@ -31,6 +31,7 @@ export type Answer =
   | {verdict: 'refused'; problem: Problem}
   | Setback;
 
+const anyJson = z.unknown();
 const bodySchema = z
   .object({
     id: z.string().nullable(),
@@ -48,7 +49,7 @@ export function undelivered(code: Problem['code']): Setback {
 
 /** Portals and proxies answer with any status, so a status counts only beside our own body. */
 export function readHttpAnswer(id: string, {status, body}: HttpReply): Answer {
-  const answer = readAnswer(id, decode(body, z.unknown()));
+  const answer = readAnswer(id, decode(body, anyJson));
   const believable = {
     acknowledged: status === 200,
     session_ended: status === 401,
