@@ -26,7 +26,7 @@ export class SendWindow {
       const atThisPace = (inFlight * (this.quickestMs + QUEUEING_MS)) / tookMs;
       const grown = this.carried + GROWTH * Math.ceil(this.carried);
       this.carried = Math.min(atThisPace, grown, WIDEST);
-      this.size = Math.ceil(this.carried);
+      this.size = Math.max(1, Math.round(this.carried));
     };
   }
 
