@@ -206,6 +206,13 @@ test('refused records hold up nothing, and can be resent or left with the superv
     {content: expect.stringContaining('rest')},
   ]);
   await phone.inspect('sync-empty');
+
+  await press(page, 'Back');
+  await openTab(page, 'Timeline');
+  await expect(
+    page.getByRole('group').filter({hasText: 'Refused, not counted'}),
+  ).toHaveAccessibleName('Rest');
+  await phone.inspect('timeline-refused');
 });
 
 test('a record that can never be sent stays on the phone through a logout', async ({

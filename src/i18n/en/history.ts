@@ -28,6 +28,7 @@ export const history = {
     notHeld: 'Connect to load it from your company.',
     notSent: 'Not sent yet',
     failed: 'Failed to send',
+    refused: 'Refused, not counted',
     undone: 'Undone',
     notFilledIn: 'Not filled in',
     soFar: '{{duration}} so far',

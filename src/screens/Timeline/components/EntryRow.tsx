@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {IconCircle, LOOKS, Tag, Text} from '../../../components';
 import {useAppSelector, useMe} from '../../../hooks/useStore';
 import {formatDate, formatMoment, formatTime} from '../../../i18n/format';
-import {selectOutboxEntry} from '../../../redux/selectors';
+import {selectOutboxEntry, selectRefusedIds} from '../../../redux/selectors';
 import {space, themedStyles} from '../../../theme';
 import {inKm} from '../../Visits/describeStay';
 import {describeEntry} from '../describeEntry';
@@ -37,6 +37,9 @@ export function EntryRow({
     entry.recordIds
       .map(id => selectOutboxEntry(state, id)?.state)
       .find(Boolean),
+  );
+  const refused = useAppSelector(state =>
+    entry.recordIds.some(id => selectRefusedIds(state).includes(id)),
   );
   const {title, summary, duration, facts} = describeEntry(entry, timezone);
   const ownDate = dateIn(timezone, Date.parse(entry.at));
@@ -86,7 +89,12 @@ export function EntryRow({
           </Text>
         ) : null}
         {Boolean(
-          sendState || struck || skipped || awayM || entry.flags.length,
+          sendState ||
+          refused ||
+          struck ||
+          skipped ||
+          awayM ||
+          entry.flags.length,
         ) && (
           <View style={styles.tags}>
             {undone && (
@@ -116,6 +124,13 @@ export function EntryRow({
                     ? 'history.timeline.failed'
                     : 'history.timeline.notSent',
                 )}
+              />
+            )}
+            {refused && (
+              <Tag
+                icon="alert-circle"
+                tone="amber"
+                label={t('history.timeline.refused')}
               />
             )}
             {entry.flags.map(flag => (
