@@ -26,6 +26,9 @@ export function countCharacters(text: string): number {
 
 /** PostgreSQL holds neither NUL nor half a surrogate pair, and neither is text. */
 export function storableText(text: string): string {
+  if (!/[\0\ud800-\udfff]/.test(text)) {
+    return text;
+  }
   return text
     .replaceAll('\0', '')
     .replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, match =>

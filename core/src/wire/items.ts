@@ -45,12 +45,7 @@ const ofAnyKind = z.discriminatedUnion('kind', [
 /** One thing that a user recorded, as the phone stores it and the server keeps it. */
 export const itemSchema = ofAnyKind
   .refine(item => isShallow(item), {error: 'Nested too deeply', abort: true})
-  .overwrite(item => {
-    const own = Object.entries(item).filter(
-      ([name]) => !DELIVERY_FIELDS.includes(name),
-    );
-    return storableJson(Object.fromEntries(own)) as typeof item;
-  });
+  .overwrite(item => storableJson(item, DELIVERY_FIELDS) as typeof item);
 
 export type Item = z.infer<typeof itemSchema>;
 export type ItemKind = Item['kind'];

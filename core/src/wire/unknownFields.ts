@@ -21,8 +21,8 @@ export function isShallow(
   );
 }
 
-/** The same JSON, with every text and every name in it made storable. */
-export function storableJson(value: unknown): unknown {
+/** The same JSON, with every text and every name in it made storable. `leftOut` names fields of its top level. */
+export function storableJson(value: unknown, leftOut: string[] = []): unknown {
   if (typeof value === 'string') {
     return storableText(value);
   }
@@ -30,15 +30,15 @@ export function storableJson(value: unknown): unknown {
     return value;
   }
   if (Array.isArray(value)) {
-    return value.map(storableJson);
+    return value.map(inner => storableJson(inner));
   }
-  return Object.fromEntries(
-    Object.entries(value)
-      .filter(([name]) => name !== '__proto__')
+  const storable: Record<string, unknown> = {};
+  for (const [name, inner] of Object.entries(value)) {
+    if (name !== '__proto__' && !leftOut.includes(name)) {
       // With its NUL merely dropped, an unchecked field could take a known one's name.
-      .map(([name, inner]) => [
-        storableText(name.replaceAll('\0', '\ufffd')),
-        storableJson(inner),
-      ]),
-  );
+      const storableName = storableText(name.replaceAll('\0', '\ufffd'));
+      storable[storableName] = storableJson(inner);
+    }
+  }
+  return storable;
 }
