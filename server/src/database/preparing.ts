@@ -1,5 +1,6 @@
 import type {PostgresPool, PostgresPoolClient} from 'kysely';
 import type pg from 'pg';
+import {pipelining} from './pipelining';
 
 /** Statements with more come from lists, whose every length would be a statement of its own. */
 const MOST_PARAMETERS = 40;
@@ -22,8 +23,9 @@ export function preparing(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
+      const send = pipelining(client);
       const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({name: nameOf(text, values), text, values});
+        send({name: nameOf(text, values), text, values});
       return {query, release: client.release} as PostgresPoolClient;
     },
     end: () => pool.end(),
