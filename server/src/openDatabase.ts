@@ -12,7 +12,7 @@ export async function openDatabase(
   const upgrading = new Database(url, 1, NO_TIME_LIMITS);
   try {
     await migrate(upgrading);
-    await rebuildPending(upgrading, Date.now());
+    await rebuildPending(upgrading);
   } finally {
     await upgrading.destroy();
   }

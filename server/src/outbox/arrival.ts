@@ -10,14 +10,14 @@ export interface Turn {
   userId: string;
   companyId: string;
   now: number;
-  /** The item was acknowledged once, and the database has lost it. */
-  refill?: boolean | null;
   afterCommit(tell: (announce: Announcer) => void): void;
 }
 
 /** The turn in which an item is stored. */
 export interface Arrival extends Turn {
   caller: Caller;
+  /** The item was acknowledged once, and the database has lost it. */
+  refill?: boolean | null;
 }
 
 /** Where a journey stands after its last record in the order made. All null before its first. */
@@ -41,6 +41,25 @@ export interface Verdict<Judged extends Item = Item> {
   item?: Judged;
   /** The vehicle that a `start_day` means. */
   vehicleId?: string;
+}
+
+/** Does the work in one transaction, in the user's turn. Nobody hears of it before it is committed. */
+export async function commitInTurn<Result>(
+  {db, now, announce}: {db: Queries; now(): number; announce?: Announcer},
+  user: Pick<Turn, 'userId' | 'companyId'>,
+  work: (turn: Turn) => Promise<Result>,
+): Promise<Result> {
+  const announcements: ((announce: Announcer) => void)[] = [];
+  const afterCommit: Turn['afterCommit'] = tell => announcements.push(tell);
+  const result = await db.transaction().execute(async tx => {
+    const turn = {tx, ...user, now: now(), afterCommit};
+    await takeTurn(turn);
+    return work(turn);
+  });
+  if (announce) {
+    announcements.forEach(tell => tell(announce));
+  }
+  return result;
 }
 
 /** Waits for the user's other transactions, on any instance, and holds off further ones. */

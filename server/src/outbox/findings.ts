@@ -5,7 +5,7 @@ import {
   type Progress,
   type ReplayStep,
 } from '@dayhaul/core';
-import type {Arrival, Finding, Turn} from './arrival';
+import type {Arrival, Finding} from './arrival';
 import type {SoundDelivery} from './delivery';
 
 const FLAGS_OF_CONTENT: Flag[] = [
@@ -15,7 +15,10 @@ const FLAGS_OF_CONTENT: Flag[] = [
 ];
 
 /** A refill brings back the flags that its content had. Any other would only tell of the restore. */
-export function worthRaising({refill}: Turn, findings: Finding[]): Finding[] {
+export function worthRaising(
+  {refill}: Arrival,
+  findings: Finding[],
+): Finding[] {
   return findings.filter(
     ({flag}) => !refill || FLAGS_OF_CONTENT.includes(flag),
   );

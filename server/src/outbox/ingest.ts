@@ -1,7 +1,7 @@
 import {extendProgress, isWorkRecord, type StoredReply} from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import pLimit from 'p-limit';
-import {identify, type Caller} from '../accounts/sessions';
+import {identify} from '../accounts/sessions';
 import {allow, tokenOf} from '../http/access';
 import {ApiError, predecessorMissing, unavailable} from '../http/errors';
 import {
@@ -9,14 +9,13 @@ import {
   type LedgerEntry,
   type StoredRecord,
 } from '../journal/records';
-import type {Announcer} from '../live/announcer';
 import {awaitPhotos} from '../photos/recordPhotos';
 import {reviewAdjustmentsAround} from '../reviews/adjustments';
 import {requestReviews} from '../reviews/flagged';
 import {withdrawOpenDay} from '../reviews/openDays';
 import type {Services} from '../services';
 import {Turns} from '../turns';
-import {takeTurn, type Arrival, type StoredJourney} from './arrival';
+import {commitInTurn, type Arrival, type StoredJourney} from './arrival';
 import {fromHttp, unreadable, type Delivery} from './delivery';
 import {judgeSender, worthRaising} from './findings';
 import {HeldCalls} from './heldCalls';
@@ -65,15 +64,17 @@ export function createIngest(services: Services): Ingest {
     const giveUpAt = performance.now() + GIVE_UP_MS;
     const caller = await identify(services, token);
     await services.limits.itemsPerUser.spend(caller.id);
-    if (delivery.after) {
-      await held.waitFor(caller.id, delivery.after);
+    const {after, refill} = delivery;
+    if (after) {
+      await held.waitFor(caller.id, after);
     }
+    const user = {userId: caller.id, companyId: caller.companyId};
     // A user's calls queue here, so that only one of them takes up a connection.
     const entry = await turns.take(caller.id, () =>
       withinShare(async () =>
         performance.now() < giveUpAt
-          ? inTurn(services, caller, arrival =>
-              store(services, delivery, {...arrival, refill: delivery.refill}),
+          ? commitInTurn(services, user, turn =>
+              store(services, delivery, {...turn, caller, refill}),
             )
           : unavailable(),
       ),
@@ -93,30 +94,7 @@ export function createIngest(services: Services): Ingest {
   };
 }
 
-/** One transaction in the caller's turn. Nobody hears of it before it is committed. */
-export async function inTurn<Result>(
-  {db, announce, now}: Services,
-  caller: Caller,
-  work: (arrival: Arrival) => Promise<Result>,
-): Promise<Result> {
-  const announcements: ((announce: Announcer) => void)[] = [];
-  const result = await db.transaction().execute(async tx => {
-    const arrival: Arrival = {
-      tx,
-      caller,
-      userId: caller.id,
-      companyId: caller.companyId,
-      now: now(),
-      afterCommit: tell => announcements.push(tell),
-    };
-    await takeTurn(arrival);
-    return work(arrival);
-  });
-  announcements.forEach(tell => tell(announce));
-  return result;
-}
-
-/** In the user's turn: looks in the ledger, judges the item and writes it. */
+/** The whole transaction: looks in the ledger, judges the item and writes it. Returning commits, and throwing rolls back. */
 async function store(
   services: Services,
   delivery: Delivery,

@@ -2,7 +2,7 @@ import {replayJourney, type Journey} from '@dayhaul/core';
 import type {Queries} from '../database/open';
 import {allFlags, readJourney} from '../journal/records';
 import {redateReviews} from '../reviews/flagged';
-import {takeTurn, type Turn} from './arrival';
+import {commitInTurn, type Turn} from './arrival';
 import {saveHours} from './hours';
 import {saveFlags, saveJourney} from './journeys';
 import {kindOf} from './kinds';
@@ -20,18 +20,16 @@ const DERIVED_TABLES = [
  * after the last migration, so today's rules never meet an older release's tables.
  * Each driver is a transaction, and a start that is cut short goes on where it stopped.
  */
-export async function rebuildPending(db: Queries, now: number): Promise<void> {
+export async function rebuildPending(db: Queries): Promise<void> {
   const drivers = await db
     .selectFrom('pendingRebuilds')
     .innerJoin('users', 'id', 'userId')
     .select(['userId', 'companyId'])
     .execute();
   for (const driver of drivers) {
-    await db.transaction().execute(async tx => {
-      const turn = {tx, ...driver, now, afterCommit: () => {}};
-      await takeTurn(turn);
+    await commitInTurn({db, now: Date.now}, driver, async turn => {
       // An instance that starts beside this one may have been first.
-      const {numDeletedRows} = await tx
+      const {numDeletedRows} = await turn.tx
         .deleteFrom('pendingRebuilds')
         .where('userId', '=', driver.userId)
         .executeTakeFirstOrThrow();

@@ -1,8 +1,7 @@
 import {lostPhotoSchema} from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import {allow, idOf} from '../http/access';
-import type {Turn} from '../outbox/arrival';
-import {inTurn} from '../outbox/ingest';
+import {commitInTurn, type Turn} from '../outbox/arrival';
 import {findInLedger, flagItem} from '../outbox/ledger';
 import type {Services} from '../services';
 
@@ -13,7 +12,8 @@ export function lostPhotoRoute(app: FastifyInstance, services: Services): void {
     const id = idOf(request);
     const {recordId} = lostPhotoSchema.parse(body);
     await services.limits.callsPerUser.spend(caller.id);
-    const lost = await inTurn(services, caller, turn =>
+    const user = {userId: caller.id, companyId: caller.companyId};
+    const lost = await commitInTurn(services, user, turn =>
       markLost(turn, id, recordId),
     );
     return {id, lost};

@@ -15,7 +15,7 @@ import {
   readDates,
   readHoursContext,
 } from '../journal/records';
-import {takeTurn, type Turn} from '../outbox/arrival';
+import {commitInTurn, type Turn} from '../outbox/arrival';
 import type {Services} from '../services';
 
 /**
@@ -75,9 +75,10 @@ export async function reviewAdjustmentsAround(
 
 /** A day that is left open stops counting with no record to say so. */
 export async function reviewAdjustmentsLeftOpen(
-  {db, announce, now}: Services,
+  services: Services,
   {companyId, userId}: Partial<Pick<Turn, 'companyId' | 'userId'>>,
 ): Promise<void> {
+  const {db, now} = services;
   const candidates = await db
     .selectFrom('journeys')
     .innerJoin('users', 'users.id', 'driverId')
@@ -96,20 +97,9 @@ export async function reviewAdjustmentsLeftOpen(
     .execute();
   const leftOpen = candidates.filter(day => isLeftOpen(day.progress, now()));
   for (const {timezone, progress, ...driver} of leftOpen) {
-    let changed = false;
-    await db.transaction().execute(async tx => {
-      const turn = {
-        tx,
-        ...driver,
-        now: now(),
-        afterCommit: () => (changed = true),
-      };
-      await takeTurn(turn);
-      await reviewAdjustments(turn, [dateIn(timezone, progress.startedAt)]);
-    });
-    if (changed) {
-      announce.reviewsChanged(driver.companyId, driver.userId);
-    }
+    await commitInTurn(services, driver, turn =>
+      reviewAdjustments(turn, [dateIn(timezone, progress.startedAt)]),
+    );
   }
 }
 
