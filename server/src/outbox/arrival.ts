@@ -41,6 +41,8 @@ export interface Verdict<Judged extends Item = Item> {
   item?: Judged;
   /** The vehicle that a `start_day` means. */
   vehicleId?: string;
+  /** The truck's reading before a `trip_end`, kept for its undo. */
+  replacedReading?: object;
 }
 
 /** Does the work in one transaction, in the user's turn. Nobody hears of it before it is committed. */

@@ -117,7 +117,7 @@ async function store(
   }
 
   const kind = kindOf(delivery.item);
-  const verdict = (await kind.judge?.(arrival, delivery.item, journey)) ?? {};
+  const verdict = (await kind.receive?.(arrival, delivery.item, journey)) ?? {};
   if (verdict.refusal) {
     return refuse(services, arrival, delivery, verdict.refusal);
   }
@@ -128,7 +128,6 @@ async function store(
   ]);
 
   let entry = await addToLedger(arrival, item, verdict);
-  await kind.apply?.(arrival, item, journey);
   if (isWorkRecord(item)) {
     entry = await addToJourney(arrival, {...entry, item}, journey);
   }

@@ -1,5 +1,5 @@
 import {isWorkRecord, toInstant, type Item} from '@dayhaul/core';
-import type {SqlBool} from 'kysely';
+import {sql, type SqlBool} from 'kysely';
 import {ENTRY, type LedgerEntry} from '../journal/records';
 import {requestReviews} from '../reviews/flagged';
 import type {Finding, StoredJourney, Turn, Verdict} from './arrival';
@@ -48,7 +48,7 @@ export function findInLedger(
 export async function addToLedger(
   {tx, userId, now}: Turn,
   item: Item,
-  {findings = [], vehicleId}: Verdict,
+  {findings = [], vehicleId, replacedReading}: Verdict,
 ): Promise<LedgerEntry> {
   const entry = {
     item,
@@ -73,6 +73,7 @@ export async function addToLedger(
       seq: item.seq,
       journeyId: journeyOf(item),
       item: JSON.stringify(item),
+      replacedReading: replacedReading && sql`${replacedReading}::jsonb`,
     })
     .execute();
   return entry;

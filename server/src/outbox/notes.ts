@@ -23,7 +23,8 @@ export async function isNoteErased(
   return deletion !== undefined;
 }
 
-export async function judgeNoteDeletion(
+/** Erases a deleted note from every copy that the server holds, and gives what is amiss with the deletion. */
+export async function eraseNote(
   turn: Turn,
   event: ItemOf<'event'>,
 ): Promise<Finding[]> {
@@ -31,40 +32,27 @@ export async function judgeNoteDeletion(
   if (type !== 'note_deleted' || !eventId) {
     return [];
   }
-  const noted = await findInLedger(turn, eventId);
-  if (noted?.item.kind !== 'event') {
-    return [{flag: 'unknown_reference'}];
-  }
-  const inTime = canTakeBack(readingOf(noted.item), readingOf(event));
-  return inTime ? [] : [{flag: 'out_of_sequence'}];
-}
-
-/** Erases a deleted note from every copy that the server holds. */
-export async function eraseNote(
-  turn: Turn,
-  event: ItemOf<'event'>,
-): Promise<void> {
-  const {type, eventId} = event.payload;
-  if (type !== 'note_deleted' || !eventId) {
-    return;
-  }
   const {tx, userId, companyId} = turn;
+  turn.afterCommit(announce => announce.reviewsChanged(companyId, userId));
   const noted = await findInLedger(turn, eventId);
   if (noted?.item.kind !== 'event') {
     await eraseFromRefusal(turn, eventId);
-  } else if (canTakeBack(readingOf(noted.item), readingOf(event))) {
-    await tx
-      .updateTable('ledger')
-      .set({item: JSON.stringify(withoutNote(noted.item))})
-      .where(eb => eb.and({userId, id: eventId}))
-      .execute();
-    await tx
-      .updateTable('journeyEvents')
-      .set({note: null})
-      .where(eb => eb.and({driverId: userId, id: eventId}))
-      .execute();
+    return [{flag: 'unknown_reference'}];
   }
-  turn.afterCommit(announce => announce.reviewsChanged(companyId, userId));
+  if (!canTakeBack(readingOf(noted.item), readingOf(event))) {
+    return [{flag: 'out_of_sequence'}];
+  }
+  await tx
+    .updateTable('ledger')
+    .set({item: JSON.stringify(withoutNote(noted.item))})
+    .where(eb => eb.and({userId, id: eventId}))
+    .execute();
+  await tx
+    .updateTable('journeyEvents')
+    .set({note: null})
+    .where(eb => eb.and({driverId: userId, id: eventId}))
+    .execute();
+  return [];
 }
 
 async function eraseFromRefusal(

@@ -3,7 +3,7 @@ import type {Kind} from './kind';
 import {judgeReference} from './reference';
 
 export const checklist: Kind<ItemOf<'checklist'>> = {
-  judge: (arrival, {payload}) =>
+  receive: (arrival, {payload}) =>
     judgeReference(arrival, 'checklistTemplates', payload.templateId),
 
   async derive({tx, userId}, record) {

@@ -1,22 +1,23 @@
 import {advance, toInstant, withoutNote, type ItemOf} from '@dayhaul/core';
 import type {Turn} from '../arrival';
-import {eraseNote, isNoteErased, judgeNoteDeletion} from '../notes';
+import {eraseNote, isNoteErased} from '../notes';
 import {judgeBind, judgeOverlap, judgeStartReading} from './eventFindings';
 import type {Kind} from './kind';
 
 export const event: Kind<ItemOf<'event'>> = {
-  async judge(arrival, record, journey) {
+  async receive(arrival, record, journey) {
     // Not its stamp, if the clock was changed.
     const at = toInstant(advance(journey.progress, record).at);
     const payload = {...record.payload, at};
     const {vehicleId, findings = []} = await judgeBind(arrival, payload);
+    const ofNoteDeletion = await eraseNote(arrival, record);
     const erased = payload.note && (await isNoteErased(arrival, record.id));
     return {
       item: erased ? withoutNote(record) : record,
       vehicleId,
       findings: [
         ...findings,
-        ...(await judgeNoteDeletion(arrival, record)),
+        ...ofNoteDeletion,
         ...(await judgeOverlap(arrival, payload, journey)),
         ...(await judgeStartReading(arrival, payload, journey)),
       ],
@@ -27,8 +28,6 @@ export const event: Kind<ItemOf<'event'>> = {
     await saveEvent(turn, record);
     await openTrip(turn, record);
   },
-
-  apply: eraseNote,
 
   /** An undone event keeps its row, but opens no trip. */
   undo: saveEvent,

@@ -3,16 +3,17 @@ import type {Arrival, StoredJourney, Turn, Verdict} from '../arrival';
 
 /** What is particular to one kind of item. `journey` is its journey as it stood before. */
 export interface Kind<Own extends Item> {
-  /** Only reads. What a driver did has already happened, so it is flagged and never refused. */
-  judge?(
+  /**
+   * Judges a new item, and does what must happen only once. A refusal is committed, so it comes
+   * before any write. What a driver did has already happened, so it is flagged and never refused.
+   */
+  receive?(
     arrival: Arrival,
     item: Own,
     journey: StoredJourney,
   ): Promise<Verdict<Own>>;
   /** Writes the rows that follow from the item alone. A rebuild calls it again. */
   derive?(turn: Turn, item: Own): Promise<void>;
-  /** Does what must happen once, when the item arrives. */
-  apply?(arrival: Arrival, item: Own, journey: StoredJourney): Promise<void>;
-  /** Takes back what `apply` did. A rebuild calls it again, in place of `derive`. */
+  /** Takes back what `receive` did. A rebuild calls it again, in place of `derive`. */
   undo?(turn: Turn, item: Own): Promise<void>;
 }

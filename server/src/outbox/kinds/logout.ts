@@ -3,8 +3,9 @@ import {signPhoneOut} from '../../check/phones';
 import type {Kind} from './kind';
 
 export const logout: Kind<ItemOf<'logout'>> = {
-  async apply({tx, caller: {tokenHash}, afterCommit}) {
+  async receive({tx, caller: {tokenHash}, afterCommit}) {
     await signPhoneOut(tx, tokenHash);
     afterCommit(announce => announce.sessionsEnded([tokenHash]));
+    return {};
   },
 };

@@ -5,8 +5,8 @@ import {takeTurn, type Arrival} from '../arrival';
 import type {Kind} from './kind';
 
 export const message: Kind<ItemOf<'message'>> = {
-  async judge(arrival, {createdAt, payload}) {
-    const {caller, refill} = arrival;
+  async receive(arrival, {id, createdAt, payload}) {
+    const {tx, caller, companyId, now, refill, afterCommit} = arrival;
     const writtenWhileActive =
       Date.parse(createdAt) < Date.parse(caller.deactivatedAt ?? '');
     if (!caller.active && !(refill && writtenWhileActive)) {
@@ -15,11 +15,7 @@ export const message: Kind<ItemOf<'message'>> = {
     if (!(await mayWriteTo(arrival, payload.driverId))) {
       return {refusal: forbidden('You cannot write in this chat.')};
     }
-    return {};
-  },
 
-  async apply(arrival, {id, createdAt, payload}) {
-    const {tx, caller, companyId, now, afterCommit} = arrival;
     const adjustment = caller.role === 'supervisor' ? payload.adjustment : null;
     const driversTurn = {...arrival, userId: payload.driverId};
     if (adjustment) {
@@ -51,6 +47,7 @@ export const message: Kind<ItemOf<'message'>> = {
         senderName: caller.fullName,
       }),
     );
+    return {};
   },
 };
 

@@ -2,6 +2,32 @@ import {advance, toInstant, type ItemOf} from '@dayhaul/core';
 import type {Kind} from './kind';
 
 export const tripEnd: Kind<ItemOf<'trip_end'>> = {
+  /** Gives the truck its new reading, unless it has a later one. */
+  async receive({tx, companyId, now}, record, {progress, vehicleId}) {
+    if (!vehicleId) {
+      return {};
+    }
+    // A clock set ahead must not make one reading outrank all that follow.
+    const odometerAt = toInstant(Math.min(advance(progress, record).at, now));
+    const truck = {companyId, id: vehicleId};
+    const replaced = await tx
+      .selectFrom('vehicles')
+      .select(['id', 'startOdometer', 'odometerAt'])
+      .where(eb => eb.and(truck))
+      .where('odometerAt', '<=', odometerAt)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!replaced) {
+      return {};
+    }
+    await tx
+      .updateTable('vehicles')
+      .set({startOdometer: record.payload.endOdometer, odometerAt})
+      .where(eb => eb.and(truck))
+      .execute();
+    return {replacedReading: {...replaced, replacedAt: odometerAt}};
+  },
+
   /** Closes the trip, whose start may be missing. The first end stands. */
   async derive({tx, userId}, {payload}) {
     const end = {
@@ -27,41 +53,7 @@ export const tripEnd: Kind<ItemOf<'trip_end'>> = {
       .execute();
   },
 
-  /** Gives the truck its new reading, unless it has a later one. */
-  async apply({tx, userId, companyId, now}, record, {progress, vehicleId}) {
-    if (!vehicleId) {
-      return;
-    }
-    // A clock set ahead must not make one reading outrank all that follow.
-    const odometerAt = toInstant(Math.min(advance(progress, record).at, now));
-    const truck = {companyId, id: vehicleId};
-    const replaced = await tx
-      .selectFrom('vehicles')
-      .select(['id', 'startOdometer', 'odometerAt'])
-      .where(eb => eb.and(truck))
-      .where('odometerAt', '<=', odometerAt)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    if (replaced) {
-      await tx
-        .updateTable('vehicles')
-        .set({startOdometer: record.payload.endOdometer, odometerAt})
-        .where(eb => eb.and(truck))
-        .execute();
-      await tx
-        .updateTable('ledger')
-        .set({
-          replacedReading: JSON.stringify({
-            ...replaced,
-            replacedAt: odometerAt,
-          }),
-        })
-        .where(eb => eb.and({userId, id: record.id}))
-        .execute();
-    }
-  },
-
-  /** Gives the truck its reading back, unless it has had another since. */
+  /** After the driver's Undo: gives the truck its reading back, unless it has had another since. */
   async undo({tx, userId, companyId}, record) {
     const own = {userId, id: record.id};
     const {replacedReading} = await tx

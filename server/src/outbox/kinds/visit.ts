@@ -3,7 +3,7 @@ import type {Kind} from './kind';
 import {judgeReference} from './reference';
 
 export const visit: Kind<ItemOf<'visit'>> = {
-  judge: (arrival, {payload}) =>
+  receive: (arrival, {payload}) =>
     judgeReference(arrival, 'sites', payload.siteId),
 
   /** A visit takes its two halves in either order, and the first of each stands. */
