@@ -9,36 +9,29 @@ import {
 import {readDates, readHoursContext} from '../journal/records';
 import type {Finding, Turn} from './arrival';
 
-/** Worked minutes gained or lost, by journey id. */
-type HoursChanges = Map<string, number>;
-
-/** Stores the hours of an ended journey, and of all on its dates, since they share a standard and may overlap. */
+/**
+ * Stores the hours of an ended journey, and of all on its dates, since they share a standard and may overlap.
+ * Hours may have been paid once a day has ended, so a change to those is a finding.
+ */
 export async function saveHours(
   turn: Turn,
-  {startedAt, endedAt}: Progress,
-): Promise<HoursChanges> {
-  const changes: HoursChanges = new Map();
+  {journeyId, startedAt, endedAt}: Progress,
+  before: Progress | null = null,
+): Promise<Finding[]> {
   if (endedAt === null) {
-    return changes;
+    return [];
   }
-  for (const share of await sharesAround(turn, startedAt, endedAt)) {
-    changes.set(share.journeyId, await saveShare(turn, share));
-  }
-  return changes;
-}
-
-/** Hours may have been paid once a day has ended. The record that ends it changes none of its own. */
-export function judgeChanges(
-  changes: HoursChanges,
-  journeyId: string,
-  before: Progress | null,
-): Finding[] {
   const hadEnded = typeof before?.endedAt === 'number';
-  const minutes = [...changes]
-    .filter(([id, change]) => change !== 0 && (id !== journeyId || hadEnded))
-    .map(([, change]) => change);
-  return minutes.length > 0
-    ? [{flag: 'hours_changed', amount: minutes.reduce((a, b) => a + b)}]
+  const changes: number[] = [];
+  for (const share of await sharesAround(turn, startedAt, endedAt)) {
+    const change = await saveShare(turn, share);
+    // The record that ends a day changes none of its own.
+    if (change !== 0 && (share.journeyId !== journeyId || hadEnded)) {
+      changes.push(change);
+    }
+  }
+  return changes.length > 0
+    ? [{flag: 'hours_changed', amount: changes.reduce((a, b) => a + b)}]
     : [];
 }
 

@@ -19,7 +19,7 @@ import {commitInTurn, type Arrival, type StoredJourney} from './arrival';
 import {fromHttp, unreadable, type Delivery} from './delivery';
 import {judgeSender, worthRaising} from './findings';
 import {HeldCalls} from './heldCalls';
-import {judgeChanges, saveHours} from './hours';
+import {saveHours} from './hours';
 import {saveFlags, saveJourney} from './journeys';
 import {kindOf} from './kinds';
 import {addToLedger, findInLedger, flagItem, lookUp} from './ledger';
@@ -175,9 +175,8 @@ async function addToJourney(
   if (!step) {
     await deriveAgain(arrival, journey);
   }
-  const changes = await saveHours(arrival, journey);
+  const findings = await saveHours(arrival, journey, before);
   await withdrawOpenDay(arrival, before, journey);
   await reviewAdjustmentsAround(arrival, journey, before ?? journey);
-  const findings = judgeChanges(changes, journey.journeyId, before);
   return flagItem(arrival, record.id, worthRaising(arrival, findings));
 }
