@@ -11,7 +11,7 @@ import {
 } from '../journal/records';
 import {awaitPhotos} from '../photos/recordPhotos';
 import {reviewAdjustmentsAround} from '../reviews/adjustments';
-import {requestReviews} from '../reviews/flagged';
+import {requestReviews, withdrawReview} from '../reviews/flagged';
 import {withdrawOpenDay} from '../reviews/openDays';
 import type {Services} from '../services';
 import {Turns} from '../turns';
@@ -24,7 +24,7 @@ import {saveFlags, saveJourney} from './journeys';
 import {kindOf} from './kinds';
 import {addToLedger, findInLedger, flagItem, lookUp} from './ledger';
 import {deriveAgain, replayFromLedger} from './rebuild';
-import {refuse, withdrawRefusal} from './refusals';
+import {refuse} from './refusals';
 import {takeBodiesAsText} from './textBodies';
 
 /** A call that has waited this long is shed: its phone is about to give up. */
@@ -133,7 +133,8 @@ async function store(
   }
   await requestReviews(arrival, item, verdict.findings);
   if (wasRefused) {
-    await withdrawRefusal(arrival, item.id);
+    // An item that is stored after all needs no copy.
+    await withdrawReview(arrival, item.id, {outcome: 'refused'});
   }
   if (arrival.refill) {
     services.log.warn(

@@ -1,6 +1,6 @@
 import {toInstant, type Progress, type ReplayStep} from '@dayhaul/core';
 import {allFlags, type Flags} from '../journal/records';
-import {requestReviews, withdrawReviews} from '../reviews/flagged';
+import {requestReviews, withdrawReview} from '../reviews/flagged';
 import type {Turn} from './arrival';
 import {findingsOf} from './findings';
 
@@ -51,6 +51,8 @@ export async function saveFlags(
     .execute();
   const standing = allFlags({...stored, replayFlags});
   const cleared = stored.replayFlags.filter(flag => !standing.includes(flag));
-  await withdrawReviews(turn, record.id, cleared);
+  for (const cause of cleared) {
+    await withdrawReview(turn, record.id, {cause});
+  }
   await requestReviews(turn, record, findingsOf(step, before));
 }

@@ -71,15 +71,3 @@ async function keepCopy(
     .execute();
   afterCommit(announce => announce.reviewsChanged(companyId, userId));
 }
-
-/** An item that is stored after all needs no copy. */
-export async function withdrawRefusal(
-  {tx, userId, companyId, afterCommit}: Turn,
-  itemId: string,
-): Promise<void> {
-  await tx
-    .deleteFrom('reviews')
-    .where(eb => eb.and({itemId, userId, outcome: 'refused'}))
-    .execute();
-  afterCommit(announce => announce.reviewsChanged(companyId, userId));
-}

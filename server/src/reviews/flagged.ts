@@ -39,18 +39,14 @@ export async function requestReviews(
   afterCommit(announce => announce.reviewsChanged(companyId, userId));
 }
 
-export async function withdrawReviews(
+export async function withdrawReview(
   {tx, userId, companyId, afterCommit}: Turn,
   itemId: string,
-  flags: Flag[],
+  which: {cause: Flag} | {outcome: 'refused'},
 ): Promise<void> {
-  if (flags.length === 0) {
-    return;
-  }
   await tx
     .deleteFrom('reviews')
-    .where(eb => eb.and({itemId, userId}))
-    .where('cause', 'in', flags)
+    .where(eb => eb.and({itemId, userId, ...which}))
     .execute();
   afterCommit(announce => announce.reviewsChanged(companyId, userId));
 }
