@@ -5,9 +5,9 @@ import {
   LIMITS,
   type Item,
 } from '@dayhaul/core';
-import {z, ZodError} from 'zod';
+import {z} from 'zod';
 import {tooLarge, type ApiError} from '../http/errors';
-import {damaged, malformed} from './reasons';
+import {malformed} from './reasons';
 
 interface Sent {
   /** The id exactly as it came, to echo. */
@@ -46,8 +46,7 @@ export function fromHttp(text: string): Delivery {
     const after = attempt.after === item.id ? null : attempt.after;
     return {...idsOf(sent), text, item, ...attempt, after};
   } catch (error) {
-    const problem = error instanceof ZodError ? malformed(error) : damaged();
-    return {...idsOf(sent), text, problem};
+    return {...idsOf(sent), text, problem: malformed(error)};
   }
 }
 

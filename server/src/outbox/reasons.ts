@@ -1,5 +1,5 @@
 import {LIMITS} from '@dayhaul/core';
-import type {ZodError} from 'zod';
+import {ZodError} from 'zod';
 import {ApiError, invalid} from '../http/errors';
 
 /** In a driver's words, by the field at fault. The first that fits is given. */
@@ -26,25 +26,18 @@ const REASONS: [fields: PropertyKey[], reason: string][] = [
   [['lat', 'lng'], 'The phone’s position could not be read.'],
   [['journeyId'], 'The record does not say which workday it belongs to.'],
 ];
+const DAMAGED = 'Part of the record is missing or damaged.';
 
-export function damaged(fields?: Record<string, string>): ApiError {
-  return new ApiError(
-    400,
-    'invalid',
-    'Part of the record is missing or damaged.',
-    fields,
-  );
-}
-
-/** The message is for the driver, and `fields` for whoever wrote the client. */
-export function malformed(error: ZodError): ApiError {
+/** For what is not JSON, or not an item. The message is for the driver, and `fields` for whoever wrote the client. */
+export function malformed(error: unknown): ApiError {
+  if (!(error instanceof ZodError)) {
+    return new ApiError(400, 'invalid', DAMAGED);
+  }
   const {fields} = invalid(error).body;
   const atFault = error.issues.map(({path}) =>
     path[0] === 'payload' ? path[1] : path[0],
   );
-  const [, reason] =
+  const [, reason = DAMAGED] =
     REASONS.find(([names]) => names.some(name => atFault.includes(name))) ?? [];
-  return reason
-    ? new ApiError(400, 'invalid', reason, fields)
-    : damaged(fields);
+  return new ApiError(400, 'invalid', reason, fields);
 }
