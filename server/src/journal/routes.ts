@@ -29,18 +29,14 @@ import {
 } from './records';
 
 export function journalRoutes(app: FastifyInstance, services: Services): void {
-  const {db} = services;
+  const {db, now} = services;
   const member = allow('member');
 
   app.get('/timeline', member, async (request): Promise<TimelineReply> => {
     const {caller} = request;
     const query = timelineQuery.parse(queryOf(request));
     const driverId = await driverInReach(db, caller, query.driverId);
-    const context = await readHoursContext(
-      db,
-      caller.companyId,
-      services.now(),
-    );
+    const context = await readHoursContext(db, caller.companyId, now());
     const {timezone} = context;
     const today = dateIn(timezone, context.now);
     const {date = today, type, held = []} = query;
@@ -97,11 +93,7 @@ export function journalRoutes(app: FastifyInstance, services: Services): void {
     const {caller} = request;
     const {range, date, held, ...query} = summaryQuery.parse(queryOf(request));
     const driverId = await driverInReach(db, caller, query.driverId);
-    const context = await readHoursContext(
-      db,
-      caller.companyId,
-      services.now(),
-    );
+    const context = await readHoursContext(db, caller.companyId, now());
     const dates = datesOfPeriod(
       range,
       date ?? dateIn(context.timezone, context.now),

@@ -4,6 +4,7 @@ import {allow, idOf} from '../http/access';
 import {commitInTurn, type Turn} from '../outbox/arrival';
 import {findInLedger, flagItem} from '../outbox/ledger';
 import type {Services} from '../services';
+import {isStored} from './parts';
 
 /** A phone says that a photo will never come. If it is here after all, that changes nothing. */
 export function lostPhotoRoute(app: FastifyInstance, services: Services): void {
@@ -26,12 +27,7 @@ async function markLost(
   recordId: string,
 ): Promise<boolean> {
   const {tx, userId: ownerId} = turn;
-  const held = await tx
-    .selectFrom('photos')
-    .select('id')
-    .where(eb => eb.and({id: photoId, ownerId}))
-    .executeTakeFirst();
-  if (held) {
+  if (await isStored(tx, {ownerId, photoId})) {
     return false;
   }
   await tx

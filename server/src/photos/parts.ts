@@ -76,7 +76,7 @@ export async function assemble(
 
 export async function isStored(
   db: Queries,
-  {ownerId, photoId}: Upload,
+  {ownerId, photoId}: Omit<Upload, 'uploadKey'>,
 ): Promise<boolean> {
   const photo = await db
     .selectFrom('photos')
