@@ -9,7 +9,7 @@ import {
   type LedgerEntry,
   type StoredRecord,
 } from '../journal/records';
-import {awaitPhotos} from '../photos/recordPhotos';
+import {noteNamedPhotos} from '../photos/recordPhotos';
 import {reviewAdjustmentsAround} from '../reviews/adjustments';
 import {requestReviews, withdrawReview} from '../reviews/flagged';
 import {withdrawOpenDay} from '../reviews/openDays';
@@ -111,7 +111,7 @@ async function store(
   if (delivery.after && !hasPredecessor) {
     return predecessorMissing();
   }
-  await awaitPhotos(arrival, delivery.content);
+  await noteNamedPhotos(arrival, delivery.content);
   if (!delivery.item) {
     return refuse(services, arrival, delivery, delivery.problem);
   }

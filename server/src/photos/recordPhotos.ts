@@ -35,7 +35,7 @@ const namingItem = z.object({
 });
 
 /** Notes which photos an item names, so that a check can tell which have not come. */
-export async function awaitPhotos(
+export async function noteNamedPhotos(
   {tx, userId, now}: Turn,
   sent: unknown,
 ): Promise<void> {
