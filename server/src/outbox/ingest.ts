@@ -69,7 +69,7 @@ export function createIngest(services: Services): Ingest {
       await held.waitFor(caller.id, after);
     }
     const user = {userId: caller.id, companyId: caller.companyId};
-    // A user's calls queue here, so that only one of them takes up a connection.
+    // A user's calls queue here, so that only one takes up a connection to wait for their turn in the database.
     const entry = await turns.take(caller.id, () =>
       withinShare(async () =>
         performance.now() < giveUpAt
@@ -117,7 +117,7 @@ async function store(
   }
 
   const kind = kindOf(delivery.item);
-  const verdict = (await kind.receive?.(arrival, delivery.item, journey)) ?? {};
+  const verdict = await kind.receive(arrival, delivery.item, journey);
   if (verdict.refusal) {
     return refuse(services, arrival, delivery, verdict.refusal);
   }
@@ -171,7 +171,7 @@ async function addToJourney(
     return {...entry, replayFlags: step.flags};
   }
 
-  // This one ends its day, comes late or changes what went before.
+  // This one ends its day, comes late or changes what went before, as an Undo does.
   const journey = await replayFromLedger(arrival, record.payload.journeyId);
   if (!step) {
     await deriveAgain(arrival, journey);

@@ -7,7 +7,7 @@ export interface Kind<Own extends Item> {
    * Judges a new item, and does what must happen only once. A refusal is committed, so it comes
    * before any write. What a driver did has already happened, so it is flagged and never refused.
    */
-  receive?(
+  receive(
     arrival: Arrival,
     item: Own,
     journey: StoredJourney,
