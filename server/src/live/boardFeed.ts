@@ -1,4 +1,5 @@
 import type {FastifyInstance} from 'fastify';
+import pLimit from 'p-limit';
 import {readDriverStates} from '../board/drivers';
 import type {Database} from '../database/open';
 import {repeat} from '../repeat';
@@ -22,7 +23,7 @@ export function createBoardFeed(
   db: Database,
 ): BoardFeed {
   const gathered = new Map<string, BoardChange>();
-  let showing = Promise.resolve();
+  const inTurn = pLimit(1);
 
   function note(companyId: string, driverId: string): BoardChange {
     const change = gathered.get(companyId) ?? {
@@ -55,11 +56,9 @@ export function createBoardFeed(
   }
 
   function showInTurn(changes: BoardChange[]): void {
-    showing = showing
-      .then(async () => {
-        await Promise.all(changes.map(show));
-      })
-      .catch(err => app.log.warn({err}, 'a board could not be updated'));
+    inTurn(() => Promise.all(changes.map(show))).catch(err =>
+      app.log.warn({err}, 'a board could not be updated'),
+    );
   }
 
   async function publish(): Promise<void> {
