@@ -101,6 +101,25 @@ test("only the id of the user's own stored logout opens the last check", async (
   expect(await mayClear(boss, logout)).toBe(false);
 });
 
+test('a phone that leaves items behind may not clear a photo that the server lacks', async () => {
+  const {driver, phone} = await team();
+  const photoId = randomUUID();
+  const message = phone.item('message', {
+    driverId: driver.id,
+    body: 'The seal',
+    photoId,
+  });
+  const logout = phone.item('logout', {});
+  const report = {installId: logout.installId, logoutId: logout.id, waiting: 1};
+  const lastCheck = () => check(driver, report, '/check/logout');
+  const again = await signInAgain(server, driver);
+  await phone.deliver(message, logout);
+  expect(await lastCheck()).toEqual({mayClear: false});
+
+  await again.ok('POST', `/photos/${photoId}/lost`, {recordId: message.id});
+  expect(await lastCheck()).toEqual({mayClear: true});
+});
+
 test('more ids than the limit are refused', async () => {
   const {driver} = await team();
   const held = times(IDS_PER_CALL + 1, () => randomUUID());

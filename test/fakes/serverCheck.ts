@@ -43,7 +43,8 @@ export function answerCheck(body: unknown, held: Held): CheckReply {
 export function answerLastCheck(body: unknown, held: Held): LastCheckReply {
   const {logoutId, ...report} = lastCheckSchema.parse(body);
   const loggedOut = held.items.some(({id}) => id === logoutId);
-  return {mayClear: loggedOut && foundNothing(report, compare(report, held))};
+  const {difference, lackingPhotos} = compare(report, held);
+  return {mayClear: loggedOut && !difference && lackingPhotos.length === 0};
 }
 
 function foundNothing({waiting}: CheckRequest, reply: CheckReply): boolean {

@@ -32,12 +32,11 @@ export function checkRoutes(
     const report = checkSchema.parse(body);
     const install = {userId: caller.id, installId: report.installId};
     await inheritPhotos(db, caller, report.installId);
-    const {foundNothing, ...found} = await compare(
-      db,
-      caller.id,
-      report,
-      now(),
-    );
+    const found = await compare(db, caller.id, report, now());
+    // While items wait, the photos that are lacking may be theirs.
+    const foundNothing =
+      !found.difference &&
+      (found.lackingPhotos.length === 0 || report.waiting > 0);
     await noteCheck(db, caller, report, foundNothing, now());
     if (caller.role === 'driver') {
       announce.driverUpdated(caller.companyId, caller.id);
@@ -62,7 +61,8 @@ export function checkRoutes(
         .where(eb => eb.and({userId, id: logoutId, kind: 'logout'}))
         .executeTakeFirst();
       const found = logout && (await compare(db, userId, report, now()));
-      return {mayClear: found?.foundNothing ?? false};
+      // A lacking photo may be about to lose its last copy, whatever else waits.
+      return {mayClear: found?.lackingPhotos.length === 0 && !found.difference};
     },
   );
 
@@ -91,26 +91,17 @@ export function checkRoutes(
   );
 }
 
-interface Comparison extends Pick<CheckReply, 'difference' | 'lackingPhotos'> {
-  foundNothing: boolean;
-}
-
 async function compare(
   db: Queries,
   userId: string,
   report: CheckRequest,
   now: number,
-): Promise<Comparison> {
-  const {installId, digest, waiting} = report;
+): Promise<Pick<CheckReply, 'difference' | 'lackingPhotos'>> {
+  const {installId, digest} = report;
   const holdings = await readHoldings(db, userId, report, now);
   const lackingPhotos = await findLackingPhotos(db, {userId, installId}, now);
   const agrees = addDigests(Object.values(holdings.groups)) === digest;
-  return {
-    lackingPhotos,
-    difference: agrees ? null : holdings,
-    // While items wait, the photos that are lacking may be theirs.
-    foundNothing: agrees && (lackingPhotos.length === 0 || waiting > 0),
-  };
+  return {lackingPhotos, difference: agrees ? null : holdings};
 }
 
 async function findMissing(
