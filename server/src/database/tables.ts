@@ -133,7 +133,7 @@ export interface Tables {
         odometerAt: string;
         replacedAt: string;
       } | null,
-      undefined,
+      string | undefined,
       string | null
     >;
     receivedAt: string;

@@ -68,7 +68,6 @@ export async function commitInTurn<Result>(
 export async function takeTurn({tx, userId}: Turn): Promise<void> {
   await tx
     .selectFrom('users')
-    .select('id')
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .execute();

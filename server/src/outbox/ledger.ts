@@ -1,5 +1,5 @@
 import {isWorkRecord, toInstant, type Item} from '@dayhaul/core';
-import {sql, type SqlBool} from 'kysely';
+import type {SqlBool} from 'kysely';
 import {ENTRY, type LedgerEntry} from '../journal/records';
 import {requestReviews} from '../reviews/flagged';
 import type {Finding, StoredJourney, Turn, Verdict} from './arrival';
@@ -73,7 +73,7 @@ export async function addToLedger(
       seq: item.seq,
       journeyId: journeyOf(item),
       item: JSON.stringify(item),
-      replacedReading: replacedReading && sql`${replacedReading}::jsonb`,
+      replacedReading: replacedReading && JSON.stringify(replacedReading),
     })
     .execute();
   return entry;
