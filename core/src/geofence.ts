@@ -1,6 +1,8 @@
+import {z} from 'zod';
 import {dateIn, MINUTE_MS} from './calendar';
 import type {Site} from './wire/company';
 import type {MeReply} from './wire/me';
+import {openObject} from './wire/unknownFields';
 import type {Progress} from './workday/progress';
 
 const EARTH_RADIUS_M = 6_371_000;
@@ -20,22 +22,30 @@ export interface Fix extends Position {
   at: number;
 }
 
-export type Fence = Pick<Site, 'id' | 'lat' | 'lng' | 'radiusM'>;
+export const fenceSchema = z.object({
+  id: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  radiusM: z.number(),
+});
+export type Fence = z.infer<typeof fenceSchema>;
 
-export interface Crossing {
-  siteId: string;
-  step: 'arrived' | 'left';
+export const crossingSchema = openObject({
+  siteId: z.string(),
+  step: z.enum(['arrived', 'left']),
   /** The time of the first fix of the pair, or of the second when the first is no longer fresh. */
-  at: number;
-}
+  at: z.number(),
+});
+export type Crossing = z.infer<typeof crossingSchema>;
 
 /** What the fixes so far have shown. Plain JSON, so it can outlive a restart. */
-export interface FenceState {
+export const fenceStateSchema = openObject({
   /** Sites that two fixes in a row have placed the phone in. */
-  inside: string[];
+  inside: z.array(z.string()),
   /** Crossings that one fix has seen and the next must confirm. */
-  unconfirmed: Crossing[];
-}
+  unconfirmed: z.array(crossingSchema),
+});
+export type FenceState = z.infer<typeof fenceStateSchema>;
 
 export const OUTSIDE_ALL: FenceState = {inside: [], unconfirmed: []};
 

@@ -24,6 +24,7 @@ export * from './wire/photos';
 export * from './wire/reads';
 export * from './wire/socketEvents';
 export * from './wire/reviews';
+export * from './wire/unknownFields';
 export * from './workday/adjustments';
 export * from './workday/clock';
 export * from './workday/currentJourney';

@@ -2,8 +2,8 @@ import type {
   CityTimezone,
   forgotPasswordSchema,
   loginSchema,
+  passkeyAnswerSchema,
   PasskeyChallenge,
-  PasskeyCredential,
   PhoneFacts,
   setPasswordSchema,
   signUpSchema,
@@ -20,10 +20,7 @@ export type SignUp = z.infer<typeof signUpSchema>;
 /** The phone, not the server, could not make or find a passkey. */
 export class PasskeyFailed extends Error {}
 
-interface PasskeyAnswer {
-  challengeId: string;
-  credential: PasskeyCredential;
-}
+type PasskeyAnswer = z.infer<typeof passkeyAnswerSchema>;
 
 /** What each route under /auth takes in exchange for a token. */
 export interface Proofs {

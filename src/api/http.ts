@@ -1,11 +1,15 @@
-import {SERVER_HEADER, SESSION_ENDED, type ErrorBody} from '@dayhaul/core';
+import {
+  errorBodySchema,
+  SERVER_HEADER,
+  SESSION_ENDED,
+  type ErrorBody,
+} from '@dayhaul/core';
 import axios, {
   AxiosError,
   isAxiosError,
   type AxiosInstance,
   type AxiosResponseTransformer,
 } from 'axios';
-import {z} from 'zod';
 import {makeReadsConditional} from './conditionalReads';
 
 const TIMEOUT_MS = 15_000;
@@ -33,12 +37,6 @@ const rejectForeign: AxiosResponseTransformer = (body, headers, status = 0) => {
   }
   return body;
 };
-
-const errorBody = z.object({
-  code: z.string(),
-  message: z.string(),
-  fields: z.record(z.string(), z.string()).optional(),
-});
 
 export interface Credentials {
   token: string;
@@ -83,7 +81,9 @@ export function toErrorBody(error: unknown): ErrorBody {
     return {code: SERVER_DOWN, message: ''};
   }
   const body: unknown = isAxiosError(error) ? error.response?.data : error;
-  return errorBody.safeParse(body).data ?? {code: UNREACHABLE, message: ''};
+  return (
+    errorBodySchema.safeParse(body).data ?? {code: UNREACHABLE, message: ''}
+  );
 }
 
 /** As against a server that was reached and failed. */

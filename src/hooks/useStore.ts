@@ -1,5 +1,5 @@
+import type {Me} from '@dayhaul/core';
 import {useDispatch, useSelector} from 'react-redux';
-import type {Me} from '../redux/profileSlice';
 import type {AppDispatch, RootState} from '../redux/store';
 
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -5,8 +5,15 @@ import type {Outbox, OutboxView} from '../outbox';
 import {ignoreStorageFailure} from '../storage/disk';
 import type {StoredValueKey, StoredValues} from '../storage/storedValues';
 
-export const PROFILE_KEY: StoredValueKey = 'cache/profile';
-export const SETTINGS_KEY: StoredValueKey = 'state/settings';
+/** Where each slice that outlives a restart is kept. */
+export const SLICE_KEYS = {
+  profile: 'cache/profile',
+  settings: 'state/settings',
+  workday: 'cache/workday',
+  adjustments: 'cache/adjustments',
+  readMarks: 'cache/readMarks',
+  fetchedDates: 'cache/fetchedDates',
+} as const;
 
 /** Keeps slices of the store among the user's stored values. */
 export class StoredSlices {
@@ -20,10 +27,10 @@ export class StoredSlices {
 
   /** Reads first, and rejects when that fails: redux-persist would write empty state over the row. */
   async persist<State>(
-    key: StoredValueKey,
+    {name, reducer}: {name: keyof typeof SLICE_KEYS; reducer: Reducer<State>},
     schema: z.ZodType<State>,
-    reducer: Reducer<State>,
   ): Promise<Reducer<State>> {
+    const key = SLICE_KEYS[name];
     const stored = await this.storedValues.read(key, schema);
     const engine: Storage = {
       getItem: async () => stored,

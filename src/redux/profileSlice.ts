@@ -1,19 +1,26 @@
-import type {MeChangesReply, MeReply, Names, Odometer} from '@dayhaul/core';
+import {
+  meSchema,
+  namesSchema,
+  type Me,
+  type MeChangesReply,
+  type MeReply,
+  type Names,
+  type Odometer,
+} from '@dayhaul/core';
 import {createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+import {z} from 'zod';
 import {keepUnlisted, NO_NAMES, withChanges} from './setupLists';
 
-/** The open day is not cached here: its records go into the journal. */
-export type Me = Omit<MeReply, 'openDay' | 'removed' | 'changesOnly'>;
-
-export interface ProfileState {
-  me: Me | null;
+export const storedProfileSchema = z.object({
+  me: meSchema.nullable(),
   /** Things that records may refer to, though they are not on the lists. */
-  unlisted: Names;
+  unlisted: namesSchema.catch(NO_NAMES),
   /** The vehicle last bound. Only its reading is kept up to date. */
-  followedVehicleId?: string;
-  deactivated: boolean;
-}
+  followedVehicleId: z.string().optional(),
+  deactivated: z.boolean(),
+});
+export type ProfileState = z.infer<typeof storedProfileSchema>;
 
 interface ProfileAnswer extends Pick<ProfileState, 'followedVehicleId'> {
   reply: MeReply | MeChangesReply;

@@ -20,14 +20,8 @@ import {fetchedDatesSchema, fetchedDatesSlice} from './fetchedDatesSlice';
 import {locationSlice} from './locationSlice';
 import {otherDriversReducer} from './otherDrivers';
 import {outboxChanged, outboxReducer} from './outboxSlice';
-import {
-  persistOutbox,
-  PROFILE_KEY,
-  SETTINGS_KEY,
-  StoredSlices,
-} from './persistence';
-import {storedProfileSchema} from './profileSchema';
-import {profileSlice} from './profileSlice';
+import {persistOutbox, StoredSlices} from './persistence';
+import {profileSlice, storedProfileSchema} from './profileSlice';
 import {readMarksSchema, readMarksSlice} from './readMarksSlice';
 import {settingsSchema, settingsSlice} from './settingsSlice';
 import {workdaySchema, workdaySlice} from './workdaySlice';
@@ -77,36 +71,12 @@ export async function openStore(
     reducer: combineReducers({
       ...reducers,
       outbox: persistOutbox(outbox, reducers.outbox),
-      profile: await slices.persist(
-        PROFILE_KEY,
-        storedProfileSchema,
-        reducers.profile,
-      ),
-      settings: await slices.persist(
-        SETTINGS_KEY,
-        settingsSchema,
-        reducers.settings,
-      ),
-      workday: await slices.persist(
-        'cache/workday',
-        workdaySchema,
-        reducers.workday,
-      ),
-      adjustments: await slices.persist(
-        'cache/adjustments',
-        adjustmentsSchema,
-        reducers.adjustments,
-      ),
-      readMarks: await slices.persist(
-        'cache/readMarks',
-        readMarksSchema,
-        reducers.readMarks,
-      ),
-      fetchedDates: await slices.persist(
-        'cache/fetchedDates',
-        fetchedDatesSchema,
-        reducers.fetchedDates,
-      ),
+      profile: await slices.persist(profileSlice, storedProfileSchema),
+      settings: await slices.persist(settingsSlice, settingsSchema),
+      workday: await slices.persist(workdaySlice, workdaySchema),
+      adjustments: await slices.persist(adjustmentsSlice, adjustmentsSchema),
+      readMarks: await slices.persist(readMarksSlice, readMarksSchema),
+      fetchedDates: await slices.persist(fetchedDatesSlice, fetchedDatesSchema),
     }),
     middleware: defaults =>
       defaults({

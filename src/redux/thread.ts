@@ -1,18 +1,26 @@
-import type {ItemOf, Message, ReadReceipt} from '@dayhaul/core';
+import {
+  messageSchema,
+  openObject,
+  type ItemOf,
+  type Message,
+  type ReadReceipt,
+} from '@dayhaul/core';
+import {z} from 'zod';
 
 export type Side = ReadReceipt['readBy'];
 
 /** What the phone knows of one driver's chat with the company. */
-export interface Thread {
+export const threadSchema = openObject({
   /** A run of positions with no gap, ending at the newest that is known. */
-  messages: Message[];
+  messages: z.array(messageSchema),
   /** How far the server knows each side to have read. */
-  readUpTo: Record<Side, number>;
+  readUpTo: z.object({driver: z.number(), company: z.number()}),
   /** How far this phone's user has read, which the server may not know yet. */
-  seenUpTo: number;
+  seenUpTo: z.number(),
   /** The user's sent messages that belong in or before the run, and never after it. */
-  placedIds: string[];
-}
+  placedIds: z.array(z.string()),
+});
+export type Thread = z.infer<typeof threadSchema>;
 
 /** A message as the list shows it. One of the user's own may have no position yet. */
 export type Line = Omit<Message, 'position'> & {position: number | null};

@@ -1,5 +1,5 @@
 import {
-  ACTIVITIES,
+  boardDriverSchema,
   type BoardDriver,
   type Message,
   type ReadReceipt,
@@ -17,24 +17,7 @@ import {startFromCache} from './startFromCache';
 import {watch} from './watch';
 
 const CACHE_KEY = 'cache/board';
-const cacheSchema: z.ZodType<BoardDriver[]> = z.array(
-  z.looseObject({
-    driverId: z.string(),
-    fullName: z.string(),
-    active: z.boolean(),
-    state: z.enum(['off', 'working', ...ACTIVITIES]),
-    since: z.string().nullable(),
-    plate: z.string().nullable(),
-    updatedAt: z.string().nullable(),
-    unread: z.number(),
-    lastUnread: z.object({position: z.number(), body: z.string()}).nullable(),
-    needsReview: z.number(),
-    completeness: z
-      .object({upTo: z.string().nullable(), waiting: z.number()})
-      .nullable()
-      .default({upTo: null, waiting: 0}),
-  }),
-);
+const cacheSchema = z.array(boardDriverSchema);
 const {endpoints, util} = boardApi;
 
 /** Keeps the board live, and a copy on disk so that chats open without signal. */

@@ -1,9 +1,9 @@
+import type {Me} from '@dayhaul/core';
 import {addListener} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {api} from '../api/api';
 import type {Cancel} from '../device';
 import {selectNamelessIds, selectNames} from '../redux/names';
-import type {Me} from '../redux/profileSlice';
 import {
   selectJourneys,
   selectOpenJourney,

@@ -1,11 +1,12 @@
 import {
+  crossingSchema,
+  fenceSchema,
+  fenceStateSchema,
   OUTSIDE_ALL,
   sitesToVisit,
   trackFix,
-  type Crossing,
-  type Fence,
-  type FenceState,
   type Fix,
+  type Me,
   type Progress,
 } from '@dayhaul/core';
 import pLimit from 'p-limit';
@@ -13,7 +14,6 @@ import {z} from 'zod';
 import {ignoreStorageFailure} from '../storage/disk';
 import type {StoredValueKey} from '../storage/storedValues';
 import {crossingFound} from '../redux/locationSlice';
-import type {Me} from '../redux/profileSlice';
 import {selectOpenJourney} from '../redux/selectors';
 import {saveCrossings} from '../session/recordTap';
 import type {Session} from '../session/session';
@@ -21,40 +21,16 @@ import type {Session} from '../session/session';
 const CACHE_KEY: StoredValueKey = 'cache/geofence';
 
 /** What must outlive a restart. It holds no position of the driver's. */
-interface Tracking {
-  journeyId: string;
-  state: FenceState;
-  /** The circles of open visits, which close even if the site is taken off the list. */
-  visited: Fence[];
-}
-
-interface WithCrossings extends Tracking {
-  unsaved: Crossing[];
-}
-
-const crossingsSchema = z.array(
-  z.looseObject({
-    siteId: z.string(),
-    step: z.enum(['arrived', 'left']),
-    at: z.number(),
-  }),
-);
-const cacheSchema: z.ZodType<WithCrossings> = z.object({
+const trackingSchema = z.object({
   journeyId: z.string(),
-  state: z.looseObject({
-    inside: z.array(z.string()),
-    unconfirmed: crossingsSchema,
-  }),
-  visited: z.array(
-    z.object({
-      id: z.string(),
-      lat: z.number(),
-      lng: z.number(),
-      radiusM: z.number(),
-    }),
-  ),
-  unsaved: crossingsSchema,
+  state: fenceStateSchema,
+  /** The circles of open visits, which close even if the site is taken off the list. */
+  visited: z.array(fenceSchema),
 });
+type Tracking = z.infer<typeof trackingSchema>;
+
+const cacheSchema = trackingSchema.extend({unsaved: z.array(crossingSchema)});
+type WithCrossings = z.infer<typeof cacheSchema>;
 
 /** Turns fixes into visits of the open day. */
 export class Geofence {

@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@dayhaul/core';
 import type {Cancel} from '../device';
 import type {Session} from '../session/session';
+import {cancelAll} from '../utils/cancelAll';
 
 const IN_FOREGROUND_MS = 10_000;
 
@@ -25,9 +26,5 @@ export function pollWithoutSocket(
   }
 
   wait();
-  const unsubscribe = lifecycle.subscribe(wait);
-  return () => {
-    unsubscribe();
-    cancelWait();
-  };
+  return cancelAll(lifecycle.subscribe(wait), () => cancelWait());
 }

@@ -1,29 +1,18 @@
 import {MOST_INCLUDED, type MeChangesReply, type MeReply} from '@dayhaul/core';
-import type {AxiosInstance} from 'axios';
 import {toErrorBody} from '../api/http';
-import type {Device} from '../device';
-import type {Outbox} from '../outbox';
 import type {TryResult} from '../utils/retryLoop';
 import {selectNamelessIds} from '../redux/names';
 import {accountDeactivated, profileAnswered} from '../redux/profileSlice';
-import type {AppStore} from '../redux/store';
+import type {AppThunk} from '../redux/store';
 import {selectVehicleIdToFollow} from '../redux/vehicleSelectors';
 
-interface Parts {
-  device: Device;
-  http: AxiosInstance;
-  outbox: Outbox;
-  store: AppStore;
-}
-
-export async function refreshProfile({
-  device,
-  http,
-  outbox,
-  store,
-}: Parts): Promise<TryResult> {
+export const refreshProfile: AppThunk<Promise<TryResult>> = async (
+  dispatch,
+  getState,
+  {http, outbox, log},
+) => {
   try {
-    const state = store.getState();
+    const state = getState();
     const followedVehicleId = selectVehicleIdToFollow(state);
     const include = [followedVehicleId ?? [], selectNamelessIds(state)].flat();
     const {data: reply} = await http.get<MeReply | MeChangesReply>('/me', {
@@ -42,14 +31,14 @@ export async function refreshProfile({
         await outbox.adopt(reply.openDay);
       }
     } finally {
-      store.dispatch(profileAnswered({reply, followedVehicleId}));
+      dispatch(profileAnswered({reply, followedVehicleId}));
     }
     return 'done';
   } catch (error) {
-    device.log.warn('profile not refreshed', error);
+    log.warn('profile not refreshed', error);
     if (toErrorBody(error).code === 'account_inactive') {
-      store.dispatch(accountDeactivated());
+      dispatch(accountDeactivated());
     }
     return 'stalled';
   }
-}
+};

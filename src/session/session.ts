@@ -72,7 +72,7 @@ export async function openSession(
   disk
     .inTurn(() => pruneAbandonedDrafts(disk, outbox, device))
     .catch(ignoreStorageFailure);
-  const refresher = new RetryLoop(clock, () => refreshProfile(session));
+  const refresher = new RetryLoop(clock, () => store.dispatch(refreshProfile));
 
   const session: Session = {
     userId,

@@ -1,4 +1,4 @@
-import {SETTINGS_KEY} from '../redux/persistence';
+import {SLICE_KEYS} from '../redux/persistence';
 import {remindersSwitched} from '../redux/settingsSlice';
 import type {Session} from './session';
 
@@ -8,6 +8,6 @@ export async function switchReminders(
   remindersOn: boolean,
 ): Promise<void> {
   const {settings} = store.getState();
-  await storedValues.write(SETTINGS_KEY, {...settings, remindersOn});
+  await storedValues.write(SLICE_KEYS.settings, {...settings, remindersOn});
   store.dispatch(remindersSwitched(remindersOn));
 }

@@ -1,8 +1,8 @@
 import {Disk, type DiskParts} from '../storage/disk';
 import {countWaitingByUser} from '../storage/keys';
 import {StoredValues} from '../storage/storedValues';
-import {PROFILE_KEY} from '../redux/persistence';
-import {storedProfileSchema} from '../redux/profileSchema';
+import {SLICE_KEYS} from '../redux/persistence';
+import {storedProfileSchema} from '../redux/profileSlice';
 
 export interface WaitingOwner {
   userId: string;
@@ -18,7 +18,7 @@ export async function findWaitingOwners(
   return Promise.all(
     Array.from(counts, async ([userId, count]) => {
       const cached = await new StoredValues(new Disk(device, userId)).read(
-        PROFILE_KEY,
+        SLICE_KEYS.profile,
         storedProfileSchema,
       );
       return {userId, count, fullName: cached?.me?.profile.fullName ?? null};

@@ -3,6 +3,7 @@ import {findTimezone} from '../calendar';
 import {emailField} from '../input/email';
 import {plainDigits} from '../input/numbers';
 import {idField, LIMITS, omissible, requiredText, textField} from './fields';
+import {openObject} from './unknownFields';
 
 export const ROLES = ['driver', 'supervisor'] as const;
 export type Role = (typeof ROLES)[number];
@@ -110,14 +111,15 @@ export function subjectOf(token: string): string {
   return token.slice(0, Math.max(0, token.indexOf('.')));
 }
 
-export interface Profile {
-  id: string;
-  companyId: string;
-  role: Role;
-  fullName: string;
-  email: string;
-  active: boolean;
-}
+export const profileSchema = openObject({
+  id: z.string(),
+  companyId: z.string(),
+  role: z.enum(ROLES),
+  fullName: z.string(),
+  email: z.string(),
+  active: z.boolean(),
+});
+export type Profile = z.infer<typeof profileSchema>;
 
 export interface Invite extends InviteInput {
   id: string;

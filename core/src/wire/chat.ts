@@ -1,24 +1,26 @@
 import {z} from 'zod';
 import {idField, instantField, LIMITS} from './fields';
-import type {Adjustment} from './payloads';
+import {adjustmentSchema, type Adjustment} from './payloads';
+import {openObject} from './unknownFields';
 
-export interface Message {
+export const messageSchema = openObject({
   /** Made by the sender's phone, so unique only together with `senderId`. */
-  id: string;
+  id: z.string(),
   /** Its place in the thread: 1, 2, 3 in the order stored, with no gaps. */
-  position: number;
-  driverId: string;
-  senderId: string;
-  senderName: string;
-  body: string;
-  photoId: string | null;
+  position: z.number(),
+  driverId: z.string(),
+  senderId: z.string(),
+  senderName: z.string(),
+  body: z.string(),
+  photoId: z.string().nullable(),
   /** Only a supervisor's message has one. */
-  adjustment?: Adjustment | null;
+  adjustment: adjustmentSchema.nullish(),
   /** When it was written, by the sender's clock. */
-  sentAt: string;
-  receivedAt: string;
-  readAt: string | null;
-}
+  sentAt: z.string(),
+  receivedAt: z.string(),
+  readAt: z.string().nullable(),
+});
+export type Message = z.infer<typeof messageSchema>;
 
 export type AdjustingMessage = Message & {adjustment: Adjustment};
 

@@ -9,6 +9,7 @@ import {
   plateField,
   requiredText,
 } from './fields';
+import {openObject} from './unknownFields';
 
 function wholeNumber(min: number, max: number, unit: string): z.ZodInt {
   const range = `Enter whole ${unit} from ${min} to ${max}`;
@@ -18,11 +19,17 @@ function wholeNumber(min: number, max: number, unit: string): z.ZodInt {
 const minutesField = wholeNumber(1, 1440, 'minutes');
 const nameField = requiredText(LIMITS.nameChars, 'Enter a name');
 
-export interface Company {
-  id: string;
-  name: string;
-  timezone: string;
-}
+// Of what the server lists, only shapes are checked: a form's rule that is tightened later must not cost a phone its profile.
+const named = openObject({id: z.string(), name: z.string()});
+const plated = openObject({id: z.string(), plate: z.string()});
+const place = named.extend({
+  lat: z.number(),
+  lng: z.number(),
+  radiusM: z.number(),
+});
+
+export const companySchema = named.extend({timezone: z.string()});
+export type Company = z.infer<typeof companySchema>;
 
 export const workRuleSchema = z.object({
   dailyStandardMin: minutesField,
@@ -42,10 +49,11 @@ export const DEFAULT_WORK_RULE: WorkRule = {
 };
 
 /** An edit of the daily standard, which holds for days started from then on. */
-export interface StandardChange {
-  from: string;
-  dailyStandardMin: number;
-}
+export const standardChangeSchema = z.object({
+  from: z.string(),
+  dailyStandardMin: z.number(),
+});
+export type StandardChange = z.infer<typeof standardChangeSchema>;
 
 export const vehicleSchema = z.object({
   plate: plateField,
@@ -54,15 +62,14 @@ export const vehicleSchema = z.object({
 });
 export type VehicleInput = z.infer<typeof vehicleSchema>;
 
-export interface Vehicle {
-  id: string;
-  plate: string;
-  qrPayload: string;
+export const listedVehicleSchema = plated.extend({
+  qrPayload: z.string(),
   /** The newest reading: the last trip end, or the supervisor's edit. */
-  startOdometer: number;
+  startOdometer: z.number(),
   /** When that reading was taken. */
-  odometerAt: string;
-}
+  odometerAt: z.string(),
+});
+export type Vehicle = z.infer<typeof listedVehicleSchema>;
 
 export const CHECKLIST_MOMENTS = ['start_day', 'end_trip'] as const;
 export type ChecklistMoment = (typeof CHECKLIST_MOMENTS)[number];
@@ -94,7 +101,19 @@ export const templateSchema = z.object({
     ),
 });
 export type TemplateInput = z.infer<typeof templateSchema>;
-export type ChecklistTemplate = TemplateInput & {id: string};
+
+export const listedTemplateSchema = named.extend({
+  moment: z.enum(CHECKLIST_MOMENTS),
+  items: z.array(
+    openObject({
+      key: z.string(),
+      label: z.string(),
+      kind: z.enum(CHECKLIST_ITEM_KINDS),
+      required: z.boolean(),
+    }),
+  ),
+});
+export type ChecklistTemplate = z.infer<typeof listedTemplateSchema>;
 
 const MAX_ASSIGNMENTS = 500;
 
@@ -117,17 +136,24 @@ export const siteSchema = z.object({
 });
 export type SiteInput = z.infer<typeof siteSchema>;
 
-/** A driver receives only their own assignments, so `forEveryone` says that there are none at all. */
-export type Site = SiteInput & {id: string; forEveryone: boolean};
+export const listedSiteSchema = place.extend({
+  /** A driver receives only their own assignments, so this says that there are none at all. */
+  forEveryone: z.boolean(),
+  assignments: z.array(
+    openObject({driverId: z.string(), date: z.string().nullish()}),
+  ),
+});
+export type Site = z.infer<typeof listedSiteSchema>;
 
 /** The `code` of an edit that would overwrite what someone else saved after its form was opened. */
 export const CHANGED_MEANWHILE = 'changed_meanwhile';
 
-type MaybeDeleted<Thing> = Thing & {deletedAt?: string | null};
+const maybeDeleted = {deletedAt: z.string().nullish()};
 
 /** What history needs to put names to ids. Deleted things are included. */
-export interface Names {
-  vehicles: MaybeDeleted<Pick<Vehicle, 'id' | 'plate'>>[];
-  sites: MaybeDeleted<Pick<Site, 'id' | 'name' | 'lat' | 'lng' | 'radiusM'>>[];
-  templates: Pick<ChecklistTemplate, 'id' | 'name'>[];
-}
+export const namesSchema = z.object({
+  vehicles: z.array(plated.extend(maybeDeleted)),
+  templates: z.array(named),
+  sites: z.array(place.extend(maybeDeleted)),
+});
+export type Names = z.infer<typeof namesSchema>;

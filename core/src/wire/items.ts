@@ -80,12 +80,13 @@ export type Flag =
   | 'adjustment_outdated'
   | 'account_inactive';
 
-export interface ErrorBody {
-  code: string;
-  message: string;
+export const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
   /** A message for each form field at fault, by the field's dotted path. */
-  fields?: Record<string, string>;
-}
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
 
 /** On every answer of our server, so that a Wi-Fi portal's or a proxy's can be told from it. */
 export const SERVER_HEADER = 'x-dayhaul';

@@ -1,16 +1,18 @@
 import {z} from 'zod';
-import type {Profile} from './accounts';
-import type {
-  ChecklistTemplate,
-  Company,
-  Names,
-  Site,
-  StandardChange,
-  Vehicle,
-  WorkRule,
+import {profileSchema} from './accounts';
+import {
+  companySchema,
+  listedSiteSchema,
+  listedTemplateSchema,
+  listedVehicleSchema,
+  standardChangeSchema,
+  workRuleSchema,
+  type Names,
+  type Vehicle,
 } from './company';
 import {idField} from './fields';
 import type {WorkRecord} from './items';
+import {openObject} from './unknownFields';
 
 export const MOST_INCLUDED = 50;
 
@@ -27,33 +29,37 @@ export const meQuery = z.object({
     .default([]),
 });
 
-export interface SetupLists {
-  vehicles: Vehicle[];
-  templates: ChecklistTemplate[];
-  /** For a driver, those that are for everyone or assigned to them. */
-  sites: Site[];
-}
-
-interface MeWithLists extends SetupLists {
-  profile: Profile;
-  company: Company;
-  workRule: WorkRule;
+/** What a phone keeps of the answer. The open day is not part of it: its records go into the journal. */
+export const meSchema = openObject({
+  profile: profileSchema,
+  company: companySchema,
+  workRule: workRuleSchema,
   /** Oldest first. Before the first, the default standard held. */
-  standardChanges: StandardChange[];
+  standardChanges: z.array(standardChangeSchema),
   /** Names this state of the lists. Absent until the company's first edit. */
-  setupVersion?: string;
+  setupVersion: z.string().optional(),
+  vehicles: z.array(listedVehicleSchema),
+  templates: z.array(listedTemplateSchema),
+  /** For a driver, those that are for everyone or assigned to them. */
+  sites: z.array(listedSiteSchema),
+});
+export type Me = z.infer<typeof meSchema>;
+
+export type SetupLists = Pick<Me, 'vehicles' | 'templates' | 'sites'>;
+
+interface MeAnswer extends Me {
   /** Things that are deleted, or not on this caller's list. */
   removed: Names;
 }
 
-export interface MeReply extends MeWithLists {
+export interface MeReply extends MeAnswer {
   changesOnly: false;
   /** The records of the caller's newest open journey; empty when there is none. */
   openDay: WorkRecord[];
 }
 
 /** The answer to a `since` that the server knows. Its lists hold only what has changed, and what was included. */
-export interface MeChangesReply extends MeWithLists {
+export interface MeChangesReply extends MeAnswer {
   changesOnly: true;
 }
 

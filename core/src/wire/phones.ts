@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {dateIn, MINUTE_MS, toInstant} from '../calendar';
 
 const LATE_ARRIVAL_MS = 15 * MINUTE_MS;
@@ -20,11 +21,12 @@ export interface PhonesReply {
 }
 
 /** How much of a driver's records the company is sure to have. */
-export interface Completeness {
+export const completenessSchema = z.object({
   /** Null when a phone has never said. */
-  upTo: string | null;
-  waiting: number;
-}
+  upTo: z.string().nullable(),
+  waiting: z.number(),
+});
+export type Completeness = z.infer<typeof completenessSchema>;
 
 /** Null when no phone can hold anything more. */
 export function completenessOf(

@@ -1,12 +1,13 @@
 import {z} from 'zod';
 import type {DateTotals, MarkedTotals} from '../workday/hours';
-import type {WorkState} from '../workday/states';
+import {ACTIVITIES} from '../workday/states';
 import {ENTRY_TYPES, type TimelineEntry} from '../workday/timeline';
 import type {AdjustingMessage} from './chat';
 import type {Names} from './company';
 import {dateField, idField} from './fields';
 import type {Flag, WorkRecord} from './items';
-import type {Completeness} from './phones';
+import {completenessSchema} from './phones';
+import {openObject} from './unknownFields';
 
 /** The journeys that the caller holds already, each by its `fingerprintOf`. The reply leaves them out. */
 const heldField = z.string().transform(list => list.split(','));
@@ -17,7 +18,6 @@ export const timelineQuery = z.object({
   driverId: idField.optional(),
   held: heldField.optional(),
 });
-export type TimelineQuery = z.infer<typeof timelineQuery>;
 
 export interface TimelineReply {
   date: string;
@@ -42,7 +42,6 @@ export const summaryQuery = z.object({
   driverId: idField.optional(),
   held: heldField.optional(),
 });
-export type SummaryQuery = z.infer<typeof summaryQuery>;
 
 export interface SummaryReply {
   /** Every date of the period, in order. */
@@ -53,25 +52,27 @@ export interface SummaryReply {
 }
 
 /** The replayed state of a driver's newest journey. */
-export interface DriverState {
-  driverId: string;
-  state: WorkState;
-  since: string | null;
-  plate: string | null;
+const driverStateSchema = openObject({
+  driverId: z.string(),
+  state: z.enum(['off', 'working', ...ACTIVITIES]),
+  since: z.string().nullable(),
+  plate: z.string().nullable(),
   /** When the server last received a record from the driver. */
-  updatedAt: string | null;
-  needsReview: number;
-  /** Null when no phone can hold more. */
-  completeness: Completeness | null;
-}
+  updatedAt: z.string().nullable(),
+  needsReview: z.number(),
+  /** Null when no phone can hold more. A board that release 1.0.0 stored lacks it. */
+  completeness: completenessSchema.nullable().default({upTo: null, waiting: 0}),
+});
+export type DriverState = z.infer<typeof driverStateSchema>;
 
-export interface BoardDriver extends DriverState {
-  fullName: string;
-  active: boolean;
-  unread: number;
+export const boardDriverSchema = driverStateSchema.extend({
+  fullName: z.string(),
+  active: z.boolean(),
+  unread: z.number(),
   /** The start of the newest unread message. */
-  lastUnread: {position: number; body: string} | null;
-}
+  lastUnread: z.object({position: z.number(), body: z.string()}).nullable(),
+});
+export type BoardDriver = z.infer<typeof boardDriverSchema>;
 
 export interface BoardReply {
   drivers: BoardDriver[];

@@ -25,18 +25,12 @@ type Backdating = {at: string; lateEnd: true} | undefined;
 export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
   const {journey} = context;
   switch (tap.type) {
-    case 'message':
+    case 'message': {
+      const {driverId, body, photoId, adjustment} = tap;
       return [
-        {
-          kind: 'message',
-          payload: {
-            driverId: tap.driverId,
-            body: tap.body,
-            photoId: tap.photoId,
-            adjustment: tap.adjustment,
-          },
-        },
+        {kind: 'message', payload: {driverId, body, photoId, adjustment}},
       ];
+    }
     case 'logout':
       demand(journey === null, 'day_still_open');
       return [{kind: 'logout', payload: {}}];

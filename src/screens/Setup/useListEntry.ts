@@ -1,7 +1,7 @@
+import type {Me} from '@dayhaul/core';
 import {useState} from 'react';
 import {v4 as newId} from 'uuid';
 import {useDeleteFromListMutation, type CompanyList} from '../../api/setup';
-import type {Me} from '../../redux/profileSlice';
 import {useShowChange} from './useShowChange';
 
 interface ListEntry<Thing> {

@@ -1,6 +1,7 @@
+import type {Me} from '@dayhaul/core';
 import {useSession} from '../../context/SessionContext';
 import {useMe} from '../../hooks/useStore';
-import {profileLoaded, type Me} from '../../redux/profileSlice';
+import {profileLoaded} from '../../redux/profileSlice';
 
 /** Shows a change that the server has accepted, without waiting for the next copy of the profile. */
 export function useShowChange(): (change: (me: Me) => Partial<Me>) => void {

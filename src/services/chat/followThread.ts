@@ -4,12 +4,11 @@ import type {StoredValueKey} from '../../storage/storedValues';
 import {RetryLoop} from '../../utils/retryLoop';
 import {selectThread, threadActions} from '../../redux/chatSlice';
 import {markMade} from '../../redux/readMarksSlice';
-import {lastPosition, sideOf, toStored} from '../../redux/thread';
+import {lastPosition, sideOf, threadSchema, toStored} from '../../redux/thread';
 import type {Session} from '../../session/session';
 import {startFromCache} from '../startFromCache';
 import {watch} from '../watch';
 import {catchUp} from './pages';
-import {threadSchema} from './threadSchema';
 import {tryWhenInReach} from './tryWhenInReach';
 
 /** Keeps a thread in the store, up to date and on disk, until cancelled. */
