@@ -12,6 +12,7 @@ import {
   swipe,
 } from './support/driverSteps';
 import {answerDialog, fillIn, logOut, press, signIn} from './support/forms';
+import {garbleEvents} from './support/garbleEvents';
 
 const openTab = (page: Page, name: string) =>
   page.getByRole('tab', {name}).click();
@@ -172,15 +173,7 @@ test('refused records hold up nothing, and can be resent or left with the superv
   const {driver} = company;
   const phone = await openPhone({as: driver});
   const {page} = phone;
-  await page.route('**/outbox', route => {
-    const item = route.request().postDataJSON();
-    const garbled = ['meal', 'rest'].includes(item.payload.type);
-    return route.continue({
-      postData: garbled
-        ? {...item, payload: {...item.payload, lat: 'north'}}
-        : item,
-    });
-  });
+  await garbleEvents(page, ['meal', 'rest']);
   await startDay(phone, company.vehicle);
   await startActivity(phone, 'meal');
   await startActivity(phone, 'rest');

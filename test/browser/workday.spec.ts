@@ -9,6 +9,7 @@ import {
   swipe,
 } from './support/driverSteps';
 import {answerDialog, field, fillIn, press} from './support/forms';
+import {garbleEvents} from './support/garbleEvents';
 
 const eventsOf = (server, driver) =>
   server.rows(
@@ -213,6 +214,31 @@ test.describe('a day left open', () => {
     await expect
       .poll(() => endOf(server, company.driver))
       .toEqual([{ended_at: toInstant(friday('22:15:20')), worked_min: 615}]);
+  });
+
+  test('shows the hours that an earlier end will give, without a refused pause', async ({
+    company,
+    openPhone,
+    server,
+  }) => {
+    await postTaps(company.driver, [start(company)]);
+    const phone = await openPhone({as: company.driver, time: friday('13:00')});
+    const {page} = phone;
+    await expectState(phone, 'working');
+    await garbleEvents(page, ['pause']);
+    await startActivity(phone, 'pause');
+    await expect(tile(page, 'Sync: 1 waiting, 1 failed')).toBeVisible();
+    await phone.moveClock(2 * HOUR_MS);
+
+    await press(page, 'I finished earlier');
+    await fillIn(page, {Time: '14:30'});
+    await expect(
+      page.getByRole('group', {name: /^Worked/}),
+    ).toHaveAccessibleName(/: 2\sh 30\smin$/);
+    await press(page, 'End day at this time');
+    await expect
+      .poll(() => endOf(server, company.driver))
+      .toEqual([{ended_at: toInstant(friday('14:30')), worked_min: 150}]);
   });
 
   test('over the weekend is asked about first, and ends with its trip at the time typed', async ({
