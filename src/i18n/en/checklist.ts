@@ -11,8 +11,6 @@ export const checklist = {
   progress: '{{answered}} of {{total}} answered',
   required: 'Required',
   optional: 'Optional',
-  yes: 'Yes',
-  no: 'No',
   choice: '{{label}}: {{answer}}',
   replacePhoto: 'Replace',
   removePhoto: 'Remove photo',

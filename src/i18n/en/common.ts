@@ -20,6 +20,8 @@ export const common = {
   delete: 'Delete',
   retry: 'Retry',
   save: 'Save',
+  yes: 'Yes',
+  no: 'No',
   loading: 'Loading',
   loadFailed: 'Could not load this',
   noConnection: 'No connection',

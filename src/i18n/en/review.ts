@@ -78,8 +78,6 @@ export const review = {
     fact: '{{label}}: {{value}}',
     unknownKind: 'Unreadable record',
     showAll: 'Show all',
-    yes: 'Yes',
-    no: 'No',
     unknown: 'Unknown',
     rest: 'The rest',
     choice: {

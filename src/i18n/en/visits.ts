@@ -12,8 +12,6 @@ export const visits = {
     geofence: {geofence: 'By GPS', manual: 'Arrived by GPS, left by hand'},
     manual: {geofence: 'Arrived by hand, left by GPS', manual: 'By hand'},
   },
-  tappedAway: 'Tapped {{km, number}}\u00a0km away',
-  afterEnd: "After the day's end, not counted",
   arrived: 'Arrived',
   left: 'Left',
   arrivedAt: 'Arrived at {{site}}',

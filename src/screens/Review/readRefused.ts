@@ -50,7 +50,7 @@ export function readRefused(
 
   function inWords(value: unknown, field: string): string {
     if (typeof value === 'boolean') {
-      return value ? words.yes : words.no;
+      return i18n.t(value ? 'common.yes' : 'common.no');
     }
     const text = String(value);
     if (field === 'at' && instantField.safeParse(text).success) {

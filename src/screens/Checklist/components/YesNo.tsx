@@ -25,7 +25,7 @@ export function YesNo({label, value, onChange}: YesNoProps): ReactElement {
     <View style={styles.row}>
       {[true, false].map(choice => {
         const ticked = value === choice;
-        const answer = t(choice ? 'checklist.yes' : 'checklist.no');
+        const answer = t(choice ? 'common.yes' : 'common.no');
         return (
           <Touchable
             key={answer}

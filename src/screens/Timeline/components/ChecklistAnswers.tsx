@@ -67,7 +67,7 @@ export function ChecklistAnswers({
 
 function inWords(value: ChecklistAnswer['value'], t: TFunction): string {
   if (typeof value === 'boolean') {
-    return t(value ? 'history.timeline.yes' : 'history.timeline.no');
+    return t(value ? 'common.yes' : 'common.no');
   }
   return String(value ?? t('history.timeline.skipped'));
 }

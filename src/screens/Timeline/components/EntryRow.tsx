@@ -2,7 +2,7 @@ import {dateIn, type TimelineEntry} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {IconCircle, LOOKS, Tag, Text} from '../../../components';
+import {IconCircle, LOOKS, Tag, Text, type Look} from '../../../components';
 import {useAppSelector, useMe} from '../../../hooks/useStore';
 import {formatDate, formatMoment, formatTime} from '../../../i18n/format';
 import {selectOutboxEntry, selectRefusedIds} from '../../../redux/selectors';
@@ -10,6 +10,16 @@ import {space, themedStyles} from '../../../theme';
 import {inKm} from '../../Visits/describeStay';
 import {describeEntry} from '../describeEntry';
 import {ChecklistAnswers} from './ChecklistAnswers';
+
+const MARKS = {
+  undone: {icon: 'arrow-undo', tone: 'neutral'},
+  afterEnd: {icon: 'moon', tone: 'neutral'},
+  tappedAway: {icon: 'navigate', tone: 'amber'},
+  notFilledIn: {icon: 'alert-circle', tone: 'amber'},
+  notSent: {icon: 'cloud-upload', tone: 'neutral'},
+  failed: {icon: 'alert-circle', tone: 'red'},
+  refused: {icon: 'alert-circle', tone: 'amber'},
+} satisfies Record<string, Look>;
 
 interface EntryRowProps {
   entry: TimelineEntry;
@@ -45,10 +55,19 @@ export function EntryRow({
   const ownDate = dateIn(timezone, Date.parse(entry.at));
   const stuck = sendState === 'failed' || sendState === 'unreadable';
   const {undone, afterEnd} = entry;
-  const awayM = entry.visit?.awayM;
+  const awayM = entry.visit?.awayM ?? 0;
   const skipped = entry.checklist?.skipped;
   const plateKnown = vehicles.some(({plate}) => plate === entry.plate);
   const struck = (undone || afterEnd) && styles.struck;
+  const possibleMarks = [
+    undone && 'undone',
+    afterEnd && 'afterEnd',
+    awayM > 0 && 'tappedAway',
+    skipped && 'notFilledIn',
+    sendState && (stuck ? 'failed' : 'notSent'),
+    refused && 'refused',
+  ] as const;
+  const marks = possibleMarks.filter(mark => typeof mark === 'string');
 
   return (
     <View role="group" aria-label={title} style={styles.row}>
@@ -88,51 +107,15 @@ export function EntryRow({
             })}
           </Text>
         ) : null}
-        {Boolean(
-          sendState ||
-          refused ||
-          struck ||
-          skipped ||
-          awayM ||
-          entry.flags.length,
-        ) && (
+        {marks.length + entry.flags.length > 0 && (
           <View style={styles.tags}>
-            {undone && (
-              <Tag icon="arrow-undo" label={t('history.timeline.undone')} />
-            )}
-            {afterEnd && <Tag icon="moon" label={t('visits.afterEnd')} />}
-            {awayM ? (
+            {marks.map(mark => (
               <Tag
-                icon="navigate"
-                tone="amber"
-                label={t('visits.tappedAway', {km: inKm(awayM)})}
+                key={mark}
+                {...MARKS[mark]}
+                label={t(`history.timeline.${mark}`, {km: inKm(awayM)})}
               />
-            ) : null}
-            {skipped && (
-              <Tag
-                icon="alert-circle"
-                tone="amber"
-                label={t('history.timeline.notFilledIn')}
-              />
-            )}
-            {sendState && (
-              <Tag
-                icon={stuck ? 'alert-circle' : 'cloud-upload'}
-                tone={stuck ? 'red' : 'neutral'}
-                label={t(
-                  stuck
-                    ? 'history.timeline.failed'
-                    : 'history.timeline.notSent',
-                )}
-              />
-            )}
-            {refused && (
-              <Tag
-                icon="alert-circle"
-                tone="amber"
-                label={t('history.timeline.refused')}
-              />
-            )}
+            ))}
             {entry.flags.map(flag => (
               <Tag
                 key={flag}

@@ -23,7 +23,7 @@ export function StayRow({stay}: {stay: Stay}): ReactElement {
         </Text>
       </View>
       <Text variant="caption" color="muted">
-        {afterEnd ? t('visits.afterEnd') : describeSources(stay)}
+        {afterEnd ? t('history.timeline.afterEnd') : describeSources(stay)}
       </Text>
     </View>
   );
