@@ -18,6 +18,7 @@ export {Logo} from './Logo';
 export {LOOKS, type Look} from './looks';
 export {OverlayProvider} from './OverlayProvider';
 export {ProgressBar} from './ProgressBar';
+export {QueryPlaceholder} from './QueryPlaceholder';
 export {RadioRows} from './RadioRows';
 export {Screen} from './Screen';
 export {SectionTitle} from './SectionTitle';

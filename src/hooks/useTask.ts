@@ -9,7 +9,7 @@ export interface Task {
 
 /** Work behind a button, whose failure is shown in a toast. */
 export function useTask(
-  work: () => Promise<void>,
+  work: () => Promise<unknown>,
   describe = describeError,
 ): Task {
   const toast = useToast();

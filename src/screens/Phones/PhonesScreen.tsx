@@ -2,23 +2,21 @@ import {MINUTE_MS, type Phone} from '@dayhaul/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {isOffline} from '../../api/http';
 import {phonesApi} from '../../api/phones';
 import {
   Button,
   Card,
   EmptyState,
-  ErrorState,
   IconCircle,
+  QueryPlaceholder,
   Screen,
-  SkeletonRows,
   Text,
 } from '../../components';
 import {useConfirm} from '../../context/DialogContext';
 import {useToast} from '../../context/ToastContext';
 import {useNow} from '../../hooks/useNow';
 import {useMe} from '../../hooks/useStore';
-import {describeError} from '../../i18n/describeError';
+import {useTask} from '../../hooks/useTask';
 import {formatMoment} from '../../i18n/format';
 import type {RootScreenProps} from '../routes';
 import {space} from '../../theme';
@@ -40,16 +38,7 @@ export function PhonesScreen({
       title={t('phones.title')}
       subtitle={driver.fullName}
       onBack={navigation.goBack}>
-      {!phones &&
-        (error ? (
-          <ErrorState
-            message={describeError(error)}
-            offline={isOffline(error)}
-            onRetry={refetch}
-          />
-        ) : (
-          <SkeletonRows />
-        ))}
+      {!phones && <QueryPlaceholder error={error} refetch={refetch} />}
       {phones?.length === 0 && (
         <EmptyState
           icon="phone-portrait-outline"
@@ -75,7 +64,7 @@ function PhoneCard({phone}: {phone: Phone}): ReactElement {
   const model = phone.model || t('phones.unknownModel');
   const completeness = {upTo: phone.completeUpTo, waiting: phone.waiting};
 
-  async function signOut(): Promise<void> {
+  const signingOut = useTask(async () => {
     const confirmed = await confirm({
       icon: 'log-out',
       title: t('phones.signOutTitle', {model}),
@@ -83,14 +72,10 @@ function PhoneCard({phone}: {phone: Phone}): ReactElement {
       confirmLabel: t('phones.signOutConfirm'),
     });
     if (confirmed) {
-      await signPhoneOut(phone.id)
-        .unwrap()
-        .then(
-          () => toast.success(t('phones.signedOut')),
-          (error: unknown) => toast.error(describeError(error)),
-        );
+      await signPhoneOut(phone.id).unwrap();
+      toast.success(t('phones.signedOut'));
     }
-  }
+  });
 
   return (
     <Card role="group" aria-label={model}>
@@ -112,7 +97,7 @@ function PhoneCard({phone}: {phone: Phone}): ReactElement {
         small
         variant="secondary"
         label={t('phones.signOut')}
-        onPress={signOut}
+        onPress={signingOut.run}
       />
     </Card>
   );

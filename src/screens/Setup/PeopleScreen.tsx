@@ -2,12 +2,11 @@ import type {Invite, Profile} from '@dayhaul/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePeopleQuery} from '../../api/setup';
-import {Button, RowGroup, Sheet} from '../../components';
+import {Button, QueryPlaceholder, RowGroup, Sheet} from '../../components';
 import {useMe} from '../../hooks/useStore';
 import type {RootScreenProps} from '../routes';
 import {ActivationButton} from './components/ActivationButton';
 import {ListScreen} from './components/ListScreen';
-import {PeoplePlaceholder} from './components/PeoplePlaceholder';
 import {isInvite, nameAndAddress, PersonRow} from './components/PersonRow';
 
 /** Open invites come first and deactivated people last. */
@@ -55,7 +54,7 @@ export function PeopleScreen({
         renderRow={person => (
           <PersonRow person={person} onPress={() => open(person)} />
         )}
-        placeholder={data ? undefined : <PeoplePlaceholder query={query} />}
+        placeholder={data ? undefined : <QueryPlaceholder {...query} />}
         onAdd={() => navigation.navigate('InviteForm')}
       />
       {opened && (

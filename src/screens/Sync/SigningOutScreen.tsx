@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Button, Screen} from '../../components';
-import {useToast} from '../../context/ToastContext';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {describeError} from '../../i18n/describeError';
+import {useTask} from '../../hooks/useTask';
 import {signOutLeavingRest, staySignedIn} from '../../redux/outboxThunks';
 import {selectOutbox} from '../../redux/selectors';
 import {OutboxList} from './components/OutboxList';
@@ -11,13 +10,13 @@ import {OutboxList} from './components/OutboxList';
 export function SigningOutScreen(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const toast = useToast();
   const {status, entries} = useAppSelector(selectOutbox);
   const noneCanGo =
     status.waiting > 0 &&
     status.sendable === 0 &&
     ![...entries.all()].some(entry => entry.lastError?.kept);
-  const report = (error: unknown): void => toast.error(describeError(error));
+  const leaving = useTask(() => dispatch(signOutLeavingRest()));
+  const staying = useTask(() => dispatch(staySignedIn()));
 
   return (
     <Screen
@@ -28,13 +27,10 @@ export function SigningOutScreen(): ReactElement {
             <Button
               variant="secondary"
               label={t('sync.signingOut.keep')}
-              onPress={() => dispatch(signOutLeavingRest()).catch(report)}
+              onPress={leaving.run}
             />
           )}
-          <Button
-            label={t('sync.signingOut.stay')}
-            onPress={() => dispatch(staySignedIn()).catch(report)}
-          />
+          <Button label={t('sync.signingOut.stay')} onPress={staying.run} />
         </>
       }>
       <OutboxList

@@ -2,11 +2,9 @@ import {FlashList, type ListRenderItem} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, StyleSheet, View} from 'react-native';
-import {toErrorBody, UNREACHABLE} from '../../../api/http';
-import {Banner, ErrorState, SkeletonRows} from '../../../components';
+import {Banner, QueryPlaceholder, SkeletonRows} from '../../../components';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useTask} from '../../../hooks/useTask';
-import {describeError} from '../../../i18n/describeError';
 import {selectOnline} from '../../../redux/selectors';
 import {space, useTheme} from '../../../theme';
 
@@ -41,18 +39,8 @@ export function LiveList<Item>({
   const online = useAppSelector(selectOnline);
   // With no room every row measures nothing, and the list would draw them all.
   const [hasRoom, setHasRoom] = useState(true);
-  const refresh = useTask(async () => {
-    await refetch().unwrap();
-  });
-  const placeholder = error ? (
-    <ErrorState
-      message={describeError(error)}
-      offline={toErrorBody(error).code === UNREACHABLE}
-      onRetry={refresh.run}
-    />
-  ) : (
-    <SkeletonRows />
-  );
+  const refresh = useTask(() => refetch().unwrap());
+  const placeholder = <QueryPlaceholder error={error} refetch={refresh.run} />;
 
   return (
     <View

@@ -7,12 +7,12 @@ import {
   Banner,
   Icon,
   ListRow,
+  QueryPlaceholder,
   RowGroup,
   Text,
 } from '../../../components';
 import {matchesSearch} from '../../../i18n/matchesSearch';
 import {DateChoice} from './DateChoice';
-import {PeoplePlaceholder} from './PeoplePlaceholder';
 import {nameAndAddress} from './PersonRow';
 import {MOST_WITHOUT_SEARCH, SearchField} from './SearchField';
 
@@ -27,7 +27,7 @@ export function AssignmentPicker({
   const [search, setSearch] = useState('');
 
   if (!people) {
-    return <PeoplePlaceholder query={query} />;
+    return <QueryPlaceholder {...query} />;
   }
   const drivers = people.users.filter(
     ({role, active}) => role === 'driver' && active,

@@ -11,9 +11,8 @@ import {StyleSheet, View} from 'react-native';
 import {Button, Card, IconCircle, LOOKS, Tag, Text} from '../../../components';
 import {useConfirm} from '../../../context/DialogContext';
 import {useSession} from '../../../context/SessionContext';
-import {useToast} from '../../../context/ToastContext';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
-import {describeError} from '../../../i18n/describeError';
+import {useTask} from '../../../hooks/useTask';
 import {describeItem} from '../../../i18n/describeItem';
 import {formatMoment} from '../../../i18n/format';
 import type {Entry, JournalItem, Problem} from '../../../outbox';
@@ -62,17 +61,15 @@ export function OutboxRow({entry, previous, next}: OutboxRowProps): ReactNode {
   const kindName = entry.kind
     ? t(`common.itemKind.${entry.kind}`)
     : t('sync.item.unknown');
+  const title = words?.title ?? kindName;
 
   return (
-    <Card
-      role="group"
-      aria-label={words?.title ?? kindName}
-      style={styles.card}>
+    <Card role="group" aria-label={title} style={styles.card}>
       <View style={styles.row}>
         <IconCircle {...LOOKS[words?.type ?? entry.kind ?? 'event']} />
         <View style={styles.words}>
           <Text variant="row" weight="semiBold">
-            {words?.title ?? kindName}
+            {title}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={2}>
             {item
@@ -113,26 +110,22 @@ function Failure({id, problem}: {id: string; problem: Problem}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const toast = useToast();
 
-  async function leave(): Promise<void> {
-    if (
-      await confirm({
-        icon: 'people',
-        title: t('sync.leaveTitle'),
-        message: t(
-          problem.code === 'refused'
-            ? 'sync.leaveMessage'
-            : 'sync.leavePhotoMessage',
-        ),
-        confirmLabel: t('sync.leaveConfirm'),
-      })
-    ) {
-      await dispatch(leaveWithSupervisor(id)).catch((error: unknown) =>
-        toast.error(describeError(error)),
-      );
+  const leaving = useTask(async () => {
+    const agreed = await confirm({
+      icon: 'people',
+      title: t('sync.leaveTitle'),
+      message: t(
+        problem.code === 'refused'
+          ? 'sync.leaveMessage'
+          : 'sync.leavePhotoMessage',
+      ),
+      confirmLabel: t('sync.leaveConfirm'),
+    });
+    if (agreed) {
+      await dispatch(leaveWithSupervisor(id));
     }
-  }
+  });
 
   return (
     <>
@@ -155,7 +148,7 @@ function Failure({id, problem}: {id: string; problem: Problem}): ReactElement {
             variant="secondary"
             label={t('sync.leave')}
             style={styles.action}
-            onPress={leave}
+            onPress={leaving.run}
           />
         )}
       </View>

@@ -12,7 +12,6 @@ export function ShareLogButton(): ReactElement {
   );
   return (
     <Button
-      small
       variant="quiet"
       icon="share-outline"
       label={t('sync.shareLog')}

@@ -1,9 +1,8 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isOffline} from '../../../api/http';
-import {ErrorState, SkeletonRows} from '../../../components';
+import {ErrorState, QueryPlaceholder} from '../../../components';
 import type {History} from '../../../hooks/useHistory';
-import {describeError} from '../../../i18n/describeError';
 import {isUnreadable} from '../../../redux/history';
 
 interface NothingToShowProps extends PropsWithChildren {
@@ -24,10 +23,7 @@ export function NothingToShow({
   if (known) {
     return children;
   }
-  if (!error) {
-    return <SkeletonRows />;
-  }
-  return isOffline(error) ? (
+  return error && isOffline(error) ? (
     <ErrorState
       offline
       title={notHeldTitle}
@@ -35,6 +31,6 @@ export function NothingToShow({
       onRetry={retry}
     />
   ) : (
-    <ErrorState message={describeError(error)} onRetry={retry} />
+    <QueryPlaceholder error={error} refetch={retry} />
   );
 }
