@@ -5,7 +5,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {OverlayProvider} from './src/components';
-import {DeviceProvider} from './src/context/DeviceContext';
+import {DeviceContext} from './src/context/DeviceContext';
 import {
   SessionManagerContext,
   SessionProvider,
@@ -34,13 +34,13 @@ export default function App({device, sessions}: AppProps): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
-          <DeviceProvider device={device}>
+          <DeviceContext value={device}>
             <SessionManagerContext value={sessions}>
               <ErrorBoundary log={device.log}>
                 <Screens />
               </ErrorBoundary>
             </SessionManagerContext>
-          </DeviceProvider>
+          </DeviceContext>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -11,7 +11,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {useDevice} from '../context/DeviceContext';
 import {useConfirm, type Question} from '../context/DialogContext';
 import {radius, size, space, themedStyles, useTheme} from '../theme';
-import {Icon, type IconName} from './Icon';
+import {Icon} from './Icon';
 import {Text} from './Text';
 
 const THUMB = 56;
@@ -23,7 +23,6 @@ interface SwipeToConfirmProps {
   label: string;
   /** The button's name for those who cannot swipe: "End day". */
   name: string;
-  icon?: IconName;
   /** `quiet` is for a swipe that something else has to come before. */
   variant?: 'primary' | 'quiet';
   /** A tap may be an accident, so it asks this first. Leave it out where another step follows anyway. */
@@ -35,7 +34,6 @@ interface SwipeToConfirmProps {
 export function SwipeToConfirm({
   label,
   name,
-  icon = 'arrow-forward',
   variant = 'primary',
   askOnTap,
   onConfirm,
@@ -49,6 +47,7 @@ export function SwipeToConfirm({
   const travel = useSharedValue(1);
   const progress = useSharedValue(0);
   const quiet = variant === 'quiet';
+  const arrowColor = quiet ? 'neutral' : 'primary';
 
   const confirm = async (): Promise<void> => {
     if (running.current) {
@@ -123,15 +122,9 @@ export function SwipeToConfirm({
           <Animated.View
             style={[styles.thumb, quiet && styles.quietThumb, slide]}>
             {busy ? (
-              <ActivityIndicator
-                color={colors[quiet ? 'neutral' : 'primary']}
-              />
+              <ActivityIndicator color={colors[arrowColor]} />
             ) : (
-              <Icon
-                name={icon}
-                size={24}
-                color={quiet ? 'neutral' : 'primary'}
-              />
+              <Icon name="arrow-forward" size={24} color={arrowColor} />
             )}
           </Animated.View>
         </GestureDetector>

@@ -1,4 +1,3 @@
-import {useCallback} from 'react';
 import {useSession} from '../context/SessionContext';
 import {looksForgotten, workdayNow} from '../redux/workdaySelectors';
 import {questionToggled} from '../redux/workdaySlice';
@@ -6,12 +5,12 @@ import {questionToggled} from '../redux/workdaySlice';
 /** To be asked before work is recorded. In a day that looks forgotten, it says no and puts that question. */
 export function useMayWork(): () => boolean {
   const {store, device} = useSession();
-  return useCallback(() => {
+  return () => {
     const state = store.getState();
     const forgotten = looksForgotten(state, workdayNow(state, device.clock));
     if (forgotten) {
       store.dispatch(questionToggled(true));
     }
     return !forgotten;
-  }, [store, device]);
+  };
 }

@@ -1,5 +1,4 @@
 import type {Item, Tap} from '@dayhaul/core';
-import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../context/SessionContext';
 import {useToast} from '../context/ToastContext';
@@ -30,27 +29,24 @@ export function useRecord(): (
   const {record, device, store} = useSession();
   const toast = useToast();
   const mayWork = useMayWork();
-  return useCallback(
-    async (tap, savedMessage) => {
-      if (WORK.includes(tap.type) && !mayWork()) {
-        return null;
+  return async (tap, savedMessage) => {
+    if (WORK.includes(tap.type) && !mayWork()) {
+      return null;
+    }
+    try {
+      const items = await record(tap);
+      const {unflushed} = selectOutboxStatus(store.getState());
+      device.haptics.play(unflushed ? 'error' : 'success');
+      if (unflushed) {
+        toast.error(t('storage.unflushed'));
+      } else if (savedMessage) {
+        toast.success(savedMessage);
       }
-      try {
-        const items = await record(tap);
-        const {unflushed} = selectOutboxStatus(store.getState());
-        device.haptics.play(unflushed ? 'error' : 'success');
-        if (unflushed) {
-          toast.error(t('storage.unflushed'));
-        } else if (savedMessage) {
-          toast.success(savedMessage);
-        }
-        return items;
-      } catch (error) {
-        device.haptics.play('error');
-        toast.error(describeError(error));
-        return null;
-      }
-    },
-    [record, device, store, t, toast, mayWork],
-  );
+      return items;
+    } catch (error) {
+      device.haptics.play('error');
+      toast.error(describeError(error));
+      return null;
+    }
+  };
 }

@@ -18,10 +18,7 @@ export interface ItemWords {
 }
 
 /** One record in a driver's words. */
-export function describeItem(
-  {kind, payload}: Item,
-  names: Names | null,
-): ItemWords {
+export function describeItem({kind, payload}: Item, names: Names): ItemWords {
   const plain = {type: kind, title: i18n.t(`common.itemKind.${kind}`)};
   switch (kind) {
     case 'event':
@@ -31,14 +28,13 @@ export function describeItem(
     case 'checklist':
       return {
         ...plain,
-        detail: names?.templates.find(({id}) => id === payload.templateId)
-          ?.name,
+        detail: names.templates.find(({id}) => id === payload.templateId)?.name,
       };
     case 'visit':
       return {
         type: kind,
         title: i18n.t(`sync.item.${payload.step}`),
-        detail: names?.sites.find(({id}) => id === payload.siteId)?.name,
+        detail: names.sites.find(({id}) => id === payload.siteId)?.name,
       };
     case 'message':
       return {
@@ -52,7 +48,7 @@ export function describeItem(
 
 function describeEvent(
   {type, bind, note}: EventPayload,
-  names: Names | null,
+  names: Names,
 ): ItemWords {
   switch (type) {
     case 'start_day':
@@ -61,7 +57,7 @@ function describeEvent(
       return {
         type,
         title: i18n.t(`common.entryType.${type}`),
-        detail: bind && plateOf(bind, names?.vehicles ?? []),
+        detail: bind && plateOf(bind, names.vehicles),
       };
     case 'note_deleted':
       return {type: 'other', title: i18n.t('sync.item.note_deleted')};

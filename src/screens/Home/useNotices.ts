@@ -10,7 +10,7 @@ import {selectOpenJourney, selectOutboxStatus} from '../../redux/selectors';
 import {selectDueChecklists} from '../../redux/workdaySelectors';
 import {selectRemindersAt} from '../../services/scheduleReminders';
 import {nameChecklists} from '../Checklist/nameChecklists';
-import {useLocationOff} from './components/LocationBanner';
+import {useLocationOff} from './useLocationOff';
 
 export type Notice = ComponentProps<typeof Banner>;
 

@@ -19,7 +19,7 @@ import {formatDate} from '../../i18n/format';
 import {selectNames} from '../../redux/names';
 import {selectJourneys, selectOpenJourney} from '../../redux/selectors';
 import {radius, space, themedStyles, useTheme} from '../../theme';
-import {LocationBanner} from '../Home/components/LocationBanner';
+import {useLocationOff} from '../Home/useLocationOff';
 import {useStartDay} from '../Home/useStartDay';
 import {SiteCard} from './components/SiteCard';
 
@@ -37,6 +37,7 @@ export function VisitsScreen(): ReactElement {
   );
   const now = useWorkdayNow(MINUTE_MS);
   const startDay = useStartDay();
+  const locationOff = useLocationOff();
 
   const dateOf = (time: number): string => dateIn(me.company.timezone, time);
   const current = findCurrentJourney(journeys, now);
@@ -94,7 +95,7 @@ export function VisitsScreen(): ReactElement {
               </View>
             )}
             {journey ? (
-              <LocationBanner />
+              locationOff && <Banner {...locationOff} />
             ) : (
               <Banner
                 message={t('visits.offDuty')}

@@ -1,14 +1,9 @@
-import type {ComponentProps, ReactNode} from 'react';
+import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components';
-import {useDevice} from '../../../context/DeviceContext';
-import {useAppSelector} from '../../../hooks/useStore';
-import {useAskForLocation} from '../useAskForLocation';
-
-export function LocationBanner(): ReactNode {
-  const notice = useLocationOff();
-  return notice && <Banner {...notice} />;
-}
+import type {Banner} from '../../components';
+import {useDevice} from '../../context/DeviceContext';
+import {useAppSelector} from '../../hooks/useStore';
+import {useAskForLocation} from './useAskForLocation';
 
 export function useLocationOff(): ComponentProps<typeof Banner> | false {
   const {t} = useTranslation();
