@@ -7,6 +7,7 @@ import {
   MINUTE_MS,
   workDroppedBy,
   type Journey,
+  type Totals,
 } from '@dayhaul/core';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactElement} from 'react';
@@ -84,6 +85,8 @@ export function EarlierEndForm({
   });
   const typedAt = timeForm.safeParse({...typed, endOdometer: ''}).data?.at;
   const totals = typedAt === undefined ? null : totalsIfEnded(typedAt);
+  const total = (field: keyof Totals): string =>
+    totals ? formatMinutes(totals[field]) : t('home.earlier.noHours');
   const warning = typedAt === undefined ? null : warningAt(typedAt);
 
   function warningAt(at: number): {title: string; message: string} | null {
@@ -136,18 +139,9 @@ export function EarlierEndForm({
           label={t('home.workedOn', {
             date: formatDate(dateIn(timezone, journey.startedAt)),
           })}
-          value={
-            totals ? formatMinutes(totals.workedMin) : t('home.earlier.noHours')
-          }
+          value={total('workedMin')}
         />
-        <StatTile
-          label={t('home.overtime')}
-          value={
-            totals
-              ? formatMinutes(totals.overtimeMin)
-              : t('home.earlier.noHours')
-          }
-        />
+        <StatTile label={t('home.overtime')} value={total('overtimeMin')} />
       </View>
       <ChipGroup label={t('home.earlier.date')}>
         {earlierEndDates(context).map(date => (

@@ -3,6 +3,7 @@ import {
   datesOfPeriod,
   MINUTE_MS,
   shiftDate,
+  type DateTotals,
   type Period,
   type Totals,
 } from '@dayhaul/core';
@@ -66,6 +67,20 @@ export function HoursScreen({
   );
   const total = (field: keyof Totals): string =>
     formatMinutes(byDate.reduce((sum, ofDate) => sum + ofDate[field], 0));
+
+  function describeDate(ofDate: DateTotals): string {
+    const {open, adjustedMin, breakMin, overtimeMin} = ofDate;
+    const facts = [
+      open && t(`history.open.${open}`),
+      adjustedMin && t('adjustment.adjusted'),
+      isInDoubt(ofDate.date) && t('phones.mayBeIncomplete'),
+      recorded.includes(ofDate) &&
+        t('history.hours.breaksOf', {duration: formatMinutes(breakMin)}),
+      overtimeMin > 0 &&
+        t('history.hours.overtimeOf', {duration: formatMinutes(overtimeMin)}),
+    ];
+    return facts.filter(Boolean).join(' · ');
+  }
 
   function step(by: number): void {
     const next = shiftDate(date, by, period);
@@ -156,27 +171,7 @@ export function HoursScreen({
               <ListRow
                 key={ofDate.date}
                 title={formatDate(ofDate.date)}
-                subtitle={[
-                  ...(ofDate.open ? [t(`history.open.${ofDate.open}`)] : []),
-                  ...(ofDate.adjustedMin ? [t('adjustment.adjusted')] : []),
-                  ...(isInDoubt(ofDate.date)
-                    ? [t('phones.mayBeIncomplete')]
-                    : []),
-                  ...(recorded.includes(ofDate)
-                    ? [
-                        t('history.hours.breaksOf', {
-                          duration: formatMinutes(ofDate.breakMin),
-                        }),
-                      ]
-                    : []),
-                  ...(ofDate.overtimeMin > 0
-                    ? [
-                        t('history.hours.overtimeOf', {
-                          duration: formatMinutes(ofDate.overtimeMin),
-                        }),
-                      ]
-                    : []),
-                ].join(' · ')}
+                subtitle={describeDate(ofDate)}
                 right={
                   <Text variant="row" weight="extraBold">
                     {recorded.includes(ofDate)

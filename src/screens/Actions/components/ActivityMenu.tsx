@@ -1,5 +1,5 @@
 import {ACTIVITIES, isBreak, type WorkState} from '@dayhaul/core';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconCircle, LOOKS, Text, Touchable} from '../../../components';
@@ -18,7 +18,7 @@ export function ActivityMenu({
 }: {
   state: WorkState;
   activities: Activities;
-}): ReactElement {
+}): ReactNode {
   const {t} = useTranslation();
   const {colors} = useTheme();
 
@@ -49,22 +49,14 @@ export function ActivityMenu({
     );
   }
 
-  return (
-    <>
-      {GROUPS.map(([title, choices]) => (
-        <View
-          key={title}
-          role="group"
-          aria-label={t(title)}
-          style={styles.group}>
-          <Text role="heading" variant="section" color="muted">
-            {t(title)}
-          </Text>
-          <View style={styles.grid}>{choices.map(renderChoice)}</View>
-        </View>
-      ))}
-    </>
-  );
+  return GROUPS.map(([title, choices]) => (
+    <View key={title} role="group" aria-label={t(title)} style={styles.group}>
+      <Text role="heading" variant="section" color="muted">
+        {t(title)}
+      </Text>
+      <View style={styles.grid}>{choices.map(renderChoice)}</View>
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({

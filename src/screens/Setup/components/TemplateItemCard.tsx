@@ -1,6 +1,6 @@
 import {CHECKLIST_ITEM_KINDS, type TemplateInput} from '@dayhaul/core';
 import type {PropsWithChildren, ReactElement} from 'react';
-import {Controller, type Control} from 'react-hook-form';
+import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip, FormField, RowGroup, SwitchRow, Text} from '../../../components';
@@ -20,6 +20,8 @@ export function TemplateItemCard({
 }: TemplateItemCardProps): ReactElement {
   const {t} = useTranslation();
   const title = t('setup.templates.item', {number: index + 1});
+  const kind = useController({control, name: `items.${index}.kind`});
+  const required = useController({control, name: `items.${index}.required`});
   return (
     <View role="group" aria-label={title}>
       <RowGroup>
@@ -37,33 +39,21 @@ export function TemplateItemCard({
             label={title}
             placeholder={t('setup.templates.itemExample')}
           />
-          <Controller
-            control={control}
-            name={`items.${index}.kind`}
-            render={({field}) => (
-              <ChipGroup label={t('setup.templates.answer')}>
-                {CHECKLIST_ITEM_KINDS.map(kind => (
-                  <Chip
-                    key={kind}
-                    label={t(`setup.templates.kind.${kind}`)}
-                    selected={field.value === kind}
-                    onPress={() => field.onChange(kind)}
-                  />
-                ))}
-              </ChipGroup>
-            )}
-          />
+          <ChipGroup label={t('setup.templates.answer')}>
+            {CHECKLIST_ITEM_KINDS.map(value => (
+              <Chip
+                key={value}
+                label={t(`setup.templates.kind.${value}`)}
+                selected={value === kind.field.value}
+                onPress={() => kind.field.onChange(value)}
+              />
+            ))}
+          </ChipGroup>
         </View>
-        <Controller
-          control={control}
-          name={`items.${index}.required`}
-          render={({field}) => (
-            <SwitchRow
-              title={t('setup.templates.required')}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+        <SwitchRow
+          title={t('setup.templates.required')}
+          value={required.field.value}
+          onChange={required.field.onChange}
         />
       </RowGroup>
     </View>
