@@ -24,7 +24,13 @@ export async function leaveWithSupervisor(
   const refusal = lastError.code === 'refused' ? lastError : undefined;
   if (item && photoIdsOf(item).length > 0) {
     await disk.write({[leftWithSupervisorKey(disk, id)]: encodeRow({})});
-    queue.update(id, {refusal, state: 'photos', left: true, lastError: null});
+    queue.update(id, {
+      refusal,
+      state: 'photos',
+      left: true,
+      refill: undefined,
+      lastError: null,
+    });
   } else {
     queue.update(id, {refusal});
     await handOver(namespace, id);

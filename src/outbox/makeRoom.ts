@@ -1,5 +1,6 @@
 import {photoIdsOf} from '@dayhaul/core';
 import type {Device} from '../device';
+import {ReadFailed} from '../storage/disk';
 import {kindAt} from '../storage/keys';
 import {pruneReceivedPhotos} from '../storage/receivedPhotos';
 import {leftWithSupervisorKey} from './handOver';
@@ -10,11 +11,15 @@ const PHOTOS_AT_A_TIME = 20;
 /** The other caches are tiny, or are needed to work offline. */
 const SPARE_CACHES = ['cache/thread/', 'cache/board'];
 
-/** Removes copies of what the server holds. It must run in the disk's turn, and never rejects. */
+/** After a failed write, removes copies of what the server holds. It must run in the disk's turn, and never rejects. */
 export async function makeRoom(
   namespace: Namespace,
   parts: Pick<Device, 'clock' | 'log' | 'photos'>,
+  failure: unknown,
 ): Promise<void> {
+  if (failure instanceof ReadFailed) {
+    return;
+  }
   const {disk} = namespace;
   const {photos, log} = parts;
   await pruneReceivedPhotos(parts, 0);

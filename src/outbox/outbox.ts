@@ -8,7 +8,6 @@ import {leaveWithSupervisor} from './handOver';
 import type {JournalItem} from '../storage/keys';
 import {pruneReceivedPhotos} from '../storage/receivedPhotos';
 import {removeCaches} from '../storage/storedValues';
-import {pruneStrayPhotos} from '../storage/strayPhotos';
 import {makeRoom} from './makeRoom';
 import {loadNamespace, type Namespace} from './namespace';
 import type {Entry} from './queue';
@@ -40,7 +39,6 @@ export class Outbox {
     lastSuccessAt: null,
     sentOfBacklog: 0,
   };
-  private straysPruned = false;
   private listener: (view: OutboxView) => void = () => {};
 
   private constructor(parts: OutboxParts, namespace: Namespace) {
@@ -102,7 +100,7 @@ export class Outbox {
     const items = await this.change(() =>
       save().catch(async error => {
         ignoreStorageFailure(error);
-        await makeRoom(this.namespace, this.parts);
+        await makeRoom(this.namespace, this.parts, error);
         return save();
       }),
     );
@@ -113,8 +111,8 @@ export class Outbox {
 
   /** For any write but a tap's: if it fails, makes room and tries once more. */
   withRoom(write: () => Promise<void>): Promise<void> {
-    return write().catch(async () => {
-      await this.change(() => makeRoom(this.namespace, this.parts));
+    return write().catch(async error => {
+      await this.change(() => makeRoom(this.namespace, this.parts, error));
       await write();
     });
   }
@@ -233,13 +231,8 @@ export class Outbox {
     void this.close();
   }
 
-  private async prune(cutoff: number): Promise<void> {
-    const {namespace, parts} = this;
-    await this.change(() => removeHistory(namespace, parts, cutoff));
-    if (!this.straysPruned) {
-      this.straysPruned = true;
-      await pruneStrayPhotos(namespace.disk, parts.photos, cutoff);
-    }
+  private prune(cutoff: number): Promise<void> {
+    return this.change(() => removeHistory(this.namespace, this.parts, cutoff));
   }
 
   private noteSuccess(): void {

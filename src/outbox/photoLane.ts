@@ -84,7 +84,11 @@ export class PhotoLane extends Lane {
       onProgress,
       mayGoOn: () => this.events.untilRecordsRest().then(() => !this.stopped),
     });
-    if (answer.verdict !== 'refused' || !(entry.left || entry.refill)) {
+    // A refilled photo that is only turned away may still go with a Resend.
+    const givenUp =
+      answer.verdict === 'refused' &&
+      (entry.refill ? answer.problem.code === 'photo_missing' : entry.left);
+    if (!givenUp) {
       return answer;
     }
     // Another phone's photo is left to that phone, since the server stops asking for a lost one.

@@ -4,6 +4,7 @@ import {Keys} from './keys';
 
 /** Nothing of the attempted change was saved. */
 export class StorageFailed extends Error {}
+export class ReadFailed extends StorageFailed {}
 
 export interface DiskParts {
   storage: KeyValueStorage;
@@ -45,15 +46,17 @@ export class Disk {
   }
 
   listKeys(): Promise<string[]> {
-    return this.storage.getAllKeys().catch(this.fail);
+    return this.storage.getAllKeys().catch(this.failWith(ReadFailed));
   }
 
   async read(keys: string[]): Promise<Record<string, string | null>> {
-    return keys.length > 0 ? this.storage.getMany(keys).catch(this.fail) : {};
+    return keys.length > 0
+      ? this.storage.getMany(keys).catch(this.failWith(ReadFailed))
+      : {};
   }
 
   write(rows: Record<string, string>): Promise<void> {
-    return this.storage.setMany(rows).catch(this.fail);
+    return this.storage.setMany(rows).catch(this.failWith(StorageFailed));
   }
 
   /**
@@ -77,14 +80,16 @@ export class Disk {
 
   async remove(keys: string[]): Promise<void> {
     if (keys.length > 0) {
-      await this.storage.removeMany(keys).catch(this.fail);
+      await this.storage.removeMany(keys).catch(this.failWith(StorageFailed));
     }
   }
 
-  private readonly fail = (cause: unknown): never => {
-    this.log.warn('storage failed', cause);
-    throw new StorageFailed('Storage failed', {cause});
-  };
+  private failWith(Failure: typeof StorageFailed): (cause: unknown) => never {
+    return cause => {
+      this.log.warn('storage failed', cause);
+      throw new Failure('Storage failed', {cause});
+    };
+  }
 }
 
 /** For a change that is safe to lose. Any other error is a bug and still surfaces. */

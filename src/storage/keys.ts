@@ -99,11 +99,6 @@ function idsAfter(prefix: string, allKeys: string[]): string[] {
     .map(key => key.slice(prefix.length));
 }
 
-/** Whether it is any user's checklist, message or draft. */
-export function mayNamePhotos(key: string): boolean {
-  return /^u\/[^/]+\/(r\/[^/]+\/[cm]|m\/draft)\//.test(key);
-}
-
 /** How many items wait in each user's namespace. */
 export function countWaitingByUser(allKeys: string[]): Map<string, number> {
   const counts = new Map<string, number>();

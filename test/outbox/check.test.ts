@@ -12,7 +12,7 @@ import {
   PAUSE,
   START_DAY,
 } from '../fakes/taps';
-import {offline, portalJson} from '../fakes/wire';
+import {offline, portalJson, portalPage} from '../fakes/wire';
 import {failing, Rig} from './rig';
 
 let rig: Rig;
@@ -112,6 +112,31 @@ test('a photo comes back from the phone that took it, after another has refilled
   expect([...rig.server.photos.keys()]).toEqual(photoIds);
   expect(rig.server.lostPhotos.size).toBe(0);
 });
+
+test.each(['with its record', 'alone'])(
+  'a photo that is refilled %s, and that a proxy turns away, fails and can be resent',
+  async how => {
+    await rig.startDay();
+    const {id, photoIds} = await rig.recordPhotos();
+    const butPhotos = answer => call =>
+      call.route === 'photo' ? answer(call) : rig.server.answer(call);
+    if (how === 'alone') {
+      await rig.reconnect(butPhotos(offline));
+    }
+    const restore = rig.server.backUp();
+    await rig.reconnect();
+
+    restore();
+    await rig.reconnect(butPhotos(async () => portalPage(413)));
+    expect(rig.outbox.entries()).toMatchObject([{id, state: 'failed'}]);
+    expect(rig.server.lostPhotos.size).toBe(0);
+
+    rig.setNetwork(rig.server.answer);
+    rig.outbox.resend([id]);
+    await rig.clock.advance();
+    expect([...rig.server.photos.keys()]).toEqual(photoIds);
+  },
+);
 
 test('a new record does not overtake a lost one by way of an older entry', async () => {
   const ids = await rig.startDay();

@@ -43,6 +43,20 @@ describe('a nearly full phone', () => {
     expect(rig.phone.state.profile.me).not.toBeNull();
   });
 
+  test('is not suspected when only a read fails', async () => {
+    const {photoIds} = await rig.recordPhotos();
+    const form = {...checklist(rig.journeyId), id: rig.phone.newId()};
+    await rig.record(form);
+    await rig.reconnect();
+    rig.disk = (call, perform) => {
+      rig.disk = soundDisk;
+      return failing('read')(call, perform);
+    };
+
+    expect(await rig.record(form)).toEqual([form.id]);
+    expect(photoFiles()).toEqual(photoIds);
+  });
+
   test('keeps every photo that the server is not known to hold', async () => {
     const refused = await rig.recordPhotos();
     await rig.reconnect(rig.refusing(...refused.photoIds));

@@ -146,20 +146,12 @@ describe('pruning', () => {
     expect(rig.phone.photoFiles.size).toBe(0);
   });
 
-  test('removes photo files of that age which no record or draft of any user names', async () => {
-    const [unsent, drafted] = [1, 2, 3].map(() => rig.phone.takePhoto());
-    await rig.record(message(ANA, 'Unsent', unsent));
-    await rig.phone.session.storedValues.write('draft/chat', {
-      values: {photoId: drafted},
-    });
+  test("keeps a photo that no row names, as a check may bring another user's record back", async () => {
+    const photoId = rig.phone.takePhoto();
     rig.setNetwork();
     await rig.phone.signIn(rig.server.issueToken(BEN));
-    await reopenAfter(90);
-    expect(rig.phone.photoFiles.size).toBe(3);
-
-    const recent = rig.phone.takePhoto();
-    await reopenAfter(2);
-    expect([...rig.phone.photoFiles.keys()]).toEqual([unsent, drafted, recent]);
+    await reopenAfter(100);
+    expect([...rig.phone.photoFiles.keys()]).toEqual([photoId]);
   });
 
   test('waits until a restored database has the history back', async () => {

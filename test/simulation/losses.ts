@@ -63,10 +63,13 @@ export class Losses {
     const {facts, luck, network, phone} = this.world;
     const {rows} = phone.storage;
     phone.kill();
-    this.pasts.length = Math.max(1, this.pasts.length - writes);
+    const undone = this.pasts.splice(Math.max(1, this.pasts.length - writes));
     const past = this.pasts.at(-1)!;
+    // Also those that a logout has cleared since, as the counter forgets them too.
     const lost = [...facts.made.values()].filter(
-      ({recordKey}) => rows.has(recordKey) && !past.rows.has(recordKey),
+      ({recordKey}) =>
+        [{rows}, ...undone].some(it => it.rows.has(recordKey)) &&
+        !past.rows.has(recordKey),
     );
     replaceContents(rows, past.rows);
     this.world.powerCuts.noteFlushed();
