@@ -13,7 +13,7 @@ function returnsNothing(text: string): boolean {
 /**
  * In a transaction, an insert or a lock that returns nothing is not waited for, and has no count of rows.
  * It travels with the next one, at the latest the commit, and that one fails if it has failed.
- * It is here for the fleet suite, which misses its time with a round trip for each.
+ * It is here for the fleet suite's time: an item takes about six round trips in place of ten.
  */
 export function pipelining(client: pg.PoolClient): Send {
   const {stream} = client.connection;
