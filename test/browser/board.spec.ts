@@ -2,7 +2,7 @@ import {HOUR_MS} from '@dayhaul/core';
 import type {Page} from '@playwright/test';
 import {createCompany, createPhone} from '../../server/test/support';
 import {expect, test} from './support';
-import {bubble, openChat, post, write} from './support/chat';
+import {bubble, openChat, post, storedMessages, write} from './support/chat';
 import {answerDialog, field, press} from './support/forms';
 import {scrollUntil} from './support/scrollUntil';
 
@@ -51,13 +51,16 @@ test('the board follows a driver live, finds one by name, and opens their record
 test('without signal the board says that it is not live, and its chats still work', async ({
   company,
   openPhone,
+  server,
 }) => {
   await post(company.driver, company.driver, 'Which dock?');
   const phone = await openPhone({as: company.supervisor});
   const {page} = phone;
   await openChat(page, 'Ana Silva');
   await expect(bubble(page, 'Which dock?')).toBeVisible();
-  await expect(page.getByText('1 unread')).toHaveCount(0);
+  await expect
+    .poll(() => storedMessages(server, company))
+    .toEqual([{body: 'Which dock?', read: true}]);
   await phone.goOffline();
   await write(page, 'Dock 7');
 
