@@ -86,6 +86,7 @@ test('without signal the board says that it is not live, and its chats still wor
 test('a thread says what it lacks offline, and promises a deactivated driver nothing', async ({
   company,
   openPhone,
+  server,
 }) => {
   const {supervisor, driver} = company;
   const ben = await company.addUser({fullName: 'Ben Novak'});
@@ -93,7 +94,9 @@ test('a thread says what it lacks offline, and promises a deactivated driver not
   const phone = await openPhone({as: supervisor});
   const {page} = phone;
   await openChat(page, 'Ben Novak');
-  await expect(page.getByText('1 unread')).toHaveCount(0);
+  await expect
+    .poll(() => storedMessages(server, {...company, driver: ben}))
+    .toEqual([{body: 'Loaded', read: true}]);
   await press(page, 'Back');
   await openChat(page, 'Ana Silva');
   await expect(page.getByText('No messages yet')).toBeVisible();
@@ -101,7 +104,7 @@ test('a thread says what it lacks offline, and promises a deactivated driver not
   await expect(page.getByText('No messages yet')).toHaveCount(0);
   await post(driver, driver, 'Which dock?', 'Hello?');
   await post(ben, ben, 'Flat tyre');
-  await expect(cards(page, 'Ben Novak')).toContainText('1 unread');
+  await expect(cards(page, 'Ben Novak')).toContainText(/1 unread.*Flat tyre/);
   await phone.goOffline();
 
   await openChat(page, 'Ben Novak');

@@ -85,6 +85,7 @@ test('the thread, the badge and the draft outlive a restart without signal', asy
   await write(page, 'Understood');
   await field(page, 'Message').fill('And the pall');
   await phone.untilDrafted('And the pall');
+  await phone.untilStored('/cache/thread/', '"seenUpTo":1');
 
   await phone.restart();
   await expect(chatTab(page)).toHaveAccessibleName('Chat');
