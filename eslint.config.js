@@ -102,6 +102,10 @@ module.exports = [
             "Identifier[name=/^(__DEV__|NODE_ENV)$/], Literal[value='web']",
           message: 'The entry point hands in whatever differs between places.',
         },
+        {
+          selector: 'Identifier[name=/^num.+Rows$/]',
+          message: 'A pipelined write has no count of rows. Use `returning`.',
+        },
       ],
     },
   },

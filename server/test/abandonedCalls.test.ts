@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
-import {test} from 'vitest';
+import {test, vi} from 'vitest';
 import {openDatabaseRelay} from './databaseRelay';
 import {connect, createTeam, SITE, times} from './harness';
 import {
@@ -72,6 +72,28 @@ test.concurrent(
     client.release();
     await phone.deliver(phone.message('On my way'));
     expect(await count('ledger')).toBe(1);
+  },
+);
+
+test.concurrent(
+  'a write whose transaction could not begin is not committed by itself',
+  async ({expect, onTestFinished}) => {
+    const {servers, count} = await setUp(onTestFinished, 1);
+    const {db} = servers[0];
+    db.pool.once('acquire', client =>
+      vi
+        .spyOn(client, 'query')
+        .mockImplementationOnce(() => client.query('begin badly')),
+    );
+    await expect(
+      db
+        .transaction()
+        .execute(tx =>
+          tx.updateTable('users').set({fullName: 'Nobody'}).execute(),
+        ),
+    ).rejects.toThrow('badly');
+    await db.selectFrom('users').execute();
+    expect(await count(`users where full_name = 'Nobody'`)).toBe(0);
   },
 );
 

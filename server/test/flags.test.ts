@@ -192,6 +192,27 @@ test('a second phone carries a day on unflagged, but a second day at once is fla
   ).toEqual([['overlap'], []]);
 });
 
+test.each([
+  ['an hour', '2026-03-05T07:00:00Z', 180],
+  ['three days', '2026-03-02T08:00:00Z', 3 * 1440 + 120],
+])(
+  'a day is flagged for one that started %s earlier and turns out to run into it',
+  async (_, start, minutes) => {
+    const {driver, phone, truck} = await createTeam(server);
+    const second = createPhone(driver);
+    const [day, earlier] = [
+      phone.day('2026-03-05T08:00:00Z'),
+      second.day(start),
+    ];
+    await phone.deliver(day.start(truck));
+    await second.deliver(
+      earlier.start(truck),
+      earlier.event('end_day', minutes),
+    );
+    expect(await phone.deliver(day.event('pause', 60))).toEqual([['overlap']]);
+  },
+);
+
 test('a day left open on a lost phone flags only the next one', async () => {
   const {phone, truck} = await createTeam(server);
   const [lost, next, later] = ['02', '03', '04'].map(date =>

@@ -7,6 +7,7 @@ import {
   type Profile,
   type TokenReply,
 } from '@dayhaul/core';
+import {compileOnce} from '../database/compileOnce';
 import type {Queries} from '../database/open';
 import {digest} from '../digest';
 import {accountInactive, sessionEnded} from '../http/errors';
@@ -55,18 +56,21 @@ export async function startSession(
   return {token};
 }
 
+const selectHolder = compileOnce((db, {tokenHash}: {tokenHash: string}) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'id', 'userId')
+    .select(['id', 'companyId', 'role', 'fullName', 'email', 'active'])
+    .select(['deactivatedAt', 'tokenHash', 'lastUsedAt'])
+    .where('tokenHash', '=', tokenHash),
+);
+
 /** Finds a token's holder. Throws unless the session is still good, and keeps it alive. */
 export async function identify(
   {db, now}: Services,
   token: string,
 ): Promise<Caller> {
-  const caller = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'id', 'userId')
-    .select(['id', 'companyId', 'role', 'fullName', 'email', 'active'])
-    .select(['deactivatedAt', 'tokenHash', 'lastUsedAt'])
-    .where('tokenHash', '=', digest(token))
-    .executeTakeFirst();
+  const [caller] = await selectHolder(db, {tokenHash: digest(token)});
   const since = (instant: string): number => now() - Date.parse(instant);
   if (
     !caller ||

@@ -33,23 +33,24 @@ export async function markRead(
     const position = (await namesLostMessage(tx, mark))
       ? 0
       : Math.min(mark.position, thread?.lastPosition ?? 0);
-    const {numUpdatedRows} = await tx
+    const newlyRead = await tx
       .updateTable('messages')
       .set({readAt})
       .where('driverId', '=', driverId)
       .where('senderId', side.senderIsDriver, driverId)
       .where('position', '<=', position)
       .where('readAt', 'is', null)
-      .executeTakeFirstOrThrow();
-    const unread = (thread?.[side.unread] ?? 0) - Number(numUpdatedRows);
-    if (numUpdatedRows > 0) {
+      .returning('position')
+      .execute();
+    const unread = (thread?.[side.unread] ?? 0) - newlyRead.length;
+    if (newlyRead.length > 0) {
       await tx
         .updateTable('threads')
         .set(side.unread, unread)
         .where('driverId', '=', driverId)
         .execute();
     }
-    return {marked: numUpdatedRows > 0, position, unread};
+    return {marked: newlyRead.length > 0, position, unread};
   });
 
   const receipt = {driverId, readBy: side.readBy, readAt, ...outcome};

@@ -22,7 +22,12 @@ import type {
   WorkRule,
   WorkState,
 } from '@dayhaul/core';
-import type {Generated, GeneratedAlways, JSONColumnType} from 'kysely';
+import type {
+  Generated,
+  GeneratedAlways,
+  Insertable,
+  JSONColumnType,
+} from 'kysely';
 
 export type CodePurpose = 'sign_up' | 'invite' | 'reset';
 
@@ -235,3 +240,5 @@ export interface Tables {
     seenAt: string | null;
   };
 }
+
+export type NewRow<Table extends keyof Tables> = Insertable<Tables[Table]>;

@@ -1,8 +1,10 @@
-import type {Flag, Item, Progress} from '@dayhaul/core';
+import type {Flag, Item} from '@dayhaul/core';
 import type {Caller} from '../accounts/sessions';
+import {compileOnce} from '../database/compileOnce';
 import type {Queries} from '../database/open';
 import type {ApiError} from '../http/errors';
 import type {Announcer} from '../live/announcer';
+import type {Known} from './known';
 
 /** A transaction that alone may change one user's records. */
 export interface Turn {
@@ -14,17 +16,10 @@ export interface Turn {
 }
 
 /** The turn in which an item is stored. */
-export interface Arrival extends Turn {
+export interface Arrival extends Turn, Known {
   caller: Caller;
   /** The item was acknowledged once, and the database has lost it. */
   refill?: boolean | null;
-}
-
-/** Where a journey stands after its last record in the order made. All null before its first. */
-export interface StoredJourney {
-  progress: Progress | null;
-  vehicleId: string | null;
-  overlapping: boolean | null;
 }
 
 /** A flag, and by how much where that can be said: in minutes, or for `odometer` in km. */
@@ -54,9 +49,8 @@ export async function commitInTurn<Result>(
   const announcements: ((announce: Announcer) => void)[] = [];
   const afterCommit: Turn['afterCommit'] = tell => announcements.push(tell);
   const result = await db.transaction().execute(async tx => {
-    const turn = {tx, ...user, now: now(), afterCommit};
-    await takeTurn(turn);
-    return work(turn);
+    await takeTurn(tx, user);
+    return work({tx, ...user, now: now(), afterCommit});
   });
   if (announce) {
     announcements.forEach(tell => tell(announce));
@@ -65,10 +59,6 @@ export async function commitInTurn<Result>(
 }
 
 /** Waits for the user's other transactions, on any instance, and holds off further ones. */
-export async function takeTurn({tx, userId}: Turn): Promise<void> {
-  await tx
-    .selectFrom('users')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
-}
+export const takeTurn = compileOnce((db, {userId}: {userId: string}) =>
+  db.selectFrom('users').where('id', '=', userId).forNoKeyUpdate(),
+);

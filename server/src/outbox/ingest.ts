@@ -1,7 +1,7 @@
 import {extendProgress, isWorkRecord, type StoredReply} from '@dayhaul/core';
 import type {FastifyInstance} from 'fastify';
 import pLimit from 'p-limit';
-import {identify} from '../accounts/sessions';
+import {identify, type Caller} from '../accounts/sessions';
 import {allow, tokenOf} from '../http/access';
 import {ApiError, predecessorMissing, unavailable} from '../http/errors';
 import {
@@ -15,7 +15,7 @@ import {requestReviews, withdrawReview} from '../reviews/flagged';
 import {withdrawOpenDay} from '../reviews/openDays';
 import type {Services} from '../services';
 import {Turns} from '../turns';
-import {commitInTurn, type Arrival, type StoredJourney} from './arrival';
+import {commitInTurn, type Arrival, type Turn} from './arrival';
 import {fromHttp, unreadable, type Delivery} from './delivery';
 import {judgeSender, worthRaising} from './findings';
 import {HeldCalls} from './heldCalls';
@@ -64,9 +64,8 @@ export function createIngest(services: Services): Ingest {
     const giveUpAt = performance.now() + GIVE_UP_MS;
     const caller = await identify(services, token);
     await services.limits.itemsPerUser.spend(caller.id);
-    const {after, refill} = delivery;
-    if (after) {
-      await held.waitFor(caller.id, after);
+    if (delivery.after) {
+      await held.waitFor(caller.id, delivery.after);
     }
     const user = {userId: caller.id, companyId: caller.companyId};
     // A user's calls queue here, so that only one takes up a connection to wait for their turn in the database.
@@ -74,7 +73,7 @@ export function createIngest(services: Services): Ingest {
       withinShare(async () =>
         performance.now() < giveUpAt
           ? commitInTurn(services, user, turn =>
-              store(services, delivery, {...turn, caller, refill}),
+              store(services, turn, caller, delivery),
             )
           : unavailable(),
       ),
@@ -97,27 +96,25 @@ export function createIngest(services: Services): Ingest {
 /** The whole transaction: looks in the ledger, judges the item and writes it. Returning commits, and throwing rolls back. */
 async function store(
   services: Services,
+  turn: Turn,
+  caller: Caller,
   delivery: Delivery,
-  arrival: Arrival,
 ): Promise<LedgerEntry | ApiError> {
-  const {isStored, hasPredecessor, wasRefused, ...journey} = await lookUp(
-    arrival,
-    delivery,
-  );
-  const original = isStored && (await findInLedger(arrival, delivery.id));
+  const known = await lookUp(turn, delivery);
+  const original = known.isStored && (await findInLedger(turn, delivery.id));
   if (original) {
     return original;
   }
-  if (delivery.after && !hasPredecessor) {
+  if (delivery.after && !known.hasPredecessor) {
     return predecessorMissing();
   }
+  const arrival = {...turn, ...known, caller, refill: delivery.refill};
   await noteNamedPhotos(arrival, delivery.content);
   if (!delivery.item) {
     return refuse(services, arrival, delivery, delivery.problem);
   }
 
-  const kind = kindOf(delivery.item);
-  const verdict = await kind.receive(arrival, delivery.item, journey);
+  const verdict = await kindOf(delivery.item).receive(arrival, delivery.item);
   if (verdict.refusal) {
     return refuse(services, arrival, delivery, verdict.refusal);
   }
@@ -129,10 +126,10 @@ async function store(
 
   let entry = await addToLedger(arrival, item, verdict);
   if (isWorkRecord(item)) {
-    entry = await addToJourney(arrival, {...entry, item}, journey);
+    entry = await addToJourney(arrival, {...entry, item});
   }
   await requestReviews(arrival, item, verdict.findings);
-  if (wasRefused) {
+  if (known.wasRefused) {
     // An item that is stored after all needs no copy.
     await withdrawReview(arrival, item.id, {outcome: 'refused'});
   }
@@ -152,8 +149,8 @@ async function store(
 async function addToJourney(
   arrival: Arrival,
   entry: StoredRecord,
-  {progress: before, vehicleId, overlapping}: StoredJourney,
 ): Promise<LedgerEntry> {
+  const {progress: before, vehicleId, overlapping} = arrival;
   const record = entry.item;
   const step = extendProgress(before, record);
   if (step) {

@@ -1,4 +1,6 @@
 import {toInstant, type Progress, type ReplayStep} from '@dayhaul/core';
+import {compileOnce} from '../database/compileOnce';
+import type {NewRow} from '../database/tables';
 import {allFlags, type Flags} from '../journal/records';
 import {requestReviews, withdrawReview} from '../reviews/flagged';
 import type {Turn} from './arrival';
@@ -11,7 +13,9 @@ export async function saveJourney(
 ): Promise<void> {
   const {bind, endedAt} = progress;
   const manual = bind?.method === 'manual' ? bind : null;
-  const row = {
+  await upsertJourney(tx, {
+    driverId: userId,
+    id: progress.journeyId,
     vehicleId,
     manualPlate: manual?.plate ?? null,
     bindMethod: bind?.method ?? null,
@@ -23,15 +27,17 @@ export async function saveJourney(
     endedAt: endedAt === null ? null : toInstant(endedAt),
     overlapping,
     progress: JSON.stringify(progress),
-  };
-  await tx
+  });
+}
+
+const upsertJourney = compileOnce((db, row: NewRow<'journeys'>) =>
+  db
     .insertInto('journeys')
-    .values({driverId: userId, id: progress.journeyId, ...row})
+    .values(row)
     .onConflict(conflict =>
       conflict.columns(['id', 'driverId']).doUpdateSet(row),
-    )
-    .execute();
-}
+    ),
+);
 
 /** Gives a stored record the flags and the reviews that its step of the replay has. */
 export async function saveFlags(

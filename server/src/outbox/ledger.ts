@@ -1,35 +1,20 @@
 import {isWorkRecord, toInstant, type Item} from '@dayhaul/core';
-import type {SqlBool} from 'kysely';
+import {sql} from 'kysely';
+import {compileOnce} from '../database/compileOnce';
+import type {NewRow} from '../database/tables';
 import {ENTRY, type LedgerEntry} from '../journal/records';
 import {requestReviews} from '../reviews/flagged';
-import type {Finding, StoredJourney, Turn, Verdict} from './arrival';
+import type {Finding, Turn, Verdict} from './arrival';
 import type {Delivery} from './delivery';
+import {selectKnown, type Known} from './known';
 
-type Found = Record<'isStored' | 'hasPredecessor' | 'wasRefused', SqlBool>;
-
-/** What is known of an item, of the one before it and of its journey. */
-export function lookUp(
+export async function lookUp(
   {tx, userId}: Turn,
   {id, item, after = null}: Delivery,
-): Promise<Found & StoredJourney> {
-  const ledger = tx.selectFrom('ledger').where('userId', '=', userId);
-  const refusals = tx
-    .selectFrom('reviews')
-    .where('userId', '=', userId)
-    .where('outcome', '=', 'refused');
-  return tx
-    .selectFrom('users')
-    .leftJoin('journeys', join =>
-      join.on('driverId', '=', userId).on('journeys.id', '=', journeyOf(item)),
-    )
-    .select(({exists}) => [
-      exists(ledger.where('id', '=', id)).as('isStored'),
-      exists(ledger.where('id', '=', after)).as('hasPredecessor'),
-      exists(refusals.where('itemId', '=', id)).as('wasRefused'),
-    ])
-    .select(['progress', 'vehicleId', 'overlapping'])
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow();
+): Promise<Known> {
+  const journeyId = journeyOf(item);
+  const [known] = await selectKnown(tx, {userId, id, after, journeyId});
+  return known;
 }
 
 export function findInLedger(
@@ -44,7 +29,6 @@ export function findInLedger(
     .executeTakeFirst();
 }
 
-/** Gives the item the user's next position. */
 export async function addToLedger(
   {tx, userId, now}: Turn,
   item: Item,
@@ -57,27 +41,29 @@ export async function addToLedger(
     replayFlags: [],
     vehicleId: vehicleId ?? null,
   };
-  const last = tx
-    .selectFrom('ledger')
-    .select(({fn}) => fn.max('position').as('last'))
-    .where('userId', '=', userId);
-  await tx
-    .insertInto('ledger')
-    .values({
-      ...entry,
-      userId,
-      id: item.id,
-      position: eb => eb(eb.fn.coalesce(last.$asScalar(), eb.lit(0)), '+', 1),
-      kind: item.kind,
-      installId: item.installId,
-      seq: item.seq,
-      journeyId: journeyOf(item),
-      item: JSON.stringify(item),
-      replacedReading: replacedReading && JSON.stringify(replacedReading),
-    })
-    .execute();
+  await insertAtNextPosition(tx, {
+    ...entry,
+    userId,
+    id: item.id,
+    kind: item.kind,
+    installId: item.installId,
+    seq: item.seq,
+    journeyId: journeyOf(item),
+    item: JSON.stringify(item),
+    replacedReading: JSON.stringify(replacedReading),
+  });
   return entry;
 }
+
+const insertAtNextPosition = compileOnce(
+  (db, row: Omit<NewRow<'ledger'>, 'position'>) => {
+    const position = db
+      .selectFrom('ledger')
+      .select(sql<number>`coalesce(max(position), 0) + 1`.as('next'))
+      .where('userId', '=', row.userId);
+    return db.insertInto('ledger').values({...row, position});
+  },
+);
 
 /** Flags a stored item for what could be found only afterwards, and gives its entry as it then stands. */
 export async function flagItem(

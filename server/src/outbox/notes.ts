@@ -9,20 +9,6 @@ export function withoutNoteText(json: string): string {
   return json.replace(NOTE_IN_JSON, '"note":null');
 }
 
-/** Whether a deletion came ahead of its event, as it does when the event was refused at first. */
-export async function isNoteErased(
-  {tx, userId}: Turn,
-  eventId: string,
-): Promise<boolean> {
-  const deletion = await tx
-    .selectFrom('journeyEvents')
-    .select('id')
-    .where('erasesNoteOf', '=', eventId)
-    .where('driverId', '=', userId)
-    .executeTakeFirst();
-  return deletion !== undefined;
-}
-
 /** Erases a deleted note from every copy that the server holds, and gives what is amiss with the deletion. */
 export async function eraseNote(
   turn: Turn,

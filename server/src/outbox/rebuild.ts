@@ -29,11 +29,12 @@ export async function rebuildPending(db: Queries): Promise<void> {
   for (const driver of drivers) {
     await commitInTurn({db, now: Date.now}, driver, async turn => {
       // An instance that starts beside this one may have been first.
-      const {numDeletedRows} = await turn.tx
+      const pending = await turn.tx
         .deleteFrom('pendingRebuilds')
         .where('userId', '=', driver.userId)
-        .executeTakeFirstOrThrow();
-      if (numDeletedRows > 0) {
+        .returning('userId')
+        .executeTakeFirst();
+      if (pending) {
         await rebuildDriver(turn);
       }
     });

@@ -2,9 +2,9 @@ import {storableText, toInstant, type RefusedReply} from '@dayhaul/core';
 import {digest} from '../digest';
 import type {ApiError} from '../http/errors';
 import type {Services} from '../services';
-import type {Turn} from './arrival';
+import type {Arrival} from './arrival';
 import type {Delivery} from './delivery';
-import {isNoteErased, withoutNoteText} from './notes';
+import {withoutNoteText} from './notes';
 
 /** As against the session or the moment, which say nothing about what was sent. */
 export function isAboutContent({status}: ApiError): boolean {
@@ -23,11 +23,11 @@ export function asRefusal(
 /** Keeps a copy for the supervisor where it can, and gives the refusal to answer with. */
 export async function refuse(
   {limits, log}: Services,
-  turn: Turn,
+  arrival: Arrival,
   {id, sentId, text}: Delivery,
   problem: ApiError,
 ): Promise<ApiError> {
-  const {userId} = turn;
+  const {userId} = arrival;
   // Past the limit the item is still refused, so that the queue behind it moves.
   const hasRoom = await limits.keptRefusalsPerUser.spend(userId).then(
     () => true,
@@ -37,7 +37,7 @@ export async function refuse(
   if (kept) {
     // What has no UUID gets one from its looks, so that resending it adds no copy.
     const itemId = id ?? digest(sentId ?? text).slice(0, 32);
-    await keepCopy(turn, itemId, storableText(text), problem.message);
+    await keepCopy(arrival, itemId, storableText(text), problem.message);
   }
   log.warn(
     {userId, itemId: id, reason: problem.body.code, kept},
@@ -47,14 +47,12 @@ export async function refuse(
 }
 
 async function keepCopy(
-  turn: Turn,
+  {tx, userId, companyId, now, afterCommit, isNoteErased}: Arrival,
   itemId: string,
   text: string,
   message: string,
 ): Promise<void> {
-  const {tx, userId, companyId, now, afterCommit} = turn;
-  const erased = await isNoteErased(turn, itemId);
-  const copy = {message, content: erased ? withoutNoteText(text) : text};
+  const copy = {message, content: isNoteErased ? withoutNoteText(text) : text};
   await tx
     .insertInto('reviews')
     .values({

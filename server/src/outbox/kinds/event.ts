@@ -1,25 +1,27 @@
 import {advance, toInstant, withoutNote, type ItemOf} from '@dayhaul/core';
+import {compileOnce} from '../../database/compileOnce';
+import type {NewRow} from '../../database/tables';
 import type {Turn} from '../arrival';
-import {eraseNote, isNoteErased} from '../notes';
+import {eraseNote} from '../notes';
 import {judgeBind, judgeOverlap, judgeStartReading} from './eventFindings';
 import type {Kind} from './kind';
 
 export const event: Kind<ItemOf<'event'>> = {
-  async receive(arrival, record, journey) {
+  async receive(arrival, record) {
     // Not its stamp, if the clock was changed.
-    const at = toInstant(advance(journey.progress, record).at);
+    const at = toInstant(advance(arrival.progress, record).at);
     const payload = {...record.payload, at};
     const {vehicleId, findings = []} = await judgeBind(arrival, payload);
     const ofNoteDeletion = await eraseNote(arrival, record);
-    const erased = payload.note && (await isNoteErased(arrival, record.id));
+    const erased = payload.note && arrival.isNoteErased;
     return {
       item: erased ? withoutNote(record) : record,
       vehicleId,
       findings: [
         ...findings,
         ...ofNoteDeletion,
-        ...(await judgeOverlap(arrival, payload, journey)),
-        ...(await judgeStartReading(arrival, payload, journey)),
+        ...(await judgeOverlap(arrival, payload)),
+        ...(await judgeStartReading(arrival, payload)),
       ],
     };
   },
@@ -36,23 +38,26 @@ export const event: Kind<ItemOf<'event'>> = {
 async function saveEvent(turn: Turn, record: ItemOf<'event'>): Promise<void> {
   const {journeyId, type, note, at, lat, lng, gpsWeak, eventId} =
     record.payload;
-  await turn.tx
-    .insertInto('journeyEvents')
-    .values({
-      driverId: turn.userId,
-      id: record.id,
-      journeyId,
-      type,
-      note: note ?? null,
-      at,
-      lat,
-      lng,
-      gpsWeak,
-      erasesNoteOf: type === 'note_deleted' ? eventId : null,
-    })
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+  await insertEvent(turn.tx, {
+    driverId: turn.userId,
+    id: record.id,
+    journeyId,
+    type,
+    note: note ?? null,
+    at,
+    lat,
+    lng,
+    gpsWeak,
+    erasesNoteOf: type === 'note_deleted' ? eventId : null,
+  });
 }
+
+const insertEvent = compileOnce((db, row: NewRow<'journeyEvents'>) =>
+  db
+    .insertInto('journeyEvents')
+    .values(row)
+    .onConflict(conflict => conflict.doNothing()),
+);
 
 /** The first start stands, but a reading that the trip's end corrected stays corrected. */
 async function openTrip(

@@ -1,6 +1,6 @@
 import {boundVehicle, plateKey, type EventPayload} from '@dayhaul/core';
 import {journeysTouching} from '../../journal/records';
-import type {Finding, StoredJourney, Turn, Verdict} from '../arrival';
+import type {Arrival, Finding, Turn, Verdict} from '../arrival';
 
 /** Finds the vehicle that a day starts with. */
 export async function judgeBind(
@@ -34,18 +34,17 @@ export async function judgeBind(
 
 /** Flags a trip that does not start at the reading that its truck had then. */
 export async function judgeStartReading(
-  {tx, companyId}: Turn,
+  {tx, companyId, vehicleId}: Arrival,
   {type, trip, at}: EventPayload,
-  journey: StoredJourney,
 ): Promise<Finding[]> {
-  if (type !== 'driving' || !trip || !journey.vehicleId) {
+  if (type !== 'driving' || !trip || !vehicleId) {
     return [];
   }
   const vehicle = await tx
     .selectFrom('vehicles')
     .select('startOdometer')
     .where('companyId', '=', companyId)
-    .where('id', '=', journey.vehicleId)
+    .where('id', '=', vehicleId)
     .where('odometerAt', '<=', at)
     .executeTakeFirst();
   const amount = vehicle ? trip.startOdometer - vehicle.startOdometer : 0;
@@ -54,27 +53,28 @@ export async function judgeStartReading(
 
 /** Once for a journey is enough to make the supervisor look. */
 export async function judgeOverlap(
-  turn: Turn,
+  arrival: Arrival,
   event: EventPayload,
-  journey: StoredJourney,
 ): Promise<Finding[]> {
   // A note can be deleted from the next journey, and that adds no time to its own.
   const overlaps =
     event.type !== 'note_deleted' &&
-    !journey.overlapping &&
-    ((await coversAnother(turn, event, journey)) ||
-      (await followsOpenJourney(turn, event)));
+    !arrival.overlapping &&
+    ((await coversAnother(arrival, event)) ||
+      (await followsOpenJourney(arrival, event)));
   return overlaps ? [{flag: 'overlap'}] : [];
 }
 
 /** Whether another journey has any of the time that this event adds to its own. */
 async function coversAnother(
-  {tx, userId}: Turn,
+  {tx, userId, progress, hasLaterWork}: Arrival,
   event: EventPayload,
-  {progress}: StoredJourney,
 ): Promise<boolean> {
   const to = Date.parse(event.at);
   const from = Math.min(to, progress?.endedAt ?? progress?.since ?? to);
+  if (progress && from >= progress.startedAt && !hasLaterWork) {
+    return false;
+  }
   const others = await journeysTouching(tx, userId, from, to)
     .select(['startedAt', 'reachedAt', 'state'])
     .where('id', '<>', event.journeyId)

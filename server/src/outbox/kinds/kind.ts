@@ -1,17 +1,13 @@
 import type {Item} from '@dayhaul/core';
-import type {Arrival, StoredJourney, Turn, Verdict} from '../arrival';
+import type {Arrival, Turn, Verdict} from '../arrival';
 
-/** What is particular to one kind of item. `journey` is its journey as it stood before. */
+/** What is particular to one kind of item. */
 export interface Kind<Own extends Item> {
   /**
    * Judges a new item, and does what must happen only once. A refusal is committed, so it comes
    * before any write. What a driver did has already happened, so it is flagged and never refused.
    */
-  receive(
-    arrival: Arrival,
-    item: Own,
-    journey: StoredJourney,
-  ): Promise<Verdict<Own>>;
+  receive(arrival: Arrival, item: Own): Promise<Verdict<Own>>;
   /** Writes the rows that follow from the item alone. A rebuild calls it again. */
   derive?(turn: Turn, item: Own): Promise<void>;
   /** Takes back what `receive` did. A rebuild calls it again, in place of `derive`. */

@@ -20,7 +20,7 @@ export const message: Kind<ItemOf<'message'>> = {
     const driversTurn = {...arrival, userId: payload.driverId};
     if (adjustment) {
       // Or it and a record that arrive together would miss each other. Before the thread's lock, as for the driver.
-      await takeTurn(driversTurn);
+      await takeTurn(tx, driversTurn);
     }
     const stored = {
       id,

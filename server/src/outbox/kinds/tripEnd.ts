@@ -3,7 +3,7 @@ import type {Kind} from './kind';
 
 export const tripEnd: Kind<ItemOf<'trip_end'>> = {
   /** Gives the truck its new reading, unless it has a later one. */
-  async receive({tx, companyId, now}, record, {progress, vehicleId}) {
+  async receive({tx, companyId, now, progress, vehicleId}, record) {
     if (!vehicleId) {
       return {};
     }
