@@ -1,5 +1,6 @@
 import {
   addDigests,
+  clockChange,
   digestOfIds,
   groupBy,
   messageGroupOf,
@@ -74,9 +75,13 @@ export async function readOldestMadeAt(
   clock: Clock,
 ): Promise<number> {
   const work = [...queue.all()].filter(({kind}) => kind !== 'message');
-  // The very first may be of an earlier boot, whose clock cannot be judged.
-  const items = await journal.read(work.slice(0, FRONT_READ).map(({id}) => id));
+  const front = work.slice(0, FRONT_READ).map(({id}) => id);
+  const items = await journal.read(front.slice(0, 1));
   const reading = readClock(clock);
+  // The very first may be of an earlier boot, whose clock cannot be judged.
+  if (items.every(item => clockChange(readingOf(item), reading) === null)) {
+    items.push(...(await journal.read(front.slice(1))));
+  }
   return Math.min(
     ...items.map(item => reading.now - timeBetween(readingOf(item), reading)),
   );

@@ -120,7 +120,7 @@ export class Outbox {
   /** Sends what waits, and checks that the server holds the rest. */
   sendNow(): void {
     this.sender.tryNow();
-    this.sender.check.request();
+    this.sender.checkNow();
   }
 
   sendIfDue(): void {

@@ -9,6 +9,7 @@ export class Sender {
   readonly photos: PhotoLane;
   readonly check: CheckLane;
   private readonly parts: LaneParts;
+  private backlogReported = false;
 
   constructor(parts: LaneParts) {
     this.parts = parts;
@@ -36,6 +37,17 @@ export class Sender {
     this.sendWaiting();
     if (this.parts.logout.due(this.parts.queue)) {
       this.check.request();
+    }
+  }
+
+  /** While records are going, one check tells the server of them, and the next follows the last. */
+  checkNow(): void {
+    if (!this.backlogReported || this.check.loop.stalled) {
+      this.check.request();
+      this.backlogReported = this.records.loop.running;
+      void this.records.loop.untilAtRest().then(() => {
+        this.backlogReported = false;
+      });
     }
   }
 

@@ -37,6 +37,11 @@ async function checkCalls(prompts = 1) {
   return sizes;
 }
 
+const waitingAtEachCheck = () =>
+  rig.requests
+    .filter(({id}) => id === 'POST /check')
+    .map(({body}) => body.waiting);
+
 test('with 90 days of history, and older days pruned, a check that finds nothing is one call under 1 KB', async () => {
   for (let day = 0; day < 95; day++) {
     rig.clock.elapsed += DAY_MS - HOUR_MS;
@@ -58,6 +63,27 @@ test('with 90 days of history, and older days pruned, a check that finds nothing
 
 test('checks that fall due together are one', async () => {
   expect(await checkCalls(3)).toHaveLength(1);
+});
+
+test('a backlog is checked as it starts and as it ends, however often the signal returns meanwhile', async () => {
+  await rig.startDay(20);
+  await rig.reconnect(rig.slow(1_000));
+  for (let second = 0; second < 3; second++) {
+    await rig.clock.advance(1_500);
+    rig.outbox.sendNow();
+  }
+  await rig.clock.advance(MINUTE_MS);
+  expect(waitingAtEachCheck()).toEqual([20, 0]);
+});
+
+test('a backlog whose check got no answer is checked as soon as the signal returns', async () => {
+  await rig.startDay(20);
+  const slow = rig.slow(1_000);
+  await rig.reconnect(call =>
+    (call.id === 'POST /check' ? offline : slow)(call),
+  );
+  await rig.reconnect(slow);
+  expect(waitingAtEachCheck()).toContain(20);
 });
 
 test("another phone's messages are compared once, and not again after a restart", async () => {
