@@ -1,4 +1,5 @@
 import {
+  asIfEndedAt,
   currentDate,
   findCurrentJourney,
   journeysSince,
@@ -58,26 +59,31 @@ export const selectCountedJourneysOf = createSelector(
   withoutRecords,
 );
 
-/** Gives the minutes of a driver's dates, with a `planned` adjustment if there is one. No screen works them out in any other way. */
+/** What a form is about to record, so that it can show the hours first. */
+interface Planned {
+  adjustment?: Adjustment;
+  /** The id of a journey that would end at `now`. */
+  endOf?: string;
+}
+
+/** Gives the minutes of a driver's dates. No screen works them out in any other way. */
 export const selectTotalsOf = createSelector(
   selectCountedJourneysOf,
   selectAdjustmentsOf,
   selectTimezone,
   (state: RootState) => state.profile.me?.standardChanges,
-  (journeys, made, timezone, standardChanges = []) =>
+  (counted, made, timezone, standardChanges = []) =>
     (
       dates: readonly string[],
       now: number,
-      planned?: Adjustment,
-    ): DateTotals[] =>
-      summarise(
-        dates,
-        journeysSince(journeys, startOfDate(timezone, dates[0])),
-        {
-          timezone,
-          standardChanges,
-          now,
-          adjustments: planned ? [...made, {adjustment: planned}] : made,
-        },
-      ),
+      {adjustment, endOf}: Planned = {},
+    ): DateTotals[] => {
+      const from = startOfDate(timezone, dates[0]);
+      const journeys = journeysSince(counted, from).map(journey =>
+        journey.journeyId === endOf ? asIfEndedAt(journey, now) : journey,
+      );
+      const adjustments = adjustment ? [...made, {adjustment}] : made;
+      const context = {timezone, standardChanges, now, adjustments};
+      return summarise(dates, journeys, context);
+    },
 );

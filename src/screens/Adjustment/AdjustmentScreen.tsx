@@ -67,7 +67,7 @@ export function AdjustmentScreen({
   // The hours show as soon as there are minutes, with or without a reason.
   const typed = form.safeParse({...useWatch({control}), reason: '-'}).data;
   const [after] = typed
-    ? totalsOf([date], now, {...basis, minutes: typed.minutes})
+    ? totalsOf([date], now, {adjustment: {...basis, minutes: typed.minutes}})
     : [];
 
   const submit = handleSubmit(async ({minutes, reason: body}) => {
