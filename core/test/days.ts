@@ -59,9 +59,11 @@ export function logbook(records = [], clock = WITHOUT_UPTIME) {
     },
     tap(time, tap, context = {}) {
       const now = new Date(time).getTime();
+      const journeys = book.journeys();
       return planTap(tap, {
         ...clock.read(now),
-        journey: book.day(),
+        journey: findOpenJourney(journeys),
+        journeys,
         lastFix: null,
         newId: randomUUID,
         ...context,

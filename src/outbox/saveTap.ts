@@ -38,6 +38,7 @@ export async function saveTap(
   const planned = planTap(tap, {
     ...circumstances,
     journey: journeys.open,
+    journeys: journeys.all,
     notedEvent,
   });
   const items = toItems(planned, formId, namespace, circumstances);

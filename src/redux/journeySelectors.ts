@@ -30,33 +30,56 @@ export function selectJourneysOf(
         ?.journeys ?? NONE);
 }
 
+/**
+ * The journeys as the company counts them, without refused records. The next tap
+ * still follows on from those, or a resent pause would have no end.
+ */
+export const selectCountedJourneysOf = createSelector(
+  selectJourneysOf,
+  selectRefusedIds,
+  withoutRecords,
+);
+
+/** Null if none of its records counts. */
+export function selectAsCounted(
+  state: RootState,
+  driverId: string,
+  {journeyId}: Journey,
+): Journey | null {
+  const counted = selectCountedJourneysOf(state, driverId);
+  return counted.find(journey => journey.journeyId === journeyId) ?? null;
+}
+
+/** The driver's current day, as the company counts it. */
+export function selectCurrentJourney(
+  state: RootState,
+  driverId: string,
+  now: number,
+): Journey | null {
+  const current = findCurrentJourney(selectJourneysOf(state, driverId), now);
+  return current && selectAsCounted(state, driverId, current);
+}
+
 /** The date that Home, Visits and Timeline show: see `currentDate`. */
 export function selectCurrentDate(
   state: RootState,
   driverId: string,
   now: number,
 ): string {
-  const current = findCurrentJourney(selectJourneysOf(state, driverId), now);
+  const current = selectCurrentJourney(state, driverId, now);
   return currentDate(current, selectTimezone(state), now);
 }
 
 /** In the order written. */
 export const selectAdjustmentsOf = createSelector(
   (state: RootState) => state.adjustments,
-  (_: RootState, driverId: string | undefined) => driverId,
+  (_: RootState, driverId: string) => driverId,
   ({onServer, unsent}, driverId): HeldAdjustment[] =>
     unsent
       .filter(({id}) => !onServer.some(held => held.id === id))
       .concat(onServer)
       .filter(held => held.driverId === driverId)
       .sort((a, b) => Date.parse(a.sentAt) - Date.parse(b.sentAt)),
-);
-
-/** The journeys as the company counts them. A refused record still steers the day, but gives no minutes. */
-export const selectCountedJourneysOf = createSelector(
-  selectJourneysOf,
-  selectRefusedIds,
-  withoutRecords,
 );
 
 /** What a form is about to record, so that it can show the hours first. */

@@ -4,9 +4,15 @@ import {z} from 'zod';
 import type {Cancel} from '../device';
 import {describeNotice} from '../i18n/describeNotice';
 import type {StoredValueKey} from '../storage/storedValues';
-import type {HeldAdjustment} from '../redux/adjustmentsSlice';
-import {selectAdjustmentsOf} from '../redux/journeySelectors';
-import {selectJourneys, selectOpenJourney} from '../redux/selectors';
+import {
+  selectAdjustmentsOf,
+  selectCountedJourneysOf,
+} from '../redux/journeySelectors';
+import {
+  selectJourneys,
+  selectOpenJourney,
+  selectRefusedIds,
+} from '../redux/selectors';
 import type {RootState} from '../redux/store';
 import {clockWasSet} from '../redux/workdaySlice';
 import type {Session} from '../session/session';
@@ -20,25 +26,23 @@ const cacheSchema = z.array(
   z.object({kind: z.enum(KINDS), key: z.string(), at: z.number()}),
 );
 
-const selectOwnAdjustments = (state: RootState): HeldAdjustment[] =>
-  selectAdjustmentsOf(state, state.profile.me?.profile.id);
-
 /** The reminders that the driver wants, whether still to come or already due. */
 export const selectRemindersAt = createSelector(
   selectJourneys,
-  selectOwnAdjustments,
+  selectCountedJourneysOf,
+  selectAdjustmentsOf,
   (state: RootState) => state.profile.me,
   (state: RootState) => state.settings.remindersOn,
-  (journeys, adjustments, me, remindersOn) =>
-    (now: number): Reminder[] =>
-      me && remindersOn
-        ? planReminders(journeys, me.workRule, {
-            timezone: me.company.timezone,
-            standardChanges: me.standardChanges,
-            adjustments,
-            now,
-          })
-        : [],
+  (journeys, counted, adjustments, me, remindersOn) =>
+    (now: number): Reminder[] => {
+      if (!me || !remindersOn) {
+        return [];
+      }
+      const {standardChanges, workRule} = me;
+      const {timezone} = me.company;
+      const context = {timezone, standardChanges, adjustments, now};
+      return planReminders(journeys, workRule, context, counted);
+    },
 );
 
 /** A checklist or a visit leaves the stints as they are, so it plans nothing again. */
@@ -46,12 +50,13 @@ const selectPlanInputs = (state: RootState): unknown[] => [
   state.profile.me,
   state.settings.remindersOn,
   state.adjustments,
+  selectRefusedIds(state),
   ...selectJourneys(state).map(journey => journey.stints),
 ];
 
 /** Hands reminders to the phone ahead of time, so that they fire with the app closed. */
 export function scheduleReminders(session: Session): Cancel {
-  const {device, store, storedValues} = session;
+  const {device, store, storedValues, userId} = session;
   const {clock, lifecycle, notifications} = device;
   /** The last of each kind that the phone was given. One whose time has passed has fired. */
   let given: Reminder[] = [];
@@ -78,7 +83,10 @@ export function scheduleReminders(session: Session): Cancel {
     const {now} = reading;
     const journeyNow = timeIn(selectOpenJourney(state), reading);
     // The phone's alarms go by its clock, however that is set.
-    const planned = selectRemindersAt(state)(journeyNow).map(reminder => ({
+    const planned = selectRemindersAt(
+      state,
+      userId,
+    )(journeyNow).map(reminder => ({
       ...reminder,
       at: reminder.at - journeyNow + now,
     }));

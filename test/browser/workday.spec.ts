@@ -226,8 +226,12 @@ test.describe('a day left open', () => {
     const {page} = phone;
     await expectState(phone, 'working');
     await garbleEvents(page, ['pause']);
-    await startActivity(phone, 'pause');
-    await expect(tile(page, 'Sync: 1 waiting, 1 failed')).toBeVisible();
+    await press(page, 'Pause');
+    await expect(
+      page.getByText(/^“Pause” since .+ not accepted/),
+    ).toBeVisible();
+    await expectState(phone, 'working');
+    await phone.inspect('home-pause-refused');
     await phone.moveClock(2 * HOUR_MS);
 
     await press(page, 'I finished earlier');
@@ -239,6 +243,33 @@ test.describe('a day left open', () => {
     await expect
       .poll(() => endOf(server, company.driver))
       .toEqual([{ended_at: toInstant(friday('14:30')), worked_min: 150}]);
+  });
+
+  test('by a refused End day says so on Home, and closes at the time that it really ended', async ({
+    company,
+    openPhone,
+    server,
+  }) => {
+    await postTaps(company.driver, [start(company)]);
+    const phone = await openPhone({as: company.driver, time: friday('16:00')});
+    const {page} = phone;
+    await expectState(phone, 'working');
+    await garbleEvents(page, ['end_day']);
+    await press(page, 'I finished earlier');
+    await fillIn(page, {Time: '15:30'});
+    await press(page, 'End day at this time');
+    await expect(page.getByText('End day was not accepted')).toBeVisible();
+    await expectState(phone, 'working');
+    await phone.moveClock(HOUR_MS);
+    await phone.inspect('home-end-refused');
+
+    await page.unroute('**/outbox');
+    await press(page, 'End Fri 6 Mar at 15:30');
+    await expectState(phone, 'off');
+    await expect(tile(page, /^Worked: 3\sh 30\smin$/)).toBeVisible();
+    await expect
+      .poll(() => endOf(server, company.driver))
+      .toEqual([{ended_at: toInstant(friday('15:30')), worked_min: 210}]);
   });
 
   test('over the weekend is asked about first, and ends with its trip at the time typed', async ({

@@ -1,8 +1,9 @@
 import {toInstant} from '../calendar';
 import {isFixFresh} from '../geofence';
 import type {Bind, EventPayload} from '../wire/payloads';
-import {movesJourney, readingOf, timeIn} from './clock';
+import {followClock, movesJourney, readingOf, timeIn} from './clock';
 import {planDeparture, planVisit} from './planVisit';
+import {lastEndOf} from './replay';
 import {isAllowed} from './states';
 import {
   RuleBroken,
@@ -46,6 +47,8 @@ export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
     }
     case 'delete_note':
       return deleteNote(context);
+    case 'end_day_again':
+      return endDayAgain(tap, context);
     case 'start_day':
       demand(journey === null, 'day_already_open');
       return [startDay(tap.bind, context)];
@@ -194,6 +197,28 @@ function endDayEarlier(
     planned.push(endTrip({endOdometer}, context, backdating));
   }
   return [...planned, ...closeDay(tap, context, backdating)];
+}
+
+function endDayAgain(
+  {recordId}: TapOf<'end_day_again'>,
+  live: TapContext,
+): PlannedItem[] {
+  const journey = live.journeys.find(each => lastEndOf(each)?.id === recordId);
+  if (!journey || journey.endedAt === null) {
+    return [];
+  }
+  // If the clock has been put right since, this record moves the day, so its end must move too.
+  const {correctionMs} = followClock(journey.clock, live);
+  const context = {...live, lastFix: null};
+  return [
+    event(context, {
+      journeyId: journey.journeyId,
+      type: 'end_day',
+      at: toInstant(journey.endedAt + correctionMs),
+      lateEnd: true,
+      skipped: lastEndOf(journey)?.payload.skipped,
+    }),
+  ];
 }
 
 function deleteNote(context: TapContext): PlannedItem[] {

@@ -159,7 +159,8 @@ function applyEvent(step: ReplayStep, record: ItemOf<'event'>): void {
     return;
   }
   if (progress.endedAt !== null || (type === 'start_day' && progress.bind)) {
-    step.flags.push('out_of_sequence');
+    const repeatsEnd = type === 'end_day' && step.at === progress.endedAt;
+    flagIf(step, 'out_of_sequence', !repeatsEnd);
     return;
   }
   flagIf(

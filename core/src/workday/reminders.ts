@@ -36,11 +36,15 @@ export function drivingLeftMs(
   );
 }
 
-/** The reminders that fall due if the driver stays in the present state. */
+/**
+ * The reminders that fall due if the driver stays in the present state. Overtime
+ * goes by the journeys as they are `counted`, which leaves out refused records.
+ */
 export function planReminders(
   journeys: readonly Journey[],
   rule: WorkRule,
   context: HoursContext,
+  counted: readonly Journey[] = journeys,
 ): Reminder[] {
   const {now, timezone} = context;
   const journey = findOpenJourney(journeys);
@@ -57,7 +61,7 @@ export function planReminders(
     });
   }
   const date = dateIn(timezone, journey.startedAt);
-  const tally = tallyDates(around(journey, journeys), context).get(date);
+  const tally = tallyDates(around(journey, counted), context).get(date);
   if (rule.overtimeAlert && tally) {
     reminders.push({
       kind: 'overtime',

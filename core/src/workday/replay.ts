@@ -1,5 +1,5 @@
 import {groupBy} from '../groupBy';
-import type {WorkRecord} from '../wire/items';
+import type {ItemOf, WorkRecord} from '../wire/items';
 import {followClock, readingOf} from './clock';
 import {compareText, inOrderMade} from './order';
 import {advance, type Progress, type ReplayStep} from './progress';
@@ -97,6 +97,17 @@ export function findOpenJourney<Replayed extends Progress>(
       .sort(byStart)
       .at(-1) ?? null
   );
+}
+
+/** An ended journey's newest End day. Few records follow it, so it is sought from the back. */
+export function lastEndOf({endedAt, steps}: Journey): ItemOf<'event'> | null {
+  for (let index = steps.length - 1; endedAt !== null && index >= 0; index--) {
+    const {record} = steps[index];
+    if (record.kind === 'event' && record.payload.type === 'end_day') {
+      return record;
+    }
+  }
+  return null;
 }
 
 function withSteps(journey: Journey | null, added: ReplayStep[]): Journey {

@@ -9,6 +9,7 @@ import type {
 } from '../wire/payloads';
 import type {ClockReading} from './clock';
 import type {Progress} from './progress';
+import type {Journey} from './replay';
 import type {Activity} from './states';
 
 /**
@@ -41,6 +42,8 @@ export type Tap = {id?: string} & (
       endOdometer?: number;
       skipped?: SkippedChecklist[];
     }
+  /** Repeats the refused End day `recordId` as a late end, at the same time. */
+  | {type: 'end_day_again'; recordId: string}
   | {type: 'change_vehicle'; bind: Bind; skipped?: SkippedChecklist[]}
   /** `recordId` is a record of the tap that is meant, so a double tap undoes one. */
   | {type: 'undo'; recordId: string}
@@ -77,7 +80,9 @@ export type PlannedItem = {
 }[ItemKind];
 
 export interface TapContext extends ClockReading {
+  /** The open one of `journeys`. */
   journey: Progress | null;
+  journeys: readonly Journey[];
   lastFix: Fix | null;
   /** The event that a `delete_note` names. */
   notedEvent?: ItemOf<'event'>;

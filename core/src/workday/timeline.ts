@@ -7,7 +7,7 @@ import type {Flag, ItemOf} from '../wire/items';
 import type {ChecklistAnswer} from '../wire/payloads';
 import {runsUntil, toMinutes, type HoursContext} from './hours';
 import type {OpenTrip} from './progress';
-import type {Journey} from './replay';
+import {lastEndOf, type Journey} from './replay';
 import {ACTIVITIES} from './states';
 import {staysOf, type Stay} from './stays';
 import {leadsInto} from './undo';
@@ -153,14 +153,12 @@ function entriesOf(
 /** Puts each checklist that was not filled in after the start or trip end that it was due for. */
 function withSkippedChecklists(
   entries: TimelineEntry[],
-  {steps}: Journey,
+  journey: Journey,
 ): TimelineEntry[] {
-  const standing = steps.filter(step => !step.undone).map(step => step.record);
-  const skipped = standing.flatMap(({kind, payload}) =>
-    kind === 'event' && payload.type === 'end_day'
-      ? (payload.skipped ?? [])
-      : [],
-  );
+  const standing = journey.steps
+    .filter(step => !step.undone)
+    .map(step => step.record);
+  const skipped = lastEndOf(journey)?.payload.skipped ?? [];
   const tripEnds = new Map<string | undefined, string>(
     standing.flatMap(({id, kind, payload}) =>
       kind === 'trip_end' ? [[payload.tripId, id]] : [],

@@ -14,6 +14,16 @@ export const home = {
     stuck:
       'Your day ended at {{time}}, but not all of it can go by itself. Tap the red badge to see why.',
   },
+  refused: {
+    title: '“{{state}}” since {{time}} was not accepted',
+    message:
+      'It does not count yet, here or in the office. Go on recording what you do.',
+    seeWhy: 'See why',
+    endTitle: 'End day was not accepted',
+    end: '{{date}} is still open, here and in the office.',
+    notCounting: 'Not counting yet',
+    notCountingHint: 'Your hours start with the first action that is accepted.',
+  },
   worked: 'Worked',
   workedOn: 'Worked, {{date}}',
   overtime: 'Overtime',

@@ -4,13 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {LOOKS, type Banner} from '../../components';
 import {useMayWork} from '../../hooks/useMayWork';
 import {usePermission} from '../../hooks/usePermission';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppSelector, useMe} from '../../hooks/useStore';
 import {describeNotice} from '../../i18n/describeNotice';
 import {selectOpenJourney, selectOutboxStatus} from '../../redux/selectors';
 import {selectDueChecklists} from '../../redux/workdaySelectors';
 import {selectRemindersAt} from '../../services/scheduleReminders';
 import {nameChecklists} from '../Checklist/nameChecklists';
 import {useLocationOff} from './useLocationOff';
+import {useRefusalNotice} from './useRefusalNotice';
 
 export type Notice = ComponentProps<typeof Banner>;
 
@@ -21,6 +22,7 @@ export function useNotices(now: number): Notice[] {
   const deactivated = useAppSelector(state => state.profile.deactivated);
   const {takeBreak, overtime} = useReminders(now);
   const storage = useStorageTrouble();
+  const refusal = useRefusalNotice(now);
   const checklists = useDueChecklists();
   const location = useLocationOff();
   const notifications = useNotificationsOff();
@@ -28,6 +30,7 @@ export function useNotices(now: number): Notice[] {
   const notices: (Notice | false)[] = [
     takeBreak,
     storage,
+    refusal,
     deactivated && {tone: 'red', message: t('sync.deactivated.dayOpen')},
     checklists,
     overtime,
@@ -43,7 +46,9 @@ function useReminders(
 ): Record<'takeBreak' | 'overtime', Notice | false> {
   const {t} = useTranslation();
   const [dismissed, setDismissed] = useState<string | null>(null);
-  const due = useAppSelector(selectRemindersAt)(now).filter(
+  const {id} = useMe().profile;
+  const remindersAt = useAppSelector(state => selectRemindersAt(state, id));
+  const due = remindersAt(now).filter(
     ({at, key}) => at <= now && key !== dismissed,
   );
   const overtime = due.find(({kind}) => kind === 'overtime');

@@ -94,9 +94,9 @@ test('an adjustment of the open day brings the overtime alert forward', async ()
   const now = cab.clock.now();
   await office.session.record(adjustment(90, dateIn('Europe/Berlin', now)));
 
-  await eventually(() => selectRemindersAt(cab.state)(now)).toMatchObject([
-    {kind: 'overtime', at: now + 390 * MINUTE_MS},
-  ]);
+  await eventually(() =>
+    selectRemindersAt(cab.state, driver.id)(now),
+  ).toMatchObject([{kind: 'overtime', at: now + 390 * MINUTE_MS}]);
 });
 
 test('after a restore only its author refills an adjustment, and it counts once', async () => {
