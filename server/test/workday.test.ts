@@ -1,6 +1,6 @@
 import {dateIn, DAY_MS, HOUR_MS, MINUTE_MS} from '@dayhaul/core';
 import {expect, test} from 'vitest';
-import {logbook, phoneClock} from '../../core/test/days';
+import {logbook, monday, phoneClock} from '../../core/test/days';
 import {createTeam, serverForFile, VEHICLE} from './harness';
 
 const server = await serverForFile();
@@ -92,6 +92,49 @@ test('a day started a day ahead moves to its real date when the clock is put rig
     open: 'counting',
   });
 });
+
+test.each([3, -3, 24, -24])(
+  'a clock %i h off, put right after a change of vehicle, moves both journeys and leaves the day before as it was',
+  async hours => {
+    const {phone, driver, truck} = await createTeam(server);
+    const clock = phoneClock();
+    const book = logbook([], clock);
+    book.at(monday('09:00', -1), 'start').at(monday('17:00', -1), 'end');
+    clock.setAhead(hours * HOUR_MS);
+    book.at(monday('01:00'), 'start');
+    book.tap(monday('06:00'), {type: 'change_vehicle', bind: truck});
+    await phone.deliver(...book.records);
+
+    clock.setAhead(0);
+    const [, ofFirstJourney] = await phone.deliver(
+      ...book.tap(monday('11:00'), {type: 'end_day'}),
+    );
+    expect(
+      await server.rows(
+        `select started_at, worked_min, overtime_min from journeys
+         where driver_id = $1 order by started_at`,
+        [driver.id],
+      ),
+    ).toEqual([
+      {
+        started_at: '2026-03-01T09:00:00.000Z',
+        worked_min: 480,
+        overtime_min: 0,
+      },
+      {
+        started_at: '2026-03-02T01:00:00.000Z',
+        worked_min: 300,
+        overtime_min: 0,
+      },
+      {
+        started_at: '2026-03-02T06:00:00.000Z',
+        worked_min: 300,
+        overtime_min: 120,
+      },
+    ]);
+    expect(ofFirstJourney).toEqual(['clock_changed']);
+  },
+);
 
 test('a note is deleted within ten minutes that passed, however the clock was set', async () => {
   const {clock, book, send, timeline} = await onDuty(2, own =>

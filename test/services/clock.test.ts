@@ -42,6 +42,23 @@ test('a phone that woke up with the wrong date moves its day when the clock is p
   expect(timerMs(cab)).toBe(5 * MINUTE_MS);
 });
 
+test('so does the part of the day before a change of vehicle, also after a restart', async () => {
+  const cab = await openCab();
+  cab.clock.reboot();
+  cab.clock.jump(-30 * DAY_MS);
+  await cab.restart();
+  await cab.tap(START_DAY);
+  await cab.clock.advance(HOUR_MS);
+  await cab.tap({...START_DAY, type: 'change_vehicle'});
+  cab.clock.jump(30 * DAY_MS);
+  await cab.toForeground();
+  await cab.restart();
+  expect(selectJourneys(cab.store.getState())).toMatchObject([
+    {startedAt: START_TIME, endedAt: START_TIME + HOUR_MS},
+    {startedAt: START_TIME + HOUR_MS, endedAt: null},
+  ]);
+});
+
 test.each([2, -2])(
   '"Take a break" comes after the time really driven, with the clock set by %i h',
   async hours => {

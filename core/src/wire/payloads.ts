@@ -75,6 +75,8 @@ export const eventPayload = openObject({
   eventId: omissible(idField),
   undoes: omissible(z.array(idField).min(1).max(2)),
   skipped: omissible(z.array(skippedChecklist)),
+  /** On a `clock_set` for a journey that Change vehicle ended: the open one that it moves with. */
+  continuedBy: omissible(idField),
   lateEnd: lateEndField,
 })
   .refine(event => event.type !== 'start_day' || event.bind, {

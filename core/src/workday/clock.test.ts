@@ -6,6 +6,7 @@ import {
   CLOCK_TOLERANCE_MS,
   DAY_MS,
   DEFAULT_WORK_RULE,
+  drivingLeftMs,
   extendJourney,
   HOUR_MS,
   isBreak,
@@ -116,6 +117,69 @@ describe.each([
     book.at(monday('14:00'), 'end');
     expect(totals(book).workedMin).toBe(360);
   });
+
+  describe.each([3, -3, 24, -24])(
+    'a clock %i h off, put right after two changes of vehicle,',
+    hours => {
+      test.each([
+        {type: 'clock_set'},
+        {type: 'start_activity', activity: 'loading'},
+      ])(
+        'leaves one date, its overtime and its driving time, when $type shows it',
+        tap => {
+          const {clock, book} = phone({online: false});
+          if (signal.online) {
+            clock.hearServer(monday('00:00'));
+          }
+          clock.setAhead(hours * HOUR_MS);
+          book.at(monday('01:00'), 'start').at(monday('01:00'), 'driving');
+          book.tap(monday('05:00'), {type: 'end_trip', endOdometer: 1200});
+          book.tap(monday('05:00'), {type: 'change_vehicle', bind: BIND});
+          book.tap(monday('06:00'), {type: 'change_vehicle', bind: BIND});
+          clock.setAhead(0);
+          const now = monday('07:00');
+          book.tap(now, tap);
+          expect(book.journeys().map(({startedAt}) => startedAt)).toEqual(
+            ['01:00', '05:00', '06:00'].map(time => monday(time)),
+          );
+          expect(
+            drivingLeftMs(book.day(), book.journeys(), DEFAULT_WORK_RULE, now),
+          ).toBe(90 * MINUTE_MS);
+          expect(book.tap(now, {type: 'clock_set'})).toEqual([]);
+
+          book.at(monday('11:00'), 'end');
+          expect(totals(book)).toMatchObject({
+            workedMin: 600,
+            overtimeMin: 120,
+          });
+        },
+      );
+    },
+  );
+});
+
+test('a journey that was moved once loses no time to a setting that a reboot hides from it', () => {
+  const {clock, book} = phone({online: false});
+  book.at(monday('08:00'), 'start');
+  book.tap(monday('10:00'), {type: 'change_vehicle', bind: BIND});
+  clock.setAhead(3 * HOUR_MS);
+  book.at(monday('11:00'), 'loading');
+  clock.reboot(monday('11:30'));
+  book.at(monday('12:00'), 'waiting');
+  clock.setAhead(0);
+  book.at(monday('14:00'), 'end');
+  expect(totals(book).workedMin).toBe(360);
+});
+
+test('a day that was ended by hand stays where it is when the next one moves', () => {
+  const {clock, book} = phone({online: false});
+  book
+    .at(monday('08:00'), 'start')
+    .at(monday('10:00'), 'end')
+    .at(monday('10:01'), 'start');
+  clock.setAhead(DAY_MS);
+  book.at(monday('14:00'), 'end');
+  expect(totals(book).workedMin).toBe(120);
 });
 
 test('a time that the driver typed stands, whatever the clock says', () => {

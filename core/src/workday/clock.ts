@@ -127,6 +127,15 @@ export function movesJourney(
   );
 }
 
+/** The one record that moves a journey after its end, since the day goes on in another vehicle. */
+export function movesEndedJourney({kind, payload}: Item): boolean {
+  return (
+    kind === 'event' &&
+    payload.type === 'clock_set' &&
+    Boolean(payload.continuedBy)
+  );
+}
+
 function clockOf(reading: ClockReading): JourneyClock {
   const {aheadMs, bootId = null} = reading.uptime ?? {};
   return {

@@ -1,5 +1,6 @@
+import {movesEndedJourney} from './clock';
 import {compareText} from './order';
-import {byStart, type Journey} from './replay';
+import {byStart, lastEndOf, type Journey} from './replay';
 import {isBreak} from './states';
 
 export interface CountedJourney {
@@ -45,11 +46,13 @@ export function deductOverlaps(counted: CountedJourney[]): void {
  */
 export function endedBefore(first: Journey, second: Journey): boolean {
   const {installId, seq, uptime} = second.steps[0].record;
+  const {record} = first.steps[first.steps.length - 1];
+  const last = movesEndedJourney(record) ? lastEndOf(first) : record;
   return (
     uptime !== undefined &&
     first.endedAt !== null &&
-    first.lastInstallId === installId &&
-    first.lastSeq < seq
+    last?.installId === installId &&
+    last.seq < seq
   );
 }
 

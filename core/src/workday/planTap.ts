@@ -15,6 +15,7 @@ import {
   type TapOf,
 } from './taps';
 import {canTakeBack} from './undo';
+import {journeysLeadingInto} from './vehicleChanges';
 
 /** When a day is ended afterwards, its closing records carry the time given. */
 type Backdating = {at: string; lateEnd: true} | undefined;
@@ -24,6 +25,29 @@ type Backdating = {at: string; lateEnd: true} | undefined;
  * allowed, and gives none when it asks for what is already so, as a double tap does.
  */
 export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
+  return [...followNewSetting(tap, context), ...planAsked(tap, context)];
+}
+
+/** A new setting of the clock moves the whole day, so its earlier vehicles' journeys each need a record of it. */
+function followNewSetting(tap: Tap, context: TapContext): PlannedItem[] {
+  const {journey, journeys} = context;
+  if (journey === null || tap.type === 'message') {
+    return [];
+  }
+  const openId = journey.journeyId;
+  const earlier = journeysLeadingInto(openId, journeys)
+    .filter(each => movesJourney(each, context))
+    .map(({journeyId}) =>
+      event(context, {journeyId, type: 'clock_set', continuedBy: openId}),
+    );
+  // The open one goes first, or the server would see the others move onto it.
+  const wanted = tap.type === 'clock_set' || earlier.length > 0;
+  return wanted && movesJourney(journey, context)
+    ? [event(context, {journeyId: openId, type: 'clock_set'}), ...earlier]
+    : earlier;
+}
+
+function planAsked(tap: Tap, context: TapContext): PlannedItem[] {
   const {journey} = context;
   switch (tap.type) {
     case 'message': {
@@ -77,9 +101,7 @@ export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
     case 'undo':
       return undo(tap, inJourney);
     case 'clock_set':
-      return movesJourney(journey, context)
-        ? [event(context, {journeyId: journey.journeyId, type: 'clock_set'})]
-        : [];
+      return [];
   }
 }
 

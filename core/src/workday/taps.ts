@@ -47,7 +47,7 @@ export type Tap = {id?: string} & (
   | {type: 'change_vehicle'; bind: Bind; skipped?: SkippedChecklist[]}
   /** `recordId` is a record of the tap that is meant, so a double tap undoes one. */
   | {type: 'undo'; recordId: string}
-  /** Made by the app, when a new setting of the clock moves the open day's times. */
+  /** Made by the app, when a new setting of the clock moves the open day's times, in any of its vehicles. */
   | {type: 'clock_set'}
   | {type: 'delete_note'; eventId: string}
   | {

@@ -1,5 +1,5 @@
 import type {WorkRecord} from '../wire/items';
-import {clockChange, followClock, readingOf} from './clock';
+import {clockChange, followClock, movesEndedJourney, readingOf} from './clock';
 import type {Timing} from './progress';
 
 /** How each of a journey's records, given in the order made, stands to the journey's times. */
@@ -25,6 +25,7 @@ function followPhone(records: WorkRecord[]): [WorkRecord, Timing][] {
   const timings: Timing[] = [];
   let firstOfBoot = 0;
   let firstMovable = 0;
+  let firstAfterEnd = 0;
   records.forEach((record, index) => {
     const before = timings.at(-1)?.clock ?? null;
     const reading = readingOf(record);
@@ -36,13 +37,14 @@ function followPhone(records: WorkRecord[]): [WorkRecord, Timing][] {
       firstMovable = Math.max(firstMovable, firstOfBoot);
     }
     if (timing.correctionMs !== 0) {
-      for (const {clock} of timings.slice(firstMovable)) {
+      const settled = movesEndedJourney(record) ? 0 : firstAfterEnd;
+      for (const {clock} of timings.slice(Math.max(firstMovable, settled))) {
         clock.shiftMs += timing.correctionMs;
       }
     }
     timings.push(timing);
     if (record.kind === 'event' && record.payload.type === 'end_day') {
-      firstMovable = index + 1;
+      firstAfterEnd = index + 1;
     }
   });
   return records.map((record, index) => [record, timings[index]]);

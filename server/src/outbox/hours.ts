@@ -22,8 +22,15 @@ export async function saveHours(
     return [];
   }
   const hadEnded = typeof before?.endedAt === 'number';
+  const shares = await sharesAround(turn, startedAt, endedAt);
+  if (before?.endedAt && before.startedAt !== startedAt) {
+    // The date that it has moved from no longer shares its standard with it.
+    shares.push(
+      ...(await sharesAround(turn, before.startedAt, before.endedAt)),
+    );
+  }
   const changes: number[] = [];
-  for (const share of await sharesAround(turn, startedAt, endedAt)) {
+  for (const share of shares) {
     const change = await saveShare(turn, share);
     // The record that ends a day changes none of its own.
     if (change !== 0 && (share.journeyId !== journeyId || hadEnded)) {
