@@ -7,7 +7,7 @@ import type {Flag, ItemOf} from '../wire/items';
 import type {ChecklistAnswer} from '../wire/payloads';
 import {runsUntil, toMinutes, type HoursContext} from './hours';
 import type {OpenTrip} from './progress';
-import {lastEndOf, type Journey} from './replay';
+import type {Journey} from './replay';
 import {ACTIVITIES} from './states';
 import {staysOf, type Stay} from './stays';
 import {leadsInto} from './undo';
@@ -153,19 +153,19 @@ function entriesOf(
 /** Puts each checklist that was not filled in after the start or trip end that it was due for. */
 function withSkippedChecklists(
   entries: TimelineEntry[],
-  journey: Journey,
+  {steps}: Journey,
 ): TimelineEntry[] {
-  const standing = journey.steps
-    .filter(step => !step.undone)
-    .map(step => step.record);
-  const skipped = lastEndOf(journey)?.payload.skipped ?? [];
+  const standing = steps.filter(step => !step.undone).map(step => step.record);
+  const end = standing
+    .filter(record => record.kind === 'event')
+    .find(({payload}) => payload.type === 'end_day');
   const tripEnds = new Map<string | undefined, string>(
     standing.flatMap(({id, kind, payload}) =>
       kind === 'trip_end' ? [[payload.tripId, id]] : [],
     ),
   );
   const byEntry = groupBy(
-    skipped,
+    end?.payload.skipped ?? [],
     ({tripId}) => tripEnds.get(tripId) ?? entries[0].id,
   );
   return entries.flatMap(entry => [
