@@ -1,4 +1,4 @@
-import {hasAdjustment, type Message} from '@dayhaul/core';
+import {adjustmentSchema, hasAdjustment, type Message} from '@dayhaul/core';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {threadActions} from './chatSlice';
@@ -15,11 +15,7 @@ const heldSchema = z.object({
   senderName: z.string(),
   body: z.string(),
   sentAt: z.string(),
-  adjustment: z.object({
-    date: z.string(),
-    minutes: z.number(),
-    seenWorkedMin: z.number(),
-  }),
+  adjustment: adjustmentSchema,
 });
 export type HeldAdjustment = z.infer<typeof heldSchema>;
 

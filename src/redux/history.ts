@@ -16,12 +16,12 @@ import {adjustmentsLearned} from './adjustmentsSlice';
 import {datesFetched} from './fetchedDatesSlice';
 import {
   selectAdjustmentsOf,
+  selectCountedJourneysOf,
   selectIsUser,
-  selectJourneysOf,
 } from './journeySelectors';
 import {recordsFetched} from './otherDrivers';
 import {namesLearned} from './profileSlice';
-import {selectOutboxEntry, selectRefusedIds, selectTimezone} from './selectors';
+import {selectOutboxEntry, selectTimezone} from './selectors';
 import type {AppDispatch, AppThunk, RootState} from './store';
 
 const STORAGE_UNREADABLE = 'storage_unreadable';
@@ -101,9 +101,8 @@ function fingerprintsBetween(
   to: number,
 ): string[] {
   const isOnServer = ({id}: {id: string}): boolean =>
-    [undefined, 'photos'].includes(selectOutboxEntry(state, id)?.state) &&
-    !selectRefusedIds(state).includes(id);
-  return journeysSince(selectJourneysOf(state, driverId), from)
+    [undefined, 'photos'].includes(selectOutboxEntry(state, id)?.state);
+  return journeysSince(selectCountedJourneysOf(state, driverId), from)
     .filter(journey => journey.startedAt < to)
     .slice(0, MOST_FINGERPRINTS)
     .map(journey => fingerprintOf(recordsOf(journey).filter(isOnServer)));

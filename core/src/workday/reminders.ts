@@ -2,6 +2,7 @@ import {dateIn, DAY_MS, MINUTE_MS} from '../calendar';
 import type {WorkRule} from '../wire/company';
 import {tallyDates, type HoursContext} from './hours';
 import {isLeftOpen} from './leftOpen';
+import {journeysSince} from './merge';
 import {byStart, findOpenJourney, type Journey} from './replay';
 import {isBreak} from './states';
 import type {Stint} from './stints';
@@ -74,8 +75,7 @@ export function planReminders(
 
 /** Older journeys bear neither on this one's date nor on its driving. */
 function around(journey: Journey, journeys: readonly Journey[]): Journey[] {
-  const from = journey.startedAt - 2 * DAY_MS;
-  return journeys.filter(({endedAt}) => endedAt === null || endedAt > from);
+  return journeysSince(journeys, journey.startedAt - 2 * DAY_MS);
 }
 
 /** Changing trucks takes a new journey, so earlier ones count too. */
