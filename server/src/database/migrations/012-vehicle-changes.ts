@@ -4,7 +4,11 @@ import {sql, type Kysely} from 'kysely';
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     insert into pending_rebuilds
-    select distinct user_id from ledger where item -> 'payload' ->> 'continuedBy' is not null
+    select driver_id from journey_events event
+    where type = 'clock_set' and (
+      select item -> 'payload' ->> 'continuedBy' from ledger
+      where (user_id, id) = (driver_id, event.id)
+    ) is not null
     on conflict do nothing;
   `.execute(db);
 }
