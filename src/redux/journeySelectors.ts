@@ -30,35 +30,12 @@ export function selectJourneysOf(
         ?.journeys ?? NONE);
 }
 
-/**
- * The journeys as the company counts them, without refused records. The next tap
- * still follows on from those, or a resent pause would have no end.
- */
+/** The journeys as the company counts them. A refused record still steers the day, but gives no minutes. */
 export const selectCountedJourneysOf = createSelector(
   selectJourneysOf,
   selectRefusedIds,
   withoutRecords,
 );
-
-/** Null if none of its records counts. */
-export function selectAsCounted(
-  state: RootState,
-  driverId: string,
-  {journeyId}: Journey,
-): Journey | null {
-  const counted = selectCountedJourneysOf(state, driverId);
-  return counted.find(journey => journey.journeyId === journeyId) ?? null;
-}
-
-/** The driver's current day, as the company counts it. */
-export function selectCurrentJourney(
-  state: RootState,
-  driverId: string,
-  now: number,
-): Journey | null {
-  const current = findCurrentJourney(selectJourneysOf(state, driverId), now);
-  return current && selectAsCounted(state, driverId, current);
-}
 
 /** The date that Home, Visits and Timeline show: see `currentDate`. */
 export function selectCurrentDate(
@@ -66,7 +43,7 @@ export function selectCurrentDate(
   driverId: string,
   now: number,
 ): string {
-  const current = selectCurrentJourney(state, driverId, now);
+  const current = findCurrentJourney(selectJourneysOf(state, driverId), now);
   return currentDate(current, selectTimezone(state), now);
 }
 

@@ -8,7 +8,6 @@ import {
   selectJourneys,
   selectOpenJourney,
   selectOutboxStatus,
-  selectRefusedIds,
 } from '../redux/selectors';
 import type {Session} from '../session/session';
 import {cancelAll} from '../utils/cancelAll';
@@ -48,7 +47,6 @@ function completeOldDateOnHome({
       timezone: state.profile.me?.company.timezone,
       openSince: selectOpenJourney(state)?.startedAt,
       newestSince: selectJourneys(state).at(-1)?.startedAt,
-      refusedIds: selectRefusedIds(state),
     }),
     ({timezone}) => {
       const date = selectCurrentDate(store.getState(), userId, clock.now());

@@ -17,12 +17,10 @@ export const home = {
   refused: {
     title: '“{{state}}” since {{time}} was not accepted',
     message:
-      'It does not count yet, here or in the office. Go on recording what you do.',
+      'Your hours are counted without it, here and in the office. Go on recording what you do.',
     seeWhy: 'See why',
     endTitle: 'End day was not accepted',
-    end: '{{date}} is still open, here and in the office.',
-    notCounting: 'Not counting yet',
-    notCountingHint: 'Your hours start with the first action that is accepted.',
+    end: 'The hours of {{date}} are still open, here and in the office.',
   },
   worked: 'Worked',
   workedOn: 'Worked, {{date}}',

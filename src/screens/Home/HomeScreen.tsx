@@ -6,7 +6,6 @@ import {Banner, IconButton, Screen, SwipeToConfirm} from '../../components';
 import {useAppSelector, useMe} from '../../hooks/useStore';
 import {useWorkdayNow} from '../../hooks/useWorkdayNow';
 import {formatDate} from '../../i18n/format';
-import {selectRunningJourney} from '../../redux/homeSelectors';
 import {selectOpenJourney} from '../../redux/selectors';
 import {looksForgotten} from '../../redux/workdaySelectors';
 import {ActionSheet} from '../Actions/ActionSheet';
@@ -30,16 +29,10 @@ export function HomeScreen(): ReactElement {
   const {profile, company} = useMe();
   const journey = useAppSelector(selectOpenJourney);
   const now = useWorkdayNow(REFRESH_MS);
-  const running = useAppSelector(state =>
-    selectRunningJourney(state, profile.id, now),
-  );
   const forgotten = useAppSelector(state => looksForgotten(state, now));
   const [mostUrgent, ...otherNotices] = useNotices(now);
   const activities = useActivities();
   const startDay = useStartDay();
-  const vehicle = journey && (
-    <VehicleRow journey={journey} now={now} activities={activities} />
-  );
 
   function dock(): ReactNode {
     if (!journey) {
@@ -78,10 +71,12 @@ export function HomeScreen(): ReactElement {
       {journey && forgotten && <ForgottenJourney journey={journey} now={now} />}
       {mostUrgent && <Banner {...mostUrgent} />}
       <FoldedNotices notices={otherNotices} />
-      {running ? (
-        <OnDutyCard journey={running}>{vehicle}</OnDutyCard>
+      {journey ? (
+        <OnDutyCard journey={journey}>
+          <VehicleRow journey={journey} now={now} activities={activities} />
+        </OnDutyCard>
       ) : (
-        <OffDutyCard now={now}>{vehicle}</OffDutyCard>
+        <OffDutyCard now={now} />
       )}
       <RecentNotes />
       <HoursTiles now={now} />

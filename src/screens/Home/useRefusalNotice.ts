@@ -6,10 +6,10 @@ import type {Banner} from '../../components';
 import {useRecord} from '../../hooks/useRecord';
 import {useAppSelector, useMe} from '../../hooks/useStore';
 import {formatDate, formatMoment, formatTime} from '../../i18n/format';
-import {selectMiscountedJourney} from '../../redux/homeSelectors';
+import {selectMiscountedJourney} from '../../redux/miscountedJourney';
 import {selectOutboxStatus} from '../../redux/selectors';
 
-/** Says why Home's state is not the one that the driver recorded, and what they can do. */
+/** Says why the hours do not follow what the driver recorded, and what they can do. */
 export function useRefusalNotice(
   now: number,
 ): ComponentProps<typeof Banner> | false {

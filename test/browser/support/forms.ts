@@ -6,6 +6,9 @@ export const field = (within: Page | Locator, name: string) =>
 export const press = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', {name, exact: true}).click();
 
+export const tile = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name});
+
 export const answerDialog = (page: Page, answer: string) =>
   press(page.getByRole('alertdialog'), answer);
 

@@ -155,9 +155,9 @@ async function expectOneReading(phone, driverId, records) {
       if (phone.status.holdUp) {
         await load({driverId, date});
       } else {
-        const {journeyId} = findCurrentJourney(journeys, now) ?? {};
-        const current = counted.find(each => each.journeyId === journeyId);
-        expect(date).toBe(currentDate(current ?? null, timezone, now));
+        expect(date).toBe(
+          currentDate(findCurrentJourney(journeys, now), timezone, now),
+        );
       }
       expectMinutesOn([date]);
     }, 20_000);

@@ -14,11 +14,7 @@ import {Icon, LOOKS, ProgressBar, Text} from '../../../components';
 import {useAppSelector, useMe} from '../../../hooks/useStore';
 import {useWorkdayNow} from '../../../hooks/useWorkdayNow';
 import {formatMinutes, formatMoment, formatTime} from '../../../i18n/format';
-import {
-  selectJourneys,
-  selectOpenJourney,
-  selectOutboxStatus,
-} from '../../../redux/selectors';
+import {selectJourneys, selectOutboxStatus} from '../../../redux/selectors';
 import {
   radius,
   size,
@@ -43,11 +39,9 @@ export function OnDutyCard({
   const styles = useStyles();
   const {company, workRule} = useMe();
   const journeys = useAppSelector(selectJourneys);
-  // Undo and the driving limit go by what the driver did, accepted or not.
-  const recorded = useAppSelector(selectOpenJourney);
   const now = useWorkdayNow(1000);
   const elapsedMs = Math.max(0, now - journey.since);
-  const leftMs = drivingLeftMs(recorded ?? journey, journeys, workRule, now);
+  const leftMs = drivingLeftMs(journey, journeys, workRule, now);
   const toneWhileAllowed = leftMs > BREAK_SOON_MS ? 'blue' : 'amber';
 
   return (
@@ -62,7 +56,7 @@ export function OnDutyCard({
               time: formatMoment(journey.since, company.timezone, now),
             })}
           </Text>
-          {recorded && <UndoButton journey={recorded} />}
+          <UndoButton journey={journey} />
         </View>
       </View>
       {journey.state === 'meal' ? (
@@ -89,10 +83,7 @@ export function OnDutyCard({
   );
 }
 
-export function OffDutyCard({
-  now,
-  children,
-}: PropsWithChildren<{now: number}>): ReactElement {
+export function OffDutyCard({now}: {now: number}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {timezone} = useMe().company;
@@ -105,15 +96,8 @@ export function OffDutyCard({
       : null;
   const status = useAppSelector(selectOutboxStatus);
   const count = status.waiting;
-  const startRefused = useAppSelector(selectOpenJourney) !== null;
 
   function words(): {headline: string; hint: string; tone?: Tone} {
-    if (startRefused) {
-      return {
-        headline: t('home.refused.notCounting'),
-        hint: t('home.refused.notCountingHint'),
-      };
-    }
     if (endedToday === null) {
       return {headline: t('home.ready'), hint: t('home.readyHint')};
     }
@@ -145,7 +129,6 @@ export function OffDutyCard({
           {hint}
         </Text>
       </View>
-      {children}
     </View>
   );
 }
