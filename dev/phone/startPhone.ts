@@ -70,6 +70,12 @@ export function startPhone(name: string): PhoneControls {
       readToken: async () => store.get().token,
       writeToken: async token => store.set({token}),
       clearToken: async () => store.set({token: null}),
+      readReservedSeq: async installId =>
+        store.get().reservedSeqs[installId] ?? null,
+      writeReservedSeq: async (installId, seq) =>
+        store.set({
+          reservedSeqs: {...store.get().reservedSeqs, [installId]: seq},
+        }),
     },
     sharing: {
       shareText: async sharedText => store.set({sharedText}),

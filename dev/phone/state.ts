@@ -33,6 +33,8 @@ export interface LastingState {
   disk: Disk;
   permissions: Record<PermissionName, PermissionSetting>;
   place: Place | null;
+  /** In the keychain, by install. */
+  reservedSeqs: Record<string, number>;
   scheduled: TimedNotice[];
   /** Saved as a session before the app starts, to skip the sign-in screen. */
   signInWith: string | null;
@@ -74,6 +76,7 @@ const NEW_PHONE: LastingState = {
     notifications: 'ask',
   },
   place: null,
+  reservedSeqs: {},
   scheduled: [],
   signInWith: null,
   storageLoss: null,

@@ -13,6 +13,9 @@ export interface Secrets {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
   clearToken(): Promise<void>;
+  /** No item of that install has a higher `seq`. It is no secret, but here it outlasts a rollback of the storage. */
+  readReservedSeq(installId: string): Promise<number | null>;
+  writeReservedSeq(installId: string, seq: number): Promise<void>;
 }
 
 /** Both ceremonies take and give WebAuthn's JSON forms, and resolve null on cancel. */

@@ -1,7 +1,7 @@
 import type {Disk} from '../storage/disk';
 import {StoredValues} from '../storage/storedValues';
 import {Journal} from './journal';
-import {Numbering} from './numbering';
+import {Numbering, type NumberingParts} from './numbering';
 import {OwnJourneys} from './ownJourneys';
 import {Queue} from './queue';
 import {QueuedLogout} from './queuedLogout';
@@ -17,17 +17,15 @@ export interface Namespace {
   storedValues: StoredValues;
 }
 
-/** Reads the keys and the outbox entries. It writes nothing, and rejects when storage fails. */
-export async function loadNamespace(
-  disk: Disk,
-  newId: () => string,
-): Promise<Namespace> {
+/** Reads the keys and the outbox entries. It writes no row, and rejects when storage fails. */
+export async function loadNamespace(parts: NumberingParts): Promise<Namespace> {
+  const {disk} = parts;
   const {keys} = disk;
   const allKeys = await disk.listKeys();
   const rows = await disk.read([keys.counter, keys.logout]);
   const journal = new Journal(disk, allKeys);
   const queue = await Queue.load(disk, journal, allKeys);
-  const numbering = new Numbering(disk, rows[keys.counter], newId);
+  const numbering = new Numbering(parts, rows[keys.counter]);
   numbering.stayAbove([...queue.all()].at(-1)?.seq ?? 0);
   const logout = new QueuedLogout(disk, rows[keys.logout]);
   if (queue.size > 0) {

@@ -2,7 +2,7 @@ import type {ClockReading, Fix, Item, ItemOf, Tap} from '@dayhaul/core';
 import {z} from 'zod';
 import {OutboxClient} from './outboxClient';
 import type {ClientParts} from './photoUploader';
-import {ignoreStorageFailure, type Disk} from '../storage/disk';
+import {ignoreStorageFailure} from '../storage/disk';
 import {adoptRecords, KEPT_MS, readOwnMessages, removeHistory} from './history';
 import {leaveWithSupervisor} from './handOver';
 import type {JournalItem} from '../storage/keys';
@@ -10,6 +10,7 @@ import {pruneReceivedPhotos} from '../storage/receivedPhotos';
 import {removeCaches} from '../storage/storedValues';
 import {makeRoom} from './makeRoom';
 import {loadNamespace, type Namespace} from './namespace';
+import type {NumberingParts} from './numbering';
 import type {Entry} from './queue';
 import {readClock} from '../utils/readClock';
 import {saveTap} from './saveTap';
@@ -18,9 +19,7 @@ import {describeStatus, type OutboxView, type Successes} from './status';
 
 export type SessionEnd = 'signed_out' | 'expired';
 
-export interface OutboxParts extends ClientParts {
-  disk: Disk;
-  newId(): string;
+export interface OutboxParts extends ClientParts, NumberingParts {
   /**
    * Forgets the token, and says whether that is on disk. It runs in the write
    * queue, so it must not wait for the outbox.
@@ -60,11 +59,12 @@ export class Outbox {
 
   /** Rejects when storage cannot be read, having written nothing. Sending starts with `sendNow`. */
   static async open(parts: OutboxParts): Promise<Outbox> {
-    const namespace = await loadNamespace(parts.disk, parts.newId);
+    const namespace = await loadNamespace(parts);
     await namespace.journeys.loadRecent(parts.clock.now());
     const outbox = new Outbox(parts, namespace);
     outbox.successes.lastSuccessAt =
       (await namespace.storedValues.read(LAST_SUCCESS, z.number())) ?? null;
+    namespace.numbering.reserveAhead();
     return outbox;
   }
 

@@ -41,7 +41,7 @@ export async function saveTap(
     journeys: journeys.all,
     notedEvent,
   });
-  const items = toItems(planned, formId, namespace, circumstances);
+  const items = await toItems(planned, formId, namespace, circumstances);
   if (items.length === 0) {
     return items;
   }
@@ -67,13 +67,13 @@ export async function saveTap(
 }
 
 /** The form's id goes to the last record, which is the one that the user asked for. */
-function toItems(
+async function toItems(
   planned: PlannedItem[],
   formId: string | undefined,
   {numbering, journeys}: Namespace,
   {now, uptime, newId}: Circumstances,
-): Item[] {
-  const firstSeq = numbering.take(planned.length, now);
+): Promise<Item[]> {
+  const firstSeq = await numbering.take(planned.length);
   const lastOfOtherInstall = (journeyId: string): string | undefined => {
     const journey = journeys.all.find(it => it.journeyId === journeyId);
     const last = journey?.steps.at(-1)?.record;

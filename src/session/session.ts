@@ -42,7 +42,7 @@ export async function openSession(
   endSession: OutboxParts['endSession'],
   {createHttp, createSocket, newId} = DEFAULT_FACTORIES,
 ): Promise<Session> {
-  const {serverUrl, clock, photos, log} = device;
+  const {serverUrl, clock, photos, secrets, log} = device;
   const userId = subjectOf(token);
   const onSessionEnded = (): void => outbox.tokenRejected();
   const http = createHttp(serverUrl, {token, onSessionEnded});
@@ -60,6 +60,7 @@ export async function openSession(
     disk,
     clock,
     photos,
+    secrets,
     log,
     transport,
     newId,

@@ -22,6 +22,9 @@ export interface DiskCall {
   rows?: Record<string, string>;
 }
 
+/** The key of the calls that reserve numbers in the keychain. */
+export const RESERVED_SEQ = 'reservedSeq';
+
 export type DiskBehaviour = <Result>(
   call: DiskCall,
   perform: () => Promise<Result>,
@@ -142,6 +145,12 @@ export class FakeDevice {
         writeToken: token =>
           onDisk('write', [], () => secrets.writeToken(token)),
         clearToken: () => onDisk('remove', [], () => secrets.clearToken()),
+        readReservedSeq: id =>
+          onDisk('read', [RESERVED_SEQ], () => secrets.readReservedSeq(id)),
+        writeReservedSeq: (id, seq) =>
+          onDisk('write', [RESERVED_SEQ], () =>
+            secrets.writeReservedSeq(id, seq),
+          ),
       },
       storage: {
         getAllKeys: () => onDisk('read', [], () => storage.getAllKeys()),

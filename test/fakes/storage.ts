@@ -33,6 +33,7 @@ export class MemoryStorage implements KeyValueStorage {
 
 export class MemorySecrets implements Secrets {
   token: string | null = null;
+  readonly reservedSeqs = new Map<string, number>();
 
   async readToken(): Promise<string | null> {
     return this.token;
@@ -44,5 +45,13 @@ export class MemorySecrets implements Secrets {
 
   async clearToken(): Promise<void> {
     this.token = null;
+  }
+
+  async readReservedSeq(installId: string): Promise<number | null> {
+    return this.reservedSeqs.get(installId) ?? null;
+  }
+
+  async writeReservedSeq(installId: string, seq: number): Promise<void> {
+    this.reservedSeqs.set(installId, seq);
   }
 }

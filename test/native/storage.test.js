@@ -110,28 +110,43 @@ describe('a database that the system emptied', () => {
 describe('secrets', () => {
   const keychain = NativeModules.RNKeychainManager;
   const install = name => createSecrets(createStorage(name));
-  let entry;
+  const entries = new Map();
 
   beforeEach(() => {
-    entry = false;
-    keychain.getGenericPasswordForOptions.mockImplementation(async () => entry);
-    keychain.setGenericPasswordForOptions.mockImplementation(
-      async (options, username, password) => (entry = {...options, password}),
+    entries.clear();
+    keychain.getGenericPasswordForOptions.mockImplementation(
+      async ({service}) => entries.get(service) ?? false,
     );
-    keychain.resetGenericPasswordForOptions.mockImplementation(async () => {
-      entry = false;
-      return true;
-    });
+    keychain.setGenericPasswordForOptions.mockImplementation(
+      async (options, username, password) =>
+        entries.set(options.service, {...options, password}),
+    );
+    keychain.resetGenericPasswordForOptions.mockImplementation(
+      async ({service}) => entries.delete(service),
+    );
   });
 
   test('a token stays on this phone through a restart, until cleared', async () => {
     await install('kept').writeToken('token');
-    expect(entry.accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly');
+    expect(entries.get('com.dayhaul.app.session').accessible).toBe(
+      'AccessibleAfterFirstUnlockThisDeviceOnly',
+    );
     expect(SystemCalls.flush).toHaveBeenCalled();
     const restarted = install('kept');
     expect(await restarted.readToken()).toBe('token');
     await restarted.clearToken();
     expect(await restarted.readToken()).toBeNull();
+  });
+
+  test("an install's reserved number outlasts the storage and the token", async () => {
+    const secrets = install('numbered');
+    await secrets.writeToken('token');
+    await secrets.writeReservedSeq('ana', 1772528101004);
+    expect(await secrets.readToken()).toBe('token');
+    await secrets.clearToken();
+    const emptied = install('emptied');
+    expect(await emptied.readReservedSeq('ana')).toBe(1772528101004);
+    expect(await emptied.readReservedSeq('ben')).toBeNull();
   });
 
   test('a flush that fails does not undo a sign-in', async () => {
@@ -143,7 +158,7 @@ describe('secrets', () => {
   test("an earlier installation's token is discarded", async () => {
     await install('deleted').writeToken('token');
     expect(await install('fresh').readToken()).toBeNull();
-    expect(entry).toBe(false);
+    expect(entries.size).toBe(0);
   });
 
   test('an unreadable keychain rejects and loses nothing', async () => {

@@ -219,6 +219,13 @@ test('a logout waits for a check that our server has answered, and says why', as
   expect(rig.phone.lastSessionEnd).toBe('signed_out');
 });
 
+/** Leaves only the server to say which numbers have been used. */
+function loseKeychainUptimeAndClock(): void {
+  rig.phone.secrets.reservedSeqs.clear();
+  rig.clock.reboot();
+  rig.clock.jump(-DAY_MS);
+}
+
 test("after a rollback with the clock set back, numbers stay above the server's", async () => {
   await rig.startDay();
   await rig.reconnect();
@@ -228,7 +235,7 @@ test("after a rollback with the clock set back, numbers stay above the server's"
   await rig.record(message(ANA, 'First'));
 
   rig.phone.storage.rows.set(counter, before);
-  rig.clock.jump(-DAY_MS);
+  loseKeychainUptimeAndClock();
   await rig.restart();
   await rig.record(message(ANA, 'Second'));
   const [first, second] = rig.server
@@ -246,7 +253,7 @@ test('numbers stay above the records that a check gave back, also after a restar
 
   rig.phone.kill();
   replaceContents(rig.phone.storage.rows, backup);
-  rig.clock.jump(-DAY_MS);
+  loseKeychainUptimeAndClock();
   await rig.restart();
   rig.setNetwork(offline);
   await rig.restart();

@@ -1,5 +1,6 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS, recordsOf} from '@dayhaul/core';
 import {beforeEach, describe, expect, test} from 'vitest';
+import {RESERVED_SEQ} from '../fakes/device';
 import {START_TIME} from '../fakes/clock';
 import {ANA, BEN} from '../fakes/ids';
 import {soundDisk} from '../fakes/phone';
@@ -29,7 +30,7 @@ async function workDays(count) {
 }
 
 describe('start-up', () => {
-  test('reads the last two days, the open day and the entries, and writes nothing', async () => {
+  test('reads the last two days, the open day and the entries, and writes no row', async () => {
     rig.setNetwork();
     const days = await workDays(90);
     rig.setNetwork(offline);
@@ -46,7 +47,7 @@ describe('start-up', () => {
       new Set(needed),
     );
     expect(rig.diskCalls.filter(({action}) => action !== 'read')).toMatchObject(
-      [{action: 'flush'}],
+      [{action: 'flush'}, {keys: [RESERVED_SEQ]}],
     );
 
     await rig.outbox.loadJourneys(START_TIME, START_TIME + HOUR_MS);

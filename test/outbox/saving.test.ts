@@ -115,7 +115,7 @@ test.each([10, 2_000])(
     const [record] = await rig.outbox.record(otherWork('x'.repeat(80)));
 
     expect(JSON.stringify(record).length).toBeGreaterThanOrEqual(400);
-    const writes = rig.diskCalls.filter(call => call.action === 'write');
+    const writes = rig.diskCalls.filter(call => call.rows);
     expect(writes).toHaveLength(1);
     expect(bytesOf(Object.entries(writes[0].rows))).toBeLessThanOrEqual(1_000);
   },

@@ -267,12 +267,18 @@ export const ACTIONS: Record<string, Action> = {
   roll_back_phone: {
     weight: 4,
     optional: true,
-    run: ({losses}, _, choice) =>
-      losses.rollBackPhone({
+    run({clock, losses, luck}, _, choice) {
+      if (choice % 8 > 5) {
+        luck.count('reboot');
+        clock.reboot();
+      }
+      return losses.rollBackPhone({
         writes: pick([1, 3, 8, 20, 60], choice),
         withPhotos: choice % 3 === 0,
+        withReservations: choice % 8 === 0,
         thenOffline: choice % 7 < 5,
-      }),
+      });
+    },
   },
   back_up_server: {weight: 3, run: ({losses}) => losses.backUpServer()},
   restore_server: {

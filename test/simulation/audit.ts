@@ -68,7 +68,7 @@ export async function auditRefill(world: World): Promise<void> {
 
 /** Compares what the server holds in the end with what the phone made. */
 export async function audit(world: World): Promise<void> {
-  const {backend, counts, facts, referee} = world;
+  const {backend, counts, facts, numbers, referee} = world;
   counts.records = facts.made.size;
 
   for (const userId of backend.userIds) {
@@ -83,7 +83,8 @@ export async function audit(world: World): Promise<void> {
       const known = facts.made.get(id)?.userId === userId;
       referee.demand(known, 'saved means on disk', 'was never saved', id);
     }
-    groupBy(held.items, item => item.installId).forEach(items =>
+    const numbered = held.items.filter(item => !numbers.isExcused(item));
+    groupBy(numbered, item => item.installId).forEach(items =>
       auditOrder(world, items),
     );
 
@@ -97,14 +98,7 @@ export async function audit(world: World): Promise<void> {
   referee.demand(!counts.doubled, 'exactly once', `${counts.doubled} doubled`);
 }
 
-function auditOrder(
-  {counts, facts, luck, referee}: World,
-  items: Item[],
-): void {
-  // Offline, with its counter and its clock both set back, a phone has nothing to number by.
-  if (luck.clockWasSet && luck.reached.has('phone_lost_sent_record')) {
-    return;
-  }
+function auditOrder({counts, facts, referee}: World, items: Item[]): void {
   // A refused record gives up its place so that the others can go, and so does one that was gone.
   const placeless = [facts.refused, facts.beyondRecovery, facts.outOfLine];
   let newest = -1;

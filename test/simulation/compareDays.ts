@@ -90,10 +90,9 @@ export async function compareMinutes(
       dateIn('UTC', startedAt),
     ]),
   );
-  // A clock that is set may move a day to another date, but only a reboot or a rollback can hide time that passed.
+  // A clock that is set may move a day to another date, but only a reboot can hide time that passed.
   const worked =
-    luck.clockWasSet &&
-    (luck.reached.has('reboot') || luck.reached.has('phone_lost_sent_record'))
+    luck.clockWasSet && luck.reached.has('reboot')
       ? null
       : driver.timesheet.minutesOf(items, luck.clockWasSet ? dates : undefined);
   const adjusted = await adjustmentsOf(world, driverId);

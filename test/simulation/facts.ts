@@ -16,6 +16,11 @@ export interface Made {
   photoIds: string[];
 }
 
+/** Names the save that made an item, whatever id it has since been given. */
+export function saveOf({installId, seq, createdAt}: Item): string {
+  return `${installId} ${seq} ${createdAt}`;
+}
+
 /** What really happened, seen at the disk and at the server, never through the outbox. */
 export class Facts {
   readonly made = new Map<string, Made>();
@@ -127,9 +132,9 @@ export class Facts {
   private noteRecord(
     row: Pick<Made, 'userId' | 'recordKey' | 'madeAt' | 'item'>,
   ): void {
-    const {id, installId, seq, createdAt} = row.item;
+    const {id} = row.item;
     const earlier = this.made.get(id);
-    const save = `${installId} ${seq} ${createdAt}`;
+    const save = saveOf(row.item);
     const formId = this.idsBySave.get(save) ?? id;
     if (earlier && !this.idsBySave.has(save)) {
       // The server takes it for the original, which also lets the next record pass those before.

@@ -1,5 +1,6 @@
 import {SESSION_ENDED} from '@dayhaul/core';
 import {never} from '../fakes/clock';
+import {RESERVED_SEQ} from '../fakes/device';
 import type {DiskBehaviour} from '../fakes/phone';
 import {cutShort} from '../fakes/serverPhotos';
 import {
@@ -23,6 +24,7 @@ export function faultyDisk({
   facts,
   losses,
   luck,
+  numbers,
   phone,
   powerCuts,
   referee,
@@ -41,10 +43,14 @@ export function faultyDisk({
       call.keys
         .filter(key => call.action === 'read' && phone.photoFiles.has(key))
         .forEach(photoId => facts.refused.add(photoId));
+      if (call.keys.includes(RESERVED_SEQ)) {
+        luck.count('lost_reservation');
+      }
       throw new Error('Disk error');
     }
     const result = await perform();
     referee.sawDiskCall(call);
+    numbers.sawDiskCall(call);
     losses.sawDiskCall(call);
     powerCuts.sawDiskCall(call);
     if (luck.strikes('power_cut', `after a ${call.action}`)) {

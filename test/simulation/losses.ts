@@ -13,6 +13,8 @@ interface Rollback {
   writes: number;
   /** A backup brings back the photo folder too. */
   withPhotos: boolean;
+  /** On Android the keychain's entries are among the app's files. */
+  withReservations?: boolean;
   thenOffline: boolean;
 }
 
@@ -21,7 +23,11 @@ export class Losses {
   restores = 0;
   /** The phone after each of its writes. */
   private readonly pasts = [
-    {rows: new Map<string, string>(), photos: new Map<string, Buffer>()},
+    {
+      rows: new Map<string, string>(),
+      photos: new Map<string, Buffer>(),
+      reservedSeqs: new Map<string, number>(),
+    },
   ];
   private restoreBackup: (() => Promise<void>) | null = null;
   private maintenance = Promise.resolve();
@@ -46,6 +52,7 @@ export class Losses {
       this.pasts.push({
         rows: new Map(phone.storage.rows),
         photos: new Map(phone.photoFiles),
+        reservedSeqs: new Map(phone.secrets.reservedSeqs),
       });
     }
   }
@@ -59,7 +66,12 @@ export class Losses {
   }
 
   /** Gives the time that the phone is off. */
-  rollBackPhone({writes, withPhotos, thenOffline}: Rollback): number {
+  rollBackPhone({
+    writes,
+    withPhotos,
+    withReservations,
+    thenOffline,
+  }: Rollback): number {
     const {facts, luck, network, phone} = this.world;
     const {rows} = phone.storage;
     phone.kill();
@@ -78,6 +90,10 @@ export class Losses {
         .filter(id => !past.photos.has(id))
         .forEach(id => facts.lostPhotos.add(id));
       replaceContents(phone.photoFiles, past.photos);
+    }
+    if (withReservations) {
+      luck.count('lost_reservation');
+      replaceContents(phone.secrets.reservedSeqs, past.reservedSeqs);
     }
 
     luck.log(`the phone loses ${lost.map(({id}) => id).join(' ')}`);

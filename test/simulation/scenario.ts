@@ -40,6 +40,7 @@ const STEP_FAULTS = [
   'change_of_user',
   'phone_lost_sent_record',
   'offline_after_rollback',
+  'lost_reservation',
   'server_lost_record',
 ] as const;
 

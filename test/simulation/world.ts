@@ -8,6 +8,7 @@ import {Facts} from './facts';
 import {faultyDisk, FaultyNetwork} from './faults';
 import {Losses} from './losses';
 import {Luck} from './luck';
+import {Numbers} from './numbers';
 import {PowerCuts} from './powerCuts';
 import {Referee} from './referee';
 import type {Scenario} from './scenario';
@@ -20,6 +21,7 @@ export class World {
   readonly facts = new Facts();
   readonly losses = new Losses(this);
   readonly network = new FaultyNetwork(this);
+  readonly numbers = new Numbers(this);
   readonly phone: FakePhone;
   readonly powerCuts = new PowerCuts(this);
   readonly referee = new Referee(this);

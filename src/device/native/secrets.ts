@@ -8,8 +8,27 @@ import {
 import type {Secrets} from '../identity';
 import type {KeyValueStorage} from '../storage';
 
-const service = 'com.dayhaul.app.session';
+const SESSION = 'session';
 const WRITTEN_HERE = 'tokenWrittenHere';
+
+const serviceOf = (name: string): string => `com.dayhaul.app.${name}`;
+
+async function read(name: string): Promise<string | null> {
+  const entry = await getGenericPassword({service: serviceOf(name)});
+  return entry ? entry.password : null;
+}
+
+async function write(name: string, value: string): Promise<void> {
+  // The outbox sends from a locked phone, so reading must need no unlock.
+  const saved = await setGenericPassword(name, value, {
+    service: serviceOf(name),
+    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+  });
+  if (!saved) {
+    throw new Error(`The keychain did not store ${name}`);
+  }
+}
 
 /**
  * The iOS keychain outlives the app and `marks` does not, so a token with no
@@ -17,7 +36,7 @@ const WRITTEN_HERE = 'tokenWrittenHere';
  */
 export function createSecrets(marks: KeyValueStorage): Secrets {
   async function clearToken(): Promise<void> {
-    await resetGenericPassword({service});
+    await resetGenericPassword({service: serviceOf(SESSION)});
   }
 
   return {
@@ -27,23 +46,17 @@ export function createSecrets(marks: KeyValueStorage): Secrets {
         await clearToken();
         return null;
       }
-      const entry = await getGenericPassword({service});
-      return entry ? entry.password : null;
+      return read(SESSION);
     },
     async writeToken(token) {
-      // The outbox sends from a locked phone, so reading must need no unlock.
-      const saved = await setGenericPassword('session', token, {
-        service,
-        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-        storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-      });
-      if (!saved) {
-        throw new Error('The keychain did not store the session');
-      }
+      await write(SESSION, token);
       await marks.setMany({[WRITTEN_HERE]: 'yes'});
       // The mark is committed, so a disk that cannot flush keeps nobody from working.
       await marks.flush().catch(() => {});
     },
     clearToken,
+    readReservedSeq: async installId =>
+      Number(await read(`seq.${installId}`)) || null,
+    writeReservedSeq: (installId, seq) => write(`seq.${installId}`, `${seq}`),
   };
 }
