@@ -232,6 +232,7 @@ test("after a rollback with the clock set back, numbers stay above the server's"
   const counter = `u/${ANA}/counter`;
   const before = rig.phone.storage.rows.get(counter);
   await rig.clock.advance(HOUR_MS);
+  await rig.restart();
   await rig.record(message(ANA, 'First'));
 
   rig.phone.storage.rows.set(counter, before);
@@ -249,6 +250,7 @@ test('numbers stay above the records that a check gave back, also after a restar
   await rig.reconnect();
   const backup = new Map(rig.phone.storage.rows);
   await rig.clock.advance(HOUR_MS);
+  await rig.restart();
   made.push(...(await rig.record(PAUSE)));
 
   rig.phone.kill();
