@@ -1,10 +1,7 @@
 import {DAY_MS, MINUTE_MS} from '@dayhaul/core';
-import {afterAll, beforeEach, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {startSession} from '../../../server/src/accounts/sessions';
 import {backUp, signInAgain} from '../../../server/test/support';
-import {loadHistory} from '../../../src/redux/history';
-import {selectTotalsOf} from '../../../src/redux/journeySelectors';
-import {selectOpenJourney} from '../../../src/redux/selectors';
 import {
   checklist,
   END_ACTIVITY,
@@ -16,67 +13,24 @@ import {
   START_DAY,
 } from '../../fakes/taps';
 import {jpegOf} from '../../fakes/wire';
-import {HeadlessApp, until} from './app';
-import {openDepot} from './depot';
+import {until} from './app';
+import {
+  app,
+  at,
+  depot,
+  driver,
+  flagsInReview,
+  journey,
+  moveTo,
+  office,
+  reconnect,
+  returnToApp,
+  settled,
+  startEachOnMonday,
+  timeline,
+} from './monday';
 
-const MONDAY = Date.parse('2026-03-02T06:00:00Z');
-
-let app;
-let driver;
-const depot = await openDepot({now: () => app?.clock.now() ?? MONDAY});
-afterAll(depot.server.stop);
-beforeEach(async () => {
-  app = undefined;
-  ({app, driver} = await depot.newDriver());
-  app.clock.jump(MONDAY - app.clock.now());
-  await app.signIn(driver);
-  await settled();
-});
-
-const settled = () =>
-  until(
-    () =>
-      app.status.sendable === 0 && !app.status.sending && !app.status.checking,
-  );
-const journey = () => selectOpenJourney(app.state);
-const office = (path: string) =>
-  depot.supervisor.ok('GET', `${path}driverId=${driver.id}`);
-const timeline = () => office('/timeline?date=2026-03-02&');
-const flagsInReview = async () =>
-  (await office('/reviews?')).reviews.flatMap(review => review.flags ?? []);
-
-const totalsOnPhone = () =>
-  selectTotalsOf(app.state, driver.id)(['2026-03-02'], app.clock.now())[0];
-
-function moveTo(minute: number) {
-  app.clock.elapsed += MONDAY + minute * MINUTE_MS - app.clock.now();
-}
-
-/** Taps at so many minutes into Monday's shift, and waits until all is sent. */
-async function at(minute: number, tap) {
-  moveTo(minute);
-  const items = await app.session.record(tap);
-  await settled();
-  return items.at(-1)?.id;
-}
-
-async function returnToApp() {
-  app.setForeground(true);
-  await settled();
-}
-
-async function reconnect() {
-  app.reconnect();
-  await settled();
-}
-
-async function refusedAt(minute: number, tap) {
-  moveTo(minute);
-  const [id] = await app.recordOffline(tap);
-  depot.tampering.set(id, {journeyId: 'spoiled'});
-  await reconnect();
-  return id;
-}
+startEachOnMonday();
 
 test('a database restored in mid-shift is refilled in order, ahead of the new records', async () => {
   const made = [await at(0, START_DAY)];
@@ -282,127 +236,6 @@ test('a deleted note stays deleted when either end goes back to before the delet
   await settled();
   expect([...app.storage.rows.values()].join()).not.toContain('errand');
 });
-
-test.each([
-  ['a check', returnToApp],
-  ['the next record', () => at(270, END_ACTIVITY)],
-])(
-  'a resend that was accepted after the backup comes back with %s, although the backup has its refusal',
-  async (_, prompt) => {
-    await at(0, START_DAY);
-    const id = await refusedAt(240, PAUSE);
-    const restore = await backUp(depot.server);
-    depot.tampering.delete(id);
-    app.session.outbox.resend([id]);
-    await settled();
-
-    await restore();
-    await prompt();
-    expect((await depot.ledgerOf(driver))[1]).toBe(id);
-  },
-);
-
-test.each([
-  ['Start day', START_DAY],
-  ['pause', PAUSE],
-  ['end of a pause', END_ACTIVITY],
-  ['End day', END_DAY],
-])(
-  'an adjustment for a refused %s counts once on the phone, before and after it is left, and the driver goes on',
-  async (_, refused) => {
-    for (const [minute, tap] of [
-      [0, START_DAY],
-      [240, PAUSE],
-      [270, END_ACTIVITY],
-      [510, END_DAY],
-    ]) {
-      await (tap === refused ? refusedAt : at)(minute, tap);
-    }
-    moveTo(2000);
-    const date = '2026-03-02';
-    const seenWorkedMin = (await timeline()).totals.workedMin;
-    const boss = await HeadlessApp.install(depot.server.url);
-    await boss.signIn(depot.supervisor);
-    await boss.session.record({
-      ...message(driver.id, 'For the refused record'),
-      adjustment: {date, minutes: 480 - seenWorkedMin, seenWorkedMin},
-    });
-    await boss.drained();
-    await app.session.store.dispatch(loadHistory({driverId: driver.id, date}));
-    const {totals} = await timeline();
-    expect(totalsOnPhone()).toEqual({...totals, date, workedMin: 480});
-
-    await app.session.outbox.leaveWithSupervisor(
-      app.session.outbox.entries()[0].id,
-    );
-    await app.restart();
-    expect(totalsOnPhone()).toEqual({...totals, date});
-    expect(journey()).toBeNull();
-    await at(2000, START_DAY);
-    await at(2010, END_DAY);
-    await app.session.record(LOGOUT);
-    await until(() => app.lastSessionEnd === 'signed_out');
-  },
-);
-
-test('a record left with the supervisor counts if the server has accepted it after all', async () => {
-  await at(0, START_DAY);
-  const id = await refusedAt(240, PAUSE);
-  const rows = Object.fromEntries(app.storage.rows);
-  depot.tampering.delete(id);
-  app.session.outbox.resend([id]);
-  await settled();
-  await app.stop();
-  await app.storage.setMany(rows);
-  await app.start();
-  await settled();
-
-  await app.session.outbox.leaveWithSupervisor(id);
-  await settled();
-  moveTo(270);
-  expect(totalsOnPhone()).toMatchObject({workedMin: 240, breakMin: 30});
-});
-
-test('the supervisor has the photo of a refused checklist, after it is left and the driver logs out', async () => {
-  await at(0, START_DAY);
-  const photoId = app.takePhoto();
-  const [id] = await app.recordOffline(
-    checklist(journey().journeyId, [photoId]),
-  );
-  depot.tampering.set(id, {journeyId: 'spoiled'});
-  await reconnect();
-  expect(app.status.failed).toBe(1);
-
-  await app.session.outbox.leaveWithSupervisor(id);
-  await settled();
-  await app.restart();
-  await at(480, END_DAY);
-  expect(app.status.waiting).toBe(0);
-  await app.session.record(LOGOUT);
-  await until(() => app.photoFiles.size === 0);
-  expect(await depot.supervisor.ok('GET', `/photos/${photoId}`)).toEqual(
-    jpegOf(photoId),
-  );
-});
-
-test.each([
-  ['is gone', id => app.photoFiles.delete(id)],
-  ['is refused', id => app.photoFiles.set(id, Buffer.alloc(0))],
-])(
-  'the office is told of a photo that %s, once its item is left with them',
-  async (_, spoil) => {
-    const photoId = app.takePhoto();
-    const [id] = await app.recordOffline(message(driver.id, 'A dent', photoId));
-    spoil(photoId);
-    await reconnect();
-    expect(await flagsInReview()).toEqual([]);
-
-    await app.session.outbox.leaveWithSupervisor(id);
-    await settled();
-    expect(await flagsInReview()).toEqual(['photo_lost']);
-    expect(app.status.waiting).toBe(0);
-  },
-);
 
 test('after two days offline, the office is complete only up to the last contact', async () => {
   await at(0, START_DAY);
