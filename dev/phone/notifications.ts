@@ -11,6 +11,8 @@ export function createNotifications(
   store: PhoneStore,
   clock: Clock,
 ): Notifications {
+  const listeners = new Set<(id: string) => void>();
+
   function fireDue(): void {
     const {scheduled, tray, permissions} = store.get();
     const due = scheduled
@@ -22,6 +24,10 @@ export function createNotifications(
         tray:
           permissions.notifications === 'granted' ? [...tray, ...due] : tray,
       });
+      // As on a phone, the app hears of it after the call that made it due.
+      queueMicrotask(() =>
+        due.forEach(({id}) => listeners.forEach(tell => tell(id))),
+      );
     }
   }
 
@@ -48,5 +54,9 @@ export function createNotifications(
       store.set({scheduled: without(store.get().scheduled, id)});
     },
     dismiss: async id => store.set({tray: without(store.get().tray, id)}),
+    onShown(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
   };
 }

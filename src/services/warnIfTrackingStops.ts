@@ -1,10 +1,16 @@
-import {MINUTE_MS} from '@dayhaul/core';
+import {
+  clockChange,
+  MINUTE_MS,
+  timeBetween,
+  type ClockReading,
+} from '@dayhaul/core';
 import type {Cancel} from '../device';
 import {describeNotice} from '../i18n/describeNotice';
 import {selectOpenJourney} from '../redux/selectors';
 import type {RootState} from '../redux/store';
 import type {Session} from '../session/session';
 import {cancelAll} from '../utils/cancelAll';
+import {readClock} from '../utils/readClock';
 import {watch} from './watch';
 
 const NOTICE = 'trackingStopped';
@@ -32,20 +38,24 @@ export function warnIfTrackingStops(session: Session): Cancel {
 
 function keepPostponing({device, store}: Session): Cancel {
   const {clock, lifecycle, notifications} = device;
-  let postponedAt = -Infinity;
+  let postponed: ClockReading = {now: -Infinity};
   let cancelNext: Cancel | undefined;
+  const passedMs = (): number => timeBetween(postponed, readClock(clock));
+  // The phone's alarms go by its clock, so setting it makes the warning early or late.
+  const clockWasSet = (): boolean =>
+    Boolean(clockChange(postponed, readClock(clock)));
 
   function postpone(): void {
-    postponedAt = clock.now();
+    postponed = readClock(clock);
     void notifications.schedule(
       describeNotice(NOTICE),
-      postponedAt + WARN_AFTER_MS,
+      postponed.now + WARN_AFTER_MS,
     );
     void notifications.dismiss(NOTICE);
     cancelNext?.();
     cancelNext = clock.schedule(POSTPONE_EVERY_MS, () => {
       // A timer this late means that the system had suspended the app.
-      const late = clock.now() >= postponedAt + WARN_AFTER_MS;
+      const late = passedMs() >= WARN_AFTER_MS;
       if (!late || lifecycle.isInForeground()) {
         postpone();
       }
@@ -54,13 +64,20 @@ function keepPostponing({device, store}: Session): Cancel {
 
   // The background job starts the app too, with no location. Only a fix or the screen proves more.
   function onSignOfTracking(sign: boolean): void {
-    if (sign && clock.now() - postponedAt >= POSTPONE_EVERY_MS) {
+    if (sign && (passedMs() >= POSTPONE_EVERY_MS || clockWasSet())) {
+      postpone();
+    }
+  }
+
+  function withdrawIfEarly(id: string): void {
+    if (id === NOTICE && clockWasSet() && passedMs() < WARN_AFTER_MS) {
       postpone();
     }
   }
 
   onSignOfTracking(lifecycle.isInForeground());
   return cancelAll(
+    notifications.onShown(withdrawIfEarly),
     lifecycle.subscribe(onSignOfTracking),
     watch(
       store,

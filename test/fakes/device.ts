@@ -42,6 +42,12 @@ export class Process {
   }
 }
 
+interface Alarm {
+  notice: Notice;
+  at: number;
+  cancel: Cancel;
+}
+
 type OnlyForScreens =
   'camera' | 'haptics' | 'passkeys' | 'sharing' | 'DatePicker' | 'SiteMap';
 
@@ -50,7 +56,7 @@ export class FakeDevice {
   readonly storage = new MemoryStorage();
   readonly secrets = new MemorySecrets();
   readonly photoFiles = new Map<string, Buffer>();
-  /** Tells the app of `network` and `foreground`, each with a boolean, and of a `fix`. */
+  /** Tells the app of `network` and `foreground`, each with a boolean, of a `fix`, and of a notice `shown`. */
   readonly system = new EventEmitter().setMaxListeners(0);
   readonly granted = new Set<PermissionName>();
   /** Every notification that has shown and was not dismissed. */
@@ -65,7 +71,7 @@ export class FakeDevice {
   disk = soundDisk;
   protected process = new Process();
   protected readonly photoTimes = new Map<string, number>();
-  private readonly alarms = new Map<string, Cancel>();
+  private readonly alarms = new Map<string, Alarm>();
 
   constructor(
     readonly clock: Clock,
@@ -85,9 +91,16 @@ export class FakeDevice {
     this.system.emit('foreground', inForeground);
   }
 
+  /** Alarms go by the phone's clock. A test that sets it, and looks at the tray, calls this. */
+  moveAlarmsWithClock(): void {
+    [...this.alarms.values()].forEach(({notice, at}) =>
+      this.setAlarm(notice, at),
+    );
+  }
+
   /** What the running app is handed. It goes dead at the next kill. */
   protected forApp(): Device {
-    const {process, storage, secrets, alarms} = this;
+    const {process, storage, secrets} = this;
     const clock: Clock = {
       now: () => this.clock.now(),
       uptime: () => this.clock.uptime(),
@@ -128,11 +141,12 @@ export class FakeDevice {
       log: createRecentLog(clock),
       network: {subscribe: hear('network')},
       notifications: {
-        show: notice => act(() => this.tray.push(notice)),
+        show: notice => act(() => this.show(notice)),
         schedule: (notice, at) => act(() => this.setAlarm(notice, at)),
-        cancel: id => act(() => alarms.get(id)?.()),
+        cancel: id => act(() => this.cancelAlarm(id)),
         dismiss: id =>
           act(() => (this.tray = this.tray.filter(shown => shown.id !== id))),
+        onShown: hear('shown'),
       },
       permissions: {
         isGranted: async name => this.granted.has(name),
@@ -218,12 +232,21 @@ export class FakeDevice {
 
   private setAlarm(notice: Notice, at: number): void {
     const {alarms, clock} = this;
-    alarms.get(notice.id)?.();
-    alarms.set(
-      notice.id,
-      clock.schedule(Math.max(0, at - clock.now()), () =>
-        this.tray.push(notice),
-      ),
-    );
+    this.cancelAlarm(notice.id);
+    const cancel = clock.schedule(Math.max(0, at - clock.now()), () => {
+      alarms.delete(notice.id);
+      this.show(notice);
+    });
+    alarms.set(notice.id, {notice, at, cancel});
+  }
+
+  private cancelAlarm(id: string): void {
+    this.alarms.get(id)?.cancel();
+    this.alarms.delete(id);
+  }
+
+  private show(notice: Notice): void {
+    this.tray.push(notice);
+    this.system.emit('shown', notice.id);
   }
 }

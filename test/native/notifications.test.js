@@ -1,5 +1,5 @@
-import {AlarmType} from '@notifee/react-native';
-import {NativeModules} from 'react-native';
+import notifee, {AlarmType, EventType} from '@notifee/react-native';
+import {DeviceEventEmitter, NativeModules} from 'react-native';
 import {createNotifications} from '../../src/device/native/notifications';
 import {onAndroid} from './phone';
 
@@ -117,3 +117,20 @@ if (onAndroid) {
     });
   });
 }
+
+test('the app hears of a notice that appears, in the foreground and the background', async () => {
+  const register = jest.spyOn(notifee, 'onBackgroundEvent');
+  const heard = [];
+  const stop = createNotifications().onShown(id => heard.push(id));
+  const [inBackground] = register.mock.lastCall;
+  const inForeground = event =>
+    DeviceEventEmitter.emit('app.notifee.notification-event', event);
+  const eventOf = (type, id) => ({type, detail: {notification: {id}}});
+
+  inForeground(eventOf(EventType.DELIVERED, 'break'));
+  await inBackground(eventOf(EventType.DELIVERED, 'overtime'));
+  await inBackground(eventOf(EventType.PRESS, 'chat'));
+  stop();
+  await inBackground(eventOf(EventType.DELIVERED, 'chat'));
+  expect(heard).toEqual(['break', 'overtime']);
+});

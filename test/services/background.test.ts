@@ -102,6 +102,36 @@ describe('the warning that tracking has stopped', () => {
     await cab.clock.advance(HOUR_MS);
     expect([cab.service, cab.tray]).toEqual(['Your day is running', []]);
   });
+
+  function setClock(cab, ms: number): Promise<void> {
+    cab.clock.jump(ms);
+    cab.phone.moveAlarmsWithClock();
+    return cab.clock.advance();
+  }
+
+  test('is withdrawn at once when a clock that is set ahead fires it, and still comes after a kill', async () => {
+    const cab = await onDuty();
+    cab.phone.setForeground(false);
+    await setClock(cab, 3 * HOUR_MS);
+    expect(cab.tray).not.toContain(WARNING);
+    await cab.clock.advance(HOUR_MS);
+    expect(cab.tray).not.toContain(WARNING);
+
+    cab.phone.kill();
+    await cab.clock.advance(10 * MINUTE_MS);
+    expect(cab.tray).toContain(WARNING);
+  });
+
+  test('comes on time after a kill, although the clock was set back', async () => {
+    const cab = await onDuty();
+    cab.phone.setForeground(false);
+    await setClock(cab, -3 * HOUR_MS);
+    await cab.passBy({lat: 52, lng: 13});
+
+    cab.phone.kill();
+    await cab.clock.advance(10 * MINUTE_MS);
+    expect(cab.tray).toContain(WARNING);
+  });
 });
 
 test("another driver's sign-in leaves the first one's reminder of unsent records", async () => {

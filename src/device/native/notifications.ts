@@ -2,6 +2,8 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
+  type Event,
+  EventType,
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
@@ -68,8 +70,18 @@ async function untilScheduledIs(wanted: boolean, id: string): Promise<void> {
 }
 
 export function createNotifications(): Notifications {
-  // A tap only opens the app, but Notifee wants a handler from the very start.
-  notifee.onBackgroundEvent(async () => {});
+  const listeners = new Set<(id: string) => void>();
+
+  async function tellIfShown({type, detail}: Event): Promise<void> {
+    const id = detail.notification?.id;
+    if (type === EventType.DELIVERED && id) {
+      listeners.forEach(listener => listener(id));
+    }
+  }
+
+  // Notifee wants its one background handler from the very start.
+  notifee.onBackgroundEvent(tellIfShown);
+  notifee.onForegroundEvent(tellIfShown);
 
   // Scheduling takes several native calls, which a later cancel must not overtake.
   const inTurn = pLimit(1);
@@ -128,5 +140,9 @@ export function createNotifications(): Notifications {
     schedule: (notice, at) => inTurn(schedule, notice, at),
     cancel: id => inTurn(cancel, id),
     dismiss: id => inTurn(() => notifee.cancelDisplayedNotification(id)),
+    onShown(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
   };
 }
