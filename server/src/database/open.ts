@@ -1,8 +1,7 @@
-import {Kysely} from 'kysely';
+import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import type pg from 'pg';
 import {createPool} from './pool';
 import {preparing} from './preparing';
-import {camelCaseRows, SnakeCaseDialect} from './snakeCase';
 import type {Tables} from './tables';
 
 export const DEFAULT_POOL_SIZE = 10;
@@ -17,8 +16,8 @@ export class Database extends Kysely<Tables> {
   constructor(url: string, poolSize: number, timeLimits?: pg.PoolConfig) {
     const pool = createPool(url, poolSize, timeLimits);
     super({
-      dialect: new SnakeCaseDialect({pool: preparing(pool)}),
-      plugins: [camelCaseRows],
+      dialect: new PostgresDialect({pool: preparing(pool)}),
+      plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
     });
     this.url = url;
     this.pool = pool;

@@ -22,7 +22,7 @@ export function pipelining(client: pg.PoolClient): Send {
       await begun;
     }
     stream.cork();
-    process.nextTick(() => stream.uncork());
+    setImmediate(() => stream.uncork());
     const answer = client.query(statement);
     unanswered.push(answer);
     if (['begin', 'commit', 'rollback'].includes(text)) {
