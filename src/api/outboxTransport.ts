@@ -10,9 +10,9 @@ export function createTransport(
   async function call(request: AxiosRequestConfig): Promise<HttpReply> {
     try {
       const {status, data} = await http.request<string>({
-        ...request,
         responseType: 'text',
         validateStatus: null,
+        ...request,
       });
       return {status, body: data};
     } catch (error) {

@@ -50,11 +50,11 @@ export function limitSilence(
     noteMovement();
     config.signal?.addEventListener?.('abort', call.abort);
     return send({
+      onUploadProgress: noteMovement,
+      onDownloadProgress: noteMovement,
       ...config,
       signal: controller.signal,
       timeout: LAST_RESORT_MS,
-      onUploadProgress: noteMovement,
-      onDownloadProgress: noteMovement,
     }).finally(() => {
       config.signal?.removeEventListener?.('abort', call.abort);
       calls.delete(call);

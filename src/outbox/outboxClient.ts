@@ -45,7 +45,7 @@ export class OutboxClient {
   ): Promise<Answer> {
     const {clock, log, transport} = this.parts;
     const {socket} = transport;
-    const envelope = {...item, sentAt: toInstant(clock.now()), ...extras};
+    const envelope = {sentAt: toInstant(clock.now()), ...item, ...extras};
     const connection = item.kind === 'message' ? socket.connectionId() : null;
     if (connection === null || connection === this.uselessConnection) {
       return transport.post('/outbox', envelope, signal).then(

@@ -105,7 +105,7 @@ export class RecordLane extends Lane {
     const answer = await this.parts.client.deliver(item, extras, signal);
     const reused =
       answer.verdict === 'acknowledged' && findReusedId(item, answer.record);
-    return reused || {...answer, hasPhotos: photoIdsOf(item).length > 0};
+    return reused || {hasPhotos: photoIdsOf(item).length > 0, ...answer};
   }
 
   private async predecessorOf(item: Item): Promise<string | undefined> {

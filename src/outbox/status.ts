@@ -54,7 +54,6 @@ export function describeStatus(
     id => queue.get(id)?.state !== 'unreadable',
   );
   return {
-    ...successes,
     waiting: queue.size,
     sendable: queue.sendable,
     failed,
@@ -66,5 +65,6 @@ export function describeStatus(
     logoutQueued: logout.item !== null,
     logoutUnsaved: logout.item !== null && logout.unsaved,
     unflushed: disk.flushFailed && queue.size > 0,
+    ...successes,
   };
 }
