@@ -105,3 +105,6 @@ export const hoursContext = (overrides = {}) => ({
   now: monday('00:00', 400),
   ...overrides,
 });
+
+export const flagsOf = book =>
+  book.journeys().flatMap(({steps}) => steps.flatMap(step => step.flags));
