@@ -14,6 +14,25 @@ import {
 
 const NOW = '2026-03-03T08:00:00Z';
 
+const SECOND_RELEASE = {
+  release: '1.1.0',
+  totals: {workedMin: 570, breakMin: 60, overtimeMin: 90, adjustedMin: 30},
+  photoOf: jpegOf,
+  messages: [
+    {body: 'Gate is locked 🚚'},
+    {body: 'You were waiting', adjustment: {minutes: 30}},
+    {body: 'A dent'},
+  ],
+  unreadInOffice: 2,
+  reviews: [
+    {outcome: 'refused'},
+    {flags: ['unverified_plate']},
+    {flags: ['clock_changed']},
+    {flags: ['clock_skew']},
+    {flags: ['photo_lost']},
+  ],
+};
+
 const RELEASES = [
   {
     release: '1.0.0',
@@ -23,22 +42,13 @@ const RELEASES = [
     unreadInOffice: 1,
     reviews: [{outcome: 'refused'}, {flags: ['unverified_plate']}],
   },
+  SECOND_RELEASE,
   {
-    release: '1.1.0',
-    totals: {workedMin: 570, breakMin: 60, overtimeMin: 90, adjustedMin: 30},
-    photoOf: jpegOf,
-    messages: [
-      {body: 'Gate is locked 🚚'},
-      {body: 'You were waiting', adjustment: {minutes: 30}},
-      {body: 'A dent'},
-    ],
-    unreadInOffice: 2,
+    ...SECOND_RELEASE,
+    release: '1.2.0',
     reviews: [
-      {outcome: 'refused'},
-      {flags: ['unverified_plate']},
-      {flags: ['clock_changed']},
-      {flags: ['clock_skew']},
-      {flags: ['photo_lost']},
+      {date: '2026-02-25', flags: ['clock_changed']},
+      ...SECOND_RELEASE.reviews,
     ],
   },
 ];
@@ -161,6 +171,20 @@ test('a lost photo of release 1.1.0 stays lost, and a half-sent one goes on', as
     body: bytes.subarray(held),
   });
   expect(await driver.ok('GET', `/photos/${id}`)).toEqual(bytes);
+});
+
+test('the upgrade moves a journey that an earlier server left on the date of a wrong clock', async () => {
+  const {server, token} = await serveDump(
+    '1.2.0',
+    `
+    delete from public.kysely_migration where name = '012-vehicle-changes';
+    update public.journeys set started_at = started_at + interval '1 day',
+      reached_at = reached_at + interval '1 day', ended_at = ended_at + interval '1 day'
+    where started_at = '2026-02-25T06:00Z'`,
+  );
+  const driver = createClient(server.url, token);
+  const {totals} = await driver.ok('GET', '/timeline?date=2026-02-25');
+  expect(totals).toMatchObject({workedMin: 600, overtimeMin: 120});
 });
 
 test('plates and addresses that release 1.0.0 stored are found as they are typed now', async () => {

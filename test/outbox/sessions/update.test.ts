@@ -21,6 +21,7 @@ const RELEASES = [
   {release: '1.0.0', records: 13, onPhone: [121, 240], onServer: [121, 240]},
   // The 30 minutes are an adjustment, which only its author's phone gives back.
   {release: '1.1.0', records: 22, onPhone: [570, 180], onServer: [540, 180]},
+  {release: '1.2.0', records: 28, onPhone: [570, 240], onServer: [540, 240]},
 ];
 
 test.each(RELEASES)(
