@@ -43,3 +43,4 @@ export * from './workday/stints';
 export * from './workday/taps';
 export * from './workday/timeline';
 export * from './workday/undo';
+export * from './workday/vehicleChanges';

@@ -1,12 +1,13 @@
 import {
   CLOCK_TOLERANCE_MS,
   clockChange,
+  journeysLeadingInto,
   MINUTE_MS,
   movesJourney,
 } from '@dayhaul/core';
 import type {AxiosResponse} from 'axios';
 import type {Cancel} from '../device';
-import {selectOpenJourney} from '../redux/selectors';
+import {selectJourneys, selectOpenJourney} from '../redux/selectors';
 import {clockAgreed, clockWasSet} from '../redux/workdaySlice';
 import type {Session} from '../session/session';
 import {cancelAll} from '../utils/cancelAll';
@@ -43,8 +44,12 @@ export function followPhoneClock(session: Session): Cancel {
       setting = reading;
       store.dispatch(clockWasSet());
     }
+    const earlier = journeysLeadingInto(
+      journey.journeyId,
+      selectJourneys(state),
+    );
     // Without a record, a day begun on a wrong clock would keep its wrong date until the next tap.
-    if (movesJourney(journey, reading)) {
+    if ([journey, ...earlier].some(each => movesJourney(each, reading))) {
       session
         .record({type: 'clock_set'})
         .catch(error => log.warn('clock change not recorded', error));
@@ -64,6 +69,7 @@ export function followPhoneClock(session: Session): Cancel {
       store,
       state => [
         selectOpenJourney(state)?.journeyId,
+        selectJourneys(state).length,
         state.workday.agreedClock,
         state.location.lastFix,
       ],

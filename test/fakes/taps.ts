@@ -5,6 +5,10 @@ export const START_DAY: Tap = {
   type: 'start_day',
   bind: {method: 'manual', plate: 'B-DH 204', reason: 'damaged'},
 };
+export const CHANGE_VEHICLE: Tap = {
+  type: 'change_vehicle',
+  bind: {method: 'manual', plate: 'B-DH 311', reason: 'damaged'},
+};
 export const DRIVE: Tap = {
   type: 'start_activity',
   activity: 'driving',

@@ -45,6 +45,7 @@ function offeredTaps({driver}: World, {store}: PhoneSession): Tap[] {
   return [
     trip,
     trip,
+    day.openTrip ? trip : taps.CHANGE_VEHICLE,
     taps.PAUSE,
     taps.otherWork(driver.newText()),
     taps.visit(day.openVisits.length > 0 ? 'left' : 'arrived'),

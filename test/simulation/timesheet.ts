@@ -21,10 +21,13 @@ interface Change {
 }
 
 const BREAKS = ['pause', 'meal', 'rest'];
+/** A switch of activity or vehicle first ends what runs, in a record that may survive alone. */
+const UNASKED: Record<string, Doing> = {working: 'work', end_day: 'end'};
 
 function meaningOf(tap: Tap): Doing | null {
   switch (tap.type) {
     case 'start_day':
+    case 'change_vehicle':
       return 'start';
     case 'start_activity':
       return BREAKS.includes(tap.activity) ? 'break' : 'work';
@@ -126,9 +129,7 @@ export class Timesheet {
       .flatMap(({id, seq, createdAt, payload}) => {
         const notes = this.notes.get(Date.parse(createdAt)) ?? [];
         const own = notes.find(({tap}) => tap.id === this.formIdOf(id));
-        // A switch of activity first ends the one that runs, in a record that may survive alone.
-        const unasked = payload.type === 'working' ? 'work' : null;
-        const doing = own ? meaningOf(own.tap) : unasked;
+        const doing = own ? meaningOf(own.tap) : UNASKED[payload.type];
         const {journeyId} = payload;
         return doing ? [{at: (own ?? notes[0]).at, seq, doing, journeyId}] : [];
       })

@@ -11,6 +11,7 @@ import {selectJourneys, selectOpenJourney} from '../../../src/redux/selectors';
 import {selectRemindersAt} from '../../../src/services/scheduleReminders';
 import {TEMPLATE} from '../../fakes/ids';
 import {
+  CHANGE_VEHICLE,
   DRIVE,
   END_ACTIVITY,
   END_DAY,
@@ -26,7 +27,6 @@ startEachSignedIn();
 
 const DATE = '2026-03-02';
 const START = Date.parse(`${DATE}T08:00+01:00`);
-const CHANGE_VEHICLE = {...START_DAY, type: 'change_vehicle'};
 
 /** Until the first tap it sets the clock, and from then on lets time pass. */
 function moveTo(minute: number) {
