@@ -44,6 +44,7 @@ export class Numbering {
   private reading: ClockReading | undefined;
   private installIdSaved: boolean;
   private reservedSeq = 0;
+  private lastWritten: string | undefined;
   private reserving = Promise.resolve();
 
   /** Without a readable counter this is a new install. */
@@ -83,9 +84,20 @@ export class Numbering {
   }
 
   row(): Record<string, string> {
-    const {installId, nextSeq, lead, reading} = this;
+    const {installId, lead, reading} = this;
+    const nextSeq = Math.max(this.nextSeq, this.reservedSeq);
     const {counter} = this.parts.disk.keys;
     return {[counter]: encodeRow({installId, nextSeq, lead, reading})};
+  }
+
+  /** Hands a write the counter's row, if that has changed. Within one reservation it seldom does. */
+  async alongside(
+    write: (rows?: Record<string, string>) => Promise<void>,
+  ): Promise<void> {
+    const row = this.row();
+    const [text] = Object.values(row);
+    await write(text === this.lastWritten ? undefined : row);
+    this.lastWritten = text;
   }
 
   /** So that a phone which has recorded nothing is still the same phone after a restart. */
@@ -120,7 +132,7 @@ export class Numbering {
     const setAheadMs = this.reading && clockChange(this.reading, reading);
     const steadyLead = this.lead - Math.round(setAheadMs ?? 0);
     this.lead = Math.max(steadyLead, this.nextSeq - now);
-    this.reading = reading;
+    this.reading = setAheadMs === 0 ? this.reading : reading;
     return now;
   }
 

@@ -46,19 +46,20 @@ export async function saveTap(
     return items;
   }
 
-  const counterRow = numbering.row();
   if (tap.type === 'logout') {
-    await logout.save(items[0], false, counterRow);
+    await logout.save(items[0], false, numbering.row());
     return items;
   }
 
   const records = items.filter(item => item.kind !== 'logout');
   const entries = records.map(entryFor);
   const blanked = notedEvent ? [withoutNote(notedEvent)] : [];
-  await journal.write([...records, ...blanked], {
-    ...counterRow,
-    ...queue.rowsOf(entries),
-  });
+  await numbering.alongside(counterRow =>
+    journal.write([...records, ...blanked], {
+      ...counterRow,
+      ...queue.rowsOf(entries),
+    }),
+  );
 
   queue.add(entries);
   journeys.append(records.filter(isWorkRecord));

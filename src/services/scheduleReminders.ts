@@ -11,7 +11,7 @@ import {
 import {
   selectJourneys,
   selectOpenJourney,
-  selectRefusedIds,
+  selectOutbox,
 } from '../redux/selectors';
 import type {RootState} from '../redux/store';
 import {clockWasSet} from '../redux/workdaySlice';
@@ -50,7 +50,7 @@ const selectPlanInputs = (state: RootState): unknown[] => [
   state.profile.me,
   state.settings.remindersOn,
   state.adjustments,
-  selectRefusedIds(state),
+  selectOutbox(state).entries.refusedIds().length,
   ...selectJourneys(state).map(journey => journey.stints),
 ];
 

@@ -1,11 +1,12 @@
 import {DAY_MS, HOUR_MS} from '@dayhaul/core';
 import {beforeEach, expect, test, vi} from 'vitest';
 import {selectTotalsOf} from '../../src/redux/journeySelectors';
+import {soundDisk} from '../fakes/device';
 import {ANA} from '../fakes/ids';
 import {replaceContents} from '../fakes/replaceContents';
 import {checklist, END_ACTIVITY, END_DAY, PAUSE} from '../fakes/taps';
 import {offline} from '../fakes/wire';
-import {Rig} from './rig';
+import {failing, Rig} from './rig';
 
 let rig: Rig;
 let made: string[];
@@ -142,4 +143,18 @@ test('saves leave the keychain alone until the reserved numbers run out', async 
   await rig.reconnect();
   await endDayOfflineAfter(rollBack, reboot, setClock(-HOUR_MS));
   expect(shownTaps()).toEqual(made);
+});
+
+test('after a launch, the counter is written by the first save that works, and by no later one', async () => {
+  await rig.restart();
+  rig.disk = failing('write');
+  await expect(rig.record(PAUSE)).rejects.toThrow('Storage failed');
+  rig.disk = soundDisk;
+  rig.diskCalls = [];
+  await workAndPause();
+
+  const saves = rig.diskCalls
+    .map(({rows = {}}) => Object.keys(rows).join())
+    .filter(keys => keys.includes('/r/'));
+  expect(saves.map(keys => keys.includes('/counter'))).toEqual([true, false]);
 });
