@@ -136,6 +136,18 @@ test.each([3, -3, 24, -24])(
   },
 );
 
+test('a clock put back soon after a change of vehicle raises no overlap', async () => {
+  const {clock, send, truck} = await onDuty(7, own =>
+    own.setAhead(2 * HOUR_MS),
+  );
+  await send(360, {type: 'change_vehicle', bind: truck});
+  clock.setAhead(0);
+  expect([
+    ...(await send(390, {type: 'clock_set'})),
+    ...(await send(400, {type: 'end_day'})),
+  ]).toEqual([['clock_changed'], ['clock_changed'], []]);
+});
+
 test('a note is deleted within ten minutes that passed, however the clock was set', async () => {
   const {clock, book, send, timeline} = await onDuty(2, own =>
     own.hearServer(0),

@@ -1,7 +1,7 @@
 import {
   CLOCK_TOLERANCE_MS,
   clockChange,
-  journeysLeadingInto,
+  journeysMovingWith,
   MINUTE_MS,
   movesJourney,
 } from '@dayhaul/core';
@@ -44,12 +44,13 @@ export function followPhoneClock(session: Session): Cancel {
       setting = reading;
       store.dispatch(clockWasSet());
     }
-    const earlier = journeysLeadingInto(
+    const earlier = journeysMovingWith(
       journey.journeyId,
       selectJourneys(state),
+      reading,
     );
     // Without a record, a day begun on a wrong clock would keep its wrong date until the next tap.
-    if ([journey, ...earlier].some(each => movesJourney(each, reading))) {
+    if (movesJourney(journey, reading) || earlier.length > 0) {
       session
         .record({type: 'clock_set'})
         .catch(error => log.warn('clock change not recorded', error));

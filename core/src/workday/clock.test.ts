@@ -169,6 +169,33 @@ test('a journey that was moved once loses no time to a setting that a reboot hid
   expect(totals(book).workedMin).toBe(360);
 });
 
+test('a wrong setting after a reboot does not move the journey before a change of vehicle', () => {
+  const {clock, book} = phone({online: false});
+  book.at(monday('06:00'), 'start');
+  book.tap(monday('12:00'), {type: 'change_vehicle', bind: BIND});
+  clock.reboot(monday('13:00'));
+  clock.hearServer(monday('13:30'));
+  book.at(monday('14:00'), 'loading');
+  clock.setAhead(DAY_MS);
+  book.at(monday('15:00'), 'waiting');
+  clock.setAhead(0);
+  book.at(monday('17:00'), 'end');
+  expect(totals(book)).toMatchObject({workedMin: 660, overtimeMin: 180});
+});
+
+test('a refused end that is repeated after a reboot keeps its time, though the clock was put right meanwhile', () => {
+  const {clock, book} = phone({online: true});
+  book.at(monday('08:00'), 'start');
+  clock.setAhead(-2 * HOUR_MS);
+  const [refused] = book.tap(monday('18:00'), {type: 'end_day'});
+  clock.reboot(monday('19:00'));
+  clock.setAhead(0);
+  clock.hearServer(monday('19:30'));
+  book.tap(monday('20:00'), {type: 'end_day_again', recordId: refused.id});
+  const accepted = book.records.filter(record => record !== refused);
+  expect(totals(logbook(accepted)).workedMin).toBe(600);
+});
+
 test('a day that was ended by hand stays where it is when the next one moves', () => {
   const {clock, book} = phone({online: false});
   book

@@ -15,7 +15,7 @@ import {
   type TapOf,
 } from './taps';
 import {canTakeBack} from './undo';
-import {journeysLeadingInto} from './vehicleChanges';
+import {journeysMovingWith} from './vehicleChanges';
 
 /** When a day is ended afterwards, its closing records carry the time given. */
 type Backdating = {at: string; lateEnd: true} | undefined;
@@ -35,11 +35,10 @@ function followNewSetting(tap: Tap, context: TapContext): PlannedItem[] {
     return [];
   }
   const openId = journey.journeyId;
-  const earlier = journeysLeadingInto(openId, journeys)
-    .filter(each => movesJourney(each, context))
-    .map(({journeyId}) =>
+  const earlier = journeysMovingWith(openId, journeys, context).map(
+    ({journeyId}) =>
       event(context, {journeyId, type: 'clock_set', continuedBy: openId}),
-    );
+  );
   // The open one goes first, or the server would see the others move onto it.
   const wanted = tap.type === 'clock_set' || earlier.length > 0;
   return wanted && movesJourney(journey, context)
@@ -230,13 +229,14 @@ function endDayAgain(
     return [];
   }
   // If the clock has been put right since, this record moves the day, so its end must move too.
-  const {correctionMs} = followClock(journey.clock, live);
+  const {correctionMs, reach} = followClock(journey.clock, live);
+  const movedMs = reach === 'journey' ? correctionMs : 0;
   const context = {...live, lastFix: null};
   return [
     event(context, {
       journeyId: journey.journeyId,
       type: 'end_day',
-      at: toInstant(journey.endedAt + correctionMs),
+      at: toInstant(journey.endedAt + movedMs),
       lateEnd: true,
       skipped: lastEndOf(journey)?.payload.skipped,
     }),

@@ -1,8 +1,20 @@
 import type {WorkRecord} from '../wire/items';
+import {clockChange, movesJourney, type ClockReading} from './clock';
 import {lastEndOf, type Journey} from './replay';
 
+/** The earlier vehicles' journeys that a new setting of the clock moves. Across a reboot they cannot tell by how much. */
+export function journeysMovingWith(
+  journeyId: string,
+  journeys: readonly Journey[],
+  reading: ClockReading,
+): Journey[] {
+  return journeysLeadingInto(journeyId, journeys)
+    .filter(({clock}) => clockChange(clock.last, reading) !== null)
+    .filter(journey => movesJourney(journey, reading));
+}
+
 /** The journeys that led into one by Change vehicle, the newest first. */
-export function journeysLeadingInto(
+function journeysLeadingInto(
   journeyId: string,
   journeys: readonly Journey[],
 ): Journey[] {

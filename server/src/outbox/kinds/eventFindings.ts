@@ -56,10 +56,10 @@ export async function judgeOverlap(
   arrival: Arrival,
   event: EventPayload,
 ): Promise<Finding[]> {
-  // A note can be deleted, or the clock set, from the next journey, and that adds no time to its own.
+  // A note can be deleted from the next journey, and a new setting of the clock moves a day's journeys one by one.
   const overlaps =
     event.type !== 'note_deleted' &&
-    !event.continuedBy &&
+    event.type !== 'clock_set' &&
     !arrival.overlapping &&
     ((await coversAnother(arrival, event)) ||
       (await followsOpenJourney(arrival, event)));
