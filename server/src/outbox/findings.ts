@@ -15,7 +15,7 @@ const FLAGS_OF_CONTENT: Flag[] = [
 ];
 
 /** A refill brings back the flags that its content had. Any other would only tell of the restore. */
-export function worthRaising(
+export function withoutRefillNoise(
   {refill}: Arrival,
   findings: Finding[],
 ): Finding[] {

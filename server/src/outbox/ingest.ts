@@ -12,12 +12,12 @@ import {
 import {noteNamedPhotos} from '../photos/recordPhotos';
 import {reviewAdjustmentsAround} from '../reviews/adjustments';
 import {requestReviews, withdrawReview} from '../reviews/flagged';
-import {withdrawOpenDay} from '../reviews/openDays';
+import {withdrawOpenDayReview} from '../reviews/openDays';
 import type {Services} from '../services';
-import {Turns} from '../turns';
+import {QueueByKey} from '../queueByKey';
 import {commitInTurn, type Arrival, type Turn} from './arrival';
 import {fromHttp, unreadable, type Delivery} from './delivery';
-import {judgeSender, worthRaising} from './findings';
+import {judgeSender, withoutRefillNoise} from './findings';
 import {HeldCalls} from './heldCalls';
 import {saveHours} from './hours';
 import {saveFlags, saveJourney} from './journeys';
@@ -54,7 +54,7 @@ export function outboxRoute(app: FastifyInstance, ingest: Ingest): void {
 /** The one way in for outbox items, over HTTP and the socket alike. */
 export function createIngest(services: Services): Ingest {
   const held = new HeldCalls(services.db);
-  const turns = new Turns();
+  const byUser = new QueueByKey();
   // A fleet's items queue here and not in the pool, where every other call would time out behind them.
   const withinShare = pLimit(
     Math.ceil(services.db.pool.options.max * SHARE_OF_POOL),
@@ -69,7 +69,7 @@ export function createIngest(services: Services): Ingest {
     }
     const user = {userId: caller.id, companyId: caller.companyId};
     // A user's calls queue here, so that only one takes up a connection to wait for their turn in the database.
-    const entry = await turns.take(caller.id, () =>
+    const entry = await byUser.run(caller.id, () =>
       withinShare(async () =>
         performance.now() < giveUpAt
           ? commitInTurn(services, user, turn =>
@@ -119,7 +119,7 @@ async function store(
     return refuse(services, arrival, delivery, verdict.refusal);
   }
   const {item = delivery.item, findings = []} = verdict;
-  verdict.findings = worthRaising(arrival, [
+  verdict.findings = withoutRefillNoise(arrival, [
     ...findings,
     ...judgeSender(arrival, delivery),
   ]);
@@ -164,7 +164,7 @@ async function addToJourney(
       overlapping: overlapping || entry.arrivalFlags.includes('overlap'),
     });
     await saveFlags(arrival, entry, step, before);
-    await withdrawOpenDay(arrival, before, step.progress);
+    await withdrawOpenDayReview(arrival, before, step.progress);
     return {...entry, replayFlags: step.flags};
   }
 
@@ -174,7 +174,7 @@ async function addToJourney(
     await deriveAgain(arrival, journey);
   }
   const findings = await saveHours(arrival, journey, before);
-  await withdrawOpenDay(arrival, before, journey);
+  await withdrawOpenDayReview(arrival, before, journey);
   await reviewAdjustmentsAround(arrival, journey, before ?? journey);
-  return flagItem(arrival, record.id, worthRaising(arrival, findings));
+  return flagItem(arrival, record.id, withoutRefillNoise(arrival, findings));
 }

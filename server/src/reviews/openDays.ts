@@ -38,7 +38,7 @@ export async function reviewOpenDays(
 }
 
 /** Takes a day off Review as soon as a record shows that it goes on, or has ended. */
-export async function withdrawOpenDay(
+export async function withdrawOpenDayReview(
   {tx, caller, userId, companyId, now, afterCommit}: Arrival,
   before: Progress | null,
   after: Progress,

@@ -1,5 +1,5 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {Turns} from '../turns';
+import {QueueByKey} from '../queueByKey';
 
 /**
  * Runs one read at a time for each key. Calls that come meanwhile share the
@@ -8,7 +8,7 @@ import {Turns} from '../turns';
 export function sharedRead<Value>(
   read: (key: string) => Promise<Value>,
 ): (key: string) => Promise<Value> {
-  const turns = new Turns();
+  const queue = new QueueByKey();
   const notBegun = new Map<string, Promise<Value>>();
 
   async function begin(key: string): Promise<Value> {
@@ -18,7 +18,7 @@ export function sharedRead<Value>(
   }
 
   return key => {
-    const next = notBegun.get(key) ?? turns.take(key, () => begin(key));
+    const next = notBegun.get(key) ?? queue.run(key, () => begin(key));
     notBegun.set(key, next);
     return next;
   };

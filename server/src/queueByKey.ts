@@ -1,8 +1,8 @@
 /** Runs the jobs that share a key one after another, in the order asked. */
-export class Turns {
+export class QueueByKey {
   private readonly lastInLine = new Map<string, Promise<unknown>>();
 
-  async take<Result>(key: string, job: () => Promise<Result>): Promise<Result> {
+  async run<Result>(key: string, job: () => Promise<Result>): Promise<Result> {
     const turn = this.lastInLine.get(key)?.then(job, job) ?? job();
     this.lastInLine.set(key, turn);
     try {
