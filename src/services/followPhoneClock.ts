@@ -70,7 +70,7 @@ export function followPhoneClock(session: Session): Cancel {
       store,
       state => [
         selectOpenJourney(state)?.journeyId,
-        selectJourneys(state).length,
+        ...selectJourneys(state).filter(({endedAt}) => endedAt !== null),
         state.workday.agreedClock,
         state.location.lastFix,
       ],
