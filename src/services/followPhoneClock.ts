@@ -70,7 +70,7 @@ export function followPhoneClock(session: Session): Cancel {
       store,
       state => [
         selectOpenJourney(state)?.journeyId,
-        ...selectJourneys(state).filter(({endedAt}) => endedAt !== null),
+        selectJourneys(state).filter(({endedAt}) => endedAt !== null).length,
         state.workday.agreedClock,
         state.location.lastFix,
       ],
