@@ -1,3 +1,4 @@
+import {AsyncResource} from 'node:async_hooks';
 import {SESSION_ENDED, type BoardReply, type Envelope} from '@dayhaul/core';
 import type {InjectOptions} from 'fastify';
 import {io} from 'socket.io-client';
@@ -55,6 +56,10 @@ export function startOnPostgres(): Promise<{
   let runClock = new FakeClock();
   return inRealTime(async () => {
     const server = await startServer({now: () => runClock.trueNow()});
+    // Node runs a WebSocket's events outside this context, which would put their timers on the run's clock.
+    server.app.server.on('connection', connection => {
+      connection.emit = inRealTime(() => AsyncResource.bind(connection.emit));
+    });
     const supervisor = await createCompany(server, {timezone: 'UTC'});
     return {
       stop: server.stop,
