@@ -32,6 +32,16 @@ import {
 
 startEachOnMonday();
 
+async function expectDayBackAfterLogoutAndSignIn() {
+  await app.session.record(LOGOUT);
+  await until(() => app.phase === 'signed_out');
+  expect((await timeline()).totals.workedMin).toBe(0);
+
+  await app.signIn(await signInAgain(depot.server, driver));
+  await settled();
+  expect((await timeline()).totals.workedMin).toBe(480);
+}
+
 test('a database restored in mid-shift is refilled in order, ahead of the new records', async () => {
   const made = [await at(0, START_DAY)];
   const restore = await backUp(depot.server);
@@ -61,13 +71,7 @@ test('a shift and a session that the backup lacks come back after a sign-in, a l
   await at(480, END_DAY);
 
   await restore();
-  await app.session.record(LOGOUT);
-  await until(() => app.phase === 'signed_out');
-  expect((await timeline()).totals.workedMin).toBe(0);
-
-  await app.signIn(await signInAgain(depot.server, driver));
-  await settled();
-  expect((await timeline()).totals.workedMin).toBe(480);
+  await expectDayBackAfterLogoutAndSignIn();
 });
 
 test('a logout clears the history only when the server has it back', async () => {
@@ -89,13 +93,7 @@ test('a restore between the check and the logout clears nothing, and the next si
   app.session.http.interceptors.request.use(request =>
     request.data?.kind === 'logout' ? restore().then(() => request) : request,
   );
-  await app.session.record(LOGOUT);
-  await until(() => app.phase === 'signed_out');
-  expect((await timeline()).totals.workedMin).toBe(0);
-
-  await app.signIn(await signInAgain(depot.server, driver));
-  await settled();
-  expect((await timeline()).totals.workedMin).toBe(480);
+  await expectDayBackAfterLogoutAndSignIn();
 });
 
 test('photos that the database has lost go again, and one whose file is gone too is reported', async () => {
