@@ -1,12 +1,4 @@
-import {AsyncLocalStorage} from 'node:async_hooks';
 import type {Cancel, Clock} from '../../src/device';
-
-const realTime = new AsyncLocalStorage<true>();
-
-/** For a real server in this process: all that `work` starts keeps the real timers. */
-export function inRealTime<Result>(work: () => Result): Result {
-  return realTime.run(true, work);
-}
 
 class Timer {
   cancel: Cancel = () => {};
@@ -16,13 +8,16 @@ class Timer {
  * redux-persist and RTK Query keep time by the global timers. This puts those
  * on `clock` until it is cancelled, or the machine's speed would steer a run.
  */
-export function driveGlobalTimers(clock: Clock): Cancel {
+export function driveGlobalTimers(
+  clock: Clock,
+  appliesNow = (): boolean => true,
+): Cancel {
   const before = {setTimeout, setInterval, clearTimeout, clearInterval};
 
   const start =
     (name: 'setTimeout' | 'setInterval') =>
     (task: (...values: unknown[]) => void, ms = 0, ...values: unknown[]) => {
-      if (realTime.getStore()) {
+      if (!appliesNow()) {
         return before[name](task, ms, ...values);
       }
       const timer = new Timer();

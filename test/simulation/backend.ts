@@ -7,6 +7,7 @@ import {
   type WorkState,
 } from '@dayhaul/core';
 import type {FakeClock} from '../fakes/clock';
+import {driveGlobalTimers} from '../fakes/globalTimers';
 import {ANA, BEN, SAM} from '../fakes/ids';
 import {FakeServer} from '../fakes/server';
 import type {Answerer} from '../fakes/wire';
@@ -24,6 +25,8 @@ export interface Holdings {
 export interface Backend {
   /** A supervisor and then two drivers, who share the phone. */
   userIds: string[];
+  /** Runs the phone's side, with its timers on the run's clock. */
+  play(work: () => Promise<void>): Promise<void>;
   answer: Answerer;
   issueToken(userId: string): Promise<string>;
   revokeTokens(): Promise<void>;
@@ -71,6 +74,10 @@ export const inMemory: OpenBackend = async clock => {
   const server = new FakeServer(clock);
   return {
     userIds: [SAM, ANA, BEN],
+    play(work) {
+      const releaseTimers = driveGlobalTimers(clock);
+      return work().finally(releaseTimers);
+    },
     answer: server.answer,
     issueToken: async userId => server.issueToken(userId),
     revokeTokens: async () => server.revokeTokens(),

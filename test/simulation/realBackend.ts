@@ -1,4 +1,4 @@
-import {AsyncResource} from 'node:async_hooks';
+import {AsyncLocalStorage} from 'node:async_hooks';
 import {SESSION_ENDED, type BoardReply, type Envelope} from '@dayhaul/core';
 import type {InjectOptions} from 'fastify';
 import {io} from 'socket.io-client';
@@ -12,7 +12,7 @@ import {
   type TestServer,
 } from '../../server/test/support';
 import {FakeClock} from '../fakes/clock';
-import {inRealTime} from '../fakes/globalTimers';
+import {driveGlobalTimers} from '../fakes/globalTimers';
 import {Arrivals, TOO_EARLY} from '../fakes/server';
 import {
   envelopeOf,
@@ -48,6 +48,16 @@ const PHOTOS = 'select id, bytes from photos where owner_id = $1';
 const LOST_PHOTOS =
   'select photo_id from record_photos where owner_id = $1 and lost';
 
+/**
+ * Marks the phone's side and not the server's, since Node runs a socket's events
+ * in no context. So a timer is real unless the run itself has started it.
+ */
+const isPhoneSide = new AsyncLocalStorage<boolean>();
+
+function inRealTime<Result>(work: () => Result): Result {
+  return isPhoneSide.run(false, work);
+}
+
 /** The real server on PostgreSQL and on each run's clock, with new users for each run. */
 export function startOnPostgres(): Promise<{
   openBackend: OpenBackend;
@@ -56,10 +66,6 @@ export function startOnPostgres(): Promise<{
   let runClock = new FakeClock();
   return inRealTime(async () => {
     const server = await startServer({now: () => runClock.trueNow()});
-    // Node runs a WebSocket's events outside this context, which would put their timers on the run's clock.
-    server.app.server.on('connection', connection => {
-      connection.emit = inRealTime(() => AsyncResource.bind(connection.emit));
-    });
     const supervisor = await createCompany(server, {timezone: 'UTC'});
     return {
       stop: server.stop,
@@ -90,6 +96,13 @@ async function openRun(
 
   const backend: Backend = {
     userIds,
+    play(work) {
+      const releaseTimers = driveGlobalTimers(
+        clock,
+        () => isPhoneSide.getStore() === true,
+      );
+      return isPhoneSide.run(true, work).finally(releaseTimers);
+    },
     async answer(call) {
       const sent = inRealTime(() => send(server, call)).then(reply => {
         if (reply.status === 200) {
@@ -190,6 +203,8 @@ async function emit(
   const body = await new Promise<{status?: string; code: string}>(resolve => {
     const fail = (error: Error): void => resolve({code: error.message});
     socket.on('connect_error', fail);
+    // An emit that still waits for the handshake is never rejected.
+    socket.on('disconnect', reason => resolve({code: reason}));
     socket.emitWithAck('message:send', envelope).then(resolve, fail);
   });
   socket.close();

@@ -1,7 +1,6 @@
 import {inspect} from 'node:util';
 import type {ItemKind} from '@dayhaul/core';
 import {FakeClock} from '../fakes/clock';
-import {driveGlobalTimers} from '../fakes/globalTimers';
 import {ACTIONS} from './actions';
 import {audit, type Counts} from './audit';
 import {pickDriver, type OpenBackend} from './backend';
@@ -23,18 +22,18 @@ export async function simulate(
 ): Promise<Run> {
   const clock = new FakeClock();
   const world = new World(scenario, clock, await openBackend(clock));
-  const {counts, facts, luck, referee} = world;
+  const {backend, counts, facts, luck, referee} = world;
   // Otherwise a bug in the sender's background work would name no seed.
   const noteBug = (bug: unknown): void =>
     referee.demand(false, 'nothing throws', inspect(bug));
   process.on('unhandledRejection', noteBug);
-  const releaseTimers = driveGlobalTimers(clock);
   try {
-    await playSteps(scenario, world);
-    await windDown(world);
-    await audit(world);
+    await backend.play(async () => {
+      await playSteps(scenario, world);
+      await windDown(world);
+      await audit(world);
+    });
   } finally {
-    releaseTimers();
     process.off('unhandledRejection', noteBug);
   }
   return {
