@@ -44,11 +44,7 @@ export function followPhoneClock(session: Session): Cancel {
       setting = reading;
       store.dispatch(clockWasSet());
     }
-    const earlier = journeysMovingWith(
-      journey.journeyId,
-      selectJourneys(state),
-      reading,
-    );
+    const earlier = journeysMovingWith(journey, selectJourneys(state), reading);
     // Without a record, a day begun on a wrong clock would keep its wrong date until the next tap.
     if (movesJourney(journey, reading) || earlier.length > 0) {
       session

@@ -42,7 +42,7 @@ test('a phone that woke up with the wrong date moves its day when the clock is p
   expect(timerMs(cab)).toBe(5 * MINUTE_MS);
 });
 
-test('so does the part of the day before a change of vehicle, also after a restart', async () => {
+test('so does the part of the day before a change of vehicle, also across a reboot', async () => {
   const cab = await openCab();
   cab.clock.reboot();
   cab.clock.jump(-30 * DAY_MS);
@@ -50,6 +50,8 @@ test('so does the part of the day before a change of vehicle, also after a resta
   await cab.tap(START_DAY);
   await cab.clock.advance(HOUR_MS);
   await cab.tap({...START_DAY, type: 'change_vehicle'});
+  cab.clock.reboot();
+  await cab.restart();
   cab.clock.jump(30 * DAY_MS);
   await cab.toForeground();
   await cab.restart();

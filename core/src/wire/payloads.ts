@@ -77,6 +77,8 @@ export const eventPayload = openObject({
   skipped: omissible(z.array(skippedChecklist)),
   /** On a `clock_set` for a journey that Change vehicle ended: the open one that it moves with. */
   continuedBy: omissible(idField),
+  /** On an `end_day` that repeats a refused one: the journey's length, which no setting of the clock changes. */
+  lastedMs: omissible(z.int().nonnegative()),
   lateEnd: lateEndField,
 })
   .refine(event => event.type !== 'start_day' || event.bind, {

@@ -1,6 +1,6 @@
 import {movesEndedJourney} from './clock';
 import {compareText} from './order';
-import {byStart, lastEndOf, type Journey} from './replay';
+import {byStart, endsOf, type Journey} from './replay';
 import {isBreak} from './states';
 
 export interface CountedJourney {
@@ -47,7 +47,7 @@ export function deductOverlaps(counted: CountedJourney[]): void {
 export function endedBefore(first: Journey, second: Journey): boolean {
   const {installId, seq, uptime} = second.steps[0].record;
   const {record} = first.steps[first.steps.length - 1];
-  const last = movesEndedJourney(record) ? lastEndOf(first) : record;
+  const last = movesEndedJourney(record) ? endsOf(first).at(0) : record;
   return (
     uptime !== undefined &&
     first.endedAt !== null &&

@@ -3,7 +3,7 @@ import {isFixFresh} from '../geofence';
 import type {Bind, EventPayload} from '../wire/payloads';
 import {followClock, movesJourney, readingOf, timeIn} from './clock';
 import {planDeparture, planVisit} from './planVisit';
-import {lastEndOf} from './replay';
+import {endsOf} from './replay';
 import {isAllowed} from './states';
 import {
   RuleBroken,
@@ -35,15 +35,15 @@ function followNewSetting(tap: Tap, context: TapContext): PlannedItem[] {
     return [];
   }
   const openId = journey.journeyId;
-  const earlier = journeysMovingWith(openId, journeys, context).map(
+  const earlier = journeysMovingWith(journey, journeys, context).map(
     ({journeyId}) =>
       event(context, {journeyId, type: 'clock_set', continuedBy: openId}),
   );
   // The open one goes first, or the server would see the others move onto it.
-  const wanted = tap.type === 'clock_set' || earlier.length > 0;
-  return wanted && movesJourney(journey, context)
+  const moves = tap.type === 'clock_set' && movesJourney(journey, context);
+  return moves || earlier.length > 0
     ? [event(context, {journeyId: openId, type: 'clock_set'}), ...earlier]
-    : earlier;
+    : [];
 }
 
 function planAsked(tap: Tap, context: TapContext): PlannedItem[] {
@@ -224,7 +224,9 @@ function endDayAgain(
   {recordId}: TapOf<'end_day_again'>,
   live: TapContext,
 ): PlannedItem[] {
-  const journey = live.journeys.find(each => lastEndOf(each)?.id === recordId);
+  const journey = live.journeys.find(
+    each => endsOf(each).at(-1)?.id === recordId,
+  );
   if (!journey || journey.endedAt === null) {
     return [];
   }
@@ -238,7 +240,8 @@ function endDayAgain(
       type: 'end_day',
       at: toInstant(journey.endedAt + movedMs),
       lateEnd: true,
-      skipped: lastEndOf(journey)?.payload.skipped,
+      lastedMs: journey.endedAt - journey.startedAt,
+      skipped: endsOf(journey)[0].payload.skipped,
     }),
   ];
 }

@@ -82,7 +82,10 @@ export function advance(
   undone = false,
 ): ReplayStep {
   const {clock, changeMs} = timing;
-  const at = timeOf(record, clock);
+  const at = Math.min(
+    Math.max(timeOf(record, clock, before), EARLIEST),
+    LATEST,
+  );
   const progress: Progress = {
     ...(before ?? blankProgress(record.payload.journeyId, at)),
     clock,
@@ -108,11 +111,17 @@ export function advance(
   return step;
 }
 
-/** A time that the driver typed stands. */
-function timeOf({payload}: WorkRecord, {shiftMs}: JourneyClock): number {
+/** A time that the driver typed stands, and a repeated end moves with its journey's start. */
+function timeOf(
+  {kind, payload}: WorkRecord,
+  {shiftMs}: JourneyClock,
+  before: Progress | null,
+): number {
+  if (kind === 'event' && payload.lastedMs !== undefined && before?.bind) {
+    return before.startedAt + payload.lastedMs;
+  }
   const typed = 'lateEnd' in payload && payload.lateEnd;
-  const at = Date.parse(payload.at) + (typed ? 0 : shiftMs);
-  return Math.min(Math.max(at, EARLIEST), LATEST);
+  return Date.parse(payload.at) + (typed ? 0 : shiftMs);
 }
 
 function isByHand({kind, payload}: WorkRecord): boolean {

@@ -99,15 +99,16 @@ export function findOpenJourney<Replayed extends Progress>(
   );
 }
 
-/** An ended journey's newest End day. Few records follow it, so it is sought from the back. */
-export function lastEndOf({endedAt, steps}: Journey): ItemOf<'event'> | null {
-  for (let index = steps.length - 1; endedAt !== null && index >= 0; index--) {
-    const {record} = steps[index];
-    if (record.kind === 'event' && record.payload.type === 'end_day') {
-      return record;
-    }
-  }
-  return null;
+/** A journey's End day, and any that repeat it. Few records follow it, so it is sought from the back. */
+export function endsOf({steps}: Journey): ItemOf<'event'>[] {
+  const lastOpen = steps.findLastIndex(step => step.progress.endedAt === null);
+  return steps
+    .slice(lastOpen + 1)
+    .flatMap(({record}) =>
+      record.kind === 'event' && record.payload.type === 'end_day'
+        ? record
+        : [],
+    );
 }
 
 function withSteps(journey: Journey | null, added: ReplayStep[]): Journey {

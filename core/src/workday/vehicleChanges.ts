@@ -1,16 +1,38 @@
 import type {WorkRecord} from '../wire/items';
-import {clockChange, movesJourney, type ClockReading} from './clock';
-import {lastEndOf, type Journey} from './replay';
+import {followClock, movesJourney, type ClockReading} from './clock';
+import type {Progress} from './progress';
+import {endsOf, type Journey} from './replay';
 
-/** The earlier vehicles' journeys that a new setting of the clock moves. Across a reboot they cannot tell by how much. */
+/**
+ * The earlier vehicles' journeys that need a record of this reading to keep to the open
+ * one's clock: a new setting, or the first of a boot, by which a later setting is measured.
+ */
 export function journeysMovingWith(
-  journeyId: string,
+  open: Progress,
   journeys: readonly Journey[],
   reading: ClockReading,
 ): Journey[] {
-  return journeysLeadingInto(journeyId, journeys)
-    .filter(({clock}) => clockChange(clock.last, reading) !== null)
-    .filter(journey => movesJourney(journey, reading));
+  const earlier = journeysLeadingInto(open.journeyId, journeys);
+  return mayMoveAfterReboot(open, reading)
+    ? earlier.filter(journey => knowsBoot(journey, open.clock.last))
+    : earlier.filter(
+        journey =>
+          knowsBoot(journey, reading) && movesJourney(journey, reading),
+      );
+}
+
+/** No later setting moves a start that agreed with the server, or whose clock went back while the phone was off. */
+function mayMoveAfterReboot(open: Progress, reading: ClockReading): boolean {
+  return (
+    reading.uptime !== undefined &&
+    !knowsBoot(open, reading) &&
+    open.clock.agreedBootId === null &&
+    followClock(open.clock, reading).reach === 'journey'
+  );
+}
+
+function knowsBoot({clock}: Progress, {uptime}: ClockReading): boolean {
+  return uptime !== undefined && uptime.bootId === clock.last.uptime?.bootId;
 }
 
 /** The journeys that led into one by Change vehicle, the newest first. */
@@ -29,10 +51,10 @@ function journeysLeadingInto(
 
 /** One tap made both records. */
 function endedWith(journey: Journey, start: WorkRecord): boolean {
-  const end = lastEndOf(journey);
-  return (
-    end?.installId === start.installId &&
-    end.createdAt === start.createdAt &&
-    end.seq < start.seq
+  return endsOf(journey).some(
+    end =>
+      end.installId === start.installId &&
+      end.createdAt === start.createdAt &&
+      end.seq < start.seq,
   );
 }

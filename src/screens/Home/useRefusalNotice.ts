@@ -1,4 +1,4 @@
-import {dateIn, lastEndOf} from '@dayhaul/core';
+import {dateIn, endsOf} from '@dayhaul/core';
 import {useNavigation} from '@react-navigation/native';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -26,7 +26,7 @@ export function useRefusalNotice(
     return false;
   }
 
-  const end = lastEndOf(journey);
+  const end = endsOf(journey).at(-1);
   if (end && journey.endedAt !== null) {
     const date = formatDate(dateIn(timezone, journey.startedAt));
     const time = formatTime(journey.endedAt, timezone);
