@@ -44,3 +44,7 @@ export function datesOfPeriod(period: Period, date: string): string[] {
     first.clone().add(days, 'day').format(DATE_FORMAT),
   );
 }
+
+export function toMinutes(durationMs: number): number {
+  return Math.round(durationMs / MINUTE_MS);
+}

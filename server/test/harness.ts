@@ -114,9 +114,7 @@ export async function forgetRecords(server) {
   const tables = [
     'ledger',
     'journeys',
-    'journey_events',
     'trips',
-    'checklist_responses',
     'visits',
     'messages',
     'threads',

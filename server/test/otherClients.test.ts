@@ -67,3 +67,10 @@ test('a socket takes the same header as every other call', async () => {
     await socket.ask('message:send', envelope(phone.message('Hello'))),
   ).toMatchObject({status: 'stored'});
 });
+
+test('another kind of record may have fields that are named like a note’s deletion', async () => {
+  const item = phone.message('Hello');
+  Object.assign(item.payload, {type: 'note_deleted', eventId: 'not an id'});
+  expect((await phone.send(item)).body.status).toBe('stored');
+  expect(await server.rows('table journey_events')).not.toEqual([]);
+});

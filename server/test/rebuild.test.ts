@@ -14,10 +14,8 @@ const server = await serverForFile();
 
 const TABLES = [
   'journeys',
-  'journey_events',
   'trips',
   'visits',
-  'checklist_responses',
   'ledger',
   'reviews',
   'vehicles',
@@ -78,9 +76,7 @@ test('a migration’s rebuild makes every derived row again from the ledger, and
   await server.rows(`
     delete from journeys;
     delete from visits;
-    update journey_events set at = now();
     update trips set end_odometer = 1;
-    update checklist_responses set submitted_at = now();
     insert into pending_rebuilds select id from users on conflict do nothing`);
   const instances = await Promise.all(
     times(2, () => openDatabase(server.databaseUrl)),

@@ -121,13 +121,15 @@ test.each(RELEASES)(
 );
 
 test.each(RELEASES)(
-  'a rebuild of release $release keeps every item, and the minutes of each ended journey',
+  'a rebuild of release $release keeps every item, event and checklist, and the minutes of each ended journey',
   async ({release}) => {
     const {server} = await serveDump(
       release,
       `
     create schema before;
     create table before.ledger as table public.ledger;
+    create table before.journey_events as table public.journey_events;
+    create table before.checklist_responses as table public.checklist_responses;
     create table before.journeys as table public.journeys`,
     );
     await server.rows(`
@@ -140,6 +142,8 @@ test.each(RELEASES)(
         server.rows(
           `select item from ${schema}.ledger order by user_id, position`,
         ),
+        server.rows(`table ${schema}.journey_events order by id`),
+        server.rows(`table ${schema}.checklist_responses order by id`),
         server.rows(`
       select id, started_at, ended_at, worked_min, overtime_min
       from ${schema}.journeys where ended_at is not null order by id`),
@@ -177,7 +181,7 @@ test('the upgrade moves a journey that an earlier server left on the date of a w
   const {server, token} = await serveDump(
     '1.2.0',
     `
-    delete from public.kysely_migration where name = '012-vehicle-changes';
+    delete from public.kysely_migration where name = '013-vehicle-changes';
     update public.journeys set started_at = started_at + interval '1 day',
       reached_at = reached_at + interval '1 day', ended_at = ended_at + interval '1 day'
     where started_at = '2026-02-25T06:00Z'`,

@@ -42,11 +42,11 @@ describe.each([
     clock.setAhead(0);
     book.at(monday('14:00'), 'end');
     expect(totals(book)).toEqual({workedMin: 360, breakMin: 0, overtimeMin: 0});
-    expect(book.journeys()[0].steps.map(step => step.clockChangeMs)).toEqual([
-      0,
-      3 * HOUR_MS,
-      -3 * HOUR_MS,
-      0,
+    expect(book.journeys()[0].steps.map(step => step.amounts)).toEqual([
+      undefined,
+      {clock_changed: 180},
+      {clock_changed: -180},
+      undefined,
     ]);
   });
 

@@ -1,4 +1,4 @@
-import {dateIn, MINUTE_MS, startOfDate} from '../calendar';
+import {dateIn, MINUTE_MS, startOfDate, toMinutes} from '../calendar';
 import {groupBy} from '../groupBy';
 import {DEFAULT_WORK_RULE, type StandardChange} from '../wire/company';
 import type {Adjustment} from '../wire/payloads';
@@ -153,10 +153,6 @@ export function runsUntil(
     .map(other => other.startedAt);
   const latest = isLeftOpen(journey, now) ? journey.lastByHandAt : now;
   return Math.max(journey.since, Math.min(latest, ...laterStarts));
-}
-
-export function toMinutes(durationMs: number): number {
-  return Math.round(durationMs / MINUTE_MS);
 }
 
 /** With the standard in force when the date's work started. */

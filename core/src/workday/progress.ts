@@ -1,4 +1,4 @@
-import {HOUR_MS} from '../calendar';
+import {HOUR_MS, toMinutes} from '../calendar';
 import type {Flag, ItemOf, WorkRecord} from '../wire/items';
 import type {Bind} from '../wire/payloads';
 import {
@@ -61,12 +61,12 @@ export interface ReplayStep {
   record: WorkRecord;
   /** The record's time, which is not its stamp if the clock was changed that day. */
   at: number;
-  /** How far the clock had been set since the record before. */
-  clockChangeMs: number;
   undone: boolean;
   /** The journey after this record. */
   progress: Progress;
   flags: Flag[];
+  /** By how much, for the flags where that can be said: in minutes, or for `odometer` in km. */
+  amounts?: Partial<Record<Flag, number>>;
 }
 
 export type Timing = Pick<ClockStep, 'clock' | 'changeMs'>;
@@ -92,21 +92,15 @@ export function advance(
     lastInstallId: record.installId,
     lastSeq: record.seq,
   };
-  const step = {
-    record,
-    at,
-    clockChangeMs: changeMs,
-    undone,
-    progress,
-    flags: [],
-  };
+  const step = {record, at, undone, progress, flags: []};
   if (!undone) {
     apply(step);
   }
   if (isByHand(record)) {
     progress.lastByHandAt = Math.max(at, progress.since);
   }
-  flagIf(step, 'clock_changed', Math.abs(changeMs) > CLOCK_TOLERANCE_MS);
+  const wasSet = Math.abs(changeMs) > CLOCK_TOLERANCE_MS;
+  flagIf(step, 'clock_changed', wasSet, toMinutes(changeMs));
   flagIf(step, 'unknown_reference', progress.bind === null);
   return step;
 }
@@ -195,7 +189,8 @@ function applyEvent(step: ReplayStep, record: ItemOf<'event'>): void {
     flagIf(step, 'out_of_sequence', progress.openTrip !== null);
     progress.openTrip = {...payload.trip, startedAt: progress.since};
   } else if (type === 'end_day') {
-    flagIf(step, 'late_end', payload.lateEnd === true);
+    const lateMs = Date.parse(record.createdAt) - step.at;
+    flagIf(step, 'late_end', payload.lateEnd === true, toMinutes(lateMs));
     progress.endedAt = payload.lateEnd
       ? Math.max(progress.startedAt, step.at)
       : progress.since;
@@ -208,10 +203,11 @@ function applyTripEnd(step: ReplayStep, record: ItemOf<'trip_end'>): void {
   const trip =
     progress.openTrip?.id === payload.tripId ? progress.openTrip : null;
   const start = payload.startOdometer ?? trip?.startOdometer ?? 0;
-  const corrected = trip !== null && start !== trip.startOdometer;
+  const correctedKm = trip ? start - trip.startOdometer : 0;
+  const wrongKm = correctedKm || Math.min(0, payload.endOdometer - start);
   flagIf(step, 'unknown_reference', trip === null);
   flagIf(step, 'out_of_sequence', progress.endedAt !== null);
-  flagIf(step, 'odometer', corrected || payload.endOdometer < start);
+  flagIf(step, 'odometer', wrongKm !== 0, wrongKm);
 
   const at = readStamp(step, payload);
   if (trip) {
@@ -249,7 +245,8 @@ function readStamp(step: ReplayStep, stamp: {lateEnd?: boolean}): number {
     progress.startedAt = at;
     progress.since = at;
   } else if (!stamp.lateEnd) {
-    flagIf(step, 'clock_moved_back', at < progress.lastStampAt);
+    const passedMs = at - progress.lastStampAt;
+    flagIf(step, 'clock_moved_back', passedMs < 0, toMinutes(passedMs));
     const withinJourney = progress.endedAt === null && at >= progress.startedAt;
     if (withinJourney && progress.since - at > CLOCK_LEAP_MS) {
       progress.since = at;
@@ -259,8 +256,14 @@ function readStamp(step: ReplayStep, stamp: {lateEnd?: boolean}): number {
   return Math.max(at, progress.since);
 }
 
-function flagIf(step: ReplayStep, flag: Flag, applies: boolean): void {
+export function flagIf(
+  step: ReplayStep,
+  flag: Flag,
+  applies: boolean,
+  amount?: number,
+): void {
   if (applies && !step.flags.includes(flag)) {
     step.flags.push(flag);
+    step.amounts = {...step.amounts, [flag]: amount};
   }
 }

@@ -1,8 +1,9 @@
+import {toMinutes} from '../calendar';
 import {groupBy} from '../groupBy';
 import type {ItemOf, WorkRecord} from '../wire/items';
 import {followClock, readingOf} from './clock';
 import {compareText, inOrderMade} from './order';
-import {advance, type Progress, type ReplayStep} from './progress';
+import {advance, flagIf, type Progress, type ReplayStep} from './progress';
 import {isLongJourney, stintsAfter, type Stint} from './stints';
 import {timingsOf} from './timings';
 import {isUndo, undoneBy} from './undo';
@@ -34,9 +35,7 @@ export function replayJourney(records: readonly WorkRecord[]): Journey {
       }
     }
     const step = next(record, false);
-    if (isUndo(record) && undoneIds.length === 0) {
-      step.flags.push('out_of_sequence');
-    }
+    flagIf(step, 'out_of_sequence', isUndo(record) && undoneIds.length === 0);
     steps.push(step);
   }
   return withSteps(null, steps);
@@ -101,14 +100,14 @@ export function findOpenJourney<Replayed extends Progress>(
 
 /** A journey's End day, and any that repeat it. Few records follow it, so it is sought from the back. */
 export function endsOf({steps}: Journey): ItemOf<'event'>[] {
-  const lastOpen = steps.findLastIndex(step => step.progress.endedAt === null);
-  return steps
-    .slice(lastOpen + 1)
-    .flatMap(({record}) =>
-      record.kind === 'event' && record.payload.type === 'end_day'
-        ? record
-        : [],
-    );
+  const ends: ItemOf<'event'>[] = [];
+  for (let index = steps.length - 1; steps[index]?.progress.endedAt; index--) {
+    const {record} = steps[index];
+    if (record.kind === 'event' && record.payload.type === 'end_day') {
+      ends.unshift(record);
+    }
+  }
+  return ends;
 }
 
 function withSteps(journey: Journey | null, added: ReplayStep[]): Journey {
@@ -118,9 +117,9 @@ function withSteps(journey: Journey | null, added: ReplayStep[]): Journey {
     const before = steps.at(-1)?.progress;
     const {startedAt, endedAt} = step.progress;
     stints = stintsAfter(stints, before, step);
-    const ends = endedAt !== null && before?.endedAt === null;
-    if (ends && isLongJourney({startedAt, stints}, endedAt)) {
-      step.flags.push('long_day');
+    if (endedAt !== null && before?.endedAt === null) {
+      const isLong = isLongJourney({startedAt, stints}, endedAt);
+      flagIf(step, 'long_day', isLong, toMinutes(endedAt - startedAt));
     }
     steps.push(step);
   }

@@ -1,11 +1,11 @@
-import {dateIn, toInstant} from '../calendar';
+import {dateIn, toInstant, toMinutes} from '../calendar';
 import {siteAt, type Position} from '../geofence';
 import {groupBy} from '../groupBy';
 import {plateOf} from '../vehicles';
 import type {Names} from '../wire/company';
 import type {Flag, ItemOf} from '../wire/items';
 import type {ChecklistAnswer} from '../wire/payloads';
-import {runsUntil, toMinutes, type HoursContext} from './hours';
+import {runsUntil, type HoursContext} from './hours';
 import type {OpenTrip} from './progress';
 import type {Journey} from './replay';
 import {ACTIVITIES} from './states';

@@ -10,7 +10,8 @@ import * as setupVersions from './migrations/008-setup-versions';
 import * as leaversAndPlates from './migrations/009-accounts';
 import * as workday from './migrations/010-workday';
 import * as adjustments from './migrations/011-adjustments';
-import * as vehicleChanges from './migrations/012-vehicle-changes';
+import * as recordViews from './migrations/012-record-views';
+import * as vehicleChanges from './migrations/013-vehicle-changes';
 import type {Queries} from './open';
 
 /** A released migration is never edited: add the next one. */
@@ -26,7 +27,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '009-accounts': leaversAndPlates,
   '010-workday': workday,
   '011-adjustments': adjustments,
-  '012-vehicle-changes': vehicleChanges,
+  '012-record-views': recordViews,
+  '013-vehicle-changes': vehicleChanges,
 };
 
 /** Instances that start together take turns, under the migrator's lock. */

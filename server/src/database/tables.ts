@@ -2,11 +2,9 @@ import type {
   Assignment,
   Bind,
   BindReason,
-  ChecklistAnswer,
   ChecklistItem,
   ChecklistTemplate,
   Company,
-  EventPayload,
   Flag,
   Invite,
   Item,
@@ -162,23 +160,14 @@ export interface Tables {
     overtimeMin: Generated<number>;
     progress: JSONColumnType<Progress>;
   };
-  journeyEvents: JourneyPart &
-    Pick<EventPayload, 'type' | 'at' | 'lat' | 'lng' | 'gpsWeak'> & {
-      note: string | null;
-      erasesNoteOf: string | null;
-    };
+  /** A view of the ledger. */
+  journeyEvents: {driverId: string; erasesNoteOf: string | null};
   trips: JourneyPart & {
     startedAt: string | null;
     startOdometer: number | null;
     endedAt: string | null;
     endOdometer: number | null;
     note: string | null;
-  };
-  checklistResponses: JourneyPart & {
-    templateId: string;
-    answers: JSONColumnType<ChecklistAnswer[]>;
-    photoIds: string[];
-    submittedAt: string;
   };
   visits: JourneyPart &
     Pick<VisitPayload, 'siteId' | 'source'> & {

@@ -163,7 +163,7 @@ async function addToJourney(
       vehicleId: before?.bind ? vehicleId : entry.vehicleId,
       overlapping: overlapping || entry.arrivalFlags.includes('overlap'),
     });
-    await saveFlags(arrival, entry, step, before);
+    await saveFlags(arrival, entry, step);
     await withdrawOpenDayReview(arrival, before, step.progress);
     return {...entry, replayFlags: step.flags};
   }

@@ -4,7 +4,6 @@ import type {NewRow} from '../database/tables';
 import {allFlags, type Flags} from '../journal/records';
 import {requestReviews, withdrawReview} from '../reviews/flagged';
 import type {Turn} from './arrival';
-import {findingsOf} from './findings';
 
 export async function saveJourney(
   {tx, userId}: Turn,
@@ -43,10 +42,8 @@ const upsertJourney = compileOnce((db, row: NewRow<'journeys'>) =>
 export async function saveFlags(
   turn: Turn,
   stored: Flags,
-  step: ReplayStep,
-  before: Progress | null,
+  {record, flags: replayFlags, amounts}: ReplayStep,
 ): Promise<void> {
-  const {record, flags: replayFlags} = step;
   if (replayFlags.join() === stored.replayFlags.join()) {
     return;
   }
@@ -60,5 +57,6 @@ export async function saveFlags(
   for (const cause of cleared) {
     await withdrawReview(turn, record.id, {cause});
   }
-  await requestReviews(turn, record, findingsOf(step, before));
+  const findings = replayFlags.map(flag => ({flag, amount: amounts?.[flag]}));
+  await requestReviews(turn, record, findings);
 }

@@ -33,11 +33,6 @@ export async function eraseNote(
     .set({item: JSON.stringify(withoutNote(noted.item))})
     .where(eb => eb.and({userId, id: eventId}))
     .execute();
-  await tx
-    .updateTable('journeyEvents')
-    .set({note: null})
-    .where(eb => eb.and({driverId: userId, id: eventId}))
-    .execute();
   return [];
 }
 

@@ -7,14 +7,6 @@ import {saveHours} from './hours';
 import {saveFlags, saveJourney} from './journeys';
 import {kindOf} from './kinds';
 
-const DERIVED_TABLES = [
-  'journeys',
-  'journeyEvents',
-  'trips',
-  'visits',
-  'checklistResponses',
-] as const;
-
 /**
  * Rebuilds the drivers whom a migration has listed in `pending_rebuilds`. It runs
  * after the last migration, so today's rules never meet an older release's tables.
@@ -44,7 +36,7 @@ export async function rebuildPending(db: Queries): Promise<void> {
 /** Makes all of a driver's derived rows anew, from the ledger alone. */
 async function rebuildDriver(turn: Turn): Promise<void> {
   const {tx, userId} = turn;
-  for (const table of DERIVED_TABLES) {
+  for (const table of ['journeys', 'trips', 'visits'] as const) {
     await tx.deleteFrom(table).where('driverId', '=', userId).execute();
   }
   const journeys = await tx
@@ -82,9 +74,8 @@ export async function replayFromLedger(
   });
 
   const byId = Object.fromEntries(entries.map(entry => [entry.item.id, entry]));
-  for (const [index, step] of steps.entries()) {
-    const before = steps[index - 1]?.progress ?? null;
-    await saveFlags(turn, byId[step.record.id], step, before);
+  for (const step of steps) {
+    await saveFlags(turn, byId[step.record.id], step);
   }
   const flagged = entries.filter(entry => allFlags(entry).length > 0);
   await redateReviews(

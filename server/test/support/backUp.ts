@@ -2,8 +2,8 @@ import type {TestServer} from '../../../dev/server';
 
 const TABLES = `
   select quote_ident(table_name) as name, string_agg(quote_ident(column_name), ',') as columns
-  from information_schema.columns
-  where table_schema = 'public' and is_generated = 'NEVER' group by table_name`;
+  from information_schema.columns natural join information_schema.tables
+  where table_schema = 'public' and table_type = 'BASE TABLE' and is_generated = 'NEVER' group by table_name`;
 
 /** Copies every table, with no need for pg_dump. What it gives puts the copy back under the running server. */
 export async function backUp({
