@@ -22,7 +22,8 @@ import {HeldCalls} from './heldCalls';
 import {saveHours} from './hours';
 import {saveFlags, saveJourney} from './journeys';
 import {kindOf} from './kinds';
-import {addToLedger, findInLedger, flagItem, lookUp} from './ledger';
+import {selectKnown} from './known';
+import {addToLedger, findInLedger, flagItem, journeyOf} from './ledger';
 import {deriveAgain, replayFromLedger} from './rebuild';
 import {refuse} from './refusals';
 import {takeBodiesAsText} from './textBodies';
@@ -100,15 +101,18 @@ async function store(
   caller: Caller,
   delivery: Delivery,
 ): Promise<LedgerEntry | ApiError> {
-  const known = await lookUp(turn, delivery);
-  const original = known.isStored && (await findInLedger(turn, delivery.id));
+  const {tx, userId} = turn;
+  const {id, after = null, refill} = delivery;
+  const journeyId = journeyOf(delivery.item);
+  const [known] = await selectKnown(tx, {userId, id, after, journeyId});
+  const original = known.isStored && (await findInLedger(turn, id));
   if (original) {
     return original;
   }
-  if (delivery.after && !known.hasPredecessor) {
+  if (after && !known.hasPredecessor) {
     return predecessorMissing();
   }
-  const arrival = {...turn, ...known, caller, refill: delivery.refill};
+  const arrival = {...turn, ...known, caller, refill};
   await noteNamedPhotos(arrival, delivery.content);
   if (!delivery.item) {
     return refuse(services, arrival, delivery, delivery.problem);
@@ -133,14 +137,14 @@ async function store(
     // An item that is stored after all needs no copy.
     await withdrawReview(arrival, item.id, {outcome: 'refused'});
   }
-  if (arrival.refill) {
+  if (refill) {
     services.log.warn(
-      {userId: arrival.userId, itemId: item.id},
+      {userId, itemId: item.id},
       'a phone refills records that the database has lost',
     );
   }
   arrival.afterCommit(announce =>
-    announce.driverUpdated(arrival.companyId, arrival.userId),
+    announce.driverUpdated(arrival.companyId, userId),
   );
   return entry;
 }

@@ -5,17 +5,6 @@ import type {NewRow} from '../database/tables';
 import {ENTRY, type LedgerEntry} from '../journal/records';
 import {requestReviews} from '../reviews/flagged';
 import type {Finding, Turn, Verdict} from './arrival';
-import type {Delivery} from './delivery';
-import {selectKnown, type Known} from './known';
-
-export async function lookUp(
-  {tx, userId}: Turn,
-  {id, item, after = null}: Delivery,
-): Promise<Known> {
-  const journeyId = journeyOf(item);
-  const [known] = await selectKnown(tx, {userId, id, after, journeyId});
-  return known;
-}
 
 export function findInLedger(
   {tx, userId}: Turn,
@@ -84,6 +73,6 @@ export async function flagItem(
   return entry;
 }
 
-function journeyOf(item?: Item): string | null {
+export function journeyOf(item?: Item): string | null {
   return item && isWorkRecord(item) ? item.payload.journeyId : null;
 }

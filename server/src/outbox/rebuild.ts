@@ -89,7 +89,7 @@ export async function deriveAgain(
   turn: Turn,
   {journeyId, steps}: Journey,
 ): Promise<void> {
-  // These join two records each, so they depend on the order. Other rows stay as they are.
+  // These join two records each, so they depend on the order.
   for (const table of ['trips', 'visits'] as const) {
     await turn.tx
       .deleteFrom(table)
