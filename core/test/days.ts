@@ -62,6 +62,7 @@ export function logbook(records = [], clock = WITHOUT_UPTIME) {
       const journeys = book.journeys();
       return planTap(tap, {
         ...clock.read(now),
+        installId,
         journey: findOpenJourney(journeys),
         journeys,
         lastFix: null,

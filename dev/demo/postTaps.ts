@@ -38,7 +38,7 @@ export function itemsOf(taps: PastTap[]): Item[] {
     const lastFix = place ? {...place, accuracyM: 10, at: now} : null;
     const drafts = planTap(
       tap.type === 'checklist' ? {...tap, journeyId: journey!.journeyId} : tap,
-      {now, journey, journeys: [], lastFix, newId},
+      {now, installId, journey, journeys: [], lastFix, newId},
     );
     for (const draft of drafts) {
       const item: Item = {

@@ -191,6 +191,21 @@ test('the upgrade moves a journey that an earlier server left on the date of a w
   expect(totals).toMatchObject({workedMin: 600, overtimeMin: 120});
 });
 
+test.each(['null', '"long"'])(
+  'a day keeps its hours though release 1.1.0 stored %s as its length',
+  async value => {
+    const {server, token} = await serveDump(
+      '1.1.0',
+      `
+      update public.ledger set item = jsonb_set(item::jsonb, '{payload,lastedMs}', '${value}')
+      where item #>> '{payload,type}' = 'end_day'`,
+    );
+    const driver = createClient(server.url, token);
+    const {totals} = await driver.ok('GET', '/timeline?date=2026-03-02');
+    expect(totals).toEqual(SECOND_RELEASE.totals);
+  },
+);
+
 test('plates and addresses that release 1.0.0 stored are found as they are typed now', async () => {
   const {server} = await serveDump(
     '1.0.0',

@@ -53,12 +53,13 @@ function describeEvent(
   switch (type) {
     case 'start_day':
     case 'end_day':
-    case 'clock_set':
       return {
         type,
         title: i18n.t(`common.entryType.${type}`),
         detail: bind && plateOf(bind, names.vehicles),
       };
+    case 'clock_set':
+      return {type, title: i18n.t('sync.item.clock_set')};
     case 'note_deleted':
       return {type: 'other', title: i18n.t('sync.item.note_deleted')};
     case 'undo':

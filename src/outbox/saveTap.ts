@@ -37,6 +37,7 @@ export async function saveTap(
   const notedEvent = named?.kind === 'event' ? named : undefined;
   const planned = planTap(tap, {
     ...circumstances,
+    installId: numbering.installId,
     journey: journeys.open,
     journeys: journeys.all,
     notedEvent,

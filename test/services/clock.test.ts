@@ -52,6 +52,7 @@ test('so does the part of the day before a change of vehicle, also across a rebo
   await cab.tap({...START_DAY, type: 'change_vehicle'});
   cab.clock.reboot();
   await cab.restart();
+  await cab.tap(PAUSE);
   cab.clock.jump(30 * DAY_MS);
   await cab.toForeground();
   await cab.restart();
@@ -60,6 +61,27 @@ test('so does the part of the day before a change of vehicle, also across a rebo
     {startedAt: START_TIME + HOUR_MS, endedAt: null},
   ]);
 });
+
+test.each([-2, 24])(
+  'a clock that comes up %i h off after a change of vehicle costs nothing if it is put right before the next tap',
+  async hours => {
+    const cab = await openCab();
+    cab.clock.reboot();
+    await cab.restart();
+    await cab.tap(START_DAY, {...START_DAY, type: 'change_vehicle'});
+    await cab.clock.advance(6 * HOUR_MS);
+    cab.clock.reboot();
+    cab.clock.jump(hours * HOUR_MS);
+    await cab.restart();
+    await cab.toForeground();
+    cab.clock.jump(-hours * HOUR_MS);
+    await cab.tap(PAUSE);
+    expect(selectJourneys(cab.store.getState())).toMatchObject([
+      {startedAt: START_TIME},
+      {startedAt: START_TIME},
+    ]);
+  },
+);
 
 test.each([2, -2])(
   '"Take a break" comes after the time really driven, with the clock set by %i h',

@@ -23,7 +23,7 @@ import {
 } from '../fakes/wire';
 import {ask, type Backend, type OpenBackend} from './backend';
 
-/** Each record once for each row that it has in its kind's own table. An undone trip end has none. */
+/** Each record once for each row that it has in its kind's own table or view. An undone trip end has none. */
 const RECORDS_BY_COMMIT = `
   select l.item from ledger l, lateral (
     select from journey_events t where t.driver_id = l.user_id and t.id = l.id

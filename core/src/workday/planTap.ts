@@ -1,7 +1,8 @@
 import {toInstant} from '../calendar';
-import {isFixFresh} from '../geofence';
 import type {Bind, EventPayload} from '../wire/payloads';
-import {followClock, movesJourney, readingOf, timeIn} from './clock';
+import {followClock, readingOf, timeIn} from './clock';
+import {planClockRecords} from './planClockRecords';
+import {planEvent} from './planEvent';
 import {planDeparture, planVisit} from './planVisit';
 import {endsOf} from './replay';
 import {isAllowed} from './states';
@@ -15,7 +16,6 @@ import {
   type TapOf,
 } from './taps';
 import {canTakeBack} from './undo';
-import {journeysMovingWith} from './vehicleChanges';
 
 /** When a day is ended afterwards, its closing records carry the time given. */
 type Backdating = {at: string; lateEnd: true} | undefined;
@@ -25,25 +25,8 @@ type Backdating = {at: string; lateEnd: true} | undefined;
  * allowed, and gives none when it asks for what is already so, as a double tap does.
  */
 export function planTap(tap: Tap, context: TapContext): PlannedItem[] {
-  return [...followNewSetting(tap, context), ...planAsked(tap, context)];
-}
-
-/** A new setting of the clock moves the whole day, so its earlier vehicles' journeys each need a record of it. */
-function followNewSetting(tap: Tap, context: TapContext): PlannedItem[] {
-  const {journey, journeys} = context;
-  if (journey === null || tap.type === 'message') {
-    return [];
-  }
-  const openId = journey.journeyId;
-  const earlier = journeysMovingWith(journey, journeys, context).map(
-    ({journeyId}) =>
-      event(context, {journeyId, type: 'clock_set', continuedBy: openId}),
-  );
-  // The open one goes first, or the server would see the others move onto it.
-  const moves = tap.type === 'clock_set' && movesJourney(journey, context);
-  return moves || earlier.length > 0
-    ? [event(context, {journeyId: openId, type: 'clock_set'}), ...earlier]
-    : [];
+  const asked = planAsked(tap, context);
+  return [...planClockRecords(tap, asked, context), ...asked];
 }
 
 function planAsked(tap: Tap, context: TapContext): PlannedItem[] {
@@ -105,7 +88,11 @@ function planAsked(tap: Tap, context: TapContext): PlannedItem[] {
 }
 
 function startDay(bind: Bind, context: TapContext): PlannedItem {
-  return event(context, {journeyId: context.newId(), type: 'start_day', bind});
+  return planEvent(context, {
+    journeyId: context.newId(),
+    type: 'start_day',
+    bind,
+  });
 }
 
 function startActivity(
@@ -124,7 +111,7 @@ function startActivity(
   }
   return [
     ...endActivity(context),
-    event(context, {journeyId, type: activity, note, trip}),
+    planEvent(context, {journeyId, type: activity, note, trip}),
   ];
 }
 
@@ -134,7 +121,7 @@ function endActivity(
 ): PlannedItem[] {
   const {journeyId, state} = context.journey;
   return isAllowed(state, 'working')
-    ? [event(context, {journeyId, type: 'working', ...backdating})]
+    ? [planEvent(context, {journeyId, type: 'working', ...backdating})]
     : [];
 }
 
@@ -193,7 +180,7 @@ function closeDay(
     ...journey.openVisits.map(open =>
       planDeparture(context, open, {...backdating, at, source: 'manual'}),
     ),
-    event(context, {
+    planEvent(context, {
       journeyId: journey.journeyId,
       type: 'end_day',
       skipped: skipped?.length ? skipped : undefined,
@@ -233,14 +220,16 @@ function endDayAgain(
   // If the clock has been put right since, this record moves the day, so its end must move too.
   const {correctionMs, reach} = followClock(journey.clock, live);
   const movedMs = reach === 'journey' ? correctionMs : 0;
+  // Another phone's clock may yet move the start, and not the end.
+  const startedHere = journey.steps[0].record.installId === live.installId;
   const context = {...live, lastFix: null};
   return [
-    event(context, {
+    planEvent(context, {
       journeyId: journey.journeyId,
       type: 'end_day',
       at: toInstant(journey.endedAt + movedMs),
       lateEnd: true,
-      lastedMs: journey.endedAt - journey.startedAt,
+      lastedMs: startedHere ? journey.endedAt - journey.startedAt : undefined,
       skipped: endsOf(journey)[0].payload.skipped,
     }),
   ];
@@ -254,7 +243,11 @@ function deleteNote(context: TapContext): PlannedItem[] {
   const {journeyId} = notedEvent.payload;
   demand(canTakeBack(readingOf(notedEvent), context), 'note_too_old');
   return [
-    event(context, {journeyId, type: 'note_deleted', eventId: notedEvent.id}),
+    planEvent(context, {
+      journeyId,
+      type: 'note_deleted',
+      eventId: notedEvent.id,
+    }),
   ];
 }
 
@@ -267,24 +260,9 @@ function undo(
     return [];
   }
   demand(canTakeBack(lastTap.made, context), 'too_late_to_undo');
-  return [event(context, {journeyId, type: 'undo', undoes: lastTap.recordIds})];
-}
-
-function event(
-  {now, lastFix}: TapContext,
-  fields: Pick<EventPayload, 'journeyId' | 'type'> & Partial<EventPayload>,
-): PlannedItem {
-  const fix = lastFix && isFixFresh(lastFix.at, now) ? lastFix : null;
-  return {
-    kind: 'event',
-    payload: {
-      at: toInstant(now),
-      lat: fix?.lat ?? null,
-      lng: fix?.lng ?? null,
-      gpsWeak: fix === null,
-      ...fields,
-    },
-  };
+  return [
+    planEvent(context, {journeyId, type: 'undo', undoes: lastTap.recordIds}),
+  ];
 }
 
 function demand(holds: boolean, rule: Rule): asserts holds {

@@ -111,7 +111,9 @@ function timeOf(
   {shiftMs}: JourneyClock,
   before: Progress | null,
 ): number {
-  if (kind === 'event' && payload.lastedMs !== undefined && before?.bind) {
+  const isEnd = kind === 'event' && payload.type === 'end_day';
+  // Release 1.1.0 stored the field unchecked.
+  if (isEnd && typeof payload.lastedMs === 'number' && before?.bind) {
     return before.startedAt + payload.lastedMs;
   }
   const typed = 'lateEnd' in payload && payload.lateEnd;

@@ -80,6 +80,7 @@ export type PlannedItem = {
 }[ItemKind];
 
 export interface TapContext extends ClockReading {
+  installId: string;
   /** The open one of `journeys`. */
   journey: Progress | null;
   journeys: readonly Journey[];

@@ -143,7 +143,8 @@ function entriesOf(
       if (named) {
         addRecord(named, record.id, allFlags);
       }
-    } else {
+    } else if (!record.payload.continuedBy || allFlags.length > 0) {
+      // That leaves out an earlier vehicle's record of a mere reboot.
       add({type: record.payload.type, ...stampDetails(record, names)});
     }
   });

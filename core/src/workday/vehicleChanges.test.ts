@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {BIND, hoursContext, logbook, monday, phoneClock} from '../../test/days';
-import {HOUR_MS, MINUTE_MS, totalsOn} from '..';
+import {HOUR_MS, MINUTE_MS, timelineOn, totalsOn} from '..';
 
 const CHANGE = {type: 'change_vehicle', bind: BIND};
 const totals = book => totalsOn('2026-03-02', book.journeys(), hoursContext());
@@ -85,4 +85,51 @@ test('nor does one that went ahead while it was off, after the day had agreed wi
   clock.hearServer(monday('13:00'));
   book.at(monday('16:00'), 'end');
   expect(totals(book)).toMatchObject({workedMin: 600, overtimeMin: 120});
+});
+
+test('a reboot with a right clock records nothing by itself, and adds nothing to the timeline', () => {
+  const clock = phoneClock();
+  const book = logbook([], clock).at(monday('06:00'), 'start');
+  book.tap(monday('07:00'), CHANGE);
+  clock.reboot(monday('12:00'));
+  expect(book.tap(monday('12:10'), {type: 'clock_set'})).toEqual([]);
+  book.at(monday('12:20'), 'waiting');
+  const entries = timelineOn('2026-03-02', book.journeys(), {
+    ...hoursContext(),
+    names: {vehicles: [], sites: [], templates: []},
+    flags: {},
+  });
+  expect(entries.map(({type}) => type)).toEqual([
+    'start_day',
+    'end_day',
+    'start_day',
+    'waiting',
+  ]);
+});
+
+test('a tap on a second phone is no reboot, so the first phone still moves the whole day', () => {
+  const [clock, otherClock] = [phoneClock(), phoneClock()];
+  clock.setAhead(-24 * HOUR_MS);
+  const book = logbook([], clock).at(monday('06:00'), 'start');
+  book.tap(monday('07:00'), CHANGE);
+  otherClock.reboot(monday('08:00'));
+  logbook(book.records, otherClock).at(monday('09:00'), 'loading');
+  clock.setAhead(0);
+  book.at(monday('16:00'), 'end');
+  expect(totals(book)).toMatchObject({workedMin: 600, overtimeMin: 120});
+});
+
+test('a second phone’s repeated end stays where it is when the first moves the start', () => {
+  const clock = phoneClock();
+  clock.setAhead(3 * HOUR_MS);
+  const first = logbook([], clock).at(monday('06:00'), 'start');
+  const second = logbook([...first.records], phoneClock());
+  clock.setAhead(0);
+  first.tap(monday('07:00'), {type: 'clock_set'});
+  const [{id}] = second.tap(monday('16:00'), {type: 'end_day'});
+  const again = second.tap(monday('17:00'), {
+    type: 'end_day_again',
+    recordId: id,
+  });
+  expect(totals(logbook([...first.records, ...again])).workedMin).toBe(600);
 });

@@ -2,32 +2,40 @@ import type {WorkRecord} from '../wire/items';
 import {followClock, movesJourney, type ClockReading} from './clock';
 import type {Progress} from './progress';
 import {endsOf, type Journey} from './replay';
+import type {TapContext} from './taps';
 
-/**
- * The earlier vehicles' journeys that need a record of this reading to keep to the open
- * one's clock: a new setting, or the first of a boot, by which a later setting is measured.
- */
+/** The earlier vehicles' journeys that a new setting of the clock moves. */
 export function journeysMovingWith(
   open: Progress,
   journeys: readonly Journey[],
   reading: ClockReading,
 ): Journey[] {
-  const earlier = journeysLeadingInto(open.journeyId, journeys);
-  return mayMoveAfterReboot(open, reading)
-    ? earlier.filter(journey => knowsBoot(journey, open.clock.last))
-    : earlier.filter(
-        journey =>
-          knowsBoot(journey, reading) && movesJourney(journey, reading),
-      );
+  return journeysLeadingInto(open.journeyId, journeys).filter(
+    journey => knowsBoot(journey, reading) && movesJourney(journey, reading),
+  );
+}
+
+/** Those that must share the open one's first reading of a boot, since a later setting is measured from it. */
+export function journeysRebootedWith(
+  open: Progress,
+  context: TapContext,
+): Journey[] {
+  const rebooted =
+    context.uptime !== undefined &&
+    context.installId === open.lastInstallId &&
+    !knowsBoot(open, context);
+  return rebooted && mayStillMove(open, context)
+    ? journeysLeadingInto(open.journeyId, context.journeys).filter(journey =>
+        knowsBoot(journey, open.clock.last),
+      )
+    : [];
 }
 
 /** No later setting moves a start that agreed with the server, or whose clock went back while the phone was off. */
-function mayMoveAfterReboot(open: Progress, reading: ClockReading): boolean {
+function mayStillMove({clock}: Progress, reading: ClockReading): boolean {
   return (
-    reading.uptime !== undefined &&
-    !knowsBoot(open, reading) &&
-    open.clock.agreedBootId === null &&
-    followClock(open.clock, reading).reach === 'journey'
+    clock.agreedBootId === null &&
+    followClock(clock, reading).reach === 'journey'
   );
 }
 

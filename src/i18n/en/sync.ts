@@ -52,6 +52,7 @@ export const sync = {
     started: '{{activity}} started',
     working: 'Back to work',
     other: 'Other work started',
+    clock_set: 'Phone clock noted',
     note_deleted: 'Note deleted',
     undo: 'Undo',
     twoRecords: '2 records',

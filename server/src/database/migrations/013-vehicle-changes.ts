@@ -4,12 +4,8 @@ import {sql, type Kysely} from 'kysely';
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     insert into pending_rebuilds
-    select driver_id from journey_events event
-    where type in ('clock_set', 'end_day') and (
-      select coalesce(item #>> '{payload,continuedBy}', item #>> '{payload,lastedMs}')
-      from ledger
-      where (user_id, id) = (driver_id, event.id)
-    ) is not null
+    select user_id from ledger
+    where item #>> '{payload,continuedBy}' is not null or item #>> '{payload,lastedMs}' is not null
     on conflict do nothing;
   `.execute(db);
 }
