@@ -13,7 +13,7 @@ export interface Known {
   progress: Progress | null;
   vehicleId: string | null;
   overlapping: boolean | null;
-  /** Another journey of the driver reaches past the start of this one. */
+  /** Another journey reaches past this one's start. It spares each event a query, for the fleet suite's time. */
   hasLaterWork: SqlBool;
 }
 
