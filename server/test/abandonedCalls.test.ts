@@ -97,21 +97,32 @@ test.concurrent(
   },
 );
 
-test.concurrent.for(['ledger', 'journeys'])(
+test.concurrent.for(['ledger', 'visits', 'journeys'])(
   'a record whose insert into %s fails is neither acknowledged nor half stored',
   async (table, {expect, onTestFinished}) => {
-    const {witness, phone, truck, count} = await setUp(onTestFinished, 1);
-    const stored = async () => [await count('ledger'), await count('journeys')];
-    const start = phone.day(Date.now()).start(truck);
+    const {witness, phone, count} = await setUp(onTestFinished, 1);
+    const stored = async () => [
+      await count('ledger'),
+      await count('visits'),
+      await count('journeys'),
+    ];
+    const arrival = phone
+      .day(Date.now())
+      .record('visit', 0, {
+        visitId: randomUUID(),
+        siteId: randomUUID(),
+        step: 'arrived',
+        source: 'manual',
+      });
     await witness.query(
       `alter table ${table} add constraint shut check (false)`,
     );
-    expect((await phone.send(start)).status).toBe(500);
-    expect(await stored()).toEqual([0, 0]);
+    expect((await phone.send(arrival)).status).toBe(500);
+    expect(await stored()).toEqual([0, 0, 0]);
 
     await witness.query(`alter table ${table} drop constraint shut`);
-    await phone.deliver(start);
-    expect(await stored()).toEqual([1, 1]);
+    await phone.deliver(arrival);
+    expect(await stored()).toEqual([1, 1, 1]);
   },
 );
 
