@@ -43,14 +43,14 @@ const RELEASES = [
     reviews: [{outcome: 'refused'}, {flags: ['unverified_plate']}],
   },
   SECOND_RELEASE,
-  {
+  ...['1.2.0', '1.3.0'].map(release => ({
     ...SECOND_RELEASE,
-    release: '1.2.0',
+    release,
     reviews: [
       {date: '2026-02-25', flags: ['clock_changed']},
       ...SECOND_RELEASE.reviews,
     ],
-  },
+  })),
 ];
 
 async function serveDump(release: string, changes = '') {
@@ -177,19 +177,25 @@ test('a lost photo of release 1.1.0 stays lost, and a half-sent one goes on', as
   expect(await driver.ok('GET', `/photos/${id}`)).toEqual(bytes);
 });
 
-test('the upgrade moves a journey that an earlier server left on the date of a wrong clock', async () => {
-  const {server, token} = await serveDump(
-    '1.2.0',
-    `
-    delete from public.kysely_migration where name = '013-vehicle-changes';
+test.each([
+  ['012-vehicle-changes', '1.2.0'],
+  ['014-repeated-ends', '1.3.0'],
+])(
+  '%s moves a journey that an earlier server left on the date of a wrong clock',
+  async (migration, release) => {
+    const {server, token} = await serveDump(
+      release,
+      `
+    delete from public.kysely_migration where name = '${migration}';
     update public.journeys set started_at = started_at + interval '1 day',
       reached_at = reached_at + interval '1 day', ended_at = ended_at + interval '1 day'
     where started_at = '2026-02-25T06:00Z'`,
-  );
-  const driver = createClient(server.url, token);
-  const {totals} = await driver.ok('GET', '/timeline?date=2026-02-25');
-  expect(totals).toMatchObject({workedMin: 600, overtimeMin: 120});
-});
+    );
+    const driver = createClient(server.url, token);
+    const {totals} = await driver.ok('GET', '/timeline?date=2026-02-25');
+    expect(totals).toMatchObject({workedMin: 600, overtimeMin: 120});
+  },
+);
 
 test.each(['null', '"long"'])(
   'a day keeps its hours though release 1.1.0 stored %s as its length',

@@ -10,8 +10,9 @@ import * as setupVersions from './migrations/008-setup-versions';
 import * as leaversAndPlates from './migrations/009-accounts';
 import * as workday from './migrations/010-workday';
 import * as adjustments from './migrations/011-adjustments';
-import * as recordViews from './migrations/012-record-views';
-import * as vehicleChanges from './migrations/013-vehicle-changes';
+import * as vehicleChanges from './migrations/012-vehicle-changes';
+import * as recordViews from './migrations/013-record-views';
+import * as repeatedEnds from './migrations/014-repeated-ends';
 import type {Queries} from './open';
 
 /** A released migration is never edited: add the next one. */
@@ -27,8 +28,9 @@ const MIGRATIONS: Record<string, Migration> = {
   '009-accounts': leaversAndPlates,
   '010-workday': workday,
   '011-adjustments': adjustments,
-  '012-record-views': recordViews,
-  '013-vehicle-changes': vehicleChanges,
+  '012-vehicle-changes': vehicleChanges,
+  '013-record-views': recordViews,
+  '014-repeated-ends': repeatedEnds,
 };
 
 /** Instances that start together take turns, under the migrator's lock. */
