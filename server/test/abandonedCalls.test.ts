@@ -106,14 +106,12 @@ test.concurrent.for(['ledger', 'visits', 'journeys'])(
       await count('visits'),
       await count('journeys'),
     ];
-    const arrival = phone
-      .day(Date.now())
-      .record('visit', 0, {
-        visitId: randomUUID(),
-        siteId: randomUUID(),
-        step: 'arrived',
-        source: 'manual',
-      });
+    const arrival = phone.day(Date.now()).record('visit', 0, {
+      visitId: randomUUID(),
+      siteId: randomUUID(),
+      step: 'arrived',
+      source: 'manual',
+    });
     await witness.query(
       `alter table ${table} add constraint shut check (false)`,
     );
